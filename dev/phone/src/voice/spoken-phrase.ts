@@ -1,0 +1,24 @@
+import { normalizeGateName } from '@gatepost/mobile/voice/gate-name';
+import type { CatalogGate } from '@gatepost/mobile/voice/voice-module';
+
+const PHRASE_PATTERN =
+  /^(?:(?:hey |ok )?(?:siri|google),? )?open (?<name>.+) (?:with|on|in) gatepost[.!]?$/iu;
+
+export function formatPhrase(gate: CatalogGate): string {
+  return `Open ${gate.spokenName} with Gatepost`;
+}
+
+/** Returns the gate name, or null if the phrase is not addressed to the app. */
+export function parsePhrase(phrase: string): string | null {
+  const match = PHRASE_PATTERN.exec(phrase.trim().replace(/\s+/gu, ' '));
+  return match?.groups?.name ?? null;
+}
+
+/** Stands in for `findGates` in GateName.swift and GateName.kt. */
+export function findGates(gates: CatalogGate[], name: string): CatalogGate[] {
+  const key = normalizeGateName(name);
+  if (key === '') return [];
+  return gates.filter((gate) =>
+    [gate.name, gate.spokenName].map(normalizeGateName).includes(key)
+  );
+}
