@@ -1,0 +1,140 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/use-theme.ts';
+import { SIZES, SPACING } from '../tokens/index.ts';
+import { IconButton, type IconButtonProps } from './icon-button.tsx';
+import {
+  BottomInsetContext,
+  ScreenScrollView,
+  type RefreshProps,
+} from './screen-content.tsx';
+import { Text } from './text.tsx';
+
+export interface ScreenProps extends RefreshProps {
+  /** The header is omitted when there is no title and no navigation button. */
+  title?: string;
+  subtitle?: string;
+  /** The Back or menu button. */
+  navigationButton?: IconButtonProps;
+  /** Controls at the end of the header. */
+  headerActions?: ReactNode;
+  /** Stays above the keyboard and the home bar; holds the main action. */
+  footer?: ReactNode;
+  /** Pass `false` when the child is a `ScreenList`, which scrolls by itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The header does not scroll, so larger text would displace the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+export function Screen({
+  title,
+  subtitle,
+  navigationButton,
+  headerActions,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingHorizontal: Math.max(insets.left, insets.right),
+  };
+
+  return (
+    // An edge-to-edge Android window is not resized for the keyboard, so both
+    // platforms use padding. The keyboard already covers the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, safeAreaStyle]}
+    >
+      <View style={styles.column}>
+        {(title !== undefined || navigationButton) && (
+          <View style={styles.header}>
+            {navigationButton && <IconButton {...navigationButton} />}
+            <View
+              style={[styles.titles, !navigationButton && styles.insetTitles]}
+            >
+              {title ? (
+                <Text
+                  variant="heading"
+                  role="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
+                  {title}
+                </Text>
+              ) : null}
+              {subtitle ? (
+                <Text
+                  variant="small"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {headerActions}
+          </View>
+        )}
+        <BottomInsetContext value={footer ? 0 : insets.bottom}>
+          <View style={styles.body}>
+            {isScrollable ? (
+              <ScreenScrollView onRefresh={onRefresh}>
+                {children}
+              </ScreenScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </BottomInsetContext>
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + SPACING[3] },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.maxContentWidth,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING[1],
+    minHeight: SPACING[16],
+    paddingHorizontal: SPACING[2],
+    paddingVertical: SPACING[2],
+  },
+  titles: { flex: 1 },
+  insetTitles: { paddingStart: SPACING[2] },
+  body: { flex: 1 },
+  footer: {
+    gap: SPACING[2],
+    paddingHorizontal: SPACING[4],
+    paddingTop: SPACING[3],
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,108 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import {
+  use,
+  useId,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme/use-theme.ts';
+import { SPACING, TEXT_VARIANTS } from '../tokens/index.ts';
+import { FormField, type FieldText } from './form-field.tsx';
+import { useInputStyles } from './input-styles.ts';
+import { IsInSheetContext } from './sheet.tsx';
+
+export interface TextFieldProps
+  extends FieldText, Omit<TextInputProps, 'style'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  /** `code` is large, centred and widely spaced, for a 6-digit code. */
+  variant?: 'regular' | 'code';
+  /** A control inside the outline, after the text. */
+  trailing?: ReactNode;
+}
+
+// BottomSheetTextInput moves its sheet above the keyboard. On the web it throws
+// on blur, and no keyboard covers the sheet.
+const SheetTextInput =
+  Platform.OS === 'web'
+    ? TextInput
+    : (BottomSheetTextInput as unknown as typeof TextInput);
+
+export function TextField({
+  label,
+  hint,
+  error,
+  variant = 'regular',
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  const { colors, scheme } = useTheme();
+  const messageId = useId();
+  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = Boolean(error);
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+
+  return (
+    <FormField label={label} hint={hint} error={error} messageId={messageId}>
+      <View
+        style={[
+          inputStyles.outline,
+          isFocused && inputStyles.focused,
+          isInvalid && inputStyles.invalid,
+          isFocused && isInvalid && inputStyles.focusedInvalid,
+        ]}
+      >
+        <Input
+          aria-label={label}
+          aria-invalid={isInvalid}
+          aria-describedby={(error ?? hint) ? messageId : undefined}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, styles[variant]]}
+        />
+        {trailing}
+      </View>
+    </FormField>
+  );
+}
+
+// A line height displaces the text of an iOS input, so neither variant sets one.
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: SPACING[4],
+    paddingVertical: SPACING[2],
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  regular: {
+    fontFamily: TEXT_VARIANTS.body.fontFamily,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  code: {
+    fontFamily: TEXT_VARIANTS.title.fontFamily,
+    fontSize: TEXT_VARIANTS.title.fontSize,
+    letterSpacing: SPACING[2],
+    textAlign: 'center',
+  },
+}));

@@ -1,0 +1,90 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Easing, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createThemedStyles } from '../theme/use-theme.ts';
+import { MOTION, RADIUS, SPACING } from '../tokens/index.ts';
+import { Icon, type IconProps } from './icon.tsx';
+import { Text } from './text.tsx';
+
+const TOAST_ICONS = {
+  success: { icon: CircleCheck, color: 'success' },
+  error: { icon: CircleAlert, color: 'danger' },
+  info: { icon: Info, color: 'info' },
+} as const satisfies Record<string, IconProps>;
+
+export type ToastType = keyof typeof TOAST_ICONS;
+
+const DISPLAY_MS: Record<ToastType, number> = {
+  success: 3000,
+  error: 6000,
+  info: 4000,
+};
+
+export function showToast(type: ToastType, message: string): void {
+  Toast.show({ type, text1: message, visibilityTime: DISPLAY_MS[type] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+interface ToastCardProps {
+  iconProps: IconProps;
+  message: string | undefined;
+}
+
+function ToastCard({ iconProps, message }: ToastCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.toast}>
+      <Icon {...iconProps} />
+      <Text variant="smallStrong">{message}</Text>
+    </View>
+  );
+}
+
+// The library only moves a hidden toast off screen, where a screen reader would
+// still find it, so it is unmounted instead.
+const TOAST_CONFIG: ToastConfig = Object.fromEntries(
+  Object.entries(TOAST_ICONS).map(([type, iconProps]) => [
+    type,
+    ({ text1, isVisible }) =>
+      isVisible && <ToastCard iconProps={iconProps} message={text1} />,
+  ])
+);
+
+/** Displays the messages of `showToast`. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING[2]}
+      animationConfig={{
+        type: 'timing',
+        duration: isMotionReduced ? 0 : MOTION.mediumMs,
+        easing: Easing.bezier(...MOTION.bezierPoints),
+      }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING[2],
+    // Leaves the buttons at both ends of the header uncovered.
+    marginHorizontal: SPACING[12],
+    paddingHorizontal: SPACING[4],
+    paddingVertical: SPACING[3],
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.floating,
+  },
+}));
