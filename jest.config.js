@@ -1,0 +1,13 @@
+export default {
+  testEnvironment: 'node',
+  roots: ['apps', 'packages', 'dev', 'bench'].map(
+    (name) => `<rootDir>/${name}`
+  ),
+  testMatch: ['**/*.test.ts'],
+  // System tests need programs that the README does not name; .ci/run runs them.
+  testPathIgnorePatterns: ['/node_modules/', '\\.system\\.test\\.ts$'],
+  modulePathIgnorePatterns: ['/\\.cache/', '/\\.data/'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext' } }] },
+  testTimeout: 60_000,
+};
