@@ -1,0 +1,10 @@
+import type { Clock } from './clock.ts';
+
+export const systemClock: Clock = {
+  getTimeMs: () => Date.now(),
+  getMonotonicMs: () => performance.now(),
+  setTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
