@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+const MAX_SIGNED_DOCUMENT_LENGTH = 96 * 1024;
+
+export const uuidSchema = z.guid().toLowerCase();
+
+/** An ISO 8601 instant within the range that signed documents can encode. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((timestamp) => {
+    const timeMs = Date.parse(timestamp);
+    return timeMs >= 0 && timeMs < Date.UTC(2100, 0);
+  }, 'must be between the years 1970 and 2099');
+
+export const controllerIdSchema = z
+  .string()
+  .regex(/^[\w-]{1,32}$/, 'must be 1 to 32 letters, digits, "-" or "_"');
+
+/** Unpadded base64url text of exactly `byteCount` bytes. */
+export function createBytesSchema(byteCount: number): z.ZodString {
+  return createBase64UrlSchema().length(
+    Math.ceil((byteCount * 4) / 3),
+    `must be ${byteCount} bytes in base64url`
+  );
+}
+
+function createBase64UrlSchema(): z.ZodString {
+  // The last character of a partial group must leave its unused bits zero.
+  return z
+    .string()
+    .regex(
+      /^(?:[\w-]{4})*(?:[\w-][AQgw]|[\w-]{2}[AEIMQUYcgkosw048])?$/,
+      'must be unpadded base64url'
+    );
+}
+
+export const publicKeySchema = createBytesSchema(32);
+
+/** A signed document of `@gatepost/protocol`, in base64url. */
+export const signedDocumentSchema = createBase64UrlSchema()
+  .min(1)
+  .max(MAX_SIGNED_DOCUMENT_LENGTH);
+
+export const idParamsSchema = z.object({ id: uuidSchema });
+export const controllerParamsSchema = z.object({ id: controllerIdSchema });
