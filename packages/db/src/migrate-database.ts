@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+const MIGRATION_CONFIG = {
+  migrationsFolder: fileURLToPath(new URL('../migrations', import.meta.url)),
+};
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Identifies the schema that `migrateDatabase` creates. */
+export function getSchemaHash(): string {
+  return readMigrationFiles(MIGRATION_CONFIG).at(-1)?.hash ?? '';
+}
+
+/**
+ * Applies pending migrations. Concurrent callers wait for the first.
+ * Throws if a newer release has migrated the database.
+ */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  // A lost connection also rejects the current or the next query.
+  client.on('error', () => undefined);
+  await client.connect();
+  try {
+    // Ending the connection releases the lock.
+    await client.query("select pg_advisory_lock(hashtext('migration'))");
+    await migrate(drizzle(client), MIGRATION_CONFIG);
+    const knownCount = readMigrationFiles(MIGRATION_CONFIG).length;
+    const { rows } = await client.query(
+      'select id from drizzle.__drizzle_migrations'
+    );
+    if (rows.length > knownCount) {
+      throw new Error(
+        `The database has ${rows.length} migrations and this release has ${knownCount}: run a newer release`
+      );
+    }
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,79 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  bytea,
+  createTimestampColumn,
+  hasKeyLength,
+  hasNameLength,
+} from './columns.ts';
+
+/** A deleted account keeps only its id, which other owners' Activity refers to. */
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    displayName: text().notNull(),
+    needsDisplayName: boolean().notNull().default(true),
+    createdAt: createTimestampColumn().notNull(),
+    deletedAt: createTimestampColumn(),
+  },
+  (table) => [
+    check('users_display_name_length', hasNameLength(table.displayName, 40)),
+    check(
+      'users_email_until_deleted',
+      sql`(${table.email} is null) = (${table.deletedAt} is not null)`
+    ),
+  ]
+);
+
+/** One row per sign-in. The session ends when the device is revoked. */
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    publicKey: bytea().notNull(),
+    name: text().notNull(),
+    sessionTokenHash: bytea().unique('devices_session_token_hash_unique'),
+    createdAt: createTimestampColumn().notNull(),
+    revokedAt: createTimestampColumn(),
+  },
+  (table) => [
+    index('devices_user_index').on(table.userId),
+    check('devices_public_key_length', hasKeyLength(table.publicKey)),
+    check('devices_name_length', hasNameLength(table.name, 100)),
+    check(
+      'devices_session_until_revoked',
+      sql`(${table.sessionTokenHash} is null) = (${table.revokedAt} is not null)`
+    ),
+  ]
+);
+
+/** Both hashes are HMACs, since a plain hash of 6 digits is reversible. */
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: bytea().primaryKey(),
+  codeHash: bytea().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
+});
+
+/** Fixed-window counters that all server instances share. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  requestCount: integer().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
+});
+
+export type UserRow = typeof users.$inferSelect;
+export type DeviceRow = typeof devices.$inferSelect;

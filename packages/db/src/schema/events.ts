@@ -1,0 +1,87 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createTimestampColumn } from './columns.ts';
+import { gates } from './gates.ts';
+
+export const eventMethod = pgEnum('event_method', ['ble', 'internet', 'voice']);
+export const eventSource = pgEnum('event_source', ['phone', 'controller']);
+export const eventResult = pgEnum('event_result', [
+  'opened',
+  'denied',
+  'timeout',
+  'error',
+]);
+
+/**
+ * What a phone or a controller reported about an attempt. Activity shows one
+ * report per attempt: the one whose visibility interval contains the gate's
+ * `eventRevision`. Only that interval ever changes.
+ *
+ * `userId` and `shareId` have no foreign key, because a controller can report
+ * ids that a restored database does not contain.
+ */
+export const eventReports = pgTable(
+  'event_reports',
+  {
+    gateId: uuid()
+      .notNull()
+      .references(() => gates.id, { onDelete: 'cascade' }),
+    /** The nil UUID for a gap: opens that a controller's full log overwrote. */
+    userId: uuid().notNull(),
+    /** The attempt's requestId. */
+    id: uuid().notNull(),
+    source: eventSource().notNull(),
+    /** Part of the key, because a retry reuses the id of a failed attempt. */
+    result: eventResult().notNull(),
+    occurredAt: createTimestampColumn().notNull(),
+    /** Orders reports with the same `occurredAt`. */
+    sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Inclusive. */
+    visibleFrom: bigint({ mode: 'number' }).notNull().default(0),
+    /** Exclusive. Null while Activity shows this report. */
+    visibleUntil: bigint({ mode: 'number' }),
+    shareId: uuid(),
+    /** Null for a gap. */
+    method: eventMethod(),
+    count: integer().notNull().default(1),
+    userVerified: boolean().notNull().default(false),
+    reason: text(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'event_reports_pk',
+      columns: [
+        table.gateId,
+        table.userId,
+        table.id,
+        table.source,
+        table.result,
+      ],
+    }),
+    index('event_reports_time_index').on(
+      table.gateId,
+      table.occurredAt,
+      table.sequence
+    ),
+    index('event_reports_user_time_index').on(
+      table.gateId,
+      table.userId,
+      table.occurredAt,
+      table.sequence
+    ),
+    check('event_reports_count_positive', sql`${table.count} > 0`),
+  ]
+);
+
+export type EventReportRow = typeof eventReports.$inferSelect;

@@ -1,0 +1,114 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  foreignKey,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from './accounts.ts';
+import { createTimestampColumn, hasNameLength, isBetween } from './columns.ts';
+import { controllers } from './controllers.ts';
+
+export const PLACE_NAME_CONSTRAINT = 'places_name_unique';
+
+export const gateType = pgEnum('gate_type', ['gate', 'garage', 'door']);
+
+export const places = pgTable(
+  'places',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    sortOrder: integer().notNull(),
+  },
+  (table) => [
+    unique('places_id_owner_unique').on(table.id, table.ownerId),
+    uniqueIndex(PLACE_NAME_CONSTRAINT).on(
+      table.ownerId,
+      sql`lower(${table.name})`
+    ),
+    check('places_name_length', hasNameLength(table.name, 30)),
+  ]
+);
+
+/** A removed gate keeps its row until its controller has been reset. */
+export const gates = pgTable(
+  'gates',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    placeId: uuid(),
+    controllerId: text()
+      .notNull()
+      .references(() => controllers.id),
+    name: text().notNull(),
+    type: gateType().notNull(),
+    relayMs: integer().notNull(),
+    timeZone: text().notNull(),
+    guestBiometric: boolean().notNull().default(false),
+    /** The seq of the first policy with the current `guestBiometric`. */
+    guestBiometricSeq: integer().notNull().default(0),
+    /** Incremented by each transaction that stores event reports. */
+    eventRevision: bigint({ mode: 'number' }).notNull().default(0),
+    eventsCollectedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    removedAt: createTimestampColumn(),
+  },
+  (table) => [
+    foreignKey({
+      name: 'gates_place_of_owner',
+      columns: [table.placeId, table.ownerId],
+      foreignColumns: [places.id, places.ownerId],
+    }),
+    index('gates_owner_index').on(table.ownerId, table.placeId),
+    index('gates_controller_index').on(table.controllerId),
+    uniqueIndex('gates_one_per_controller')
+      .on(table.controllerId)
+      .where(sql`${table.removedAt} is null`),
+    check('gates_name_length', hasNameLength(table.name, 40)),
+    check('gates_relay_ms_range', isBetween(table.relayMs, 1000, 30_000)),
+    check(
+      'gates_place_until_removed',
+      sql`(${table.placeId} is null) = (${table.removedAt} is not null)`
+    ),
+  ]
+);
+
+/** A claim whose ticket was issued and whose receipt has not arrived. */
+export const pendingClaims = pgTable(
+  'pending_claims',
+  {
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    controllerId: text()
+      .notNull()
+      .references(() => controllers.id),
+    gateId: uuid().notNull().unique('pending_claims_gate_id_unique'),
+    placeId: uuid().references(() => places.id, { onDelete: 'set null' }),
+    /** Used when `placeId` is null. */
+    placeName: text().notNull(),
+    name: text().notNull(),
+    type: gateType().notNull(),
+    relayMs: integer().notNull(),
+    timeZone: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.controllerId] })]
+);
+
+export type PlaceRow = typeof places.$inferSelect;
+export type GateRow = typeof gates.$inferSelect;
+export type PendingClaimRow = typeof pendingClaims.$inferSelect;
