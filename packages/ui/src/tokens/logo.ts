@@ -1,15 +1,15 @@
 /**
- * SVG geometry of the logo: a post with a ball finial and a braced field gate.
+ * SVG geometry of the logo: a post that emits radio waves, and its field gate.
  * The `Logo` component and the generated app icons both draw it.
  */
 export const LOGO = {
   viewBoxSize: 64,
   cornerRadius: 15,
   /** Filled. */
-  postPath:
-    'M17.5 11.5a4.25 4.25 0 1 0 0 8.5a4.25 4.25 0 1 0 0-8.5z' +
-    'M15.5 22h4a2 2 0 0 1 2 2v26a2 2 0 0 1-2 2h-4a2 2 0 0 1-2-2V24a2 2 0 0 1 2-2z',
+  postPath: 'M13 25.5l4.5-4.5l4.5 4.5V51a1 1 0 0 1-1 1h-7a1 1 0 0 1-1-1z',
   /** Stroked, with round caps and joins. */
-  gatePath: 'M26 27h23.5v19H26zM26 36.5h23.5M26 46l23.5-19',
-  gateStrokeWidth: 3,
+  gatePath:
+    'M20 31.5h29.5v16H20M20 39.5h29.5M21 47.5l28.5-16' +
+    'M22 17.5a7.5 7.5 0 0 1 6.2 6.2M22.8 11.7a13.3 13.3 0 0 1 11.2 11.2',
+  gateStrokeWidth: 2.75,
 } as const;
