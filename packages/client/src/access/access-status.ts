@@ -1,0 +1,124 @@
+import type { Gate } from '@gatepost/api-schema';
+import {
+  evaluateAccess,
+  getUtcOffsetMinutes,
+  isBiometricRequiredForRole,
+  type AccessPolicy,
+} from '@gatepost/protocol';
+import type { AccessDenial } from '../open/open-outcome.ts';
+import type { GateCredentials } from '../state/client-state.ts';
+import { decodeCredentials, type CachedGrant } from './decode-credentials.ts';
+import { listEntitlements, type Entitlement } from './entitlements.ts';
+
+export interface AllowedAccess {
+  status: 'allowed';
+  needsBiometric: boolean;
+  /** Null if no cached grant is valid: only the server can then decide. */
+  grant: CachedGrant | null;
+}
+
+export type AccessStatus =
+  AllowedAccess | { status: 'denied'; denial: AccessDenial };
+
+function isCurrent(entitlement: Entitlement, timeMs: number): boolean {
+  return entitlement.startsAtMs <= timeMs && timeMs < entitlement.endsAtMs;
+}
+
+/** The gate list can be newer than the signed policy, or older. */
+function getNewestPolicy(
+  gate: Gate,
+  credentials: GateCredentials | undefined
+): AccessPolicy {
+  const { policy } = decodeCredentials(credentials);
+  if (policy && policy.seq >= gate.seq) return policy;
+  return {
+    seq: gate.seq,
+    guestBiometric: gate.guestBiometric,
+    isRemoved: false,
+    revocations: policy?.revocations ?? [],
+  };
+}
+
+/** Prefers access without a prompt, after access that works offline. */
+function rankAccess({ grant, needsBiometric }: AllowedAccess): number {
+  return (grant ? 0 : 2) + (needsBiometric ? 1 : 0);
+}
+
+/** Explains why the user's shares do not allow an open at `timeMs`. */
+export function describeTimeDenial(
+  gate: Gate,
+  credentials: GateCredentials | undefined,
+  timeMs: number
+): AccessDenial {
+  const entitlements = listEntitlements(gate, credentials);
+  const current = entitlements.filter((item) => isCurrent(item, timeMs));
+  if (current.length > 0) {
+    const accessWindow = current.find(({ grant }) => grant)?.grant
+      ?.accessWindow;
+    return {
+      reason: 'outside_window',
+      schedules: current.map(({ schedule }) => schedule),
+      timeZone: gate.timeZone,
+      utcOffsetMinutes: accessWindow
+        ? getUtcOffsetMinutes(accessWindow, timeMs)
+        : null,
+    };
+  }
+  const startTimesMs = entitlements
+    .map(({ startsAtMs }) => startsAtMs)
+    .filter((startsAtMs) => startsAtMs > timeMs);
+  return startTimesMs.length > 0
+    ? { reason: 'not_started', startsAtMs: Math.min(...startTimesMs) }
+    : { reason: 'share_ended' };
+}
+
+/** Whether the cached state allows an open at the server time `timeMs`. */
+export function getAccessStatus(
+  gate: Gate,
+  credentials: GateCredentials | undefined,
+  timeMs: number
+): AccessStatus {
+  const policy = getNewestPolicy(gate, credentials);
+  const current = listEntitlements(gate, credentials).filter((item) =>
+    isCurrent(item, timeMs)
+  );
+  const candidates: AllowedAccess[] = [];
+  let revokedCount = 0;
+
+  for (const { role, grant } of current) {
+    if (!grant || timeMs >= grant.accessWindow.notAfterMs) {
+      const needsBiometric = isBiometricRequiredForRole(
+        role,
+        policy.guestBiometric
+      );
+      candidates.push({ status: 'allowed', needsBiometric, grant: null });
+      continue;
+    }
+    // The grant of a started share begins before its issue. An earlier `timeMs`
+    // proves the phone's clock wrong, so the controller checks the window.
+    const isClockBehind = timeMs < grant.accessWindow.notBeforeMs;
+    const decision = evaluateAccess({
+      credential: isClockBehind ? { ...grant, accessWindow: null } : grant,
+      policy,
+      timeMs,
+      isClockSet: true,
+      userVerified: false,
+    });
+    if (decision.isAllowed || decision.reason === 'biometric_required') {
+      const needsBiometric = !decision.isAllowed;
+      candidates.push({ status: 'allowed', needsBiometric, grant });
+    } else if (decision.reason !== 'outside_window') {
+      revokedCount += 1;
+    }
+  }
+
+  const [bestAccess] = candidates.sort((a, b) => rankAccess(a) - rankAccess(b));
+  if (bestAccess) return bestAccess;
+  return {
+    status: 'denied',
+    denial:
+      revokedCount > 0 && revokedCount === current.length
+        ? { reason: 'access_revoked' }
+        : describeTimeDenial(gate, credentials, timeMs),
+  };
+}

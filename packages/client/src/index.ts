@@ -1,0 +1,15 @@
+export { getAccessStatus, type AccessStatus } from './access/access-status.ts';
+export {
+  getOfflineAccessWarning,
+  type OfflineAccessWarning,
+} from './access/offline-access.ts';
+export type * from './api/api-client.ts';
+export * from './api/api-error.ts';
+export type * from './bluetooth/bluetooth-central.ts';
+export type * from './claim/setup-result.ts';
+export * from './claim/wifi-schema.ts';
+export type * from './client.ts';
+export type * from './open/open-outcome.ts';
+export type * from './ports.ts';
+export type * from './state/client-state.ts';
+export * from './state/selectors.ts';
