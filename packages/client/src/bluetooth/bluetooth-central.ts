@@ -43,6 +43,13 @@ export interface BluetoothCentral {
    * restarts after an error and respects Android's limit on scan starts.
    */
   subscribeToScan(listener: (result: ScanResult) => void): () => void;
+  /**
+   * Android 11 and older cannot scan while the location switch is off, though
+   * they can still connect. Reports each change that a scan attempt reveals.
+   */
+  subscribeToLocationOff(
+    listener: (isLocationOff: boolean) => void
+  ): () => void;
   /** How long the current scan has run, or null while no scan is running. */
   getScanDurationMs(): number | null;
   /**

@@ -1,5 +1,5 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { base64urlnopad } from '@scure/base';
+import { base64, base64urlnopad } from '@scure/base';
 
 export { equalBytes as areBytesEqual } from '@noble/ciphers/utils.js';
 
@@ -7,6 +7,14 @@ export { equalBytes as areBytesEqual } from '@noble/ciphers/utils.js';
 export type RandomSource = (byteCount: number) => Uint8Array;
 
 export const UUID_BYTES = 16;
+
+export function encodeBase64(bytes: Uint8Array): string {
+  return base64.encode(bytes);
+}
+
+export function decodeBase64(text: string): Uint8Array {
+  return base64.decode(text);
+}
 
 export function encodeBase64Url(bytes: Uint8Array): string {
   return base64urlnopad.encode(bytes);
