@@ -10,4 +10,3 @@ export const MAX_EVENT_BATCHES_PER_UPLOAD = 20;
 export const MAX_BODY_BYTES = 512 * 1024;
 
 export const EVENT_PAGE_SIZE = 50;
-export const SHARE_TOKEN_BYTES = 32;

@@ -1,10 +1,11 @@
+import { SHARE_ROLES } from '@gatepost/protocol';
 import { z } from 'zod';
 import { FIELD_MESSAGES, shareLabelSchema } from './form-fields.ts';
 import { timestampSchema } from './wire-fields.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-export const shareRoleSchema = z.enum(['family', 'staff', 'guest']);
+export const shareRoleSchema = z.enum(SHARE_ROLES);
 export type ShareRole = z.infer<typeof shareRoleSchema>;
 
 /** What a share allows. A null field sets no limit. */

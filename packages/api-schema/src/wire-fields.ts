@@ -1,6 +1,11 @@
+import {
+  CONTROLLER_ID_PATTERN,
+  KEY_BYTES,
+  MAX_MESSAGE_BYTES,
+} from '@gatepost/protocol';
 import { z } from 'zod';
 
-const MAX_SIGNED_DOCUMENT_LENGTH = 96 * 1024;
+const MAX_SIGNED_DOCUMENT_LENGTH = Math.ceil((MAX_MESSAGE_BYTES * 4) / 3);
 
 export const uuidSchema = z.guid().toLowerCase();
 
@@ -14,7 +19,10 @@ export const timestampSchema = z.iso
 
 export const controllerIdSchema = z
   .string()
-  .regex(/^[\w-]{1,32}$/, 'must be 1 to 32 letters, digits, "-" or "_"');
+  .regex(
+    CONTROLLER_ID_PATTERN,
+    'must be 4 to 20 capital letters, digits or "-"'
+  );
 
 /** Unpadded base64url text of exactly `byteCount` bytes. */
 export function createBytesSchema(byteCount: number): z.ZodString {
@@ -34,7 +42,7 @@ function createBase64UrlSchema(): z.ZodString {
     );
 }
 
-export const publicKeySchema = createBytesSchema(32);
+export const publicKeySchema = createBytesSchema(KEY_BYTES);
 
 /** A signed document of `@gatepost/protocol`, in base64url. */
 export const signedDocumentSchema = createBase64UrlSchema()

@@ -88,7 +88,7 @@ CREATE TABLE "event_reports" (
 	"count" integer DEFAULT 1 NOT NULL,
 	"user_verified" boolean DEFAULT false NOT NULL,
 	"reason" text,
-	CONSTRAINT "event_reports_pk" PRIMARY KEY("gate_id","user_id","id","source","result"),
+	CONSTRAINT "event_reports_pk" PRIMARY KEY("gate_id","user_id","id","source","result","count"),
 	CONSTRAINT "event_reports_count_positive" CHECK ("event_reports"."count" > 0)
 );
 --> statement-breakpoint

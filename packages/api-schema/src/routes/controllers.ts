@@ -1,3 +1,4 @@
+import { MIN_RELAY_MS, NONCE_BYTES } from '@gatepost/protocol';
 import { z } from 'zod';
 import {
   gateNameSchema,
@@ -23,7 +24,7 @@ export const newGateSchema = z.object({
     .union([z.object({ id: uuidSchema }), z.object({ name: placeNameSchema })])
     .describe('A name selects the place of that name, or creates it.'),
   type: gateTypeSchema,
-  relayMs: relayMsSchema.default(1000),
+  relayMs: relayMsSchema.default(MIN_RELAY_MS),
   timeZone: timeZoneSchema,
 });
 export type NewGate = z.infer<typeof newGateSchema>;
@@ -80,7 +81,7 @@ export const controllerRoutes = {
     path: '/controllers/:id/time-token',
     auth: 'session',
     params: controllerParamsSchema,
-    body: z.object({ nonce: createBytesSchema(16) }),
+    body: z.object({ nonce: createBytesSchema(NONCE_BYTES) }),
     status: 200,
     response: z.object({ timeToken: signedDocumentSchema }),
   },

@@ -1,10 +1,11 @@
+import { OPEN_METHODS, OPEN_RESULTS } from '@gatepost/protocol';
 import { z } from 'zod';
 import { EVENT_PAGE_SIZE, MAX_EVENTS_PER_UPLOAD } from '../limits.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import { idParamsSchema, timestampSchema, uuidSchema } from '../wire-fields.ts';
 
-const methodSchema = z.enum(['ble', 'internet', 'voice']);
-const resultSchema = z.enum(['opened', 'denied', 'timeout', 'error']);
+const methodSchema = z.enum(OPEN_METHODS);
+const resultSchema = z.enum(OPEN_RESULTS);
 
 /** One item of `POST /events`. The user comes from the session. */
 export const phoneEventSchema = z.object({

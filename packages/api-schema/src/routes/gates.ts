@@ -1,3 +1,4 @@
+import { GATE_TYPES, ROLES, SIGNATURE_BYTES } from '@gatepost/protocol';
 import { z } from 'zod';
 import {
   gateNameSchema,
@@ -5,7 +6,7 @@ import {
   timeZoneSchema,
 } from '../form-fields.ts';
 import type { RouteDefinition } from '../route-definition.ts';
-import { shareLimitsSchema, shareRoleSchema } from '../share-limits.ts';
+import { shareLimitsSchema } from '../share-limits.ts';
 import {
   controllerIdSchema,
   createBytesSchema,
@@ -17,7 +18,7 @@ import {
 import { gatePolicySchema } from './grants.ts';
 import { placeSchema } from './places.ts';
 
-export const gateTypeSchema = z.enum(['gate', 'garage', 'door']);
+export const gateTypeSchema = z.enum(GATE_TYPES);
 
 export const gateSchema = z.object({
   id: uuidSchema,
@@ -31,7 +32,7 @@ export const gateSchema = z.object({
     .describe('Whether the controller has acknowledged guestBiometric.'),
   createdAt: timestampSchema,
   role: z
-    .enum(['owner', ...shareRoleSchema.options])
+    .enum(ROLES)
     .describe('For a member, the role of the first entry of shares.'),
   ownerName: z.string(),
   placeId: uuidSchema.nullable().describe('Null for a member.'),
@@ -114,7 +115,7 @@ export const gateRoutes = {
       method: z.enum(['internet', 'voice']),
       userVerified: z.boolean(),
       expiresAt: timestampSchema.describe('In server time, at most 8 s ahead.'),
-      signature: createBytesSchema(64),
+      signature: createBytesSchema(SIGNATURE_BYTES),
     }),
     status: 200,
     response: openResponseSchema,

@@ -1,3 +1,4 @@
+import { OPEN_METHODS, OPEN_RESULTS } from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -14,14 +15,9 @@ import {
 import { createTimestampColumn } from './columns.ts';
 import { gates } from './gates.ts';
 
-export const eventMethod = pgEnum('event_method', ['ble', 'internet', 'voice']);
+export const eventMethod = pgEnum('event_method', OPEN_METHODS);
 export const eventSource = pgEnum('event_source', ['phone', 'controller']);
-export const eventResult = pgEnum('event_result', [
-  'opened',
-  'denied',
-  'timeout',
-  'error',
-]);
+export const eventResult = pgEnum('event_result', OPEN_RESULTS);
 
 /**
  * What a phone or a controller reported about an attempt. Activity shows one
@@ -54,6 +50,7 @@ export const eventReports = pgTable(
     shareId: uuid(),
     /** Null for a gap. */
     method: eventMethod(),
+    /** Part of the key, because a controller reports an entry again as it grows. */
     count: integer().notNull().default(1),
     userVerified: boolean().notNull().default(false),
     reason: text(),
@@ -67,6 +64,7 @@ export const eventReports = pgTable(
         table.id,
         table.source,
         table.result,
+        table.count,
       ],
     }),
     index('event_reports_time_index').on(

@@ -1,3 +1,4 @@
+import { GATE_TYPES, MAX_RELAY_MS, MIN_RELAY_MS } from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -20,7 +21,7 @@ import { controllers } from './controllers.ts';
 
 export const PLACE_NAME_CONSTRAINT = 'places_name_unique';
 
-export const gateType = pgEnum('gate_type', ['gate', 'garage', 'door']);
+export const gateType = pgEnum('gate_type', GATE_TYPES);
 
 export const places = pgTable(
   'places',
@@ -79,7 +80,10 @@ export const gates = pgTable(
       .on(table.controllerId)
       .where(sql`${table.removedAt} is null`),
     check('gates_name_length', hasNameLength(table.name, 40)),
-    check('gates_relay_ms_range', isBetween(table.relayMs, 1000, 30_000)),
+    check(
+      'gates_relay_ms_range',
+      isBetween(table.relayMs, MIN_RELAY_MS, MAX_RELAY_MS)
+    ),
     check(
       'gates_place_until_removed',
       sql`(${table.placeId} is null) = (${table.removedAt} is not null)`

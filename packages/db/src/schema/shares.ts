@@ -1,3 +1,4 @@
+import { SHARE_ROLES } from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
 import {
   check,
@@ -19,7 +20,7 @@ import {
 } from './columns.ts';
 import { gates } from './gates.ts';
 
-export const shareRole = pgEnum('share_role', ['family', 'staff', 'guest']);
+export const shareRole = pgEnum('share_role', SHARE_ROLES);
 export const shareStatus = pgEnum('share_status', [
   'pending',
   'active',

@@ -1,0 +1,56 @@
+import {
+  MAX_BODY_BYTES,
+  ROUTE_NAMES,
+  ROUTES,
+  type RouteDefinition,
+  type RouteName,
+} from '@gatepost/api-schema';
+import express, {
+  type Express,
+  type Request,
+  type RequestHandler,
+} from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import { createApiError, createErrorHandler } from './errors.ts';
+
+interface AppOptions {
+  logger: Logger;
+  /** Runs before routing, and before the body is read. */
+  middleware: RequestHandler[];
+  /** Returns the response body, or throws. */
+  dispatchRequest: (name: RouteName, request: Request) => unknown;
+}
+
+/** Serves every route of the route table. */
+export function createApp({
+  logger,
+  middleware,
+  dispatchRequest,
+}: AppOptions): Express {
+  const app = express().disable('etag').disable('x-powered-by');
+  const parseJson = express.json({
+    limit: MAX_BODY_BYTES,
+    inflate: false,
+    strict: false,
+  });
+  app.use(helmet(), ...middleware);
+
+  for (const name of ROUTE_NAMES) {
+    const route: RouteDefinition = ROUTES[name];
+    const handleRequest: RequestHandler = async (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      const body = await dispatchRequest(name, request);
+      response.status(route.status);
+      if (route.response === undefined) response.end();
+      else if (route.contentType) response.type(route.contentType).send(body);
+      else response.json(body);
+    };
+    app[route.method](route.path, route.body ? [parseJson] : [], handleRequest);
+  }
+
+  app.use(() => {
+    throw createApiError('not_found', { message: 'There is no such route.' });
+  });
+  return app.use(createErrorHandler(logger));
+}
