@@ -11,8 +11,6 @@ export interface CatalogGate {
   name: string;
   /** `name`, qualified by its Place if another catalog gate has that name. */
   spokenName: string;
-  /** The gate's Place, or who shared the gate. */
-  placeName: string;
   isAllowedWhileLocked: boolean;
 }
 

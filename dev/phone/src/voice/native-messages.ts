@@ -6,7 +6,7 @@ export const NATIVE_MESSAGES = {
   emptyCatalog:
     'Sign in to Gatepost and add a gate to your voice assistant first.',
   unknownGate:
-    'I couldn’t find that gate. Check its name under Voice assistant in Gatepost.',
+    'I couldn’t find that gate. Say its name as it appears under Voice assistant in Gatepost.',
   whichGate: 'Which gate?',
   phoneLocked: 'Unlock your phone to open this gate.',
   timedOut:
