@@ -1,0 +1,76 @@
+import { MAX_RELAY_MS, MIN_RELAY_MS, SECOND_MS } from '@gatepost/protocol';
+import {
+  createThemedStyles,
+  FormField,
+  IconButton,
+  RADIUS,
+  SIZES,
+  Text,
+} from '@gatepost/ui';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+export interface RelayDurationFieldProps {
+  /** In milliseconds. */
+  value: number;
+  onChange: (relayMs: number) => void;
+}
+
+export function RelayDurationField({
+  value,
+  onChange,
+}: RelayDurationFieldProps): ReactElement {
+  const { t } = useTranslation('setup');
+  const styles = useStyles();
+
+  function formatDuration(relayMs: number): string {
+    return t('relay.seconds', { count: relayMs / SECOND_MS });
+  }
+
+  function changeDuration(deltaMs: number): void {
+    const relayMs = Math.min(
+      Math.max(value + deltaMs, MIN_RELAY_MS),
+      MAX_RELAY_MS
+    );
+    onChange(relayMs);
+    AccessibilityInfo.announceForAccessibility(formatDuration(relayMs));
+  }
+
+  return (
+    <FormField label={t('relay.label')} hint={t('relay.hint')}>
+      <View role="group" aria-label={t('relay.label')} style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label={t('relay.decrease')}
+          isDisabled={value <= MIN_RELAY_MS}
+          onPress={() => changeDuration(-SECOND_MS)}
+        />
+        <Text variant="bodyStrong" isCentered style={styles.value}>
+          {formatDuration(value)}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={t('relay.increase')}
+          isDisabled={value >= MAX_RELAY_MS}
+          onPress={() => changeDuration(SECOND_MS)}
+        />
+      </View>
+    </FormField>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.control,
+    borderWidth: 1,
+    borderColor: colors.borderInput,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  value: { flex: 1 },
+}));

@@ -1,0 +1,62 @@
+import type { WifiCredentials } from '@gatepost/protocol';
+import { IconButton } from '@gatepost/ui';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from './form-text-field.tsx';
+
+export interface WifiFieldsProps {
+  /** A form that validates with `wifiCredentialsSchema`. */
+  form: UseFormReturn<WifiCredentials, unknown, WifiCredentials>;
+  onSubmit: () => void;
+}
+
+// Every byte is significant, so the keyboard must not alter or store the text.
+const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+} as const;
+
+export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
+  const { t } = useTranslation('setup');
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  return (
+    <>
+      <FormTextField
+        {...VERBATIM_INPUT_PROPS}
+        control={form.control}
+        name="ssid"
+        label={t('wifi.ssidLabel')}
+        hint={t('wifi.ssidHint')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...VERBATIM_INPUT_PROPS}
+        control={form.control}
+        name="password"
+        label={t('wifi.passwordLabel')}
+        hint={t('wifi.passwordHint')}
+        secureTextEntry={!isPasswordVisible}
+        enterKeyHint="done"
+        onSubmitEditing={onSubmit}
+        trailing={
+          <IconButton
+            icon={isPasswordVisible ? EyeOff : Eye}
+            color="textSecondary"
+            label={t(
+              isPasswordVisible ? 'wifi.hidePassword' : 'wifi.showPassword'
+            )}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          />
+        }
+      />
+    </>
+  );
+}

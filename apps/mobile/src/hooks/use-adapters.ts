@@ -1,0 +1,6 @@
+import type { Adapters } from '../ports.ts';
+import { useRuntime } from '../runtime/runtime-context.ts';
+
+export function useAdapters(): Adapters {
+  return useRuntime().adapters;
+}

@@ -1,0 +1,6 @@
+import type { Client } from '@gatepost/client';
+import { useRuntime } from '../runtime/runtime-context.ts';
+
+export function useClient(): Client {
+  return useRuntime().client;
+}

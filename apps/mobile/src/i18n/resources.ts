@@ -1,0 +1,13 @@
+import { FIELD_MESSAGES } from '@gatepost/api-schema';
+import { WIFI_FIELD_MESSAGES } from '@gatepost/client';
+import { openStrings } from '../features/open/strings.ts';
+import { commonStrings } from './common-strings.ts';
+import { setupStrings } from './setup-strings.ts';
+
+/** The English text, by i18next namespace. */
+export const resources = {
+  common: commonStrings,
+  fields: { ...FIELD_MESSAGES, ...WIFI_FIELD_MESSAGES },
+  setup: setupStrings,
+  open: openStrings,
+} as const;
