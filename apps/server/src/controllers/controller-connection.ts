@@ -1,0 +1,107 @@
+import {
+  encodeServerMessage,
+  OPEN_COMMAND_FORMAT,
+  signDocument,
+  type OpenCommand,
+  type OpenResponse,
+  type PolicyAcknowledgement,
+  type ServerMessage,
+  type Verifier,
+} from '@gatepost/protocol';
+import type { WebSocket } from 'ws';
+import { isSocketOpen, sendFrame } from '../cluster/socket-monitor.ts';
+import type { ServerContext } from '../server-context.ts';
+
+/** The instance that holds the connection adds its nonce and signs. */
+export type UnboundCommand = Omit<OpenCommand, 'connectionNonce'>;
+
+export type CommandOutcome =
+  | OpenResponse
+  // The command did not leave the servers, so it caused no pulse.
+  | { type: 'not_sent' }
+  // No result arrived by the deadline; the command may have caused a pulse.
+  | { type: 'unanswered' };
+
+/** Commands that await their outcome, by id. */
+export interface PendingCommands {
+  lastId: number;
+  resolvers: Map<number, (outcome: CommandOutcome) => void>;
+}
+
+/** An authenticated controller's socket on this instance. */
+export interface ControllerConnection {
+  readonly socket: WebSocket;
+  readonly controllerId: string;
+  readonly verifier: Verifier;
+  readonly connectionNonce: Uint8Array;
+  /** Of two connections on any instances, the newer has the higher value. */
+  readonly connectionSeq: number;
+  readonly pendingCommands: PendingCommands;
+  /** The controller's latest statement of the policy that it enforces. */
+  acknowledgement: PolicyAcknowledgement;
+}
+
+export function createPendingCommands(): PendingCommands {
+  return { lastId: 0, resolvers: new Map() };
+}
+
+/** Allocates a command id, whose outcome is `unanswered` at `expiresAtMs`. */
+export function addPendingCommand(
+  { clock }: ServerContext,
+  pendingCommands: PendingCommands,
+  expiresAtMs: number
+): { id: number; outcome: Promise<CommandOutcome> } {
+  const id = ++pendingCommands.lastId;
+  const { promise, resolve } = Promise.withResolvers<CommandOutcome>();
+  const cancelTimer = clock.setTimer(
+    () => resolvePendingCommand(pendingCommands, id, { type: 'unanswered' }),
+    expiresAtMs - clock.getTimeMs()
+  );
+  pendingCommands.resolvers.set(id, (outcome) => {
+    cancelTimer();
+    resolve(outcome);
+  });
+  return { id, outcome: promise };
+}
+
+/** Ignores an `id` that is unknown or already resolved. */
+export function resolvePendingCommand(
+  { resolvers }: PendingCommands,
+  id: number,
+  outcome: CommandOutcome
+): void {
+  resolvers.get(id)?.(outcome);
+  resolvers.delete(id);
+}
+
+export function sendMessage(socket: WebSocket, message: ServerMessage): void {
+  sendFrame(socket, encodeServerMessage(message));
+}
+
+/** Sends `command` now or never: nothing waits for a later connection. */
+export async function sendCommand(
+  context: ServerContext,
+  connection: ControllerConnection | undefined,
+  command: UnboundCommand
+): Promise<CommandOutcome> {
+  const isExpired = context.clock.getTimeMs() >= command.expiresAtMs;
+  if (!connection || !isSocketOpen(connection.socket) || isExpired) {
+    return { type: 'not_sent' };
+  }
+  const { socket, pendingCommands, connectionNonce } = connection;
+  const { id, outcome } = addPendingCommand(
+    context,
+    pendingCommands,
+    command.expiresAtMs
+  );
+  sendMessage(socket, {
+    type: 'open',
+    commandId: id,
+    command: signDocument(
+      OPEN_COMMAND_FORMAT,
+      { ...command, connectionNonce },
+      context.signer
+    ),
+  });
+  return outcome;
+}
