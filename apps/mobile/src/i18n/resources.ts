@@ -1,6 +1,7 @@
 import { FIELD_MESSAGES } from '@gatepost/api-schema';
 import { WIFI_FIELD_MESSAGES } from '@gatepost/client';
 import { openStrings } from '../features/open/strings.ts';
+import { voiceStrings } from '../features/voice-assistant/strings.ts';
 import { commonStrings } from './common-strings.ts';
 import { setupStrings } from './setup-strings.ts';
 
@@ -10,4 +11,5 @@ export const resources = {
   fields: { ...FIELD_MESSAGES, ...WIFI_FIELD_MESSAGES },
   setup: setupStrings,
   open: openStrings,
+  voice: voiceStrings,
 } as const;

@@ -1,3 +1,5 @@
+import type { CatalogGate } from './voice-module.ts';
+
 const DECIMAL_DIGIT = /\p{Nd}/u;
 
 /** Unicode encodes each script's digits as consecutive runs of 0 to 9. */
@@ -26,4 +28,13 @@ export function normalizeGateName(name: string): string {
       .match(/[\p{L}\p{Mc}\p{N}]+/gu) ?? [];
   const hasLeadingArticle = words.length > 1 && words[0] === 'THE';
   return words.slice(hasLeadingArticle ? 1 : 0).join('');
+}
+
+/** Returns every gate that `name` can mean. */
+export function findGates(gates: CatalogGate[], name: string): CatalogGate[] {
+  const key = normalizeGateName(name);
+  if (key === '') return [];
+  return gates.filter((gate) =>
+    [gate.name, gate.spokenName].map(normalizeGateName).includes(key)
+  );
 }

@@ -1,3 +1,4 @@
+import { findGates } from '@gatepost/mobile/voice/gate-name';
 import {
   VOICE_TASK_NAME,
   type CatalogGate,
@@ -8,7 +9,7 @@ import {
 import type { Clock } from '@gatepost/protocol';
 import { createFakeRequestQueue } from './fake-request-queue.ts';
 import { NATIVE_MESSAGES } from './native-messages.ts';
-import { findGates, parsePhrase } from './spoken-phrase.ts';
+import { parsePhrase } from './spoken-phrase.ts';
 
 /** The native storage, which outlives the app's process. */
 export interface VoiceStorage {

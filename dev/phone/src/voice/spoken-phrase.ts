@@ -1,4 +1,3 @@
-import { normalizeGateName } from '@gatepost/mobile/voice/gate-name';
 import type { CatalogGate } from '@gatepost/mobile/voice/voice-module';
 
 const PHRASE_PATTERN =
@@ -12,13 +11,4 @@ export function formatPhrase(gate: CatalogGate): string {
 export function parsePhrase(phrase: string): string | null {
   const match = PHRASE_PATTERN.exec(phrase.trim().replace(/\s+/gu, ' '));
   return match?.groups?.name ?? null;
-}
-
-/** Stands in for `findGates` in GateName.swift and GateName.kt. */
-export function findGates(gates: CatalogGate[], name: string): CatalogGate[] {
-  const key = normalizeGateName(name);
-  if (key === '') return [];
-  return gates.filter((gate) =>
-    [gate.name, gate.spokenName].map(normalizeGateName).includes(key)
-  );
 }

@@ -1,0 +1,1 @@
+export { VoiceAssistantScreen as default } from '../../../features/voice-assistant/screens/voice-assistant-screen.tsx';

@@ -1,0 +1,90 @@
+import {
+  EmptyState,
+  ErrorState,
+  ScreenList,
+  SkeletonList,
+  SPACING,
+  Text,
+} from '@gatepost/ui';
+import { router } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DrawerScreen } from '../../../components/drawer-screen.tsx';
+import { useAdapters } from '../../../hooks/use-adapters.ts';
+import { useClientState } from '../../../hooks/use-client-state.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { buildGateCatalog } from '../../../voice/gate-catalog.ts';
+import { VoiceGateCard } from '../components/voice-gate-card.tsx';
+
+function EmptyGateList(): ReactElement {
+  const { t } = useTranslation(['voice', 'common']);
+  const client = useClient();
+  const { hasGateList, canLoad } = useClientState((state) => ({
+    hasGateList: state.hasGateList,
+    canLoad: state.isOnline && state.isServerReachable,
+  }));
+
+  if (hasGateList) {
+    return (
+      <EmptyState
+        icon={Mic}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={{
+          label: t('common:goToGates'),
+          onPress: () => router.navigate('/'),
+        }}
+      />
+    );
+  }
+  if (canLoad) return <SkeletonList label={t('common:loading')} />;
+  return (
+    <ErrorState
+      title={t('common:errors.serverUnreachable')}
+      message={t('list.loadFailedMessage')}
+      action={{
+        label: t('common:retry'),
+        onPress: () => void client.synchronizeState(),
+      }}
+    />
+  );
+}
+
+export function VoiceAssistantScreen(): ReactElement {
+  const { t } = useTranslation('voice');
+  const { platform } = useAdapters();
+  const client = useClient();
+  const gates = useClientState((state) => state.gates);
+  const voiceSettings = useClientState((state) => state.voiceSettings);
+  const catalog = buildGateCatalog({ gates, voiceSettings });
+  const introduction = (
+    <View style={styles.introduction}>
+      <Text color="textSecondary">{t(`${platform}.introduction`)}</Text>
+    </View>
+  );
+
+  return (
+    <DrawerScreen title={t('title')} isScrollable={false}>
+      <ScreenList
+        data={gates}
+        renderItem={({ item: gate }) => (
+          <VoiceGateCard
+            gate={gate}
+            spokenName={
+              catalog.find(({ gateId }) => gateId === gate.id)?.spokenName
+            }
+          />
+        )}
+        ListHeaderComponent={gates.length > 0 ? introduction : null}
+        ListEmptyComponent={EmptyGateList}
+        onRefresh={client.synchronizeState}
+      />
+    </DrawerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: SPACING[4] },
+});
