@@ -100,7 +100,9 @@ export const controllerRoutes = {
     }),
     status: 200,
     response: z.object({
-      eventAcknowledgement: signedDocumentSchema.optional(),
+      eventAcknowledgements: z
+        .array(signedDocumentSchema)
+        .describe('One per batch whose signature is valid.'),
     }),
   },
 } as const satisfies Record<string, RouteDefinition>;

@@ -1,0 +1,153 @@
+import type { PolicyAcknowledgement } from '@gatepost/protocol';
+import { createBatcher } from '../cluster/batcher.ts';
+import { CLOSE_CODES, isSocketOpen } from '../cluster/socket-monitor.ts';
+import type { TaskGroup } from '../cluster/task-group.ts';
+import type { ServerContext } from '../server-context.ts';
+import {
+  applyAcknowledgement,
+  joinStoredPolicies,
+} from './acknowledgements.ts';
+import {
+  sendMessage,
+  type ControllerConnection,
+} from './controller-connection.ts';
+import { storePresence } from './presence.ts';
+
+const MAX_CONNECTIONS_PER_BATCH = 200;
+
+/** This instance's controller connections, kept consistent with the database. */
+export interface ConnectionRegistry {
+  findConnection(controllerId: string): ControllerConnection | undefined;
+  addConnection(connection: ControllerConnection): void;
+  /** Closes the controller's connection unless it is newer than `connectionSeq`. */
+  closeReplacedConnection(controllerId: string, connectionSeq: number): void;
+  /** Sends the stored policy, if it is newer than the controller's. */
+  deliverPolicy(controllerId: string): void;
+  recordAcknowledgement(
+    connection: ControllerConnection,
+    acknowledgement: PolicyAcknowledgement
+  ): void;
+  /** Marks every connection for `retryFailedUpdates`. */
+  invalidateConnections(): void;
+  retryFailedUpdates(): Promise<void>;
+}
+
+export function createConnectionRegistry(
+  context: ServerContext,
+  instanceId: string,
+  tasks: TaskGroup
+): ConnectionRegistry {
+  const connections = new Map<string, ControllerConnection>();
+  /** Their presence or policy may be out of date. It includes closed ones. */
+  const staleConnections = new Set<ControllerConnection>();
+
+  /** Returns a batched `updateBatch` that never rejects. */
+  function createUpdater(
+    updateBatch: (batch: ControllerConnection[]) => Promise<void>,
+    failureMessage: string
+  ): (connection: ControllerConnection) => Promise<void> {
+    const batcher = createBatcher(
+      MAX_CONNECTIONS_PER_BATCH,
+      (batch: ControllerConnection[]) =>
+        updateBatch([...new Set(batch)]).catch((err: unknown) => {
+          for (const connection of batch) staleConnections.add(connection);
+          context.logger.warn({ err }, failureMessage);
+        })
+    );
+    return (connection) => tasks.trackTask(batcher.submitItem(connection));
+  }
+
+  function closeReplacedConnection(
+    controllerId: string,
+    connectionSeq: number
+  ): void {
+    const connection = connections.get(controllerId);
+    if (connection && connection.connectionSeq <= connectionSeq) {
+      closeAsReplaced(connection);
+    }
+  }
+
+  function closeAsReplaced({ socket }: ControllerConnection): void {
+    socket.close(CLOSE_CODES.replaced, 'replaced by a newer connection');
+  }
+
+  const updatePresence = createUpdater(async (batch) => {
+    const updatedIds = await storePresence(context, instanceId, batch);
+    for (const connection of batch) {
+      if (!updatedIds.has(connection.controllerId)) closeAsReplaced(connection);
+    }
+  }, 'presence could not be stored');
+
+  const sendPolicy = createUpdater(async (batch) => {
+    const entries = await joinStoredPolicies(context.database, batch);
+    for (const { socket, policy, acknowledgement } of entries) {
+      if (policy.seq <= acknowledgement.seq) continue;
+      sendMessage(socket, { type: 'policy', policy: policy.signedPolicy });
+    }
+  }, 'policies could not be sent');
+
+  // Its own queue, so that its commits do not delay a revocation.
+  const storeAcknowledgement = createUpdater(async (batch) => {
+    const entries = await joinStoredPolicies(context.database, batch);
+    for (const { policy, acknowledgement } of entries) {
+      await applyAcknowledgement(context, policy, acknowledgement);
+    }
+  }, 'acknowledgements could not be stored');
+
+  async function updateConnection(
+    connection: ControllerConnection
+  ): Promise<void> {
+    await Promise.all([
+      updatePresence(connection),
+      sendPolicy(connection),
+      storeAcknowledgement(connection),
+    ]);
+  }
+
+  return {
+    findConnection: (controllerId) => connections.get(controllerId),
+    closeReplacedConnection,
+
+    addConnection(connection) {
+      const { controllerId, connectionSeq, socket } = connection;
+      if (!isSocketOpen(socket)) return;
+      if ((connections.get(controllerId)?.connectionSeq ?? 0) > connectionSeq) {
+        return closeAsReplaced(connection);
+      }
+      closeReplacedConnection(controllerId, connectionSeq);
+      // Registered before its policy is read, so no notification is missed.
+      connections.set(controllerId, connection);
+      socket.on('close', () => {
+        if (connections.get(controllerId) !== connection) return;
+        connections.delete(controllerId);
+        void updatePresence(connection);
+      });
+      void updateConnection(connection);
+    },
+
+    deliverPolicy(controllerId) {
+      const connection = connections.get(controllerId);
+      if (connection) void sendPolicy(connection);
+    },
+
+    recordAcknowledgement(connection, acknowledgement) {
+      connection.acknowledgement = acknowledgement;
+      void storeAcknowledgement(connection);
+    },
+
+    invalidateConnections() {
+      connections.forEach((connection) => staleConnections.add(connection));
+    },
+
+    async retryFailedUpdates() {
+      // A closed connection that a local one replaced has nothing to report.
+      const retriedConnections = [...staleConnections].filter(
+        (connection) =>
+          (connections.get(connection.controllerId) ?? connection) ===
+          connection
+      );
+      staleConnections.clear();
+      await Promise.all(retriedConnections.map(updateConnection));
+    },
+  };
+}

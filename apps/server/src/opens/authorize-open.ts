@@ -1,0 +1,74 @@
+import {
+  ACCESS_DENIAL_REASONS,
+  evaluateAccess,
+  type AccessDenialReason,
+  type InternetRequest,
+} from '@gatepost/protocol';
+import type { UnboundCommand } from '../controllers/controller-connection.ts';
+import { createCredential } from '../grants/create-credential.ts';
+import type { OpenState } from './open-statements.ts';
+
+/** The state of a gate that the user owns, or holds or held a share of. */
+export type KnownGateState = OpenState & { gate: object; controller: object };
+
+export interface Authorization {
+  command: UnboundCommand;
+  /** Null if `command` may be sent. */
+  denialReason: AccessDenialReason | null;
+}
+
+export function isGateKnownToUser(state: OpenState): state is KnownGateState {
+  const { gate, controller, device, shares } = state;
+  return (
+    gate !== null &&
+    controller !== null &&
+    (gate.ownerId === device.userId || shares.length > 0)
+  );
+}
+
+/** `evaluateAccess` checks in this order, so a later reason is closer to access. */
+function rankAuthorization({ denialReason }: Authorization): number {
+  return denialReason ? ACCESS_DENIAL_REASONS.indexOf(denialReason) : Infinity;
+}
+
+/** Evaluates each of the user's shares, and returns the most permissive result. */
+export function authorizeOpen(
+  { device, gate, controller, shares }: KnownGateState,
+  request: InternetRequest,
+  timeMs: number
+): Authorization {
+  const { id: controllerId, revocationSeq: seq } = controller;
+  const { id: deviceId, userId } = device;
+  const policy = {
+    seq,
+    guestBiometric: gate.guestBiometric,
+    isRemoved: gate.removedAt !== null,
+    revocations: shares.filter(({ status }) => status === 'revoked'),
+  };
+
+  return (gate.ownerId === userId ? [null] : shares)
+    .map((share): Authorization => {
+      const credential = createCredential({
+        gate,
+        share,
+        deviceId,
+        seq,
+        timeMs,
+      });
+      const decision = evaluateAccess({
+        credential,
+        policy,
+        timeMs,
+        isClockSet: true,
+        userVerified: request.userVerified,
+      });
+      const { accessWindow, ...identity } = credential;
+      return {
+        command: { ...request, ...identity, controllerId, userId },
+        denialReason: decision.isAllowed ? null : decision.reason,
+      };
+    })
+    .reduce((best, candidate) =>
+      rankAuthorization(candidate) > rankAuthorization(best) ? candidate : best
+    );
+}
