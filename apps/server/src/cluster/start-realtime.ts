@@ -5,6 +5,7 @@ import { CONTROLLER_SOCKET_PATH } from '@gatepost/protocol';
 import { eq, sql } from 'drizzle-orm';
 import { createConnectionRegistry } from '../controllers/connection-registry.ts';
 import { createControllerProtocol } from '../controllers/controller-socket.ts';
+import { removeInstances } from '../controllers/presence.ts';
 import {
   createTimeToken,
   uploadControllerReports,
