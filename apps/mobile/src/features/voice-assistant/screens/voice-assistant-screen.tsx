@@ -77,7 +77,7 @@ export function VoiceAssistantScreen(): ReactElement {
             }
           />
         )}
-        ListHeaderComponent={gates.length > 0 ? introduction : null}
+        ListHeaderComponent={gates.length > 0 ? introduction : undefined}
         ListEmptyComponent={EmptyGateList}
         onRefresh={client.synchronizeState}
       />
