@@ -71,7 +71,7 @@ export type DateTimePicker =
       openDialog(options: DateTimeDialogOptions): Promise<Date | null>;
     };
 
-export type SettingsPage = 'app' | 'bluetooth' | 'biometrics';
+export type SettingsPage = 'app' | 'bluetooth' | 'location' | 'biometrics';
 
 export interface Linking {
   /** Reports the URL that launched the app, if any, then each later one. */

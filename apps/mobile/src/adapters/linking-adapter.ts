@@ -13,6 +13,7 @@ export type LinkingLibrary = Pick<
 
 const ANDROID_SETTINGS_ACTIONS = {
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
   // BIOMETRIC_ENROLL exists only from Android 11.
   biometrics: 'android.settings.SECURITY_SETTINGS',
 } satisfies Partial<Record<SettingsPage, string>>;

@@ -1,5 +1,6 @@
 export const commonStrings = {
   appName: 'Gatepost',
+  unknownPhone: 'Phone',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -19,15 +20,67 @@ export const commonStrings = {
     online: 'Online',
     unreachable: 'Unreachable',
   },
+  connection: {
+    offline: "You're offline",
+    bluetoothAvailable: 'Nearby gates still open over Bluetooth.',
+  },
+  bluetooth: {
+    undetermined: {
+      title: 'Open gates with no signal',
+      message: 'With Bluetooth, a nearby gate opens without the internet.',
+      action: 'Allow Bluetooth',
+    },
+    denied: {
+      title: "Bluetooth isn't allowed",
+      message: 'Gates open only over the internet until you allow it.',
+      action: 'Allow in Settings',
+    },
+    off: {
+      title: 'Bluetooth is off',
+      message: 'Gates open only over the internet until you turn it on.',
+      action: 'Bluetooth settings',
+    },
+    location_off: {
+      title: 'Turn on Location to find nearby gates',
+      message:
+        'This phone needs it for Bluetooth. Gatepost never reads where you are.',
+      action: 'Location settings',
+    },
+    unsupported: {
+      title: 'This phone has no Bluetooth',
+      message: 'Gates open only over the internet.',
+    },
+  },
+  notices: {
+    faceRequired: 'Confirm with face recognition',
+    offlineAccessExpiring:
+      'Offline access ends {{time}}. Go online to renew it.',
+    offlineAccessExpired: 'Offline access has expired. Go online to renew it.',
+  },
   errors: {
     serverUnreachable: "Can't reach the server",
     unexpected: 'Something went wrong. Try again.',
     settingsUnavailable:
       "Couldn't open Settings. Open it from your home screen.",
   },
+  connection: {
+    offlineTitle: "You're offline",
+    loadsWhenOnline: "This loads as soon as you're back online.",
+    checkConnection: 'Check your connection and try again.',
+    loadFailed: "Couldn't load this",
+    offlineStale: "You're offline. This may be out of date.",
+    offlineEdit: "You're offline. Changes need the internet.",
+    refreshFailed: "Couldn't refresh. This may be out of date.",
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: "What you entered hasn't been saved.",
+    keepEditing: 'Keep editing',
+    confirm: 'Discard',
+  },
   notFound: {
-    title: 'Nothing to show here',
-    message: 'The link may be incomplete. Ask for it to be sent again.',
+    title: "This link doesn't work",
+    message: 'It may be incomplete. Ask for it to be sent again.',
   },
   gateUnavailable: {
     title: "This gate isn't available",
@@ -64,6 +117,8 @@ export const commonStrings = {
     /** date-fns format patterns. */
     patterns: {
       time: 'HH:mm',
+      weekdayDate: 'EEE d MMM',
+      fullDate: 'd MMM yyyy',
       weekdayDateTime: 'EEE d MMM, HH:mm',
       fullDateTime: 'd MMM yyyy, HH:mm',
     },

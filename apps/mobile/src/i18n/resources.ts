@@ -1,5 +1,9 @@
 import { FIELD_MESSAGES } from '@gatepost/api-schema';
 import { WIFI_FIELD_MESSAGES } from '@gatepost/client';
+import { addGateStrings } from '../features/add-gate/strings.ts';
+import { gateDetailStrings } from '../features/gate-detail/strings.ts';
+import { placesStrings } from '../features/places/strings.ts';
+import { signInStrings } from '../features/sign-in/strings.ts';
 import { openStrings } from '../features/open/strings.ts';
 import { voiceStrings } from '../features/voice-assistant/strings.ts';
 import { commonStrings } from './common-strings.ts';
@@ -11,5 +15,9 @@ export const resources = {
   fields: { ...FIELD_MESSAGES, ...WIFI_FIELD_MESSAGES },
   setup: setupStrings,
   open: openStrings,
+  addGate: addGateStrings,
+  gateDetail: gateDetailStrings,
+  places: placesStrings,
+  signIn: signInStrings,
   voice: voiceStrings,
 } as const;

@@ -5,18 +5,21 @@ import { i18n } from '../i18n/i18n.ts';
 
 const DAY_KEYS = ['yesterday', 'today', 'tomorrow'] as const;
 
-/** Formats `timeMs` in the phone's zone: "today, 14:05" or "Mon 3 Feb, 14:05". */
+/**
+ * Returns "today, 14:05" or "Mon 3 Feb, 14:05". Timestamps are formatted in the
+ * phone's zone.
+ */
 export function formatRelativeTime(
-  timeMs: number,
-  currentTimeMs: number
+  date: Date | number,
+  currentDate: Date | number
 ): string {
-  const dayKey = DAY_KEYS[differenceInCalendarDays(timeMs, currentTimeMs) + 1];
+  const dayKey = DAY_KEYS[differenceInCalendarDays(date, currentDate) + 1];
   if (dayKey) {
-    const time = format(timeMs, i18n.t('time.patterns.time'));
+    const time = format(date, i18n.t('time.patterns.time'));
     return i18n.t(`time.${dayKey}`, { time });
   }
-  const patternKey = isSameYear(timeMs, currentTimeMs)
+  const patternKey = isSameYear(date, currentDate)
     ? 'weekdayDateTime'
     : 'fullDateTime';
-  return format(timeMs, i18n.t(`time.patterns.${patternKey}`));
+  return format(date, i18n.t(`time.patterns.${patternKey}`));
 }

@@ -138,7 +138,6 @@ export const openStrings = {
   open: 'Open',
   openGate: 'Open {{gateName}}',
   prompt: "Confirm it's you to open {{gateName}}",
-  allowBluetooth: 'Allow Bluetooth',
   stages: {
     checking: 'Checking access',
     biometric: "Confirm it's you",

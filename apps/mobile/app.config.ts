@@ -1,0 +1,115 @@
+import { SHARE_LINK_PATH } from '@gatepost/api-schema';
+import { THEMES } from '@gatepost/ui/tokens';
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.gatepost.app';
+/** A reserved domain, for checks that bundle the app without installing it. */
+const PLACEHOLDER_SERVER_URL = 'https://gatepost.example';
+const FACE_ID_PERMISSION =
+  "A gate's owner can ask you to confirm it's you before the gate opens.";
+
+function readServerUrl(): URL {
+  const isInstallable = process.env.EAS_BUILD !== undefined;
+  const value =
+    process.env.EXPO_PUBLIC_SERVER_URL ??
+    (isInstallable ? '' : PLACEHOLDER_SERVER_URL);
+  const url = URL.parse(value);
+  if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
+    throw new Error(
+      `EXPO_PUBLIC_SERVER_URL must be the server's PUBLIC_URL, an https origin; received "${value}"`
+    );
+  }
+  return url;
+}
+
+const serverUrl = readServerUrl();
+const { light, dark } = THEMES;
+
+const config: ExpoConfig = {
+  name: 'Gatepost',
+  slug: 'gatepost',
+  scheme: 'gatepost',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: light.colors.accent,
+  extra: { serverUrl: serverUrl.origin },
+  updates: { enabled: false },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
+    associatedDomains: [`applinks:${serverUrl.host}`],
+    privacyManifests: { NSPrivacyTracking: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: light.colors.logoBackground,
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: {
+          scheme: 'https',
+          host: serverUrl.hostname,
+          path: SHARE_LINK_PATH,
+        },
+      },
+    ],
+    blockedPermissions: [
+      'com.google.android.gms.permission.AD_ID',
+      'android.permission.CAMERA',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-background-task',
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Gatepost uses the camera to scan the QR code of a shared gate.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: light.colors.background,
+        dark: {
+          image: './assets/splash-icon.png',
+          backgroundColor: dark.colors.background,
+        },
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Gatepost uses Bluetooth to set up your gates and to open them with no signal.',
+      },
+    ],
+    ['./plugins/with-voice-assistant.ts', { isAppFunctionEnabled: false }],
+  ],
+};
+
+export default config;

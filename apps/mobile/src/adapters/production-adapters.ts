@@ -1,0 +1,75 @@
+import { systemClock } from '@gatepost/protocol/system-clock';
+import * as dateTimePicker from '@react-native-community/datetimepicker';
+import netInfo from '@react-native-community/netinfo';
+import { requireNativeModule } from 'expo';
+import * as backgroundTask from 'expo-background-task';
+import * as clipboard from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { getRandomValues } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import * as haptics from 'expo-haptics';
+import * as linking from 'expo-linking';
+import * as localAuthentication from 'expo-local-authentication';
+import * as secureStore from 'expo-secure-store';
+import * as sqlite from 'expo-sqlite';
+import keyValueStore from 'expo-sqlite/kv-store';
+import * as taskManager from 'expo-task-manager';
+import {
+  AppRegistry,
+  AppState,
+  PermissionsAndroid,
+  Platform,
+  Share,
+} from 'react-native';
+import { BleManager } from 'react-native-ble-plx';
+import { z } from 'zod';
+import { i18n } from '../i18n/i18n.ts';
+import type { Adapters } from '../ports.ts';
+import { VOICE_MODULE_NAME, type VoiceModule } from '../voice/voice-module.ts';
+import { createBluetoothAdapter } from './bluetooth/create-bluetooth-adapter.ts';
+// Without an extension, Metro selects camera-library.android.ts for Android.
+import { cameraLibrary } from './camera-library';
+import { createAdapters } from './create-adapters.ts';
+
+const appConfigSchema = z.object({
+  version: z.string(),
+  extra: z.object({ serverUrl: z.string() }),
+});
+
+export function createProductionAdapters(): Adapters {
+  const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
+  return createAdapters({
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+    serverUrl: extra.serverUrl,
+    appVersion: version,
+    deviceName: modelName ?? i18n.t('unknownPhone'),
+    clock: systemClock,
+    bluetooth: createBluetoothAdapter(
+      {
+        createManager: () => new BleManager(),
+        androidPermissions: PermissionsAndroid,
+        androidApiLevel: Platform.OS === 'android' ? Platform.Version : null,
+        keyValueStore,
+      },
+      systemClock
+    ),
+    voiceModule: requireNativeModule<VoiceModule>(VOICE_MODULE_NAME),
+    headlessTaskRegistry: AppRegistry,
+    libraries: {
+      appState: AppState,
+      backgroundTask,
+      camera: cameraLibrary,
+      clipboard,
+      crypto: { getRandomValues },
+      dateTimePicker,
+      haptics,
+      linking,
+      localAuthentication,
+      netInfo,
+      secureStore,
+      share: Share,
+      sqlite,
+      taskManager,
+    },
+  });
+}

@@ -1,0 +1,75 @@
+import { getLinkStatus } from '@gatepost/client';
+import { Card, CardHeader, RADIUS, SPACING, Touchable } from '@gatepost/ui';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GateNotices } from '../../../components/gate-notices.tsx';
+import type { GateProps } from '../../../components/gate-route.tsx';
+import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
+import { LinkBadge } from '../../../components/link-badge.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
+import { GateOpenButton } from '../../open/components/gate-open-button.tsx';
+
+/** With less width than this at the default text size, Open wraps below. */
+const MIN_SUMMARY_WIDTH = 160;
+
+export const GateCard = memo(function GateCard({
+  gate,
+}: GateProps): ReactElement {
+  const { t } = useTranslation(['places', 'common']);
+  const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
+  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Card role="group" aria-label={gate.name}>
+      <View style={styles.row}>
+        <Touchable
+          role="link"
+          aria-label={gate.name}
+          accessibilityHint={t('cardHint', {
+            linkStatus: t(`common:linkStatus.${linkStatus}`),
+          })}
+          hitSlop={{ top: SPACING[4], bottom: SPACING[4] }}
+          onPress={() => router.navigate(`/gates/${gate.id}`)}
+          style={[styles.summary, { flexBasis }]}
+        >
+          <CardHeader
+            icon={GATE_TYPE_ICONS[gate.type]}
+            tone="neutral"
+            title={gate.name}
+            description={
+              gate.role === 'owner'
+                ? undefined
+                : t('common:sharedBy', { ownerName: gate.ownerName })
+            }
+          >
+            <View style={styles.badge}>
+              <LinkBadge status={linkStatus} />
+            </View>
+          </CardHeader>
+        </Touchable>
+        <GateOpenButton gate={gate} />
+      </View>
+      <GateNotices gate={gate} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING[3],
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  badge: { marginTop: SPACING[1] },
+});

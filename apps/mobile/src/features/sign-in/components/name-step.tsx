@@ -1,0 +1,46 @@
+import { ROUTES } from '@gatepost/api-schema';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/form-text-field.tsx';
+import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { getRefusalMessage, SignInStep } from './sign-in-step.tsx';
+
+export function NameStep(): ReactElement {
+  const { t } = useTranslation(['signIn', 'common']);
+  const form = useForm({
+    resolver: zodResolver(ROUTES.updateAccount.body),
+    defaultValues: { displayName: '' },
+  });
+  const update = useApiMutation('updateAccount');
+
+  function submitForm(): void {
+    void form.handleSubmit((body) => update.mutate({ body }))();
+  }
+
+  return (
+    <SignInStep
+      title={t('name.title')}
+      message={t('name.message')}
+      error={update.error}
+      submitAction={{
+        label: t('common:continue'),
+        isBusy: update.isPending,
+        onPress: submitForm,
+      }}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('name.label')}
+        error={getRefusalMessage(update.error)}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </SignInStep>
+  );
+}

@@ -1,0 +1,30 @@
+export const signInStrings = {
+  email: {
+    title: 'Sign in to Gatepost',
+    message:
+      "Open your gates from your phone. We'll e-mail you a code, whether or not you have an account yet.",
+    label: 'E-mail',
+    placeholder: 'name@example.com',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: 'Code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
+  name: {
+    title: "What's your name?",
+    message: 'People see it when you share a gate with them, or accept theirs.',
+    label: 'Your name',
+  },
+  heldShare: 'Someone shared a gate with you. Sign in to see it.',
+  signOutCauses: {
+    session_ended:
+      'This phone was signed out. Sign in again to get your gates back.',
+    credentials_lost:
+      'This phone no longer has its key. Sign in again to get your gates back.',
+  },
+} as const;
