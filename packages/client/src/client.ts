@@ -76,5 +76,5 @@ export interface Client {
   ) => Promise<void>;
 
   /** Stops timers, sockets and connections. Stored data stays intact. */
-  stopClient: () => Promise<void>;
+  stopClient: () => void;
 }

@@ -68,7 +68,11 @@ export function describeTimeDenial(
     .map(({ startsAtMs }) => startsAtMs)
     .filter((startsAtMs) => startsAtMs > timeMs);
   return startTimesMs.length > 0
-    ? { reason: 'not_started', startsAtMs: Math.min(...startTimesMs) }
+    ? {
+        reason: 'not_started',
+        startsAtMs: Math.min(...startTimesMs),
+        timeZone: gate.timeZone,
+      }
     : { reason: 'share_ended' };
 }
 

@@ -42,3 +42,10 @@ export function decodeCredentials(
   }
   return decoded;
 }
+
+export function findOwnerGrant(
+  credentials: GateCredentials | undefined
+): CachedGrant | null {
+  const { grants } = decodeCredentials(credentials);
+  return grants.find(({ role }) => role === 'owner') ?? null;
+}

@@ -1,5 +1,9 @@
 import type { Gate } from '@gatepost/api-schema';
-import { DAY_MS, GRANT_REFRESH_AGE_MS } from '@gatepost/protocol';
+import {
+  DAY_MS,
+  GRANT_BACKDATE_MS,
+  GRANT_REFRESH_AGE_MS,
+} from '@gatepost/protocol';
 import type { GateCredentials } from '../state/client-state.ts';
 import { listEntitlements } from './entitlements.ts';
 
@@ -39,7 +43,8 @@ export function needsGrantRefresh(
     !credentials ||
     // A database restore can lower `seq`.
     credentials.seq !== gate.seq ||
-    timeMs < credentials.refreshedAtMs ||
+    // The server's clock was set back, so the grants have not started.
+    timeMs < credentials.refreshedAtMs - GRANT_BACKDATE_MS ||
     timeMs - credentials.refreshedAtMs >= GRANT_REFRESH_AGE_MS ||
     listEntitlements(gate, credentials).some(({ grant }) => !grant)
   );

@@ -1,6 +1,7 @@
 import type { RouteInput, RouteName, RouteOutput } from '@gatepost/api-schema';
 
 export interface RequestOptions {
+  /** The request must reject with kind `timeout` after this time. */
   timeoutMs?: number;
 }
 

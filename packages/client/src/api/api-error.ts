@@ -31,3 +31,13 @@ export class ApiError extends Error {
     this.serverTimeMs = fields.serverTimeMs;
   }
 }
+
+/** Whether the server would refuse the same request again. */
+export function isPermanentRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.kind === 'refused' &&
+    error.code !== 'rate_limited' &&
+    (error.status ?? 500) < 500
+  );
+}

@@ -15,6 +15,8 @@ export interface ClaimTarget {
   peripheralId: string;
   controllerId: string;
   encryptionPublicKey: string;
+  /** False when resuming a claim that the controller stored: it shows no code. */
+  needsSetupCode: boolean;
 }
 
 /** `unconfirmed`: the controller stored the credentials, but no result arrived. */
@@ -49,7 +51,7 @@ export interface ClaimSuccess {
 
 export type IdentifyResult =
   | { status: 'identified'; target: ClaimTarget }
-  /** The user's interrupted claim is now complete, or the gate already exists. */
+  /** The controller is already one of the user's gates. */
   | ClaimSuccess
   | SetupFailure;
 

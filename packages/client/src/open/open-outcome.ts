@@ -13,7 +13,7 @@ export type AccessDenial =
       /** The gate's offset now, east positive; null if no grant states it. */
       utcOffsetMinutes: number | null;
     }
-  | { reason: 'not_started'; startsAtMs: number }
+  | { reason: 'not_started'; startsAtMs: number; timeZone: string }
   | { reason: 'share_ended' | 'access_revoked' };
 
 export type PlainFailureReason =
@@ -81,3 +81,13 @@ export type OpenAttempt = { gateId: string; gateName: string } & (
 );
 
 export type OpenStage = OpenAttempt['stage'];
+
+export function createOpenFailure(
+  cause: OpenFailureCause | PlainFailureReason | 'access_revoked'
+): OpenFailure {
+  return {
+    ...(typeof cause === 'string' ? { reason: cause } : cause),
+    status: 'failed',
+    mayHaveOpened: false,
+  };
+}

@@ -56,6 +56,8 @@ export interface ClientState {
   /** False after a request got no answer from the server, until one does. */
   isServerReachable: boolean;
   bluetoothState: BluetoothState;
+  /** Android 11 and older cannot scan while the location switch is off. */
+  isLocationOff: boolean;
   nearbyGateIds: readonly string[];
   /** Strongest first. Empty unless `startDiscovery` is running. */
   discoveredControllers: readonly DiscoveredController[];

@@ -10,11 +10,19 @@ export function findGate(
   return state.gates.find(({ id }) => id === gateId);
 }
 
+export function isReachableOverInternet(
+  state: ClientState,
+  gateId: string
+): boolean {
+  return (
+    state.isOnline &&
+    state.isServerReachable &&
+    findGate(state, gateId)?.online === true
+  );
+}
+
 /** The transport that an open would use now. */
 export function getLinkStatus(state: ClientState, gateId: string): LinkStatus {
   if (state.nearbyGateIds.includes(gateId)) return 'nearby';
-  const canUseInternet = state.isOnline && state.isServerReachable;
-  return canUseInternet && findGate(state, gateId)?.online
-    ? 'online'
-    : 'unreachable';
+  return isReachableOverInternet(state, gateId) ? 'online' : 'unreachable';
 }

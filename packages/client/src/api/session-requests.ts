@@ -1,0 +1,63 @@
+import type { ClientDependencies } from '../ports.ts';
+import type { StateContainer } from '../state/state-container.ts';
+import type { SendRequest } from './api-client.ts';
+import { ApiError } from './api-error.ts';
+import type { ServerClock } from './server-clock.ts';
+
+/** @throws An `unreachable` `ApiError` if the phone has no network. */
+export function assertOnline(state: Pick<StateContainer, 'getState'>): void {
+  if (!state.getState().isOnline) {
+    throw new ApiError({ kind: 'unreachable', message: 'isOnline is false' });
+  }
+}
+
+function readServerTimeMs(output: unknown): number | undefined {
+  const serverTime = (output as { serverTime?: string } | undefined)
+    ?.serverTime;
+  return serverTime === undefined ? undefined : Date.parse(serverTime);
+}
+
+/** Wraps `api` to learn the server's time, reachability and session state. */
+export function createSessionRequestSender(
+  options: Pick<ClientDependencies, 'api' | 'clock'> & {
+    state: Pick<StateContainer, 'getState' | 'setState'>;
+    serverClock: ServerClock;
+    isActive: () => boolean;
+    onSessionEnded: () => Promise<void>;
+  }
+): SendRequest {
+  const { api, clock, state, serverClock, isActive, onSessionEnded } = options;
+
+  return async (name, input, requestOptions) => {
+    assertOnline(state);
+    if (!isActive()) {
+      // `api` may already hold the next account's token.
+      const message = `${name} was called after its session stopped`;
+      throw new ApiError({ kind: 'unreachable', message });
+    }
+    const sentAtMs = clock.getMonotonicMs();
+    function recordServerTime(serverTimeMs: number | undefined): void {
+      if (serverTimeMs === undefined) return;
+      serverClock.recordSample(serverTimeMs, clock.getMonotonicMs() - sentAtMs);
+    }
+
+    try {
+      const output = await api.sendRequest(name, input, requestOptions);
+      recordServerTime(readServerTimeMs(output));
+      state.setState({ isServerReachable: true });
+      return output;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      recordServerTime(error.serverTimeMs);
+      // The server holds an open until its deadline when the controller is silent.
+      if (name !== 'openGate' || error.kind !== 'timeout') {
+        state.setState({
+          isServerReachable:
+            error.kind === 'refused' && error.code !== 'service_unavailable',
+        });
+      }
+      if (error.code === 'session_ended' && isActive()) await onSessionEnded();
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,13 @@
+export type EnqueueTask = <Result>(
+  task: () => Promise<Result>
+) => Promise<Result>;
+
+/** Each task starts when the one before it has resolved or rejected. */
+export function createSerialQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

@@ -1,0 +1,21 @@
+import type { ByGateId } from './client-state.ts';
+
+export function filterByGateId<Value>(
+  values: ByGateId<Value>,
+  isKept: (gateId: string) => boolean
+): ByGateId<Value> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([gateId]) => isKept(gateId))
+  );
+}
+
+/** Returns a copy of `values`. A null `value` removes the entry. */
+export function replaceEntry<Value>(
+  values: ByGateId<Value>,
+  gateId: string,
+  value: NoInfer<Value> | null
+): ByGateId<Value> {
+  return value === null
+    ? filterByGateId(values, (id) => id !== gateId)
+    : { ...values, [gateId]: value };
+}
