@@ -1,0 +1,104 @@
+import { execFile } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import type { Clock } from '@gatepost/protocol';
+import type { RealTimeClock } from '../../ports/hardware.ts';
+import type { Logger } from '../../ports/logger.ts';
+
+/** Between samples, monotonic time supplies the milliseconds. */
+const SAMPLE_INTERVAL_MS = 10 * 60_000;
+/** `since_epoch` has a resolution of one second. */
+const READ_TOLERANCE_MS = 2000;
+/** Well above the combined error of two crystal oscillators. */
+const MAX_DRIFT_RATIO = 0.001;
+const HWCLOCK_TIMEOUT_MS = 10_000;
+
+interface HardwareClockOptions {
+  /** For example /sys/class/rtc/rtc0. */
+  rtcDirectory: string;
+  hwclockPath: string;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** Reads the RTC through sysfs and sets it with hwclock(8). */
+export function createHardwareClock({
+  rtcDirectory,
+  hwclockPath,
+  clock,
+  logger,
+}: HardwareClockOptions): RealTimeClock {
+  let sampleTimeMs = readDeviceTimeMs();
+  let sampledAtMs = clock.getMonotonicMs();
+  let checkedAtMs = sampledAtMs;
+  let writeQueue = Promise.resolve();
+
+  function readDeviceTimeMs(): number | null {
+    try {
+      const text = readFileSync(join(rtcDirectory, 'since_epoch'), 'utf8');
+      return Number(text) * 1000;
+    } catch (error) {
+      // Drivers return EINVAL after the oscillator has stopped.
+      logger.warn({ err: error }, 'RTC read failed');
+      return null;
+    }
+  }
+
+  function extrapolateTimeMs(): number | null {
+    if (sampleTimeMs === null) return null;
+    return Math.round(sampleTimeMs + clock.getMonotonicMs() - sampledAtMs);
+  }
+
+  function setSample(timeMs: number): void {
+    sampleTimeMs = timeMs;
+    sampledAtMs = checkedAtMs = clock.getMonotonicMs();
+  }
+
+  // A difference that drift cannot explain comes from a bus error or another
+  // writer, such as unauthenticated NTP, and is ignored.
+  function correctDrift(): void {
+    checkedAtMs = clock.getMonotonicMs();
+    const expectedMs = extrapolateTimeMs();
+    const deviceMs = readDeviceTimeMs();
+    if (expectedMs === null || deviceMs === null) return;
+    const toleranceMs =
+      READ_TOLERANCE_MS + (checkedAtMs - sampledAtMs) * MAX_DRIFT_RATIO;
+    if (Math.abs(deviceMs - expectedMs) <= toleranceMs) setSample(deviceMs);
+    else logger.warn({ deviceMs, expectedMs }, 'RTC step ignored');
+  }
+
+  async function writeDevice(): Promise<void> {
+    const timeMs = extrapolateTimeMs() ?? 0;
+    const deviceMs = readDeviceTimeMs() ?? -Infinity;
+    if (Math.abs(deviceMs - timeMs) < READ_TOLERANCE_MS) return;
+    await promisify(execFile)(
+      hwclockPath,
+      [
+        '--set',
+        `--date=@${Math.round(timeMs / 1000)}`,
+        `--rtc=/dev/${basename(rtcDirectory)}`,
+        '--utc',
+        '--noadjfile',
+      ],
+      { timeout: HWCLOCK_TIMEOUT_MS }
+    );
+  }
+
+  return {
+    readTimeMs() {
+      if (clock.getMonotonicMs() - checkedAtMs >= SAMPLE_INTERVAL_MS) {
+        correctDrift();
+      }
+      return extrapolateTimeMs();
+    },
+
+    writeTimeMs(timeMs) {
+      setSample(timeMs);
+      // The RTC device allows one open descriptor at a time.
+      writeQueue = writeQueue.then(writeDevice).catch((error: unknown) => {
+        logger.error({ err: error }, 'RTC write failed');
+      });
+    },
+  };
+}

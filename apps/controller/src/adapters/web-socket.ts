@@ -1,0 +1,31 @@
+import { MAX_MESSAGE_BYTES } from '@gatepost/protocol';
+import { WebSocket } from 'ws';
+import type { Logger } from '../ports/logger.ts';
+import type { OpenServerSocket } from '../ports/server-socket.ts';
+
+export function createWebSocketOpener(logger: Logger): OpenServerSocket {
+  return (url, handlers) => {
+    const socket = new WebSocket(url, {
+      maxPayload: MAX_MESSAGE_BYTES,
+      perMessageDeflate: false,
+    });
+    // With the default `binaryType`, each message is one Buffer.
+    socket.on('message', (data: Buffer) => handlers.handleMessage(data));
+    socket.on('ping', () => handlers.handleHeartbeat());
+    socket.on('pong', () => handlers.handleHeartbeat());
+    socket.on('close', () => handlers.handleClose());
+    socket.on('error', ({ message }) => {
+      logger.warn({ cause: message }, 'server socket failed');
+    });
+
+    return {
+      sendMessage(message) {
+        if (socket.readyState === WebSocket.OPEN) socket.send(message);
+      },
+      sendPing() {
+        if (socket.readyState === WebSocket.OPEN) socket.ping();
+      },
+      closeSocket: () => socket.terminate(),
+    };
+  };
+}

@@ -1,0 +1,8 @@
+import type { ControllerMessage, Verifier } from '@gatepost/protocol';
+import type { ControllerContext } from '../controller-context.ts';
+
+/** The context of one socket. Its `clock` cancels all timers when that closes. */
+export interface SessionContext extends ControllerContext {
+  serverVerifier: Verifier;
+  sendMessage(message: ControllerMessage): void;
+}

@@ -1,0 +1,72 @@
+import { HOUR_MS, SECOND_MS } from '@gatepost/protocol';
+import type { ControllerAdapters } from '../ports/controller-adapters.ts';
+import type { Journal } from '../storage/journal.ts';
+
+export interface WallTime {
+  /** While `isClockSet` is false, the stored bound plus the uptime. */
+  timeMs: number;
+  isClockSet: boolean;
+}
+
+/** The RTC, checked against a stored lower bound of the time. */
+export interface WallClock {
+  readTime(): WallTime;
+  /**
+   * Sets the clock to `timeMs` + `elapsedMs`, and the bound to `timeMs`. Both
+   * may move backwards.
+   */
+  setTime(timeMs: number, elapsedMs: number): void;
+}
+
+const BOUND_INTERVAL_MS = HOUR_MS;
+/** An RTC counts whole seconds, so a correct one can read below the bound. */
+const RTC_TOLERANCE_MS = 2 * SECOND_MS;
+/** Some RTCs report no fault after losing power, and restart at 1970 or 2000. */
+const MIN_PLAUSIBLE_TIME_MS = Date.UTC(2020, 0);
+
+export function createWallClock(
+  journal: Journal,
+  { rtc, clock }: Pick<ControllerAdapters, 'rtc' | 'clock'>
+): WallClock {
+  let knownTimeMs = journal.counters.timeBoundMs;
+  let knownAtMs = clock.getMonotonicMs();
+  let isClockSet =
+    (rtc.readTimeMs() ?? 0) >=
+    Math.max(MIN_PLAUSIBLE_TIME_MS, knownTimeMs - RTC_TOLERANCE_MS);
+
+  function readTime(): WallTime {
+    const rtcTimeMs = isClockSet ? rtc.readTimeMs() : null;
+    const monotonicMs = clock.getMonotonicMs();
+    isClockSet = rtcTimeMs !== null;
+    if (rtcTimeMs !== null) {
+      knownTimeMs = rtcTimeMs;
+      knownAtMs = monotonicMs;
+    }
+    const timeMs = Math.floor(knownTimeMs + (monotonicMs - knownAtMs));
+    return { timeMs, isClockSet };
+  }
+
+  function storeBound(timeBoundMs: number): void {
+    journal.appendChange({ counters: { timeBoundMs } });
+    journal.scheduleFlush();
+  }
+
+  function advanceBound(): void {
+    storeBound(Math.max(journal.counters.timeBoundMs, readTime().timeMs));
+    clock.setTimer(advanceBound, BOUND_INTERVAL_MS);
+  }
+
+  clock.setTimer(advanceBound, BOUND_INTERVAL_MS);
+
+  return {
+    readTime,
+
+    setTime(timeMs, elapsedMs) {
+      rtc.writeTimeMs(timeMs + Math.floor(elapsedMs));
+      isClockSet = true;
+      knownTimeMs = timeMs;
+      knownAtMs = clock.getMonotonicMs();
+      storeBound(timeMs);
+    },
+  };
+}
