@@ -83,7 +83,7 @@ export type OpenAttempt = { gateId: string; gateName: string } & (
 export type OpenStage = OpenAttempt['stage'];
 
 export function createOpenFailure(
-  cause: OpenFailureCause | PlainFailureReason | 'access_revoked'
+  cause: OpenFailureCause | PlainFailureReason
 ): OpenFailure {
   return {
     ...(typeof cause === 'string' ? { reason: cause } : cause),

@@ -87,7 +87,7 @@ export async function runAttempt(
 
   while (context.isActive()) {
     const gate = findGate(context.getState(), attempt.gate.id);
-    if (!gate) return createOpenFailure('access_revoked');
+    if (!gate) return createOpenFailure({ reason: 'access_revoked' });
     const shares = gate.shares.filter(({ id }) => !revokedShareIds.has(id));
     attempt.gate = { ...gate, shares };
 
