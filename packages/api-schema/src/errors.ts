@@ -59,7 +59,9 @@ export const API_ERRORS = {
     status: 415,
     message: 'The body must be uncompressed application/json in UTF-8.',
   },
-  rate_limited: {
+  /** A repeated open of one gate. The app answers it with a haptic tick. */
+  rate_limited: { status: 429, message: 'You have just opened this gate.' },
+  too_many_requests: {
     status: 429,
     message: 'Too many requests. Try again in a moment.',
   },
@@ -85,7 +87,7 @@ export const errorResponseSchema = z.object({
     code: z.string().describe('For a refused open, the denial reason.'),
     message: z.string(),
     serverTime: timestampSchema.optional().describe('For invalid_deadline.'),
-    retryAfterMs: z.int().optional().describe('For rate_limited.'),
+    retryAfterMs: z.int().optional().describe('For status 429.'),
   }),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

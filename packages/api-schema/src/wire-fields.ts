@@ -9,13 +9,20 @@ const MAX_SIGNED_DOCUMENT_LENGTH = Math.ceil((MAX_MESSAGE_BYTES * 4) / 3);
 
 export const uuidSchema = z.guid().toLowerCase();
 
-/** An ISO 8601 instant within the range that signed documents can encode. */
+const YEAR_RANGE_MESSAGE = 'must be between the years 1970 and 2099';
+
+function isWithinYearRange(isoText: string): boolean {
+  const timeMs = Date.parse(isoText);
+  return timeMs >= 0 && timeMs < Date.UTC(2100, 0);
+}
+
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((timestamp) => {
-    const timeMs = Date.parse(timestamp);
-    return timeMs >= 0 && timeMs < Date.UTC(2100, 0);
-  }, 'must be between the years 1970 and 2099');
+  .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
+
+export const calendarDateSchema = z.iso
+  .date({ abort: true })
+  .refine(isWithinYearRange, YEAR_RANGE_MESSAGE);
 
 export const controllerIdSchema = z
   .string()

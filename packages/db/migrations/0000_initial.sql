@@ -83,6 +83,7 @@ CREATE TABLE "event_reports" (
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "event_reports_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"visible_from" bigint DEFAULT 0 NOT NULL,
 	"visible_until" bigint,
+	"paired_id" uuid,
 	"share_id" uuid,
 	"method" "event_method",
 	"count" integer DEFAULT 1 NOT NULL,

@@ -49,18 +49,15 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
-export function isConstraintViolation(
-  error: unknown,
-  constraintName: string
-): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.constraint === constraintName
-  );
-}
-
 /** Like `inArray`, with one parameter for any number of values. */
 export function isAnyOf(column: Column, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** For a statement that always returns exactly one row. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  if (rows.length !== 1) {
+    throw new RangeError(`rows must have 1 item, received ${rows.length}`);
+  }
+  return rows[0] as Row;
 }

@@ -9,11 +9,6 @@ const MIGRATION_CONFIG = {
 };
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/** Identifies the schema that `migrateDatabase` creates. */
-export function getSchemaHash(): string {
-  return readMigrationFiles(MIGRATION_CONFIG).at(-1)?.hash ?? '';
-}
-
 /**
  * Applies pending migrations. Concurrent callers wait for the first.
  * Throws if a newer release has migrated the database.

@@ -2,7 +2,12 @@ import { OPEN_METHODS, OPEN_RESULTS } from '@gatepost/protocol';
 import { z } from 'zod';
 import { EVENT_PAGE_SIZE, MAX_EVENTS_PER_UPLOAD } from '../limits.ts';
 import type { RouteDefinition } from '../route-definition.ts';
-import { idParamsSchema, timestampSchema, uuidSchema } from '../wire-fields.ts';
+import {
+  calendarDateSchema,
+  idParamsSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../wire-fields.ts';
 
 const methodSchema = z.enum(OPEN_METHODS);
 const resultSchema = z.enum(OPEN_RESULTS);
@@ -77,8 +82,7 @@ export const eventRoutes = {
       userId: uuidSchema.optional(),
       from: timestampSchema.optional().describe('Inclusive.'),
       to: timestampSchema.optional().describe('Exclusive.'),
-      date: z.iso
-        .date()
+      date: calendarDateSchema
         .optional()
         .describe("One calendar day in the gate's time zone."),
       limit: z.coerce

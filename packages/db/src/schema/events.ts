@@ -22,7 +22,7 @@ export const eventResult = pgEnum('event_result', OPEN_RESULTS);
 /**
  * What a phone or a controller reported about an attempt. Activity shows one
  * report per attempt: the one whose visibility interval contains the gate's
- * `eventRevision`. Only that interval ever changes.
+ * `eventRevision`. Only that interval and `pairedId` ever change.
  *
  * `userId` and `shareId` have no foreign key, because a controller can report
  * ids that a restored database does not contain.
@@ -47,6 +47,8 @@ export const eventReports = pgTable(
     visibleFrom: bigint({ mode: 'number' }).notNull().default(0),
     /** Exclusive. Null while Activity shows this report. */
     visibleUntil: bigint({ mode: 'number' }),
+    /** The other source's attempt that is taken for the same one by its time. */
+    pairedId: uuid(),
     shareId: uuid(),
     /** Null for a gap. */
     method: eventMethod(),

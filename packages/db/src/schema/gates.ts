@@ -19,8 +19,6 @@ import { users } from './accounts.ts';
 import { createTimestampColumn, hasNameLength, isBetween } from './columns.ts';
 import { controllers } from './controllers.ts';
 
-export const PLACE_NAME_CONSTRAINT = 'places_name_unique';
-
 export const gateType = pgEnum('gate_type', GATE_TYPES);
 
 export const places = pgTable(
@@ -35,7 +33,7 @@ export const places = pgTable(
   },
   (table) => [
     unique('places_id_owner_unique').on(table.id, table.ownerId),
-    uniqueIndex(PLACE_NAME_CONSTRAINT).on(
+    uniqueIndex('places_name_unique').on(
       table.ownerId,
       sql`lower(${table.name})`
     ),

@@ -1,0 +1,97 @@
+import {
+  devices,
+  gates,
+  isAnyOf,
+  pendingClaims,
+  places,
+  shares,
+  users,
+  type Transaction,
+} from '@gatepost/db';
+import { KEY_BYTES } from '@gatepost/protocol';
+import { and, eq } from 'drizzle-orm';
+import { runAccountTransaction } from '../auth/sessions.ts';
+import {
+  issuePolicies,
+  lockControllers,
+} from '../controllers/issue-policies.ts';
+import { retireGates } from '../gates/remove-gate.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
+import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { revokeShares } from '../shares/revoke-shares.ts';
+import { isShareActiveAt } from '../shares/share-status.ts';
+import { findGrantedGateIds, signOutDevices } from './devices.ts';
+
+const ERASED_NAME = 'Deleted';
+
+/**
+ * Leaves only the ids that revocations, unreset controllers and other owners'
+ * Activity refer to. The next retention run deletes the gates' events, which
+ * can be too many for one request.
+ */
+async function erasePersonalData(
+  transaction: Transaction,
+  userId: string,
+  ownedGateIds: string[],
+  now: Date
+): Promise<void> {
+  await transaction.delete(shares).where(isAnyOf(shares.gateId, ownedGateIds));
+  await transaction
+    .delete(pendingClaims)
+    .where(eq(pendingClaims.ownerId, userId));
+  await transaction.delete(places).where(eq(places.ownerId, userId));
+  await transaction
+    .update(gates)
+    .set({ name: ERASED_NAME, timeZone: 'UTC' })
+    .where(eq(gates.ownerId, userId));
+  await transaction
+    .update(devices)
+    .set({ name: ERASED_NAME, publicKey: new Uint8Array(KEY_BYTES) })
+    .where(eq(devices.userId, userId));
+  await transaction
+    .update(users)
+    .set({ email: null, displayName: ERASED_NAME, deletedAt: now })
+    .where(eq(users.id, userId));
+}
+
+export function deleteAccount(
+  context: ServerContext,
+  { session }: HandlerRequest<'deleteAccount'>
+): HandlerResult<'deleteAccount'> {
+  const { userId } = session;
+  return runAccountTransaction(context, session, async (transaction) => {
+    const now = getCurrentDate(context);
+    const isHeldShare = and(
+      eq(shares.recipientId, userId),
+      isShareActiveAt(now)
+    );
+    const deviceRows = await transaction
+      .select({ id: devices.id })
+      .from(devices)
+      .where(eq(devices.userId, userId));
+    const ownedGates = await transaction
+      .select({ id: gates.id })
+      .from(gates)
+      .where(eq(gates.ownerId, userId));
+    const heldShares = await transaction
+      .select({ id: shares.id, gateId: shares.gateId })
+      .from(shares)
+      .where(isHeldShare);
+    const deviceIds = deviceRows.map(({ id }) => id);
+    const ownedGateIds = ownedGates.map(({ id }) => id);
+    const shareIds = heldShares.map(({ id }) => id);
+
+    await lockControllers(transaction, [
+      ...ownedGateIds,
+      ...heldShares.map(({ gateId }) => gateId),
+      ...(await findGrantedGateIds(transaction, deviceIds)),
+    ]);
+    const changedGateIds = new Set([
+      ...(await retireGates(transaction, ownedGateIds, now)),
+      ...(await revokeShares(transaction, shareIds, now)),
+      ...(await signOutDevices(transaction, userId, deviceIds, now)),
+    ]);
+    await erasePersonalData(transaction, userId, ownedGateIds, now);
+    await issuePolicies(context, transaction, [...changedGateIds]);
+  });
+}

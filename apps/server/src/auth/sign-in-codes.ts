@@ -1,0 +1,95 @@
+import { randomInt, timingSafeEqual } from 'node:crypto';
+import type { ApiErrorCode } from '@gatepost/api-schema';
+import { signInCodes, type Transaction } from '@gatepost/db';
+import { MINUTE_MS } from '@gatepost/protocol';
+import { and, eq } from 'drizzle-orm';
+import type { Configuration } from '../configuration.ts';
+import type { ServerContext } from '../server-context.ts';
+import { hashWithServerKey } from './tokens.ts';
+
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const MAX_ATTEMPT_COUNT = 5;
+
+interface SignInCode {
+  email: string;
+  code: string;
+}
+
+function hashSignInCode(
+  configuration: Configuration,
+  { email, code }: SignInCode
+): { emailHash: Buffer; codeHash: Buffer } {
+  return {
+    emailHash: hashWithServerKey(configuration, email),
+    codeHash: hashWithServerKey(configuration, `${email} ${code}`),
+  };
+}
+
+/** Stores a new code for `email`, which replaces any earlier one. */
+export async function createSignInCode(
+  { clock, configuration, database }: ServerContext,
+  email: string
+): Promise<string> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const row = {
+    ...hashSignInCode(configuration, { email, code }),
+    attemptCount: 0,
+    expiresAt: new Date(clock.getTimeMs() + CODE_LIFETIME_MS),
+  };
+  await database
+    .insert(signInCodes)
+    .values(row)
+    .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
+  return code;
+}
+
+/** Returns false if the code has been tried or replaced. */
+export async function deleteUntriedCode(
+  { configuration, database }: ServerContext,
+  signInCode: SignInCode
+): Promise<boolean> {
+  const { emailHash, codeHash } = hashSignInCode(configuration, signInCode);
+  const { rowCount } = await database
+    .delete(signInCodes)
+    .where(
+      and(
+        eq(signInCodes.emailHash, emailHash),
+        eq(signInCodes.codeHash, codeHash),
+        eq(signInCodes.attemptCount, 0)
+      )
+    );
+  return rowCount === 1;
+}
+
+/**
+ * Deletes the code and returns null if it matches. A refusal is returned, not
+ * thrown, because the caller must commit the counted attempt.
+ */
+export async function consumeSignInCode(
+  { clock, configuration }: ServerContext,
+  transaction: Transaction,
+  signInCode: SignInCode
+): Promise<ApiErrorCode | null> {
+  const { emailHash, codeHash } = hashSignInCode(configuration, signInCode);
+  const isForEmail = eq(signInCodes.emailHash, emailHash);
+  // The row lock makes concurrent attempts count one after another.
+  const [row] = await transaction
+    .select()
+    .from(signInCodes)
+    .where(isForEmail)
+    .for('update');
+  if (!row || row.expiresAt.getTime() <= clock.getTimeMs()) {
+    return 'code_expired';
+  }
+  if (row.attemptCount >= MAX_ATTEMPT_COUNT) return 'code_attempts_exceeded';
+
+  if (timingSafeEqual(codeHash, row.codeHash)) {
+    await transaction.delete(signInCodes).where(isForEmail);
+    return null;
+  }
+  await transaction
+    .update(signInCodes)
+    .set({ attemptCount: row.attemptCount + 1 })
+    .where(isForEmail);
+  return 'code_incorrect';
+}

@@ -1,0 +1,155 @@
+import {
+  controllers,
+  gates,
+  pendingClaims,
+  type PendingClaimRow,
+  type Transaction,
+} from '@gatepost/db';
+import {
+  areBytesEqual,
+  CLAIM_RECEIPT_FORMAT,
+  decodeBase64Url,
+  decodeDocument,
+  verifyDocument,
+  type ClaimReceipt,
+} from '@gatepost/protocol';
+import { and, eq, isNull } from 'drizzle-orm';
+import { lockAccount } from '../auth/sessions.ts';
+import { issuePolicies } from '../controllers/issue-policies.ts';
+import { getGateResponse } from '../gates/list-gates.ts';
+import { retireGates } from '../gates/remove-gate.ts';
+import { publishGateChange } from '../gates/update-gate.ts';
+import { createApiError } from '../http/errors.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
+import { findPlaceIdByName, insertPlace } from '../places/place-queries.ts';
+import { getCurrentDate, type ServerContext } from '../server-context.ts';
+
+export type ClaimOutcome =
+  { status: 'claimed'; gateId: string } | { status: 'invalid' | 'superseded' };
+
+/** Creates the gate, or updates it when its owner has claimed it again. */
+async function saveGate(
+  context: ServerContext,
+  transaction: Transaction,
+  claim: PendingClaimRow
+): Promise<void> {
+  const { gateId: id, ownerId, placeName, ...settings } = claim;
+  const now = getCurrentDate(context);
+  const placeId =
+    claim.placeId ??
+    (await findPlaceIdByName(transaction, ownerId, placeName)) ??
+    (await insertPlace(transaction, ownerId, placeName));
+  await transaction
+    .insert(gates)
+    .values({ ...settings, placeId, id, ownerId, createdAt: now })
+    .onConflictDoUpdate({ target: gates.id, set: { ...settings, placeId } });
+  await transaction
+    .update(controllers)
+    .set({ claimedBy: ownerId, lastSeenAt: now })
+    .where(eq(controllers.id, claim.controllerId));
+  await publishGateChange(transaction, { id, ownerId }, now);
+  await issuePolicies(context, transaction, [id]);
+}
+
+async function takePendingClaim(
+  transaction: Transaction,
+  { controllerId, gateId, ownerId }: ClaimReceipt
+): Promise<PendingClaimRow | undefined> {
+  const [claim] = await transaction
+    .delete(pendingClaims)
+    .where(
+      and(
+        eq(pendingClaims.ownerId, ownerId),
+        eq(pendingClaims.controllerId, controllerId),
+        eq(pendingClaims.gateId, gateId)
+      )
+    )
+    .returning();
+  return claim;
+}
+
+async function applyVerifiedReceipt(
+  context: ServerContext,
+  transaction: Transaction,
+  receipt: ClaimReceipt,
+  knownEpoch: number
+): Promise<ClaimOutcome> {
+  const { controllerId, gateId, claimEpoch, firmware } = receipt;
+  if (claimEpoch < knownEpoch) return { status: 'superseded' };
+
+  const [gate] = await transaction
+    .select()
+    .from(gates)
+    .where(and(eq(gates.controllerId, controllerId), isNull(gates.removedAt)));
+  const isSameGate = gate?.id === gateId && gate.ownerId === receipt.ownerId;
+  if (gate !== undefined && !isSameGate) {
+    // Only a reset, which increments the epoch, ends another claim.
+    if (claimEpoch === knownEpoch) return { status: 'superseded' };
+    await retireGates(transaction, [gate.id], getCurrentDate(context));
+    await issuePolicies(context, transaction, [gate.id]);
+  }
+  if (claimEpoch > knownEpoch) {
+    await transaction
+      .update(controllers)
+      .set({ claimEpoch, firmware })
+      .where(eq(controllers.id, controllerId));
+  }
+
+  // A removed gate has no pending claim, so its old receipt cannot restore it.
+  const claim = await takePendingClaim(transaction, receipt);
+  if (claim !== undefined) await saveGate(context, transaction, claim);
+  return claim !== undefined || isSameGate
+    ? { status: 'claimed', gateId }
+    : { status: 'superseded' };
+}
+
+/** Idempotent: the owner's phone and the controller both deliver the receipt. */
+export async function applyClaimReceipt(
+  context: ServerContext,
+  controllerId: string,
+  signedReceipt: Uint8Array
+): Promise<ClaimOutcome> {
+  const { database, primitives, signer } = context;
+  const receipt = decodeDocument(CLAIM_RECEIPT_FORMAT, signedReceipt);
+  if (
+    receipt?.controllerId !== controllerId ||
+    !areBytesEqual(receipt.serverPublicKey, signer.publicKey)
+  ) {
+    return { status: 'invalid' };
+  }
+
+  return database.transaction(async (transaction) => {
+    await lockAccount(transaction, receipt.ownerId);
+    const [controller] = await transaction
+      .select()
+      .from(controllers)
+      .where(eq(controllers.id, controllerId))
+      .for('no key update');
+    if (controller === undefined) return { status: 'invalid' };
+    const verifier = primitives.createVerifier(controller.publicKey);
+    if (!verifyDocument(CLAIM_RECEIPT_FORMAT, signedReceipt, verifier)) {
+      return { status: 'invalid' };
+    }
+    const knownEpoch = controller.claimEpoch ?? -1;
+    return applyVerifiedReceipt(context, transaction, receipt, knownEpoch);
+  });
+}
+
+export async function completeClaim(
+  context: ServerContext,
+  { session: { userId }, params, body }: HandlerRequest<'completeClaim'>
+): HandlerResult<'completeClaim'> {
+  const signedReceipt = decodeBase64Url(body.receipt);
+  const receipt = decodeDocument(CLAIM_RECEIPT_FORMAT, signedReceipt);
+  if (receipt !== null && receipt.ownerId !== userId) {
+    throw createApiError('forbidden');
+  }
+  const outcome = await applyClaimReceipt(context, params.id, signedReceipt);
+  if (outcome.status !== 'claimed') {
+    throw createApiError(
+      outcome.status === 'invalid' ? 'invalid_signature' : 'claim_superseded'
+    );
+  }
+  const now = getCurrentDate(context);
+  return getGateResponse(context.database, userId, outcome.gateId, now);
+}

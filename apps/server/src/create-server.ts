@@ -1,0 +1,82 @@
+import type { Server as HttpServer } from 'node:http';
+import { SECOND_MS } from '@gatepost/protocol';
+import { startRealtime } from './cluster/start-realtime.ts';
+import { createApp } from './http/create-app.ts';
+import { createDispatcher } from './http/dispatch-request.ts';
+import { createRequestLog } from './http/request-log.ts';
+import { startRequestLimiter } from './limits/request-limiter.ts';
+import { prepareDatabase } from './prepare-database.ts';
+import { startRetention } from './retention/retention.ts';
+import { createRouteHandlers } from './route-handlers.ts';
+import {
+  createServerContext,
+  type ContextDependencies,
+  type ServerContext,
+} from './server-context.ts';
+
+const HTTP_TIMEOUTS = {
+  headersTimeout: 15 * SECOND_MS,
+  requestTimeout: 60 * SECOND_MS,
+  // Above the 60 s of common proxies, which must be the side that closes.
+  keepAliveTimeout: 65 * SECOND_MS,
+};
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+
+export interface ServerDependencies extends ContextDependencies {
+  /** The caller makes it listen. `close` closes it. */
+  httpServer: HttpServer;
+}
+
+export interface Server {
+  context: ServerContext;
+  /** Finishes the requests in flight, then releases every resource. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, and serves the API and the sockets on `httpServer`. */
+export async function createServer({
+  httpServer,
+  ...dependencies
+}: ServerDependencies): Promise<Server> {
+  await prepareDatabase(dependencies.configuration.databaseUrl);
+  const context = createServerContext(dependencies);
+  const realtime = await startRealtime(context);
+  const retention = startRetention(context);
+  const requestLimiter = startRequestLimiter(context);
+  const app = createApp({
+    logger: context.logger,
+    middleware: [createRequestLog(context), requestLimiter.limitRequest],
+    dispatchRequest: createDispatcher(context, createRouteHandlers(realtime)),
+  });
+  let shutdown: Promise<void> | undefined;
+
+  // `httpServer.close` leaves a busy keep-alive connection open after its response.
+  function releaseIdleConnections(): void {
+    if (shutdown) httpServer.closeIdleConnections();
+  }
+
+  async function shutDownServer(): Promise<void> {
+    const httpClosure = new Promise((resolve) => httpServer.close(resolve));
+    const cancelTimer = context.clock.setTimer(
+      () => httpServer.closeAllConnections(),
+      SHUTDOWN_TIMEOUT_MS
+    );
+    await realtime.drain();
+    await Promise.all([
+      realtime.close(),
+      retention.stopTask(),
+      requestLimiter.stopTask(),
+      httpClosure,
+    ]);
+    cancelTimer();
+    await context.database.$client.end();
+  }
+
+  Object.assign(httpServer, HTTP_TIMEOUTS);
+  httpServer.on('upgrade', realtime.handleUpgrade);
+  httpServer.on('request', (request, response) => {
+    response.on('close', releaseIdleConnections);
+    app(request, response);
+  });
+  return { context, close: () => (shutdown ??= shutDownServer()) };
+}

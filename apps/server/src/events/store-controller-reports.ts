@@ -1,0 +1,56 @@
+import type { Clock, EventBatch, LogEntry } from '@gatepost/protocol';
+import type { ServerContext } from '../server-context.ts';
+import { GAP_USER_ID, type EventReport } from './merge-reports.ts';
+import { limitToPresent, lockGates, storeReports } from './store-reports.ts';
+
+const MAX_STORED_COUNT = 2 ** 31 - 1;
+
+function convertLogEntry(
+  clock: Clock,
+  gateId: string,
+  entry: LogEntry
+): EventReport {
+  const attempt = entry.type === 'attempt' ? entry : undefined;
+  return {
+    gateId,
+    userId: attempt?.userId ?? GAP_USER_ID,
+    id: entry.type === 'attempt' ? entry.requestId : entry.gapId,
+    source: 'controller',
+    result: attempt?.result ?? 'opened',
+    // One controller's faulty value must not fail a transaction that others share.
+    count: Math.min(Math.max(entry.count, 1), MAX_STORED_COUNT),
+    occurredAt: limitToPresent(clock, entry.occurredAtMs),
+    shareId: attempt?.shareId ?? null,
+    method: attempt?.method ?? null,
+    userVerified: attempt?.userVerified ?? false,
+    reason: attempt?.reason ?? null,
+  };
+}
+
+/**
+ * Stores verified batches of any controllers in one transaction. A batch whose
+ * gate is unknown, or belongs to another controller, is dropped.
+ */
+export function storeControllerReports(
+  { clock, database }: ServerContext,
+  batches: EventBatch[]
+): Promise<void> {
+  const batchesByGateId = Map.groupBy(batches, ({ gateId }) => gateId);
+  return database.transaction(async (transaction) => {
+    const gates = await lockGates(transaction, [...batchesByGateId.keys()]);
+    const gateReports = gates.flatMap((gate) => {
+      const ownBatches = (batchesByGateId.get(gate.id) ?? []).filter(
+        ({ controllerId }) => controllerId === gate.controllerId
+      );
+      if (ownBatches.length === 0) return [];
+      const reports = ownBatches
+        .flatMap(({ entries }) => entries)
+        .map((entry) => convertLogEntry(clock, gate.id, entry));
+      const issuedAtMs = Math.max(
+        ...ownBatches.map((batch) => batch.issuedAtMs)
+      );
+      return { gate, reports, collectedAt: limitToPresent(clock, issuedAtMs) };
+    });
+    await storeReports(transaction, gateReports);
+  });
+}

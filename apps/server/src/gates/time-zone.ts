@@ -1,0 +1,10 @@
+import { FIELD_MESSAGES } from '@gatepost/api-schema';
+import { createFieldError } from '../http/errors.ts';
+
+export function checkTimeZone(timeZone: string): void {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    throw createFieldError('timeZone', FIELD_MESSAGES.timeZoneInvalid);
+  }
+}

@@ -1,0 +1,67 @@
+import { gates, shares, type GateRow, type Transaction } from '@gatepost/db';
+import { and, eq } from 'drizzle-orm';
+import { runAccountTransaction } from '../auth/sessions.ts';
+import { issuePolicies } from '../controllers/issue-policies.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
+import { getOwnedPlace } from '../places/place-queries.ts';
+import { publishPushMessages } from '../push/publish-push-message.ts';
+import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { isShareActiveAt } from '../shares/share-status.ts';
+import { lockOwnedGate } from './gate-access.ts';
+import { getGateResponse } from './list-gates.ts';
+import { checkTimeZone } from './time-zone.ts';
+
+// `timeZone` is not in the policy, but a higher seq makes phones replace the
+// grants that carry the old zone's offsets.
+const SIGNED_SETTINGS = ['relayMs', 'guestBiometric', 'timeZone'] as const;
+
+/** Tells the owner's and the members' phones to fetch their gates again. */
+export async function publishGateChange(
+  transaction: Transaction,
+  gate: Pick<GateRow, 'id' | 'ownerId'>,
+  now: Date
+): Promise<void> {
+  const members = await transaction
+    .selectDistinct({ userId: shares.recipientId })
+    .from(shares)
+    .where(and(eq(shares.gateId, gate.id), isShareActiveAt(now)));
+  const memberIds = members.flatMap(({ userId }) => userId ?? []);
+  await publishPushMessages(
+    transaction,
+    [gate.ownerId, ...memberIds].map((userId) => ({
+      userId,
+      message: { type: 'gates_changed' },
+    }))
+  );
+}
+
+export function updateGate(
+  context: ServerContext,
+  { session, params, body }: HandlerRequest<'updateGate'>
+): HandlerResult<'updateGate'> {
+  const { userId } = session;
+  return runAccountTransaction(context, session, async (transaction) => {
+    const gate = await lockOwnedGate(transaction, userId, params.id);
+    if (body.timeZone) checkTimeZone(body.timeZone);
+    if (body.placeId) await getOwnedPlace(transaction, userId, body.placeId);
+
+    const now = getCurrentDate(context);
+    const isThisGate = eq(gates.id, gate.id);
+    const hasChanged = (key: keyof typeof body): boolean =>
+      body[key] !== undefined && body[key] !== gate[key];
+    if (Object.keys(body).length > 0) {
+      await transaction.update(gates).set(body).where(isThisGate);
+      await publishGateChange(transaction, gate, now);
+    }
+    if (SIGNED_SETTINGS.some(hasChanged)) {
+      const seqByGateId = await issuePolicies(context, transaction, [gate.id]);
+      if (hasChanged('guestBiometric')) {
+        await transaction
+          .update(gates)
+          .set({ guestBiometricSeq: seqByGateId.get(gate.id) })
+          .where(isThisGate);
+      }
+    }
+    return getGateResponse(transaction, userId, gate.id, now);
+  });
+}

@@ -1,0 +1,27 @@
+import { SHARE_LINK_PATH, type RouteOutput } from '@gatepost/api-schema';
+import type { ServerContext } from '../server-context.ts';
+
+export function getAppleAssociation({
+  configuration: { iosAppIds },
+}: ServerContext): RouteOutput<'getAppleAssociation'> {
+  const detail = { appIDs: iosAppIds, components: [{ '/': SHARE_LINK_PATH }] };
+  return { applinks: { details: iosAppIds.length > 0 ? [detail] : [] } };
+}
+
+export function getAndroidAssociation({
+  configuration: { androidPackage, androidCertificateFingerprints },
+}: ServerContext): RouteOutput<'getAndroidAssociation'> {
+  if (androidPackage === undefined) return [];
+  return [
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: {
+        namespace: 'android_app',
+        package_name: androidPackage,
+        sha256_cert_fingerprints: androidCertificateFingerprints.map(
+          (fingerprint) => fingerprint.toUpperCase()
+        ),
+      },
+    },
+  ];
+}

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { systemClock } from '@gatepost/protocol/system-clock';
+import { ConfigurationError, readConfiguration } from './configuration.ts';
+import { createServer } from './create-server.ts';
+import { describeFailure } from './describe-failure.ts';
+import { createLogger } from './logger.ts';
+
+async function runServer(): Promise<void> {
+  const configuration = readConfiguration(process.env);
+  const logger = createLogger(configuration.logLevel);
+  // Node's default report would print a failed statement's parameters.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({ err }, 'uncaught exception');
+    process.exit(1);
+  });
+
+  const httpServer = createHttpServer();
+  const server = await createServer({
+    configuration,
+    clock: systemClock,
+    logger,
+    httpServer,
+  });
+  // The listeners stay, because npm forwards a terminal's signal a second time.
+  const stopSignal = new Promise<string>((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  try {
+    httpServer.listen(configuration.port, configuration.host);
+    await once(httpServer, 'listening').catch((error: unknown) => {
+      throw new ConfigurationError(
+        `HOST and PORT cannot be used: ${describeFailure(error)}`
+      );
+    });
+    const { address: host, port } = httpServer.address() as AddressInfo;
+    logger.info({ host, port }, 'server listening');
+    logger.info({ signal: await stopSignal }, 'server stopping');
+  } finally {
+    await server.close();
+  }
+}
+
+try {
+  await runServer();
+} catch (error) {
+  if (!(error instanceof ConfigurationError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

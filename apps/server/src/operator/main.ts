@@ -1,0 +1,81 @@
+import { controllerIdSchema, publicKeySchema } from '@gatepost/api-schema';
+import { createDatabase } from '@gatepost/db';
+import {
+  decodeBase64Url,
+  encodeBase64Url,
+  isAcceptablePublicKey,
+  KEY_BYTES,
+} from '@gatepost/protocol';
+import { getNodeRandomBytes } from '@gatepost/protocol/node-primitives';
+import pg from 'pg';
+import { z } from 'zod';
+import { readDatabaseUrl } from '../configuration.ts';
+import { describeFailure } from '../describe-failure.ts';
+import { describeIssue } from '../http/parse-request.ts';
+import { prepareDatabase } from '../prepare-database.ts';
+import { registerController } from './register-controller.ts';
+
+const USAGE = `Usage: npm run --silent operator -- <command>
+
+  generate-signing-key
+      Prints a new value for SIGNING_KEY.
+
+  register-controller <serial> <public-key> <encryption-public-key> [--replace]
+      Allows a controller to be claimed. Needs DATABASE_URL.`;
+
+const keySchema = publicKeySchema.transform(decodeBase64Url);
+const registrationSchema = z.object({
+  serial: z.string().trim().toUpperCase().pipe(controllerIdSchema),
+  publicKey: keySchema.refine(
+    isAcceptablePublicKey,
+    'is not a valid Ed25519 key'
+  ),
+  encryptionPublicKey: keySchema,
+});
+
+// The arguments are read by position: a base64url key can start with "-", which
+// an option parser would take for a flag.
+async function runRegisterController(args: string[]): Promise<string> {
+  const [serial, publicKey, encryptionPublicKey, ...otherArgs] = args.filter(
+    (arg) => arg !== '--replace'
+  );
+  if (encryptionPublicKey === undefined || otherArgs.length > 0) {
+    throw new Error(USAGE);
+  }
+  const { data, error } = registrationSchema.safeParse({
+    serial,
+    publicKey,
+    encryptionPublicKey,
+  });
+  if (error) throw new Error(describeIssue(error, 'arguments'));
+
+  const connectionString = readDatabaseUrl(process.env);
+  await prepareDatabase(connectionString);
+  const pool = new pg.Pool({ connectionString });
+  await registerController(
+    createDatabase(pool),
+    { ...data, id: data.serial },
+    { shouldReplace: args.includes('--replace') }
+  ).finally(() => pool.end());
+  return `Controller ${data.serial} is registered`;
+}
+
+async function runCommand([command, ...args]: string[]): Promise<string> {
+  switch (command) {
+    case 'generate-signing-key':
+      return encodeBase64Url(getNodeRandomBytes(KEY_BYTES));
+    case 'register-controller':
+      return runRegisterController(args);
+    case '--help':
+      return USAGE;
+    default:
+      throw new Error(USAGE);
+  }
+}
+
+try {
+  console.log(await runCommand(process.argv.slice(2)));
+} catch (error) {
+  console.error(describeFailure(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,12 @@
+import { migrateDatabase } from '@gatepost/db';
+import { ConfigurationError } from './configuration.ts';
+import { describeFailure } from './describe-failure.ts';
+
+/** Migrates the database, and names the variable to check if that fails. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await migrateDatabase(databaseUrl).catch((error: unknown) => {
+    throw new ConfigurationError(
+      `The database at DATABASE_URL cannot be used: ${describeFailure(error)}`
+    );
+  });
+}

@@ -1,0 +1,128 @@
+import { createShareLink, FIELD_MESSAGES } from '@gatepost/api-schema';
+import {
+  getOnlyRow,
+  shares,
+  type ShareRow,
+  type Transaction,
+} from '@gatepost/db';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { createToken, hashToken } from '../auth/tokens.ts';
+import { lockOwnedGate } from '../gates/gate-access.ts';
+import { createApiError, createFieldError } from '../http/errors.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
+import { publishPushMessages } from '../push/publish-push-message.ts';
+import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { serializeShare } from './serialize-share.ts';
+import {
+  canReplaceLink,
+  computeLinkDeadline,
+  SHARE_EXPIRES_AT,
+} from './share-status.ts';
+
+/** Counts pending and active shares. */
+export const MAX_SHARES_PER_GATE = 1000;
+
+async function checkShareLimit(
+  transaction: Transaction,
+  gateId: string,
+  now: Date
+): Promise<void> {
+  const shareCount = await transaction.$count(
+    shares,
+    and(
+      eq(shares.gateId, gateId),
+      ne(shares.status, 'revoked'),
+      sql`(${SHARE_EXPIRES_AT} > ${now}) is not false`
+    )
+  );
+  if (shareCount >= MAX_SHARES_PER_GATE) {
+    throw createApiError('limit_reached', {
+      message: `A gate can have up to ${MAX_SHARES_PER_GATE} shares. Revoke one first.`,
+    });
+  }
+}
+
+async function publishLink(
+  context: ServerContext,
+  transaction: Transaction,
+  share: ShareRow,
+  token: string
+): HandlerResult<'createShare'> {
+  const { createdBy: userId, gateId } = share;
+  await publishPushMessages(transaction, [
+    { userId, message: { type: 'shares_changed', gateId } },
+  ]);
+  return {
+    share: serializeShare({ share }, getCurrentDate(context)),
+    link: createShareLink(context.configuration.publicUrl, token),
+  };
+}
+
+export function createShare(
+  context: ServerContext,
+  { session: { userId }, params, body }: HandlerRequest<'createShare'>
+): HandlerResult<'createShare'> {
+  return context.database.transaction(async (transaction) => {
+    const gate = await lockOwnedGate(transaction, userId, params.id);
+    const now = getCurrentDate(context);
+    const endsAt = body.endsAt === null ? null : new Date(body.endsAt);
+    if (endsAt !== null && endsAt <= now) {
+      throw createFieldError('endsAt', FIELD_MESSAGES.endInPast);
+    }
+    await checkShareLimit(transaction, gate.id, now);
+
+    const token = createToken();
+    const share = await transaction
+      .insert(shares)
+      .values({
+        ...body,
+        gateId: gate.id,
+        createdBy: userId,
+        tokenHash: hashToken(token),
+        status: 'pending',
+        linkExpiresAt: computeLinkDeadline(endsAt, now),
+        startsAt: body.startsAt === null ? null : new Date(body.startsAt),
+        endsAt,
+        createdAt: now,
+      })
+      .returning()
+      .then(getOnlyRow);
+    return publishLink(context, transaction, share, token);
+  });
+}
+
+export function replaceShareLink(
+  context: ServerContext,
+  { session, params }: HandlerRequest<'replaceShareLink'>
+): HandlerResult<'replaceShareLink'> {
+  const isOwnedShare = and(
+    eq(shares.id, params.id),
+    eq(shares.createdBy, session.userId)
+  );
+  return context.database.transaction(async (transaction) => {
+    // The row lock orders this against an acceptance of the previous link.
+    const [previous] = await transaction
+      .select()
+      .from(shares)
+      .where(isOwnedShare)
+      .for('update');
+    if (previous === undefined) throw createApiError('forbidden');
+    const now = getCurrentDate(context);
+    if (!canReplaceLink(previous, now)) {
+      throw createApiError('link_not_replaceable');
+    }
+
+    const token = createToken();
+    const share = await transaction
+      .update(shares)
+      .set({
+        tokenHash: hashToken(token),
+        status: 'pending',
+        linkExpiresAt: computeLinkDeadline(previous.endsAt, now),
+      })
+      .where(isOwnedShare)
+      .returning()
+      .then(getOnlyRow);
+    return publishLink(context, transaction, share, token);
+  });
+}
