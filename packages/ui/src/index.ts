@@ -32,6 +32,7 @@ export {
 export * from './components/skeleton-list.tsx';
 export * from './components/spinner.tsx';
 export * from './components/step-indicator.tsx';
+export * from './components/swipeable-row.tsx';
 export * from './components/switch-row.tsx';
 export * from './components/text-field.tsx';
 export * from './components/text.tsx';

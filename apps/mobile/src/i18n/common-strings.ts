@@ -22,6 +22,12 @@ export const commonStrings = {
   },
   connection: {
     offline: "You're offline",
+    loadsWhenOnline: "This loads as soon as you're back online.",
+    checkConnection: 'Check your connection and try again.',
+    loadFailed: "Couldn't load this",
+    offlineStale: "You're offline. This may be out of date.",
+    offlineEdit: "You're offline. Changes need the internet.",
+    refreshFailed: "Couldn't refresh. This may be out of date.",
     bluetoothAvailable: 'Nearby gates still open over Bluetooth.',
   },
   bluetooth: {
@@ -62,15 +68,6 @@ export const commonStrings = {
     unexpected: 'Something went wrong. Try again.',
     settingsUnavailable:
       "Couldn't open Settings. Open it from your home screen.",
-  },
-  connection: {
-    offlineTitle: "You're offline",
-    loadsWhenOnline: "This loads as soon as you're back online.",
-    checkConnection: 'Check your connection and try again.',
-    loadFailed: "Couldn't load this",
-    offlineStale: "You're offline. This may be out of date.",
-    offlineEdit: "You're offline. Changes need the internet.",
-    refreshFailed: "Couldn't refresh. This may be out of date.",
   },
   discard: {
     title: 'Discard changes?',

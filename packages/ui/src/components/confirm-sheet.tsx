@@ -27,7 +27,7 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet {...sheetProps} isDismissible={!isBusy}>
+    <Sheet {...sheetProps} isBusy={isBusy}>
       <Text color="textSecondary">{message}</Text>
       {children}
       {error ? <Banner tone="danger" message={error} /> : null}

@@ -48,12 +48,18 @@ export type ErrorStateProps = Omit<EmptyStateProps, 'icon' | 'tone'> & {
 /** Replaces content that failed to load, and announces the failure. */
 export function ErrorState({
   icon = CloudAlert,
+  action,
   ...stateProps
 }: ErrorStateProps): ReactElement {
   useAnnouncement(stateProps.title);
   return (
     <View role="alert" style={styles.alert}>
-      <EmptyState {...stateProps} icon={icon} tone="danger" />
+      <EmptyState
+        {...stateProps}
+        icon={icon}
+        tone="danger"
+        action={action && { variant: 'secondary', ...action }}
+      />
     </View>
   );
 }

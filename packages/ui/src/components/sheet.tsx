@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useEffect,
   useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Keyboard, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -33,6 +34,12 @@ export interface SheetProps extends SheetControlProps {
   isDismissible?: boolean;
   /** Fixes the height and omits the scroll view, for a virtualised list. */
   isFullHeight?: boolean;
+  /** Keeps the sheet open until a request that it started has a result. */
+  isBusy?: boolean;
+  /** Pass `false` for content with vertical gestures, such as a picker wheel. */
+  isContentDraggable?: boolean;
+  /** Called when the opening animation ends. */
+  onOpened?: () => void;
   children: ReactNode;
 }
 
@@ -57,6 +64,9 @@ function PresentedSheet({
   onClose,
   isDismissible = true,
   isFullHeight = false,
+  isBusy = false,
+  isContentDraggable = true,
+  onOpened,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const styles = useStyles();
@@ -65,12 +75,17 @@ function PresentedSheet({
   const snapIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: snapIndex.get() + 1 }));
 
+  const canDismiss = isDismissible && !isBusy;
+
+  // The keyboard of the screen below would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
   function closeSheet(): void {
     sheetRef.current?.forceClose();
   }
 
   function dismissSheet(): void {
-    if (isDismissible) closeSheet();
+    if (canDismiss) closeSheet();
   }
 
   const content = (
@@ -90,6 +105,7 @@ function PresentedSheet({
           label={closeLabel}
           variant="ghost"
           isCompact
+          isDisabled={isBusy}
           onPress={closeSheet}
         />
       </View>
@@ -127,9 +143,11 @@ function PresentedSheet({
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           enableOverDrag={false}
-          enablePanDownToClose={isDismissible}
+          enablePanDownToClose={canDismiss}
+          enableContentPanningGesture={isContentDraggable}
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING[8]}
+          onChange={(index) => index === 0 && onOpened?.()}
           onClose={onClose}
         >
           {isFullHeight ? (

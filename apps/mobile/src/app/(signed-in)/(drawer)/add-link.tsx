@@ -1,0 +1,1 @@
+export { LinkEntryScreen as default } from '../../../features/link-entry/screens/link-entry-screen.tsx';

@@ -1,0 +1,1 @@
+export { PlacesManagerScreen as default } from '../../../features/places-manager/screens/places-manager-screen.tsx';

@@ -1,0 +1,1 @@
+export { AcceptShareScreen as default } from '../../features/accept-share/screens/accept-share-screen.tsx';

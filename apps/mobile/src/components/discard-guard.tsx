@@ -1,0 +1,37 @@
+import { ConfirmSheet } from '@gatepost/ui';
+import { usePreventRemove } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface DiscardGuardProps {
+  isDirty: boolean;
+}
+
+/** Asks for confirmation before navigation removes a screen with unsaved input. */
+export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
+  const { t } = useTranslation();
+  const [blockedNavigation, setBlockedNavigation] = useState<{
+    repeat: () => void;
+  } | null>(null);
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  usePreventRemove(isDirty && !isDiscarded, setBlockedNavigation);
+
+  function discardInput(): void {
+    setIsDiscarded(true);
+    setBlockedNavigation(null);
+    blockedNavigation?.repeat();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedNavigation !== null}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      closeLabel={t('discard.keepEditing')}
+      confirmLabel={t('discard.confirm')}
+      isDestructive
+      onConfirm={discardInput}
+      onClose={() => setBlockedNavigation(null)}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { ErrorState } from '@gatepost/ui';
+import { router } from 'expo-router';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StackScreen } from '../../../components/stack-screen.tsx';
+import { useClient } from '../../../hooks/use-client.ts';
+
+export const LINK_REFUSALS = ['link_invalid', 'own_share'] as const;
+
+export interface LinkRefusedScreenProps {
+  refusal: (typeof LINK_REFUSALS)[number];
+}
+
+export function LinkRefusedScreen({
+  refusal,
+}: LinkRefusedScreenProps): ReactElement {
+  const { t } = useTranslation(['acceptShare', 'common']);
+  const client = useClient();
+
+  // The refusal is final, so the next launch must not return to this screen.
+  useEffect(() => void client.releaseShareLink(), [client]);
+
+  return (
+    <StackScreen title={t('title')}>
+      <ErrorState
+        icon={Link2Off}
+        title={t(`refusals.${refusal}.title`)}
+        message={t(`refusals.${refusal}.message`)}
+        action={{
+          label: t('common:goToGates'),
+          onPress: () => router.dismissTo('/'),
+        }}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,34 @@
+export const acceptShareStrings = {
+  title: 'Accept share',
+  offer: '{{ownerName}} wants to share this with you.',
+  limitsTitle: 'Your access',
+  faceRequired: 'You confirm with face recognition before every opening',
+  privacyNote: '{{ownerName}} will see your name and each time you open it.',
+  accept: 'Accept',
+  decline: 'Not now',
+  accepted: {
+    title: 'You can now open {{gateName}}',
+    futureTitle: '{{gateName}} is ready for you',
+    message:
+      "It's under Shared with me. Near the gate, it opens even without the internet.",
+    futureMessage: "It's under Shared with me. Your access starts {{time}}.",
+    addToVoiceAssistant: 'Add to voice assistant',
+  },
+  refusals: {
+    link_invalid: {
+      title: 'This link is no longer valid',
+      message:
+        "It was used, revoked or has expired. If you've already accepted it, look under Shared with me. Otherwise ask for a new link.",
+    },
+    own_share: {
+      title: 'This is your own gate',
+      message: "The link still works. Send it to the person it's for.",
+    },
+  },
+  biometrics: {
+    not_enrolled:
+      "Add your face or fingerprint in your phone's Settings before you go.",
+    no_hardware: '$t(open:failures.biometric_no_hardware.message)',
+    permission_denied: 'Allow Face ID in Settings before you go.',
+  },
+} as const;

@@ -1,0 +1,29 @@
+import { Banner } from '@gatepost/ui';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmMutationSheet } from '../../../components/confirm-mutation-sheet.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+
+export interface SignOutSheetProps {
+  onClose: () => void;
+}
+
+export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
+  const isOnline = useClientState((state) => state.isOnline);
+  const mutation = useMutation({ mutationFn: useClient().signOut });
+  return (
+    <ConfirmMutationSheet
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('action')}
+      mutation={mutation}
+      onConfirm={mutation.mutate}
+      onClose={onClose}
+    >
+      {!isOnline && <Banner message={t('offline')} />}
+    </ConfirmMutationSheet>
+  );
+}

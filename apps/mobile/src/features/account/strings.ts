@@ -1,0 +1,40 @@
+export const accountStrings = {
+  title: 'Account',
+  email: 'E-mail',
+  version: 'Gatepost {{version}}',
+  privacy: 'No advertising and no tracking.',
+  name: {
+    label: 'Display name',
+    title: 'Your name',
+    hint: 'Shown to the people you share gates with.',
+  },
+  devices: {
+    title: 'Signed-in phones',
+    footnote: 'Lost a phone? Sign it out so that it stops opening your gates.',
+    current: 'This phone',
+    signedInAt: 'Signed in {{time}}',
+    signOutLabel: 'Sign out {{name}}',
+    confirmTitle: 'Sign out {{name}}?',
+    confirmMessage:
+      "It stops opening online gates within 10 seconds. An offline gate finds out when it reconnects, or when its owner opens Gatepost beside it. At the latest, that phone's access runs out after 7 days.",
+    done: 'Phone signed out',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: "This phone won't open your gates until you sign in again.",
+    offline:
+      "You're offline, and signing in again needs the internet. Openings that this phone hasn't reported yet appear once the gate reports them.",
+  },
+  delete: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      "Your details are erased, and you lose access to every gate shared with you. This can't be undone.",
+    ownedGates_one:
+      'Your gate is removed too. Nobody will be able to open it with Gatepost.',
+    ownedGates_other:
+      'Your {{count}} gates are removed too. Nobody will be able to open them with Gatepost.',
+    done: 'Account deleted',
+  },
+} as const;

@@ -1,0 +1,103 @@
+import { Banner, Button, ListGroup, ListRow, Section } from '@gatepost/ui';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
+import { DiscardGuard } from '../../../components/discard-guard.tsx';
+import { FormTextField } from '../../../components/form-text-field.tsx';
+import type { GateProps } from '../../../components/gate-route.tsx';
+import { PlaceField } from '../../../components/place-field.tsx';
+import { OfflineEditBanner } from '../../../components/query-status.tsx';
+import { RelayDurationField } from '../../../components/relay-duration-field.tsx';
+import { StackScreen } from '../../../components/stack-screen.tsx';
+import { NewPlaceSheet } from '../../places-manager/components/new-place-sheet.tsx';
+import { RemoveGateSheet } from '../components/remove-gate-sheet.tsx';
+import { TimeZoneField } from '../components/time-zone-field.tsx';
+import { useGateSettingsForm } from '../hooks/use-gate-settings-form.ts';
+
+const NEW_PLACE_VALUE = 'new';
+
+export function GateSettingsScreen({ gate }: GateProps): ReactElement {
+  const { t } = useTranslation(['gateSettings', 'common']);
+  const { form, mutation, saveSettings } = useGateSettingsForm(gate);
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const placeId = useController({ control, name: 'placeId' }).field;
+  const timeZone = useController({ control, name: 'timeZone' }).field;
+  const relayMs = useController({ control, name: 'relayMs' }).field;
+  const [openSheet, setOpenSheet] = useState<'newPlace' | 'remove' | null>(
+    null
+  );
+
+  return (
+    <StackScreen
+      title={t('title')}
+      subtitle={gate.name}
+      footer={
+        isDirty && (
+          <>
+            <ApiErrorBanner error={mutation.error} />
+            <Button
+              label={t('common:save')}
+              isBusy={mutation.isPending}
+              onPress={saveSettings}
+            />
+          </>
+        )
+      }
+    >
+      <OfflineEditBanner />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('nameLabel')}
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <PlaceField
+        value={placeId.value}
+        newPlaceValue={NEW_PLACE_VALUE}
+        onChange={(value) =>
+          value === NEW_PLACE_VALUE
+            ? setOpenSheet('newPlace')
+            : placeId.onChange(value)
+        }
+      />
+      <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
+      <RelayDurationField value={relayMs.value} onChange={relayMs.onChange} />
+      {!gate.online && !gate.isPolicyDelivered && (
+        <Banner message={t('undelivered')} />
+      )}
+      <Section title={t('controller')}>
+        <ListGroup>
+          <ListRow
+            icon={Wifi}
+            title={t('wifi.title')}
+            description={t('wifi.description')}
+            onPress={() => router.navigate(`/gates/${gate.id}/wifi`)}
+          />
+          <ListRow
+            icon={Trash2}
+            tone="danger"
+            title={t('remove.action')}
+            description={t('remove.description')}
+            onPress={() => setOpenSheet('remove')}
+          />
+        </ListGroup>
+      </Section>
+      {openSheet === 'newPlace' && (
+        <NewPlaceSheet
+          onCreated={({ id }) => placeId.onChange(id)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'remove' && (
+        <RemoveGateSheet gate={gate} onClose={() => setOpenSheet(null)} />
+      )}
+      <DiscardGuard isDirty={isDirty} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  Banner,
+  IconLabel,
+  ListGroup,
+  SPACING,
+  SwitchRow,
+  Text,
+  type IconLabelProps,
+} from '@gatepost/ui';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { GateProps } from '../../../components/gate-route.tsx';
+import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { getApiErrorMessage } from '../../../messages/api-error-message.ts';
+
+const STATUS_ICONS = {
+  saving: { icon: Hourglass },
+  delivered: { icon: Check },
+  undelivered: { icon: Hourglass, color: 'warning' },
+} as const satisfies Record<string, Omit<IconLabelProps, 'label'>>;
+
+export function FaceConfirmationSetting({ gate }: GateProps): ReactElement {
+  const { t } = useTranslation('shares', { keyPrefix: 'face' });
+  const mutation = useApiMutation('updateGate');
+  const pendingValue = mutation.isPending
+    ? mutation.variables.body.guestBiometric
+    : undefined;
+  const isEnabled = pendingValue ?? gate.guestBiometric;
+  const deliveryStatus = gate.isGuestBiometricDelivered
+    ? 'delivered'
+    : 'undelivered';
+  const status = mutation.isPending ? 'saving' : deliveryStatus;
+
+  return (
+    <ListGroup>
+      <SwitchRow
+        icon={ScanFace}
+        tone={isEnabled ? 'accent' : 'neutral'}
+        title={t('title')}
+        value={isEnabled}
+        isDisabled={mutation.isPending}
+        onChange={(guestBiometric) =>
+          mutation.mutate({ params: { id: gate.id }, body: { guestBiometric } })
+        }
+      />
+      <View style={styles.details}>
+        <Text variant="small" color="textSecondary">
+          {t('description')}
+        </Text>
+        {mutation.error ? (
+          <Banner
+            tone="danger"
+            title={t('saveFailed')}
+            message={getApiErrorMessage(mutation.error)}
+          />
+        ) : (
+          <IconLabel {...STATUS_ICONS[status]} label={t(status)} />
+        )}
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    gap: SPACING[2],
+    paddingHorizontal: SPACING[4],
+    paddingVertical: SPACING[3],
+  },
+});
