@@ -1,11 +1,12 @@
 import type { Gate } from '@gatepost/api-schema';
-import { EmptyState, SkeletonList } from '@gatepost/ui';
+import { EmptyState } from '@gatepost/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Fence from 'lucide-react-native/icons/fence';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientState } from '../hooks/use-client-state.ts';
 import { useGate } from '../hooks/use-gate.ts';
+import { InitialLoadState } from './initial-load-state.tsx';
 import { StackScreen } from './stack-screen.tsx';
 
 export interface GateProps {
@@ -43,7 +44,7 @@ export function GateRoute({
           }}
         />
       ) : (
-        <SkeletonList label={t('loading')} />
+        <InitialLoadState />
       )}
     </StackScreen>
   );

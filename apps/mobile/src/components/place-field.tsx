@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useClientState } from '../hooks/use-client-state.ts';
 
 export interface PlaceFieldProps {
@@ -42,10 +41,7 @@ export function PlaceField({
         placeholder={t('place.placeholder')}
         icon={MapPin}
         value={options.find((option) => option.value === value)?.label}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       <PickerSheet
         isOpen={isPickerOpen}

@@ -79,6 +79,10 @@ export const commonStrings = {
     title: "This link doesn't work",
     message: 'It may be incomplete. Ask for it to be sent again.',
   },
+  gateListError: {
+    title: "Couldn't load your gates",
+    message: 'Your gates need to load once. After that, they work offline.',
+  },
   gateUnavailable: {
     title: "This gate isn't available",
     message: "It was removed, or it's no longer shared with you.",

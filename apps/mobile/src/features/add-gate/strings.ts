@@ -12,8 +12,10 @@ export const addGateStrings = {
       'Turn it on and stand next to it. The nearest one has the strongest signal.',
     searching: 'Looking for controllers',
     help: "Not listed? Check its power and move closer. Gates that you already have aren't shown.",
+    resumeHelp:
+      'Was your setup interrupted? Choose the same controller to finish it.',
     unclaimed: 'New controller',
-    claimed: 'Controller in use',
+    claimed: 'Already set up',
     signal: {
       weak: 'Weak signal',
       fair: 'Fair signal',

@@ -8,6 +8,7 @@ export const gateDetailStrings = {
   lastSeen: 'Last seen',
   now: 'now',
   unknown: 'not known yet',
+  recentActivity: 'Recent activity',
   links: {
     share: 'Share',
     activity: 'Activity',

@@ -25,8 +25,4 @@ export const placesStrings = {
       message: 'When someone sends you a link, their gate appears here.',
     },
   },
-  loadError: {
-    title: "Couldn't load your gates",
-    message: 'Once they have loaded, they stay on this phone.',
-  },
 } as const;

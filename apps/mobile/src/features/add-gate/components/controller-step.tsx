@@ -98,6 +98,11 @@ function ControllerList({
           ))}
         </ListGroup>
       )}
+      {controllers.some(({ isClaimed }) => isClaimed) && (
+        <Text variant="small" color="textSecondary">
+          {t('controller.resumeHelp')}
+        </Text>
+      )}
       <View style={styles.search}>
         <Spinner />
         <Text variant="bodyStrong" isCentered>

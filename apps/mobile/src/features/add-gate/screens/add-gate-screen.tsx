@@ -55,7 +55,13 @@ export function AddGateScreen(): ReactElement {
       case 'controller':
         return (
           <ControllerStep
-            onIdentified={(target) => setStep({ name: 'code', target })}
+            onIdentified={(target) =>
+              setStep(
+                target.needsSetupCode
+                  ? { name: 'code', target }
+                  : { name: 'details', target, setupCode: '' }
+              )
+            }
             onFinished={finishSetup}
           />
         );
@@ -75,7 +81,13 @@ export function AddGateScreen(): ReactElement {
           <DetailsStep
             form={detailsForm}
             onSubmit={(details) => setStep({ ...step, name: 'wifi', details })}
-            onBack={() => setStep({ ...step, name: 'code' })}
+            onBack={() =>
+              setStep(
+                step.target.needsSetupCode
+                  ? { name: 'code', target: step.target }
+                  : { name: 'controller' }
+              )
+            }
           />
         );
       case 'wifi':

@@ -66,5 +66,10 @@ export function OwnerLinks({ gate }: GateProps): ReactElement {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[3] },
   tile: { flexGrow: 1 },
-  tileContent: { alignItems: 'center', gap: SPACING[1], padding: SPACING[3] },
+  tileContent: {
+    alignItems: 'center',
+    gap: SPACING[1],
+    paddingVertical: SPACING[3],
+    paddingHorizontal: SPACING[1],
+  },
 });

@@ -1,7 +1,8 @@
+import { Section } from '@gatepost/ui';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useQueryClient } from '@tanstack/react-query';
 import { ConnectionBanners } from '../../../components/connection-banners.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
@@ -16,7 +17,7 @@ import { StatusCard } from '../components/status-card.tsx';
 const MIN_HEIGHT_FOR_LARGE_BUTTON = 660;
 
 export function GateDetailScreen({ gate }: GateProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'gateDetail']);
   const client = useClient();
   const queryClient = useQueryClient();
   const isWindowTall =
@@ -46,7 +47,9 @@ export function GateDetailScreen({ gate }: GateProps): ReactElement {
       {gate.role === 'owner' ? (
         <>
           <OwnerLinks gate={gate} />
-          <RecentEvents gate={gate} />
+          <Section title={t('gateDetail:recentActivity')}>
+            <RecentEvents gate={gate} />
+          </Section>
         </>
       ) : (
         <LeaveButton gate={gate} />

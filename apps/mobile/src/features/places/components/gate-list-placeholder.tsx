@@ -1,5 +1,4 @@
-import { Button, EmptyState, ErrorState, SkeletonList } from '@gatepost/ui';
-import { useQuery } from '@tanstack/react-query';
+import { Button, EmptyState } from '@gatepost/ui';
 import { router } from 'expo-router';
 import Fence from 'lucide-react-native/icons/fence';
 import Link from 'lucide-react-native/icons/link';
@@ -7,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InitialLoadState } from '../../../components/initial-load-state.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
-import { useClient } from '../../../hooks/use-client.ts';
 import { SHARED_GROUP_ID } from '../gate-list-rows.ts';
 
 export interface GateListPlaceholderProps {
@@ -51,28 +50,5 @@ export function GateListPlaceholder({
       />
       {scope === 'all' && <Button {...linkAction} variant="ghost" />}
     </>
-  );
-}
-
-function InitialLoadState(): ReactElement {
-  const { t } = useTranslation(['places', 'common']);
-  const client = useClient();
-  const canUseInternet = useClientState(
-    (state) => state.isOnline && state.isServerReachable
-  );
-  const { isFetching, refetch } = useQuery({
-    queryKey: ['listGates'],
-    queryFn: () => client.synchronizeState(),
-  });
-
-  if (isFetching) return <SkeletonList label={t('common:loading')} />;
-  return (
-    <ErrorState
-      title={t(
-        canUseInternet ? 'loadError.title' : 'common:errors.serverUnreachable'
-      )}
-      message={t('loadError.message')}
-      action={{ label: t('common:retry'), onPress: () => void refetch() }}
-    />
   );
 }
