@@ -117,7 +117,7 @@ export function createSocketEndpoint(
       const clientAddress = getClientAddress(request);
       const socketCount = socketCountByClient.get(clientAddress) ?? 0;
       if (socketCount >= MAX_UNAUTHENTICATED_SOCKETS_PER_CLIENT) {
-        return refuseUpgrade(stream, 'rate_limited');
+        return refuseUpgrade(stream, 'too_many_requests');
       }
       server.handleUpgrade(request, stream, head, (socket) => {
         socket.on('error', logSocketError);

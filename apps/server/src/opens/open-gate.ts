@@ -27,7 +27,7 @@ const REPORT_POLL_INTERVAL_MS = SECOND_MS;
 const RESPONSE_MARGIN_MS = 300;
 
 /** Users see these. Any other refusal is a fault, not a denial of access. */
-const DENIAL_MESSAGES: Partial<Record<RefusalReason, string>> = {
+export const DENIAL_MESSAGES: Partial<Record<RefusalReason, string>> = {
   gate_removed: 'This gate has been removed.',
   revoked: 'Your access to this gate has been removed.',
   not_started: "Your access to this gate hasn't started yet.",
@@ -36,7 +36,7 @@ const DENIAL_MESSAGES: Partial<Record<RefusalReason, string>> = {
   biometric_required: 'Confirm with face recognition to open this gate.',
 };
 
-function checkDeadline(expiresAtMs: number, timeMs: number): void {
+export function checkDeadline(expiresAtMs: number, timeMs: number): void {
   const remainingMs = expiresAtMs - timeMs;
   if (remainingMs > 0 && remainingMs <= INTERNET_OPEN_TIMEOUT_MS) return;
   const serverTime = new Date(timeMs).toISOString();
