@@ -22,9 +22,24 @@ function flushMicrotasks(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
-export function createVirtualClock(startTimeMs: number): VirtualClock {
+/**
+ * With `getRealTimeMs`, the clock also counts the time spent computing, and
+ * skips only the idle time between timers.
+ */
+export function createVirtualClock(
+  startTimeMs: number,
+  getRealTimeMs: () => number = () => 0
+): VirtualClock {
   const timers = new Set<Timer>();
-  let elapsedMs = 0;
+  let offsetMs = 0 - getRealTimeMs();
+
+  function getElapsedMs(): number {
+    return offsetMs + getRealTimeMs();
+  }
+
+  function skipUntil(elapsedMs: number): void {
+    offsetMs = Math.max(offsetMs, elapsedMs - getRealTimeMs());
+  }
 
   /** Timers with the same due time run in creation order. */
   function runNextTimer(limitMs: number): boolean {
@@ -34,27 +49,30 @@ export function createVirtualClock(startTimeMs: number): VirtualClock {
     }
     if (nextTimer === undefined || nextTimer.dueAtMs > limitMs) return false;
     timers.delete(nextTimer);
-    elapsedMs = nextTimer.dueAtMs;
+    skipUntil(nextTimer.dueAtMs);
     nextTimer.callback();
     return true;
   }
 
   return {
-    getTimeMs: () => startTimeMs + Math.floor(elapsedMs),
-    getMonotonicMs: () => elapsedMs,
+    getTimeMs: () => startTimeMs + Math.floor(getElapsedMs()),
+    getMonotonicMs: getElapsedMs,
     setTimer(callback, delayMs) {
-      const timer = { dueAtMs: elapsedMs + Math.max(0, delayMs), callback };
+      const timer = {
+        dueAtMs: getElapsedMs() + Math.max(0, delayMs),
+        callback,
+      };
       timers.add(timer);
       return () => timers.delete(timer);
     },
     async advanceTime(durationMs) {
-      const limitMs = elapsedMs + durationMs;
+      const limitMs = getElapsedMs() + durationMs;
       do await flushMicrotasks();
       while (runNextTimer(limitMs));
-      elapsedMs = limitMs;
+      skipUntil(limitMs);
     },
     async runUntilSettled(operation) {
-      const limitMs = elapsedMs + MAX_SETTLE_DURATION_MS;
+      const limitMs = getElapsedMs() + MAX_SETTLE_DURATION_MS;
       let isSettled = false;
       void Promise.allSettled([operation]).then(() => (isSettled = true));
       do {

@@ -25,7 +25,6 @@ interface Connection {
   isDiscovered: boolean;
 }
 
-const IOS_MTU = 185;
 const GATT_ERROR_CODE = 133;
 
 function describeDevice(id: string, mtu: number): BleDevice {
@@ -123,7 +122,7 @@ export function createFakeBleConnections(
       runConnected(id, async (connection) => {
         connection.mtu = await central.discoverServices(
           id,
-          isAndroid ? connection.mtu : IOS_MTU
+          isAndroid ? connection.mtu : quirks.iosMtu
         );
         connection.isDiscovered = true;
         return describeDevice(id, connection.mtu);

@@ -9,6 +9,8 @@ export interface BluetoothQuirks {
   isLocationOff: boolean;
   /** iOS has forgotten its peripherals: an id is unknown until it is scanned. */
   isPeripheralCacheCleared: boolean;
+  /** The MTU that iOS asks for by itself. */
+  iosMtu: number;
 }
 
 /** What the parts of the fake `BleManager` share. */

@@ -27,7 +27,11 @@ export function createFakeBluetoothLibrary(
   options: FakeBluetoothOptions
 ): FakeBluetoothLibrary {
   const { device, androidApiLevel = 35 } = options;
-  const quirks = { isLocationOff: false, isPeripheralCacheCleared: false };
+  const quirks = {
+    isLocationOff: false,
+    isPeripheralCacheCleared: false,
+    iosMtu: 185,
+  };
   let manager: FakeBleManager | undefined;
   let isPromptRecorded = false;
 
