@@ -8,6 +8,13 @@ export default {
   testPathIgnorePatterns: ['/node_modules/', '\\.system\\.test\\.ts$'],
   modulePathIgnorePatterns: ['/\\.cache/', '/\\.data/'],
   extensionsToTreatAsEsm: ['.ts'],
-  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'esnext' } }] },
+  transform: {
+    '\\.ts$': [
+      '@swc/jest',
+      {
+        jsc: { target: 'esnext', experimental: { keepImportAttributes: true } },
+      },
+    ],
+  },
   testTimeout: 60_000,
 };
