@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+
+import { connectPhonePage } from './src/connect-phone-page.ts';
+
+connectPhonePage();

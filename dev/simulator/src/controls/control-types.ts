@@ -1,0 +1,106 @@
+import type { PushMessage } from '@gatepost/api-schema';
+import type {
+  AppStatus,
+  AssistantFunctions,
+} from '@gatepost/dev-mobile/rpc/phone-contract';
+import type {
+  BiometricResult,
+  DevicePlatform,
+  DeviceSettings,
+} from '@gatepost/dev-phone/devices/fake-device';
+import type {
+  AssistantReply,
+  VoiceStorage,
+} from '@gatepost/dev-phone/voice/fake-voice-assistant';
+import type { GateType } from '@gatepost/protocol';
+
+export const CONTROL_SOCKET_PATH = '/control';
+
+/** With a fault, NetInfo still reports a connection. */
+export type NetworkFault = 'none' | 'server_unreachable' | 'push_unreachable';
+
+/** What the operating system shows above the app. */
+export type SystemDialog =
+  | { type: 'biometric_prompt'; message: string }
+  | { type: 'share_sheet'; message: string }
+  | { type: 'settings_opened' }
+  | { type: 'assistant'; phrase: string | null; reply: AssistantReply | null };
+
+export interface PhoneSnapshot {
+  id: string;
+  deviceName: string;
+  platform: DevicePlatform;
+  url: string;
+  settings: DeviceSettings;
+  /** Null is out of range. */
+  rssiDbm: number | null;
+  appStatus: AppStatus;
+  isSignedIn: boolean;
+  voiceStorage: VoiceStorage;
+  dialog: SystemDialog | null;
+}
+
+export interface ControllerSnapshot {
+  id: string;
+  /** Null while the controller is unclaimed. */
+  gate: { name: string | null; type: GateType } | null;
+  isPowered: boolean;
+  isWifiAvailable: boolean;
+  isServerConnected: boolean;
+  isRelayEnergized: boolean;
+  displayText: string;
+  pulseCount: number;
+}
+
+export interface MailSnapshot {
+  index: number;
+  recipient: string;
+  code: string;
+}
+
+export interface SimulatorSnapshot {
+  phones: PhoneSnapshot[];
+  controllers: ControllerSnapshot[];
+  /** Newest first. */
+  mail: MailSnapshot[];
+  /** Simulated wall time minus real time. */
+  clockOffsetMs: number;
+}
+
+export interface PhoneControls extends AssistantFunctions {
+  updateSettings: (changes: Partial<DeviceSettings>) => Promise<void>;
+  /** Without `controllerId`, it applies to every controller, later ones too. */
+  setRssi: (rssiDbm: number | null, controllerId?: string) => void;
+  setNetworkFault: (fault: NetworkFault) => void;
+  /** Starts the app, or brings its running process to the foreground. */
+  launchApp: () => Promise<void>;
+  /** Kills the app's process. */
+  closeApp: () => Promise<void>;
+  /** Erases what an uninstall erases. The iOS keychain survives. */
+  reinstallApp: () => Promise<void>;
+  /** Closes the app and makes secure storage unreadable. */
+  restoreFromBackup: () => Promise<void>;
+  openLink: (url: string) => Promise<void>;
+  showQrCode: (text: string) => Promise<void>;
+  answerBiometricPrompt: (result: BiometricResult) => Promise<void>;
+  dismissDialog: () => void;
+  /** Resolves with whether the task succeeded. */
+  runBackgroundTask: () => Promise<boolean>;
+  /** Requires a phone that was created with `hasFakePush`. */
+  emitPushMessage: (message: PushMessage) => Promise<void>;
+}
+
+export interface ControllerControls {
+  setPower: (isPowered: boolean) => void;
+  setWifiAvailable: (isAvailable: boolean) => void;
+  pressResetButton: () => void;
+}
+
+export interface SharedControls {
+  /** Adds a registered, factory-fresh controller and resolves with its id. */
+  addController: () => Promise<string>;
+  /** Lets `durationMs` elapse on every device. Pending timers do not fire. */
+  advanceClock: (durationMs: number) => Promise<void>;
+  /** Null returns to real time. */
+  setClock: (timeMs: number | null) => Promise<void>;
+}

@@ -1,0 +1,59 @@
+import './gate-scene.css';
+
+import { clsx } from 'clsx';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { ControllerSnapshot } from '../../controls/control-types.ts';
+import { DoorDrawing, GarageDrawing, GateDrawing } from './gate-drawings.tsx';
+
+/** The drawn motor closes by itself this long after the last pulse. */
+const AUTO_CLOSE_DELAY_MS = 6000;
+
+const DRAWINGS = {
+  gate: { label: 'Gate', Drawing: GateDrawing },
+  garage: { label: 'Garage door', Drawing: GarageDrawing },
+  door: { label: 'Door', Drawing: DoorDrawing },
+};
+
+interface GateSceneProps {
+  controller: ControllerSnapshot;
+  /** A hidden scene stays mounted, so that its motion starts at the pulse. */
+  isVisible: boolean;
+}
+
+export function GateScene({
+  controller,
+  isVisible,
+}: GateSceneProps): ReactElement {
+  const { pulseCount } = controller;
+  const [closedPulseCount, setClosedPulseCount] = useState(pulseCount);
+  const isOpen = pulseCount > closedPulseCount || controller.isRelayEnergized;
+  const { label, Drawing } = DRAWINGS[controller.gate?.type ?? 'gate'];
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setClosedPulseCount(pulseCount),
+      AUTO_CLOSE_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [pulseCount]);
+
+  return (
+    <svg
+      className={clsx(
+        'gate-scene',
+        isOpen && 'is-open',
+        !isVisible && 'is-hidden'
+      )}
+      viewBox="0 0 360 190"
+      role="img"
+      aria-label={`${label}, ${isOpen ? 'open' : 'closed'}`}
+    >
+      <rect width="360" height="190" fill="var(--sky)" />
+      <circle cx="318" cy="30" r="12" fill="var(--sun)" />
+      <path d="M0 104q60-40 130-14t120-6 110 8v98H0z" fill="var(--hill)" />
+      <path d="M0 124q90-18 180-8t180-2v76H0z" fill="var(--grass)" />
+      <Drawing />
+    </svg>
+  );
+}

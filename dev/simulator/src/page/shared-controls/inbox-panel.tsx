@@ -1,0 +1,30 @@
+import './inbox-panel.css';
+
+import { Inbox } from 'lucide-react';
+import type { ReactElement } from 'react';
+
+import type { MailSnapshot } from '../../controls/control-types.ts';
+import { CopyButton } from '../components/copy-button.tsx';
+import { Panel } from '../components/panel.tsx';
+
+interface InboxPanelProps {
+  mail: MailSnapshot[];
+}
+
+export function InboxPanel({ mail }: InboxPanelProps): ReactElement {
+  return (
+    <Panel title="Inbox" icon={Inbox} className="inbox">
+      {mail.length === 0 && (
+        <p className="hint">Sign-in codes for every address arrive here.</p>
+      )}
+      <ul aria-live="polite">
+        {mail.map(({ index, recipient, code }) => (
+          <li key={index}>
+            <span>{recipient}</span>
+            <CopyButton text={code} />
+          </li>
+        ))}
+      </ul>
+    </Panel>
+  );
+}

@@ -1,0 +1,25 @@
+import type { SimulatedCentral } from '@gatepost/dev-environment/radio/simulated-central';
+import type { AppStatus } from '@gatepost/dev-mobile/rpc/phone-contract';
+import type { FakeDevice } from '@gatepost/dev-phone/devices/fake-device';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { SystemDialog } from '../controls/control-types.ts';
+import type { PhoneStorage } from './phone-storage.ts';
+
+export interface PhoneState {
+  appStatus: AppStatus;
+  /** Whether the next page load starts the app, as after a browser reload. */
+  shouldLaunchApp: boolean;
+  rssiDbm: number | null;
+  dialog: SystemDialog | null;
+  /** The last token that the phone sent to the server. */
+  sessionToken: string | null;
+}
+
+/** What the parts of one simulated phone share. */
+export interface PhoneContext {
+  device: FakeDevice;
+  state: StoreApi<PhoneState>;
+  storage: PhoneStorage;
+  central: SimulatedCentral;
+}

@@ -1,0 +1,77 @@
+import type { PageFunctions } from '@gatepost/dev-mobile/rpc/phone-contract';
+import type { Remote } from '@gatepost/dev-mobile/rpc/socket-rpc';
+import type { AssistantReply } from '@gatepost/dev-phone/voice/fake-voice-assistant';
+
+import type { PhoneControls } from '../controls/control-types.ts';
+import type { PageConnection } from './page-connection.ts';
+import type { PhoneContext } from './phone-context.ts';
+import type { PhoneNetwork } from './phone-network.ts';
+
+export function createPhoneControls(
+  { device, state, storage, central }: PhoneContext,
+  { callPage, notifyPage, killPage }: PageConnection,
+  network: PhoneNetwork
+): PhoneControls {
+  async function invokeAssistant(
+    phrase: string | null,
+    requestReply: (page: Remote<PageFunctions>) => Promise<AssistantReply>
+  ): Promise<AssistantReply> {
+    const dialog = { type: 'assistant', phrase, reply: null } as const;
+    state.setState({ dialog });
+    const reply = await callPage(requestReply);
+    // The app may have replaced the assistant with its biometric prompt.
+    if (state.getState().dialog === dialog) {
+      const isHandedToApp =
+        reply.status === 'requiresForeground' && !reply.choices;
+      state.setState({ dialog: isHandedToApp ? null : { ...dialog, reply } });
+    }
+    return reply;
+  }
+
+  function closeApp(): Promise<void> {
+    state.setState({ shouldLaunchApp: false });
+    return killPage();
+  }
+
+  return {
+    closeApp,
+    updateSettings(changes) {
+      device.settings.setState(changes);
+      return notifyPage((page) => page.applySettings(changes));
+    },
+    setRssi(rssiDbm, controllerId) {
+      central.setRssi(rssiDbm, controllerId);
+      if (controllerId === undefined) state.setState({ rssiDbm });
+    },
+    setNetworkFault: network.setFault,
+    launchApp: () => callPage((page) => page.launchApp()),
+    reinstallApp() {
+      storage.eraseAppData(device.platform);
+      return closeApp();
+    },
+    restoreFromBackup() {
+      storage.invalidateSecureItems();
+      return closeApp();
+    },
+    openLink: (url) => callPage((page) => page.openLink(url)),
+    showQrCode: (text) =>
+      callPage((page) => page.sendInput({ type: 'qr_code', text })),
+    answerBiometricPrompt(result) {
+      state.setState({ dialog: null });
+      return callPage((page) =>
+        page.sendInput({ type: 'biometric_answer', result })
+      );
+    },
+    dismissDialog: () => state.setState({ dialog: null }),
+    runBackgroundTask: () => callPage((page) => page.runBackgroundTask()),
+    emitPushMessage: (message) =>
+      callPage((page) => page.emitPushMessage(message)),
+    speakPhrase: (phrase, options) =>
+      invokeAssistant(phrase, (page) => page.speakPhrase(phrase, options)),
+    answerQuestion: (choice) =>
+      invokeAssistant(choice, (page) => page.answerQuestion(choice)),
+    launchShortcut: (gateId) =>
+      invokeAssistant(null, (page) => page.launchShortcut(gateId)),
+    tapTile: () => invokeAssistant(null, (page) => page.tapTile()),
+  };
+}
