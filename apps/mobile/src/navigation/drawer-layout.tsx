@@ -16,6 +16,12 @@ export function DrawerLayout(): ReactElement {
         overlayColor: colors.scrim,
         overlayAccessibilityLabel: t('drawer.close'),
       }}
-    />
+    >
+      <Drawer.Screen name="index" />
+      <Drawer.Screen name="add-link" />
+      <Drawer.Screen name="places" />
+      <Drawer.Screen name="voice-assistant" />
+      <Drawer.Screen name="account" />
+    </Drawer>
   );
 }
