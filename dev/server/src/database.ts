@@ -7,7 +7,7 @@ import pg from 'pg';
 const CONNECT_TIMEOUT_MS = 10_000;
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
-/** Its message is complete: print it without a stack trace. */
+/** Any failure of this module. Print its message without a stack trace. */
 export class DatabaseSetupError extends Error {
   override name = 'DatabaseSetupError';
 }
@@ -58,18 +58,27 @@ function getDatabaseUrl(databaseName: string): string {
   );
 }
 
-/** @throws DatabaseSetupError */
 export async function checkDatabaseServer(): Promise<void> {
   await runAdminStatement('select 1');
 }
 
-/** Returns the URL of the database. @throws DatabaseSetupError */
-export async function createDatabaseIfMissing(name: string): Promise<string> {
+export async function hasDatabase(name: string): Promise<boolean> {
   const { rowCount } = await runAdminStatement(
     'select from pg_database where datname = $1',
     [name]
   );
-  if (rowCount === 0) {
+  return rowCount === 1;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runAdminStatement(
+    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`
+  );
+}
+
+/** Returns the URL of the database. */
+export async function createDatabaseIfMissing(name: string): Promise<string> {
+  if (!(await hasDatabase(name))) {
     await runAdminStatement(
       `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`
     );
@@ -77,13 +86,11 @@ export async function createDatabaseIfMissing(name: string): Promise<string> {
   return getDatabaseUrl(name);
 }
 
-/** The database is empty; the server migrates it. @throws DatabaseSetupError */
+/** The database is empty; the server migrates it. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `gatepost_test_${randomUUID().replaceAll('-', '')}`;
   return {
     url: await createDatabaseIfMissing(name),
-    async dropDatabase() {
-      await runAdminStatement(`drop database if exists ${name} with (force)`);
-    },
+    dropDatabase: () => dropDatabase(name),
   };
 }

@@ -1,0 +1,72 @@
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { createAdjustableClock } from '../adjustable-clock.ts';
+import { createGate, createOpenInput, signInAccount } from '../fixtures.ts';
+import {
+  REFUSAL_MESSAGE,
+  startInMemoryApiServer,
+} from './start-in-memory-server.ts';
+
+const clock = createAdjustableClock();
+let server;
+let account;
+
+beforeEach(async () => {
+  server = await startInMemoryApiServer({ clock });
+  account = await signInAccount(server, { displayName: 'Ada' });
+});
+afterEach(() => server.stopServer());
+
+test('slow holds the chosen routes until the mode changes', async () => {
+  server.setMode('slow', ['updateAccount']);
+  const update = account.sendRequest('updateAccount', {
+    body: { displayName: 'Grace' },
+  });
+  while (server.listRequests().lastIndexOf('updateAccount') < 2) {
+    await account.sendRequest('checkHealth');
+  }
+  expect((await account.sendRequest('getAccount')).user.displayName).toBe(
+    'Ada'
+  );
+
+  server.setMode('normal');
+  expect((await update).user.displayName).toBe('Grace');
+});
+
+test('down gives no response', async () => {
+  server.setMode('down');
+  await expect(account.tryRequest('checkHealth')).rejects.toThrow(
+    'fetch failed'
+  );
+  server.setMode('normal');
+  expect(await account.tryRequest('checkHealth')).toEqual({ status: 204 });
+});
+
+test('refusing answers 403 and stays reachable', async () => {
+  server.setMode('refusing');
+  expect(await account.tryRequest('listGates')).toMatchObject({
+    status: 403,
+    message: REFUSAL_MESSAGE,
+  });
+  expect(await account.tryRequest('checkHealth')).toEqual({ status: 204 });
+});
+
+test('an open is idempotent, rate-limited and logged', async () => {
+  const gate = await createGate(server, account);
+  const fields = { gateId: gate.id, expiresAtMs: clock.getTimeMs() + 8000 };
+  const input = createOpenInput(account, fields);
+
+  expect(await account.sendRequest('openGate', input)).toEqual({
+    result: 'opened',
+  });
+  expect(await account.sendRequest('openGate', input)).toEqual({
+    result: 'opened',
+  });
+  expect(
+    await account.tryRequest('openGate', createOpenInput(account, fields))
+  ).toMatchObject({ status: 429 });
+  expect(
+    await account.sendRequest('listEvents', { params: input.params })
+  ).toMatchObject({
+    events: [{ id: input.body.requestId, method: 'internet' }],
+  });
+});
