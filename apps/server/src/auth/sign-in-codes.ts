@@ -1,11 +1,11 @@
-import { randomInt, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import type { ApiErrorCode } from '@gatepost/api-schema';
 import { signInCodes, type Transaction } from '@gatepost/db';
 import { MINUTE_MS } from '@gatepost/protocol';
 import { and, eq } from 'drizzle-orm';
 import type { Configuration } from '../configuration.ts';
 import type { ServerContext } from '../server-context.ts';
-import { hashWithServerKey } from './tokens.ts';
+import { generateCode, hashWithServerKey } from './tokens.ts';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
@@ -30,7 +30,7 @@ export async function createSignInCode(
   { clock, configuration, database }: ServerContext,
   email: string
 ): Promise<string> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = generateCode();
   const row = {
     ...hashSignInCode(configuration, { email, code }),
     attemptCount: 0,

@@ -10,8 +10,8 @@ import { getCurrentDate, type ServerContext } from '../server-context.ts';
 import { consumeSignInCode } from './sign-in-codes.ts';
 import { createToken, hashToken } from './tokens.ts';
 
-/** Stands in until the user has chosen a display name. */
-function deriveDisplayName(email: string): string {
+/** The default until the user has chosen a display name. */
+export function deriveDisplayName(email: string): string {
   const localPart = email.slice(0, email.indexOf('@'));
   return [...localPart].slice(0, MAX_NAME_LENGTH).join('');
 }

@@ -13,6 +13,8 @@ import {
   CLAIM_TICKET_FORMAT,
   encodeBase64Url,
   signDocument,
+  type ClaimTicket,
+  type Signer,
 } from '@gatepost/protocol';
 import { and, eq, isNull } from 'drizzle-orm';
 import { runAccountTransaction } from '../auth/sessions.ts';
@@ -78,6 +80,15 @@ async function checkPlace(
   return { placeId: placeId ?? null, placeName: place.name };
 }
 
+export function signClaimTicket(
+  claim: Pick<ClaimTicket, 'controllerId' | 'gateId' | 'ownerId'>,
+  serverUrl: string,
+  signer: Signer
+): string {
+  const ticket = { ...claim, serverUrl, serverPublicKey: signer.publicKey };
+  return encodeBase64Url(signDocument(CLAIM_TICKET_FORMAT, ticket, signer));
+}
+
 export async function getController(
   { database }: ServerContext,
   { session, params }: HandlerRequest<'getController'>
@@ -130,15 +141,9 @@ export function createClaimTicket(
         set: claim,
       });
 
-    const ticket = signDocument(
-      CLAIM_TICKET_FORMAT,
-      {
-        controllerId,
-        gateId,
-        ownerId,
-        serverPublicKey: signer.publicKey,
-        serverUrl: configuration.publicUrl,
-      },
+    const ticket = signClaimTicket(
+      { controllerId, gateId, ownerId },
+      configuration.publicUrl,
       signer
     );
     const policy = await signClaimPolicy(context, transaction, {
@@ -149,10 +154,6 @@ export function createClaimTicket(
       relayMs: settings.relayMs,
       guestBiometric: state.gate?.guestBiometric ?? false,
     });
-    return {
-      gateId,
-      ticket: encodeBase64Url(ticket),
-      policy: encodeBase64Url(policy),
-    };
+    return { gateId, ticket, policy: encodeBase64Url(policy) };
   });
 }

@@ -1,7 +1,12 @@
-import { createShareLink, FIELD_MESSAGES } from '@gatepost/api-schema';
+import {
+  createShareLink,
+  FIELD_MESSAGES,
+  type NewShare,
+} from '@gatepost/api-schema';
 import {
   getOnlyRow,
   shares,
+  type GateRow,
   type ShareRow,
   type Transaction,
 } from '@gatepost/db';
@@ -58,6 +63,33 @@ async function publishLink(
   };
 }
 
+export function createShareRow(
+  gate: GateRow,
+  newShare: NewShare,
+  token: string,
+  now: Date
+): ShareRow {
+  const endsAt = newShare.endsAt === null ? null : new Date(newShare.endsAt);
+  if (endsAt !== null && endsAt <= now) {
+    throw createFieldError('endsAt', FIELD_MESSAGES.endInPast);
+  }
+  return {
+    ...newShare,
+    id: crypto.randomUUID(),
+    gateId: gate.id,
+    createdBy: gate.ownerId,
+    recipientId: null,
+    tokenHash: hashToken(token),
+    status: 'pending',
+    linkExpiresAt: computeLinkDeadline(endsAt, now),
+    startsAt: newShare.startsAt === null ? null : new Date(newShare.startsAt),
+    endsAt,
+    lastUsedAt: null,
+    createdAt: now,
+    revokedAt: null,
+  };
+}
+
 export function createShare(
   context: ServerContext,
   { session: { userId }, params, body }: HandlerRequest<'createShare'>
@@ -65,28 +97,10 @@ export function createShare(
   return context.database.transaction(async (transaction) => {
     const gate = await lockOwnedGate(transaction, userId, params.id);
     const now = getCurrentDate(context);
-    const endsAt = body.endsAt === null ? null : new Date(body.endsAt);
-    if (endsAt !== null && endsAt <= now) {
-      throw createFieldError('endsAt', FIELD_MESSAGES.endInPast);
-    }
-    await checkShareLimit(transaction, gate.id, now);
-
     const token = createToken();
-    const share = await transaction
-      .insert(shares)
-      .values({
-        ...body,
-        gateId: gate.id,
-        createdBy: userId,
-        tokenHash: hashToken(token),
-        status: 'pending',
-        linkExpiresAt: computeLinkDeadline(endsAt, now),
-        startsAt: body.startsAt === null ? null : new Date(body.startsAt),
-        endsAt,
-        createdAt: now,
-      })
-      .returning()
-      .then(getOnlyRow);
+    const share = createShareRow(gate, body, token, now);
+    await checkShareLimit(transaction, gate.id, now);
+    await transaction.insert(shares).values(share);
     return publishLink(context, transaction, share, token);
   });
 }
@@ -110,6 +124,9 @@ export function replaceShareLink(
     const now = getCurrentDate(context);
     if (!canReplaceLink(previous, now)) {
       throw createApiError('link_not_replaceable');
+    }
+    if (previous.linkExpiresAt <= now) {
+      await checkShareLimit(transaction, previous.gateId, now);
     }
 
     const token = createToken();
