@@ -48,6 +48,6 @@ export const addGateStrings = {
     submit: 'Finish',
     skip: 'Finish without Wi-Fi',
     progress: 'Setting up. Stay next to the controller.',
-    gateAdded: 'Your gate is added, without Wi-Fi so far',
+    gateAdded: 'Gate added, but not on Wi-Fi yet',
   },
 } as const;

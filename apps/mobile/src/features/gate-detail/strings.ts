@@ -6,9 +6,10 @@ export const gateDetailStrings = {
   },
   firmware: 'Firmware',
   lastSeen: 'Last seen',
-  now: 'now',
-  unknown: 'not known yet',
+  now: 'Now',
+  unknown: 'Unknown',
   recentActivity: 'Recent activity',
+  yourAccess: 'Your access',
   links: {
     share: 'Share',
     activity: 'Activity',

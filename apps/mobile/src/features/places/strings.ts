@@ -2,7 +2,6 @@ export const placesStrings = {
   allGates: 'All gates',
   addGate: 'Add gate',
   addSharedGate: 'Add a shared gate',
-  cardHint: '{{linkStatus}}. Shows the details.',
   drawer: {
     close: 'Close menu',
     places: 'Places',

@@ -2,7 +2,7 @@ export const signInStrings = {
   email: {
     title: 'Sign in to Gatepost',
     message:
-      "Open your gates from your phone. We'll e-mail you a code, whether or not you have an account yet.",
+      "We'll send you a code, so there's no password. If you're new, it also creates your account.",
     label: 'E-mail',
     placeholder: 'name@example.com',
     submit: 'Send code',

@@ -91,21 +91,12 @@ export function WifiStep({
       name="wifi"
       onBack={leaveStep}
       footer={
-        <>
-          <Button
-            label={t('wifi.submit')}
-            isBusy={isJoining}
-            isDisabled={isSkipping}
-            onPress={submitForm}
-          />
-          <Button
-            label={t('wifi.skip')}
-            variant="ghost"
-            isBusy={isSkipping}
-            isDisabled={isJoining}
-            onPress={() => startSetup(null)}
-          />
-        </>
+        <Button
+          label={t('wifi.submit')}
+          isBusy={isJoining}
+          isDisabled={isSkipping}
+          onPress={submitForm}
+        />
       }
     >
       <StepHeading title={t('wifi.title')} message={t('wifi.message')} />
@@ -119,6 +110,13 @@ export function WifiStep({
         />
       )}
       <WifiFields form={form} onSubmit={submitForm} />
+      <Button
+        label={t('wifi.skip')}
+        variant="ghost"
+        isBusy={isSkipping}
+        isDisabled={isJoining}
+        onPress={() => startSetup(null)}
+      />
     </WizardStep>
   );
 }

@@ -45,18 +45,20 @@ function ControllerFacts({ gate }: GateProps): ReactElement {
     );
   });
   const facts = [
-    { label: t('lastSeen'), value: lastSeen },
+    { label: t('lastSeen'), value: lastSeen, style: styles.relativeTime },
     { label: t('firmware'), value: gate.firmware },
   ];
 
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value }) => (
+      {facts.map(({ label, value, style }) => (
         <View key={label} accessible style={styles.fact}>
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
-          <Text variant="bodyStrong">{value ?? t('unknown')}</Text>
+          <Text variant="bodyStrong" style={style}>
+            {value ?? t('unknown')}
+          </Text>
         </View>
       ))}
     </View>
@@ -72,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  relativeTime: { textTransform: 'capitalize' },
   fact: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -10,6 +10,7 @@ import { useClient } from '../../../hooks/use-client.ts';
 import { RecentEvents } from '../../activity/components/recent-events.tsx';
 import { GateOpenButton } from '../../open/components/gate-open-button.tsx';
 import { LeaveButton } from '../components/leave-button.tsx';
+import { MemberAccess } from '../components/member-access.tsx';
 import { OwnerLinks } from '../components/owner-links.tsx';
 import { StatusCard } from '../components/status-card.tsx';
 
@@ -52,7 +53,10 @@ export function GateDetailScreen({ gate }: GateProps): ReactElement {
           </Section>
         </>
       ) : (
-        <LeaveButton gate={gate} />
+        <>
+          <MemberAccess gate={gate} />
+          <LeaveButton gate={gate} />
+        </>
       )}
     </StackScreen>
   );

@@ -1,5 +1,5 @@
 import { getLinkStatus } from '@gatepost/client';
-import { Card, CardHeader, RADIUS, SPACING, Touchable } from '@gatepost/ui';
+import { Card, IconTile, RADIUS, SPACING, Text, Touchable } from '@gatepost/ui';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ const MIN_SUMMARY_WIDTH = 160;
 export const GateCard = memo(function GateCard({
   gate,
 }: GateProps): ReactElement {
-  const { t } = useTranslation(['places', 'common']);
+  const { t } = useTranslation();
   const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
   const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
 
@@ -26,28 +26,22 @@ export const GateCard = memo(function GateCard({
       <View style={styles.row}>
         <Touchable
           role="link"
-          aria-label={gate.name}
-          accessibilityHint={t('cardHint', {
-            linkStatus: t(`common:linkStatus.${linkStatus}`),
-          })}
           hitSlop={{ top: SPACING[4], bottom: SPACING[4] }}
           onPress={() => router.navigate(`/gates/${gate.id}`)}
           style={[styles.summary, { flexBasis }]}
         >
-          <CardHeader
-            icon={GATE_TYPE_ICONS[gate.type]}
-            tone="neutral"
-            title={gate.name}
-            description={
-              gate.role === 'owner'
-                ? undefined
-                : t('common:sharedBy', { ownerName: gate.ownerName })
-            }
-          >
+          <IconTile icon={GATE_TYPE_ICONS[gate.type]} tone="neutral" />
+          <View style={styles.text}>
+            <Text variant="subheading">{gate.name}</Text>
+            {gate.role !== 'owner' && (
+              <Text variant="small" color="textSecondary">
+                {t('sharedBy', { ownerName: gate.ownerName })}
+              </Text>
+            )}
             <View style={styles.badge}>
               <LinkBadge status={linkStatus} />
             </View>
-          </CardHeader>
+          </View>
         </Touchable>
         <GateOpenButton gate={gate} />
       </View>
@@ -68,8 +62,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     alignSelf: 'stretch',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING[3],
     borderRadius: RADIUS.control,
   },
+  text: { flex: 1 },
   badge: { marginTop: SPACING[1] },
 });
