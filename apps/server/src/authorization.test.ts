@@ -1,7 +1,6 @@
 import { ROUTE_NAMES } from '@gatepost/api-schema';
 import { fetchRoute } from '@gatepost/dev-server/api-caller';
 import {
-  createOpenInput,
   createPendingShare,
   createPhoneEvent,
   createRandomEmail,
@@ -10,6 +9,7 @@ import {
   shareGate,
   signInAccount,
 } from '@gatepost/dev-server/fixtures';
+import { signOpenRequest } from '@gatepost/dev-server/realtime/gate-fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { createSharedGate } from '@gatepost/dev-server/shared-gate';
 import { expect, test } from '@jest/globals';
@@ -126,8 +126,7 @@ const EXPECTED_ACCESS = {
   openGate: [
     { ...OWNER_ONLY, member: OK },
     ({ gate, owner }, caller) =>
-      createOpenInput(caller ?? owner, {
-        gateId: gate.id,
+      signOpenRequest(caller ?? owner, gate.id, 0, {
         expiresAtMs: server.clock.getTimeMs() + 1,
       }),
   ],

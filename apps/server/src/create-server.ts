@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND_MS } from '@gatepost/protocol';
 import { startRealtime } from './cluster/start-realtime.ts';
+import { recoverAfterRestore } from './grants/recover-after-restore.ts';
 import { createApp } from './http/create-app.ts';
 import { createDispatcher } from './http/dispatch-request.ts';
 import { createRequestLog } from './http/request-log.ts';
@@ -38,7 +39,9 @@ export async function createServer({
   httpServer,
   ...dependencies
 }: ServerDependencies): Promise<Server> {
-  await prepareDatabase(dependencies.configuration.databaseUrl);
+  await prepareDatabase(dependencies.configuration.databaseUrl, (executor) =>
+    recoverAfterRestore(executor, dependencies)
+  );
   const context = createServerContext(dependencies);
   const realtime = await startRealtime(context);
   const retention = startRetention(context);

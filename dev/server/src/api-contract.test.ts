@@ -4,13 +4,13 @@ import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { createAdjustableClock } from './adjustable-clock.ts';
 import { createApiCaller } from './api-caller.ts';
 import {
-  createOpenInput,
   createPendingShare,
   createPhoneEvent,
   createRandomEmail,
   createRandomSigner,
   signInAccount,
 } from './fixtures.ts';
+import { signOpenRequest } from './realtime/gate-fixtures.ts';
 import { startInMemoryApiServer } from './in-memory/start-in-memory-server.ts';
 import { createSharedGate, fetchGrants, fetchPolicy } from './shared-gate.ts';
 import { startTestServer } from './start-test-server.ts';
@@ -27,10 +27,9 @@ describe.each([
   afterAll(() => server.stopServer());
 
   function tryOpen(account, gateId, fields = {}) {
-    const expiresAtMs = clock.getTimeMs() + 8000;
     return account.tryRequest(
       'openGate',
-      createOpenInput(account, { gateId, expiresAtMs, ...fields })
+      signOpenRequest(account, gateId, clock.getTimeMs(), fields)
     );
   }
 

@@ -5,7 +5,6 @@ import {
   type NewGate,
   type NewShare,
   type PhoneEvent,
-  type RouteInput,
   type Share,
   type User,
 } from '@gatepost/api-schema';
@@ -17,8 +16,6 @@ import {
   encodeBase64Url,
   KEY_BYTES,
   signDocument,
-  signInternetRequest,
-  type InternetRequest,
   type DocumentFormat,
   type Signer,
 } from '@gatepost/protocol';
@@ -188,31 +185,5 @@ export function createPhoneEvent(
     userVerified: false,
     occurredAt: new Date(occurredAtMs).toISOString(),
     ...fields,
-  };
-}
-
-/** The input of `openGate`, signed by the account's device. */
-export function createOpenInput(
-  { deviceSigner }: Pick<TestAccount, 'deviceSigner'>,
-  fields: Partial<InternetRequest> & {
-    gateId: string;
-    expiresAtMs: number;
-    method?: 'internet' | 'voice';
-  }
-): RouteInput<'openGate'> {
-  const request = {
-    requestId: randomUUID(),
-    method: 'internet' as const,
-    userVerified: false,
-    ...fields,
-  };
-  const { gateId, expiresAtMs, ...parameters } = request;
-  return {
-    params: { id: gateId },
-    body: {
-      ...parameters,
-      expiresAt: new Date(expiresAtMs).toISOString(),
-      signature: encodeBase64Url(signInternetRequest(request, deviceSigner)),
-    },
   };
 }

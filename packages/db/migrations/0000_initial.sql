@@ -158,6 +158,10 @@ CREATE TABLE "revocations" (
 	CONSTRAINT "revocations_gate_id_subject_id_pk" PRIMARY KEY("gate_id","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "restore_marker" (
+	"origin" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"device_id" uuid NOT NULL,
 	"gate_id" uuid NOT NULL,

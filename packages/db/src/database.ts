@@ -8,7 +8,7 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 export type Database = Executor & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Executor['transaction']>[0]>[0];
 
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 // Connection failure, read-only standby, deadlock, missing database, lack of
 // resources, and shutdown or statement timeout.

@@ -3,6 +3,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { DRIZZLE_OPTIONS, type Executor } from './database.ts';
 
 const MIGRATION_CONFIG = {
   migrationsFolder: fileURLToPath(new URL('../migrations', import.meta.url)),
@@ -12,8 +13,13 @@ const CONNECT_TIMEOUT_MS = 10_000;
 /**
  * Applies pending migrations. Concurrent callers wait for the first.
  * Throws if a newer release has migrated the database.
+ *
+ * @param repairData Runs afterwards, under the same lock and with no timeout.
  */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+export async function migrateDatabase(
+  databaseUrl: string,
+  repairData?: (executor: Executor) => Promise<void>
+): Promise<void> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -24,7 +30,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   try {
     // Ending the connection releases the lock.
     await client.query("select pg_advisory_lock(hashtext('migration'))");
-    await migrate(drizzle(client), MIGRATION_CONFIG);
+    const executor = drizzle(client, DRIZZLE_OPTIONS);
+    await migrate(executor, MIGRATION_CONFIG);
     const knownCount = readMigrationFiles(MIGRATION_CONFIG).length;
     const { rows } = await client.query(
       'select id from drizzle.__drizzle_migrations'
@@ -34,6 +41,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
         `The database has ${rows.length} migrations and this release has ${knownCount}: run a newer release`
       );
     }
+    await repairData?.(executor);
   } finally {
     await client.end();
   }

@@ -91,28 +91,28 @@ function updatePairs(
   }
 }
 
+function wasEverVisible(reports: MergedReport[] = []): boolean {
+  return reports.some(({ visibleUntil }) => visibleUntil !== 0);
+}
+
 /**
- * A report that replaces a visible one starts at `revision`, where the other
- * ends, so a reader at any revision sees exactly one of them. Any other report
- * starts at 0, so a reader who is already paging still finds a late arrival.
+ * A report that replaces another starts at `revision`, where the other ends, so
+ * a reader at any revision sees only one of them. An attempt's first visible
+ * report starts at 0, so a reader who is already paging finds a late arrival.
  */
-function updateVisibility(affected: Set<Attempt>, revision: number): void {
-  const visibleById = new Map(
-    [...affected]
-      .flat()
-      .filter(({ visibleUntil }) => visibleUntil === null)
-      .map((report) => [report.id, report])
-  );
-  for (const [best] of affected) {
-    const previous = visibleById.get(best.id);
-    const isHidden = best.source === 'phone' && best.pairedId !== null;
-    if (previous === best && !isHidden) continue;
-    if (previous !== undefined) previous.visibleUntil = revision;
-    if (isHidden) continue;
-    const isReplacement = previous || visibleById.has(best.pairedId ?? '');
+function updateVisibility(
+  attempt: Attempt,
+  partner: Attempt | undefined,
+  revision: number
+): void {
+  const [best] = attempt;
+  for (const report of attempt) report.visibleUntil ??= revision;
+  if (best.source === 'phone' && partner !== undefined) return;
+  if (!wasEverVisible([best])) {
+    const isReplacement = wasEverVisible(attempt) || wasEverVisible(partner);
     best.visibleFrom = isReplacement ? revision : 0;
-    best.visibleUntil = null;
   }
+  best.visibleUntil = null;
 }
 
 /**
@@ -152,8 +152,11 @@ export function mergeReports(
       reports.map(({ id }) => attemptById.get(id) as Attempt)
     );
     updatePairs(attemptById, affected);
-    updateVisibility(affected, revision);
-    changedReports.push(...[...affected].flat());
+    for (const attempt of affected) {
+      const partner = attemptById.get(attempt[0].pairedId ?? '');
+      updateVisibility(attempt, partner, revision);
+      changedReports.push(...attempt);
+    }
   }
   return { newReports, changedReports };
 }

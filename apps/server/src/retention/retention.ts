@@ -36,8 +36,6 @@ const REMOVED_GATE_RETENTION_MS = 30 * DAY_MS;
 /** Keeps each statement well under the statement timeout. */
 const DELETE_BATCH_SIZE = 5000;
 const POLL_INTERVAL_MS = MINUTE_MS;
-/** The first instance to count against this limit runs the hour's retention. */
-const RUN_LIMIT = { key: 'retention', maxCount: 1, windowMs: HOUR_MS };
 
 async function deleteEvents(
   database: Database,
@@ -121,25 +119,30 @@ async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
     .where(and(isNotNull(devices.revokedAt), notExists(deviceGrants)));
 }
 
-/** Returns false if any instance has already run it in the past hour. */
 export async function runRetention(
   context: ServerContext,
   signal?: AbortSignal
-): Promise<boolean> {
-  if ((await consumeRateLimits(context, [RUN_LIMIT])) > 0) return false;
+): Promise<void> {
   const { database, logger } = context;
   const now = getCurrentDate(context);
   await expireShares(database, now);
   await deleteExpiredRows(database, now);
   await purgeRemovedGates(database, now, signal);
   logger.info('retention completed');
-  return true;
+}
+
+/** Returns true to one caller per hour, across all instances. */
+async function claimRetentionRun(context: ServerContext): Promise<boolean> {
+  const limit = { key: 'retention', maxCount: 1, windowMs: HOUR_MS };
+  return (await consumeRateLimits(context, [limit])) === 0;
 }
 
 export function startRetention(context: ServerContext): PeriodicTask {
   return startPeriodicTask(context, {
     name: 'retention',
     intervalMs: POLL_INTERVAL_MS,
-    runTask: (signal) => runRetention(context, signal),
+    async runTask(signal) {
+      if (await claimRetentionRun(context)) await runRetention(context, signal);
+    },
   });
 }

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createAdjustableClock } from '../adjustable-clock.ts';
-import { createGate, createOpenInput, signInAccount } from '../fixtures.ts';
+import { createGate, signInAccount } from '../fixtures.ts';
+import { signOpenRequest } from '../realtime/gate-fixtures.ts';
 import {
   REFUSAL_MESSAGE,
   startInMemoryApiServer,
@@ -52,8 +53,7 @@ test('refusing answers 403 and stays reachable', async () => {
 
 test('an open is idempotent, rate-limited and logged', async () => {
   const gate = await createGate(server, account);
-  const fields = { gateId: gate.id, expiresAtMs: clock.getTimeMs() + 8000 };
-  const input = createOpenInput(account, fields);
+  const input = signOpenRequest(account, gate.id, clock.getTimeMs());
 
   expect(await account.sendRequest('openGate', input)).toEqual({
     result: 'opened',
@@ -62,7 +62,10 @@ test('an open is idempotent, rate-limited and logged', async () => {
     result: 'opened',
   });
   expect(
-    await account.tryRequest('openGate', createOpenInput(account, fields))
+    await account.tryRequest(
+      'openGate',
+      signOpenRequest(account, gate.id, clock.getTimeMs())
+    )
   ).toMatchObject({ status: 429 });
   expect(
     await account.sendRequest('listEvents', { params: input.params })

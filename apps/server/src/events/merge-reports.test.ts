@@ -1,0 +1,185 @@
+import { OPEN_RESULTS } from '@gatepost/protocol';
+import { expect, test } from '@jest/globals';
+import * as fc from 'fast-check';
+import { getReportKey, mergeReports } from './merge-reports.ts';
+
+function createReport(source, id, timeMs, result = 'opened', fields = {}) {
+  return {
+    gateId: 'gate',
+    userId: 'user',
+    id,
+    source,
+    result,
+    count: 1,
+    occurredAt: new Date(timeMs),
+    ...fields,
+  };
+}
+
+/** Batch `index` is stored at revision `index + 1`. */
+function storeBatches(batches) {
+  const reportByKey = new Map();
+  for (const [index, batch] of batches.entries()) {
+    const { changedReports } = mergeReports(
+      [...reportByKey.values()],
+      batch,
+      index + 1
+    );
+    for (const report of changedReports)
+      reportByKey.set(getReportKey(report), report);
+  }
+  return [...reportByKey.values()];
+}
+
+function selectVisible(reports, revision) {
+  return reports.filter(
+    ({ visibleFrom, visibleUntil }) =>
+      visibleFrom <= revision && revision < (visibleUntil ?? Infinity)
+  );
+}
+
+test.each([
+  [
+    'one id merges at any distance in time',
+    [createReport('phone', 'a', 0), createReport('controller', 'a', 3_600_000)],
+    ['controller a opened'],
+  ],
+  [
+    "the controller's opened beats its denial",
+    [
+      createReport('controller', 'a', 0, 'denied'),
+      createReport('controller', 'a', 1),
+      createReport('phone', 'a', 2, 'timeout'),
+    ],
+    ['controller a opened'],
+  ],
+  [
+    "the controller's denial beats the phone's opened",
+    [
+      createReport('phone', 'a', 0),
+      createReport('controller', 'a', 0, 'denied'),
+    ],
+    ['controller a denied'],
+  ],
+  [
+    "a phone's retry replaces its timeout",
+    [
+      createReport('phone', 'a', 0, 'timeout'),
+      createReport('phone', 'a', 9000),
+    ],
+    ['phone a opened'],
+  ],
+  [
+    'an unmatched phone report within 5 s is hidden',
+    [createReport('phone', 'a', 0), createReport('controller', 'b', 5000)],
+    ['controller b opened'],
+  ],
+  [
+    'an unmatched phone report beyond 5 s stays',
+    [createReport('phone', 'a', 0), createReport('controller', 'b', 5001)],
+    ['controller b opened', 'phone a opened'],
+  ],
+  [
+    'another result stays',
+    [
+      createReport('phone', 'a', 0, 'timeout'),
+      createReport('controller', 'b', 1),
+    ],
+    ['controller b opened', 'phone a timeout'],
+  ],
+  [
+    "another user's report stays, even with the same id",
+    [
+      createReport('phone', 'a', 0, 'opened', { userId: 'other' }),
+      createReport('controller', 'a', 0),
+    ],
+    ['controller a opened', 'phone a opened'],
+  ],
+  [
+    'two real opens 4 s apart stay two events',
+    [
+      createReport('phone', 'a', 0),
+      createReport('controller', 'a', 100),
+      createReport('phone', 'b', 4000),
+      createReport('controller', 'b', 4100),
+    ],
+    ['controller a opened', 'controller b opened'],
+  ],
+  [
+    'a matched controller report hides nothing',
+    [
+      createReport('phone', 'a', 0),
+      createReport('controller', 'b', 4000),
+      createReport('phone', 'b', 4000),
+    ],
+    ['controller b opened', 'phone a opened'],
+  ],
+])('%s, in any order of arrival', async (_name, reports, expectedEvents) => {
+  const orders = fc.shuffledSubarray(reports, { minLength: reports.length });
+  await fc.assert(
+    fc.property(orders, fc.boolean(), (order, isOneBatch) => {
+      const stored = storeBatches(
+        isOneBatch ? [order] : order.map((report) => [report])
+      );
+      const events = selectVisible(stored, reports.length).map(
+        ({ source, id, result }) => `${source} ${id} ${result}`
+      );
+      expect(events.sort()).toEqual(expectedEvents);
+    }),
+    { seed: 1 }
+  );
+});
+
+test('one controller report hides only one phone report', () => {
+  const stored = storeBatches([
+    [createReport('phone', 'a', 0), createReport('phone', 'b', 4000)],
+    [createReport('controller', 'c', 3000)],
+  ]);
+  expect(
+    selectVisible(stored, 2)
+      .map(({ id }) => id)
+      .sort()
+  ).toEqual(['a', 'c']);
+});
+
+test('later reports never change what an earlier revision showed', async () => {
+  const reports = fc
+    .tuple(
+      fc.constantFrom('phone', 'controller'),
+      fc.constantFrom(...'abcde'),
+      fc.integer({ min: 0, max: 15_000 }),
+      fc.constantFrom(...OPEN_RESULTS)
+    )
+    .map((fields) => createReport(...fields));
+
+  await fc.assert(
+    fc.property(fc.array(fc.array(reports, { maxLength: 3 })), (batches) => {
+      const finalReports = storeBatches(batches);
+      for (let revision = 1; revision <= batches.length; revision += 1) {
+        const earlierBatches = batches.slice(0, revision);
+        const shownThen = selectVisible(
+          storeBatches(earlierBatches),
+          revision
+        ).map(getReportKey);
+        const shownNow = selectVisible(finalReports, revision);
+        const pulses = earlierBatches
+          .flat()
+          .filter(
+            ({ source, result }) =>
+              source === 'controller' && result === 'opened'
+          );
+
+        expect(shownThen).toEqual(
+          expect.arrayContaining(pulses.map(getReportKey))
+        );
+        expect(shownNow.map(getReportKey)).toEqual(
+          expect.arrayContaining(shownThen)
+        );
+        expect(new Set(shownNow.map(({ id }) => id)).size).toBe(
+          shownNow.length
+        );
+      }
+    }),
+    { seed: 1, numRuns: 1000 }
+  );
+});
