@@ -20,6 +20,9 @@ import { SPACING } from '../tokens/index.ts';
 /** The part of the bottom safe-area inset that no footer covers. */
 export const BottomInsetContext = createContext(0);
 
+/** In screen heights. The default of 21 would keep over 100 cards mounted. */
+const RENDER_WINDOW_SIZE = 7;
+
 export interface RefreshProps {
   /** Enables pull to refresh. The spinner stays until the promise settles. */
   onRefresh?: () => Promise<unknown>;
@@ -93,6 +96,7 @@ export function ScreenList<Item>({
     <FlatList
       // FlatList does not count `gap` when it sizes the space of unmounted rows.
       ItemSeparatorComponent={RowSeparator}
+      windowSize={RENDER_WINDOW_SIZE}
       {...listProps}
       {...useScrollProps(onRefresh)}
     />
