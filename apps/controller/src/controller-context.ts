@@ -1,7 +1,11 @@
 import { createEventLog, type EventLog } from './events/event-log.ts';
 import type { ControllerAdapters } from './ports/controller-adapters.ts';
 import { openClaimStore, type ClaimStore } from './storage/claim-store.ts';
-import { loadIdentity, type Identity } from './storage/identity.ts';
+import {
+  createIdentity,
+  readIdentity,
+  type Identity,
+} from './storage/identity.ts';
 import { openJournal, type Journal } from './storage/journal.ts';
 import { createWallClock, type WallClock } from './time/wall-clock.ts';
 
@@ -18,7 +22,8 @@ export interface ControllerContext extends ControllerAdapters {
 export function loadControllerContext(
   adapters: ControllerAdapters
 ): ControllerContext {
-  const identity = loadIdentity(adapters);
+  const identity =
+    readIdentity(adapters) ?? createIdentity(adapters, adapters.getRandomBytes);
   const claimStore = openClaimStore(adapters);
   const journal = openJournal(adapters);
   return {

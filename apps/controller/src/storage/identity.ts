@@ -3,6 +3,7 @@ import {
   encodeBase64Url,
   KEY_BYTES,
   type KeyAgreement,
+  type RandomSource,
   type Signer,
 } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
@@ -28,25 +29,17 @@ interface StoredKeys {
   encryptionSecretKey: string;
 }
 
-/** Creates the keys at the first start. A reset keeps them. */
-export function loadIdentity({
-  controllerId,
-  storage,
-  primitives,
-  getRandomBytes,
-}: Pick<
+type IdentityAdapters = Pick<
   ControllerAdapters,
-  'controllerId' | 'storage' | 'primitives' | 'getRandomBytes'
->): Identity {
-  const file = openRecordFile<StoredKeys>(storage, 'identity');
-  let keys = file.readRecords()?.[0];
-  if (keys === undefined) {
-    keys = {
-      signingSeed: encodeBase64Url(getRandomBytes(KEY_BYTES)),
-      encryptionSecretKey: encodeBase64Url(getRandomBytes(KEY_BYTES)),
-    };
-    file.replaceRecords([keys]);
-  }
+  'controllerId' | 'storage' | 'primitives'
+>;
+
+const FILE_NAME = 'identity';
+
+function importKeys(
+  { controllerId, primitives }: IdentityAdapters,
+  keys: StoredKeys
+): Identity {
   const signer = primitives.createSigner(decodeBase64Url(keys.signingSeed));
   const keyAgreement = primitives.createKeyAgreement(
     decodeBase64Url(keys.encryptionSecretKey)
@@ -60,4 +53,24 @@ export function loadIdentity({
       encryptionPublicKey: keyAgreement.publicKey,
     },
   };
+}
+
+/** Returns null before the first start. */
+export function readIdentity(adapters: IdentityAdapters): Identity | null {
+  const file = openRecordFile<StoredKeys>(adapters.storage, FILE_NAME);
+  const keys = file.readRecords()?.[0];
+  return keys ? importKeys(adapters, keys) : null;
+}
+
+/** Creates the controller's permanent keys. A reset keeps them. */
+export function createIdentity(
+  adapters: IdentityAdapters,
+  getRandomBytes: RandomSource
+): Identity {
+  const keys: StoredKeys = {
+    signingSeed: encodeBase64Url(getRandomBytes(KEY_BYTES)),
+    encryptionSecretKey: encodeBase64Url(getRandomBytes(KEY_BYTES)),
+  };
+  openRecordFile(adapters.storage, FILE_NAME).replaceRecords([keys]);
+  return importKeys(adapters, keys);
 }

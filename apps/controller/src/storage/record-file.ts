@@ -59,7 +59,8 @@ export function openRecordFile<T>(
     try {
       return operation();
     } catch (cause) {
-      throw new StorageError(`access to file "${fileName}" failed`, { cause });
+      const message = `access to file "${fileName}" failed: ${String(cause)}`;
+      throw new StorageError(message);
     }
   }
 

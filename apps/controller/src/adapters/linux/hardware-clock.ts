@@ -1,10 +1,11 @@
 import { execFile } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Clock } from '@gatepost/protocol';
 import type { RealTimeClock } from '../../ports/hardware.ts';
 import type { Logger } from '../../ports/logger.ts';
+import { createTaskQueue } from './task-queue.ts';
 
 /** Between samples, monotonic time supplies the milliseconds. */
 const SAMPLE_INTERVAL_MS = 10 * 60_000;
@@ -17,6 +18,8 @@ const HWCLOCK_TIMEOUT_MS = 10_000;
 interface HardwareClockOptions {
   /** For example /sys/class/rtc/rtc0. */
   rtcDirectory: string;
+  /** For example /dev/rtc0. */
+  rtcDevicePath: string;
   hwclockPath: string;
   clock: Clock;
   logger: Logger;
@@ -25,6 +28,7 @@ interface HardwareClockOptions {
 /** Reads the RTC through sysfs and sets it with hwclock(8). */
 export function createHardwareClock({
   rtcDirectory,
+  rtcDevicePath,
   hwclockPath,
   clock,
   logger,
@@ -32,7 +36,10 @@ export function createHardwareClock({
   let sampleTimeMs = readDeviceTimeMs();
   let sampledAtMs = clock.getMonotonicMs();
   let checkedAtMs = sampledAtMs;
-  let writeQueue = Promise.resolve();
+  // The RTC device allows one open descriptor at a time.
+  const enqueueTask = createTaskQueue((error) => {
+    logger.error({ err: error }, 'RTC write failed');
+  });
 
   function readDeviceTimeMs(): number | null {
     try {
@@ -72,16 +79,18 @@ export function createHardwareClock({
     const timeMs = extrapolateTimeMs() ?? 0;
     const deviceMs = readDeviceTimeMs() ?? -Infinity;
     if (Math.abs(deviceMs - timeMs) < READ_TOLERANCE_MS) return;
+    // hwclock takes whole seconds in the zone that TZ names.
+    const date = new Date(timeMs).toISOString().slice(0, 19).replace('T', ' ');
     await promisify(execFile)(
       hwclockPath,
       [
         '--set',
-        `--date=@${Math.round(timeMs / 1000)}`,
-        `--rtc=/dev/${basename(rtcDirectory)}`,
+        `--date=${date}`,
+        `--rtc=${rtcDevicePath}`,
         '--utc',
         '--noadjfile',
       ],
-      { timeout: HWCLOCK_TIMEOUT_MS }
+      { timeout: HWCLOCK_TIMEOUT_MS, env: { TZ: 'UTC' } }
     );
   }
 
@@ -95,10 +104,7 @@ export function createHardwareClock({
 
     writeTimeMs(timeMs) {
       setSample(timeMs);
-      // The RTC device allows one open descriptor at a time.
-      writeQueue = writeQueue.then(writeDevice).catch((error: unknown) => {
-        logger.error({ err: error }, 'RTC write failed');
-      });
+      void enqueueTask(writeDevice);
     },
   };
 }

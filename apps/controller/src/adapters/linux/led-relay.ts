@@ -6,7 +6,7 @@ import type { Logger } from '../../ports/logger.ts';
 /**
  * Drives a GPIO that the kernel exposes as an LED with the `transient` trigger.
  * A kernel timer ends the pulse, so the relay releases even if this process is
- * killed. The trigger must already be selected: see deploy/99-gatepost.rules.
+ * killed. The systemd unit selects the trigger.
  */
 export function createLedRelay(ledDirectory: string, logger: Logger): Relay {
   function writeAttribute(name: string, value: number): void {

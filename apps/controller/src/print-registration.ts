@@ -1,0 +1,35 @@
+// Prints the arguments of the server's `register-controller` command. It creates
+// no keys, which would belong to the calling user instead of the service's.
+import { existsSync } from 'node:fs';
+import { encodeBase64Url } from '@gatepost/protocol';
+import { nodePrimitives } from '@gatepost/protocol/node-primitives';
+import { createDiskStorage } from './adapters/disk-storage.ts';
+import { readIdentityConfiguration } from './configuration.ts';
+import { readIdentity } from './storage/identity.ts';
+
+function formatRegistration(): string {
+  const { CONTROLLER_ID, STATE_DIRECTORY } = readIdentityConfiguration(
+    process.env
+  );
+  const identity =
+    existsSync(STATE_DIRECTORY) &&
+    readIdentity({
+      controllerId: CONTROLLER_ID,
+      storage: createDiskStorage(STATE_DIRECTORY),
+      primitives: nodePrimitives,
+    });
+  if (!identity) {
+    throw new Error(`${STATE_DIRECTORY} has no keys: start the service first`);
+  }
+  const { id, publicKey, encryptionPublicKey } = identity.registration;
+  return [id, ...[publicKey, encryptionPublicKey].map(encodeBase64Url)].join(
+    ' '
+  );
+}
+
+try {
+  console.log(formatRegistration());
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}
