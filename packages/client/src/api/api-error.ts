@@ -37,7 +37,7 @@ export function isPermanentRefusal(error: unknown): boolean {
   return (
     error instanceof ApiError &&
     error.kind === 'refused' &&
-    error.code !== 'rate_limited' &&
+    error.status !== 429 &&
     (error.status ?? 500) < 500
   );
 }

@@ -111,12 +111,7 @@ async function sendOpenRequest(
       return 'unanswered';
     request.status = 'answered';
     if (RETRYABLE_CODES.includes(error.code)) return 'retryable';
-    return (
-      parseRefusal(error.code) ?? {
-        type: 'undelivered',
-        reason: 'internal_error',
-      }
-    );
+    return parseRefusal(error.code) ?? SERVER_UNREACHABLE;
   }
 }
 

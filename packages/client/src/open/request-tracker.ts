@@ -89,10 +89,13 @@ export function createRequestTracker(
     },
     saveResolution(isOpened) {
       if (isOpened) return saveUnresolvedRequest(null);
+      // The controller repeats `outcome_unknown` for as long as the id is reused,
+      // so only a request that could have fired the relay restarts the period.
+      const isRestarted = inherited
+        ? requests.some(({ status }) => status === 'unanswered')
+        : hasUnknownOutcome();
       return saveUnresolvedRequest(
-        hasUnknownOutcome()
-          ? { requestId, endedAtMs: clock.getTimeMs() }
-          : inherited
+        isRestarted ? { requestId, endedAtMs: clock.getTimeMs() } : inherited
       );
     },
   };

@@ -1,0 +1,238 @@
+import { noblePrimitives } from '@gatepost/protocol/noble-primitives';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { injectFaults } from './link-faults.ts';
+import { PROXY_ADDRESS, startProxyPeripheral } from './proxy-peripheral.ts';
+import { startTestSystem } from './test-system.ts';
+
+const OPENED_OVER_BLUETOOTH = { status: 'opened', transport: 'bluetooth' };
+
+let system;
+beforeEach(async () => {
+  system = await startTestSystem();
+});
+afterEach(() => system.stopSystem());
+
+async function installGateForOfflineMember(phoneOptions = {}) {
+  const installation = await system.installGate();
+  const { member } = await installation.addMember({}, phoneOptions);
+  member.changeSettings({ isAirplaneMode: true });
+  return { ...installation, member };
+}
+
+test('a pre-connection sends nothing, and leaves the tap no connection or key agreement to make', async () => {
+  const createSigner = jest.fn(noblePrimitives.createSigner);
+  const createKeyAgreement = jest.fn(noblePrimitives.createKeyAgreement);
+  const { member, gate, openGate } = await installGateForOfflineMember({
+    overrides: {
+      primitives: { ...noblePrimitives, createSigner, createKeyAgreement },
+    },
+  });
+  await system.clock.advanceTime(5000);
+  expect(member.central.counters).toMatchObject({
+    connectionCount: 1,
+    writeCount: 0,
+  });
+  jest.clearAllMocks();
+  const stages = new Set();
+  member.client.store.subscribe(({ openAttempts }) =>
+    stages.add(openAttempts[gate.id]?.stage)
+  );
+  const operations = new Set();
+  member.central.conditions.injectFault = (operation) =>
+    void operations.add(operation);
+
+  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
+
+  expect([...stages]).toEqual(['checking', 'connecting', 'sent', 'opened']);
+  expect([...operations]).toEqual(['write_request', 'read_response']);
+  expect(createSigner).not.toHaveBeenCalled();
+  expect(createKeyAgreement).not.toHaveBeenCalled();
+  expect(member.central.getOpenLinkCount()).toBe(0);
+});
+
+test('a pre-connection ends in the background, and by itself', async () => {
+  const { member } = await installGateForOfflineMember();
+  const countLinksAfter = async (isAppInForeground, delayMs) => {
+    member.changeSettings({ isAppInForeground });
+    await system.clock.advanceTime(delayMs);
+    return member.central.getOpenLinkCount();
+  };
+
+  expect(await countLinksAfter(true, 1000)).toBe(1);
+  expect(await countLinksAfter(false, 10)).toBe(0);
+  expect(await countLinksAfter(true, 1000)).toBe(1);
+  expect(await countLinksAfter(true, 8000)).toBe(0);
+});
+
+test('a phone opens while others hold every connection', async () => {
+  const { member, controller, openGate } = await installGateForOfflineMember();
+  for (let index = 0; index < 5; index += 1)
+    controller.bluetooth.acceptConnection(() => {});
+
+  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
+});
+
+test.each(['ios', 'android'])(
+  'claim and open work at MTU 23 on %s',
+  async (platform) => {
+    const owner = await system.addPhone({ platform });
+    owner.central.conditions.maxMtu = 23;
+    const { openGate } = await system.installGate({ owner });
+
+    expect(await openGate(owner)).toEqual(OPENED_OVER_BLUETOOTH);
+  }
+);
+
+test('an offline phone overcomes two failures of any operation, with one pulse each time', async () => {
+  const { member, controller, openGate } = await installGateForOfflineMember();
+  let expectedPulseCount = 0;
+  for (const operation of [
+    'connect',
+    'discover',
+    'read_challenge',
+    'write_request',
+    'read_response',
+  ]) {
+    for (const fault of ['lose_request', 'lose_response', 'stall']) {
+      await system.clock.advanceTime(9000);
+      injectFaults(member, operation, fault, 2);
+
+      expect({ operation, fault, ...(await openGate(member)) }).toEqual({
+        operation,
+        fault,
+        ...OPENED_OVER_BLUETOOTH,
+      });
+      expect(controller.pulses).toHaveLength(++expectedPulseCount);
+      expect(member.central.getOpenLinkCount()).toBe(0);
+    }
+  }
+});
+
+test('an online phone also retries Bluetooth when the controller has no Wi-Fi', async () => {
+  const { addMember, openGate } = await system.installGate();
+  const { member } = await addMember();
+  injectFaults(member, 'write_request', 'lose_request', 2);
+
+  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
+  expect(member.network.sentRouteNames).not.toContain('openGate');
+});
+
+test('a gate that the scan has missed for 3 s uses the internet with no wait', async () => {
+  const { owner, gate } = await system.installGate({ hasWifi: true });
+  owner.central.setRssi(-95);
+  await system.clock.advanceTime(3100);
+
+  // Virtual time stands still, so any wait would never end.
+  expect(await owner.client.openGate(gate.id)).toEqual({
+    status: 'opened',
+    transport: 'internet',
+  });
+});
+
+test.each([
+  [{ isBluetoothOn: false }, 'bluetooth_off'],
+  [{ bluetoothPermission: 'denied' }, 'bluetooth_denied'],
+])(
+  'with %j, the internet opens and an offline phone names the cause',
+  async (settings, expectedReason) => {
+    const { owner, openGate } = await system.installGate({ hasWifi: true });
+    await owner.restartApp({ ...settings, isAirplaneMode: true });
+    expect(await openGate(owner)).toMatchObject({ reason: expectedReason });
+
+    owner.changeSettings({ isAirplaneMode: false });
+    expect(await openGate(owner)).toEqual({
+      status: 'opened',
+      transport: 'internet',
+    });
+  }
+);
+
+test.each([
+  { isPeripheralCacheCleared: false, expectedScanCount: 0 },
+  { isPeripheralCacheCleared: true, expectedScanCount: 1 },
+])(
+  'a background launch opens over Bluetooth: %j',
+  async ({ isPeripheralCacheCleared, expectedScanCount }) => {
+    const { owner, openGate } = await system.installGate({ hasWifi: true });
+    await owner.restartApp({ isAppInForeground: false });
+    owner.bluetoothLibrary.quirks.isPeripheralCacheCleared =
+      isPeripheralCacheCleared;
+    const { scanStartCount } = owner.central.counters;
+
+    expect(await openGate(owner, { isVoice: true })).toEqual(
+      OPENED_OVER_BLUETOOTH
+    );
+
+    await system.clock.runUntilSettled(owner.client.synchronizeState());
+    expect(owner.central.counters.scanStartCount - scanStartCount).toBe(
+      expectedScanCount
+    );
+    expect(owner.central.getOpenLinkCount()).toBe(0);
+    expect(owner.getState().openAttempts).toEqual({});
+  }
+);
+
+test('a background launch out of range uses the internet, or says that it is offline', async () => {
+  const { owner, openGate } = await system.installGate({ hasWifi: true });
+  owner.central.setRssi(null);
+  await owner.restartApp({ isAppInForeground: false, isAirplaneMode: true });
+  expect(await openGate(owner)).toMatchObject({
+    reason: 'out_of_range_and_offline',
+  });
+
+  await owner.restartApp({ isAirplaneMode: false });
+  expect(await openGate(owner)).toEqual({
+    status: 'opened',
+    transport: 'internet',
+  });
+});
+
+test('a tap does not wait for a stalled event collection', async () => {
+  const { owner, controller, openGate } = await system.installGate();
+  await owner.restartApp({ isAirplaneMode: true });
+  injectFaults(owner, 'read_response', 'stall');
+  const { writeCount } = owner.central.counters;
+  await system.clock.advanceTime(1200);
+  expect(owner.central.counters.writeCount).toBeGreaterThan(writeCount);
+  const tapTimeMs = system.clock.getTimeMs();
+
+  expect(await openGate(owner)).toEqual(OPENED_OVER_BLUETOOTH);
+
+  // One cold connection, in virtual time.
+  expect(controller.pulses[0].startedAtMs - tapTimeMs).toBeLessThan(700);
+});
+
+test('a forged result is never "opened", and an impersonator does not block the real gate', async () => {
+  const { member, controller, openGate } = await installGateForOfflineMember();
+  await startProxyPeripheral(system.radio, controller);
+  member.central.setRssi(-40, PROXY_ADDRESS);
+  member.central.setRssi(null, controller.controllerId);
+  expect(await openGate(member)).toMatchObject({
+    status: 'failed',
+    reason: 'bluetooth_failed',
+  });
+
+  member.central.setRssi(-70, controller.controllerId);
+  await system.clock.advanceTime(200);
+  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
+  expect(controller.pulses).toHaveLength(1);
+});
+
+test('an earlier "opened" result that replaces a denial is rejected', async () => {
+  const { owner, member, controller, openGate } =
+    await installGateForOfflineMember();
+  let recordedResult;
+  member.central.conditions.transformValue = (operation, value) =>
+    operation === 'read_response' ? (recordedResult ??= value) : value;
+  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
+  await owner.client.sendRequest('revokeShare', {
+    params: { id: member.getState().gates[0].shares[0].id },
+  });
+  await system.clock.advanceTime(4000);
+
+  expect(await openGate(member)).toMatchObject({
+    status: 'failed',
+    reason: 'bluetooth_failed',
+  });
+  expect(controller.pulses).toHaveLength(1);
+});
