@@ -2,6 +2,25 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/find-chromium.ts';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start renderers for the browser's own UI in every context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // Our switch replaces Playwright's, so its relevant entries are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 // Workers inherit the value, so concurrent runs never share an output directory.
 process.env.E2E_RUN_ID ??= String(process.pid);
 
@@ -24,8 +43,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // No request leaves the machine; `watchContext` reports each attempt.
       args: [
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
+        // No request leaves the machine; `watchContext` reports each attempt.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         '--no-proxy-server',
       ],

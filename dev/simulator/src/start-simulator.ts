@@ -55,6 +55,7 @@ export async function startSimulator(
   const phones: SimulatedPhone[] = [];
   const controllers: InstalledController[] = [];
   let phoneCount = 0;
+  let activity: SimulatorSnapshot['activity'] = null;
 
   const changes = new EventEmitter();
   function emitChange(): void {
@@ -68,7 +69,17 @@ export async function startSimulator(
     serverUrl: server.url,
     getBundleDirectory,
     onChange: emitChange,
+    onBluetoothConnect(controllerId: string): void {
+      const controller = controllers.find(({ id }) => id === controllerId);
+      if (!controller?.board.getSnapshot().claim) recordActivity(controllerId);
+    },
   };
+
+  function recordActivity(controllerId: string): void {
+    const sequenceNumber = (activity?.sequenceNumber ?? 0) + 1;
+    activity = { controllerId, sequenceNumber };
+    emitChange();
+  }
 
   function getStorageDirectory(kind: string, id: string): string | undefined {
     return dataDirectory && path.join(dataDirectory, kind, id);
@@ -93,6 +104,7 @@ export async function startSimulator(
       ...environment,
       storageDirectory,
     });
+    controller.board.subscribeToPulses(() => recordActivity(id));
     controllers.push(controller);
     await server.registerController(controller.board.registration);
     emitChange();
@@ -127,11 +139,13 @@ export async function startSimulator(
       controllers: controllers.map((controller) =>
         controller.getSnapshot(gateNameWatcher.getGateNames())
       ),
+      activity,
       mail: server.inbox
         .listMessages()
-        .map(({ to, code }, index) => ({
+        .map(({ to, text, code }, index) => ({
           index,
           recipient: to,
+          text,
           code: code ?? '',
         }))
         .reverse(),

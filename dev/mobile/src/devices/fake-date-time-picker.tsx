@@ -4,7 +4,9 @@ import type {
   AndroidNativeProps,
   IOSNativeProps,
 } from '@react-native-community/datetimepicker';
-import { format, parse, set } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { set } from 'date-fns/set';
 import type { ComponentProps, ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 

@@ -34,7 +34,9 @@ export interface PhoneSnapshot {
   settings: DeviceSettings;
   /** Null is out of range. */
   rssiDbm: number | null;
+  networkFault: NetworkFault;
   appStatus: AppStatus;
+  isAppLaunching: boolean;
   isSignedIn: boolean;
   voiceStorage: VoiceStorage;
   dialog: SystemDialog | null;
@@ -55,12 +57,15 @@ export interface ControllerSnapshot {
 export interface MailSnapshot {
   index: number;
   recipient: string;
+  text: string;
   code: string;
 }
 
 export interface SimulatorSnapshot {
   phones: PhoneSnapshot[];
   controllers: ControllerSnapshot[];
+  /** The last controller that pulsed, or that a phone contacted to set up. */
+  activity: { controllerId: string; sequenceNumber: number } | null;
   /** Newest first. */
   mail: MailSnapshot[];
   /** Simulated wall time minus real time. */

@@ -1,9 +1,6 @@
 .simulator {
   display: grid;
-  grid-template: auto minmax(0, 1fr) / minmax(300px, 400px) max-content minmax(
-      280px,
-      320px
-    );
+  grid-template: auto minmax(0, 1fr) / minmax(300px, 400px) max-content 300px;
   gap: 12px 16px;
   justify-content: center;
   height: 100dvh;
@@ -68,12 +65,11 @@
   font-weight: 600;
 }
 
-@media (width < 1330px) {
+@media (width < 1344px) {
   .simulator {
-    grid-template: auto max(640px, 100dvh - 110px) auto / minmax(
-        280px,
-        400px
-      ) max-content;
+    grid-template:
+      auto max(640px, 100dvh - 110px) auto / minmax(280px, 400px)
+      max-content;
     justify-content: safe center;
     height: auto;
     max-height: none;

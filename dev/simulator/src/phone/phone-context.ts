@@ -3,7 +3,7 @@ import type { AppStatus } from '@gatepost/dev-mobile/rpc/phone-contract';
 import type { FakeDevice } from '@gatepost/dev-phone/devices/fake-device';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { SystemDialog } from '../controls/control-types.ts';
+import type { NetworkFault, SystemDialog } from '../controls/control-types.ts';
 import type { PhoneStorage } from './phone-storage.ts';
 
 export interface PhoneState {
@@ -11,6 +11,7 @@ export interface PhoneState {
   /** Whether the next page load starts the app, as after a browser reload. */
   shouldLaunchApp: boolean;
   rssiDbm: number | null;
+  networkFault: NetworkFault;
   dialog: SystemDialog | null;
   /** The last token that the phone sent to the server. */
   sessionToken: string | null;

@@ -5,12 +5,10 @@ import type { AssistantReply } from '@gatepost/dev-phone/voice/fake-voice-assist
 import type { PhoneControls } from '../controls/control-types.ts';
 import type { PageConnection } from './page-connection.ts';
 import type { PhoneContext } from './phone-context.ts';
-import type { PhoneNetwork } from './phone-network.ts';
 
 export function createPhoneControls(
   { device, state, storage, central }: PhoneContext,
-  { callPage, notifyPage, killPage }: PageConnection,
-  network: PhoneNetwork
+  { callPage, notifyPage, killPage }: PageConnection
 ): PhoneControls {
   async function invokeAssistant(
     phrase: string | null,
@@ -43,7 +41,7 @@ export function createPhoneControls(
       central.setRssi(rssiDbm, controllerId);
       if (controllerId === undefined) state.setState({ rssiDbm });
     },
-    setNetworkFault: network.setFault,
+    setNetworkFault: (networkFault) => state.setState({ networkFault }),
     launchApp: () => callPage((page) => page.launchApp()),
     reinstallApp() {
       storage.eraseAppData(device.platform);

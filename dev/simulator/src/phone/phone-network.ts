@@ -2,11 +2,10 @@ import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
 
 import { API_PATH_PREFIX } from '@gatepost/dev-mobile/rpc/phone-contract';
-import type { FakeDevice } from '@gatepost/dev-phone/devices/fake-device';
 import { createProxyServer } from 'httpxy';
 
-import type { NetworkFault } from '../controls/control-types.ts';
 import type { UpgradeHandler } from '../http/loopback-server.ts';
+import type { PhoneContext } from './phone-context.ts';
 
 export interface ApiRequest {
   method: string;
@@ -18,7 +17,6 @@ export interface PhoneNetwork {
   readonly requests: ApiRequest[];
   forwardRequest: RequestListener;
   forwardUpgrade: UpgradeHandler;
-  setFault: (fault: NetworkFault) => void;
 }
 
 /**
@@ -26,17 +24,16 @@ export interface PhoneNetwork {
  * needs no CORS. Airplane mode and faults destroy its sockets, open ones too.
  */
 export function createPhoneNetwork(
-  device: FakeDevice,
-  serverUrl: string,
-  onSessionToken: (sessionToken: string) => void
+  { device, state }: PhoneContext,
+  serverUrl: string
 ): PhoneNetwork {
   const proxy = createProxyServer({ target: serverUrl, agent: false });
   const requests: ApiRequest[] = [];
   const requestSockets = new Set<Socket>();
   const pushSockets = new Set<Socket>();
-  let fault: NetworkFault = 'none';
 
   function destroyBlockedSockets(): void {
+    const fault = state.getState().networkFault;
     const isServerBlocked =
       device.settings.getState().isAirplaneMode ||
       fault === 'server_unreachable';
@@ -56,6 +53,7 @@ export function createPhoneNetwork(
   }
 
   device.settings.subscribe(destroyBlockedSockets);
+  state.subscribe(destroyBlockedSockets);
 
   return {
     requests,
@@ -64,7 +62,7 @@ export function createPhoneNetwork(
       requestSockets.add(socket);
       response.on('close', () => requestSockets.delete(socket));
       const sessionToken = request.headers.authorization?.split(' ')[1];
-      if (sessionToken) onSessionToken(sessionToken);
+      if (sessionToken) state.setState({ sessionToken });
       const isAdmitted = admitRequest(request);
       requests.push({ method: request.method ?? '', path: request.url ?? '' });
       if (isAdmitted)
@@ -76,10 +74,6 @@ export function createPhoneNetwork(
       if (admitRequest(request)) {
         proxy.ws(request, socket, {}, head).catch(() => socket.destroy());
       }
-    },
-    setFault(newFault) {
-      fault = newFault;
-      destroyBlockedSockets();
     },
   };
 }

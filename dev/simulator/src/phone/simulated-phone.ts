@@ -44,6 +44,7 @@ export interface PhoneEnvironment {
   storageDirectory?: string;
   getBundleDirectory: () => string;
   onChange: () => void;
+  onBluetoothConnect: (controllerId: string) => void;
 }
 
 export interface SimulatedPhone extends PhoneContext {
@@ -81,6 +82,7 @@ export async function startSimulatedPhone(
     appStatus: 'closed',
     shouldLaunchApp: options.shouldLaunchApp ?? false,
     rssiDbm: INITIAL_RSSI_DBM,
+    networkFault: 'none',
     dialog: null,
     sessionToken: null,
   }));
@@ -101,9 +103,7 @@ export async function startSimulatedPhone(
     state.setState({ appStatus: 'closed', dialog: null });
   }
 
-  const network = createPhoneNetwork(device, serverUrl, (sessionToken) =>
-    state.setState({ sessionToken })
-  );
+  const network = createPhoneNetwork(context, serverUrl);
   const pageConnection = createPageConnection({
     hostFunctions: createHostFunctions(context),
     getBootState: () => ({
@@ -124,7 +124,13 @@ export async function startSimulatedPhone(
     handleDeviceSocket: pageConnection.acceptSocket,
     handleRadioSocket(socket) {
       radioSocket = socket;
-      serveRadioBridge(socket, central);
+      serveRadioBridge(socket, {
+        ...central,
+        openLink(address) {
+          environment.onBluetoothConnect(address);
+          return central.openLink(address);
+        },
+      });
     },
   });
 
@@ -134,9 +140,16 @@ export async function startSimulatedPhone(
     serverUrl,
     network,
     pageConnection,
-    controls: createPhoneControls(context, pageConnection, network),
+    controls: createPhoneControls(context, pageConnection),
     getSnapshot() {
-      const { appStatus, rssiDbm, dialog, sessionToken } = state.getState();
+      const {
+        appStatus,
+        shouldLaunchApp,
+        rssiDbm,
+        networkFault,
+        dialog,
+        sessionToken,
+      } = state.getState();
       return {
         id,
         deviceName,
@@ -144,7 +157,9 @@ export async function startSimulatedPhone(
         url: server.url,
         settings: device.settings.getState(),
         rssiDbm,
+        networkFault,
         appStatus,
+        isAppLaunching: shouldLaunchApp && appStatus !== 'mounted',
         isSignedIn: sessionToken !== null,
         voiceStorage: storage.nativeStores.getState().voiceStorage,
         dialog,

@@ -45,12 +45,12 @@ export function GateScene({
         isOpen && 'is-open',
         !isVisible && 'is-hidden'
       )}
-      viewBox="0 0 360 190"
+      viewBox="0 -20 360 210"
       role="img"
       aria-label={`${label}, ${isOpen ? 'open' : 'closed'}`}
     >
-      <rect width="360" height="190" fill="var(--sky)" />
-      <circle cx="318" cy="30" r="12" fill="var(--sun)" />
+      <rect y="-20" width="360" height="210" fill="var(--sky)" />
+      <circle cx="318" cy="14" r="12" fill="var(--sun)" />
       <path d="M0 104q60-40 130-14t120-6 110 8v98H0z" fill="var(--hill)" />
       <path d="M0 124q90-18 180-8t180-2v76H0z" fill="var(--grass)" />
       <Drawing />

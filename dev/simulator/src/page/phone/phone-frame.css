@@ -1,6 +1,5 @@
 .phone {
   --bezel: #1f2228;
-  --app-scale: 0.9;
   display: flex;
   flex: none;
   flex-direction: column;
@@ -14,7 +13,7 @@
   flex: 1;
   flex-direction: column;
   box-sizing: content-box;
-  width: calc(360px * var(--app-scale));
+  width: clamp(320px, 23.6vw, 375px);
   overflow: clip;
   border: 7px solid var(--bezel);
   border-radius: 46px;
@@ -80,7 +79,6 @@
     width: 100%;
     height: 100%;
     border: 0;
-    zoom: var(--app-scale);
 
     &[inert] {
       opacity: 0;
@@ -107,6 +105,13 @@
     font-weight: 600;
     line-height: 72px;
   }
+}
+
+.splash {
+  position: absolute;
+  inset: 0;
+  width: 80px;
+  margin: auto;
 }
 
 .app-icon {

@@ -24,7 +24,7 @@ export function PhoneFrame({
   const { settings, appStatus } = phone;
   const timeText = TIME_FORMAT.format(useSimulatedTime(clockOffsetMs));
   const isAppVisible =
-    appStatus === 'mounted' && settings.isAppInForeground && !settings.isLocked;
+    !settings.isLocked && (phone.isAppLaunching || settings.isAppInForeground);
 
   function showHomeScreen(): void {
     runPhoneControl(phone, ({ updateSettings }) =>
@@ -47,6 +47,9 @@ export function PhoneFrame({
             src={phone.url}
             inert={!isAppVisible}
           />
+          {isAppVisible && phone.isAppLaunching && (
+            <img className="splash" src="/logo.svg" alt="Starting Gatepost" />
+          )}
           {settings.isLocked && (
             <div className="system-screen">
               <Lock role="img" aria-label="Locked" />

@@ -1,5 +1,7 @@
 .panel.phone-panel {
   flex: 1 0 auto;
+  gap: clamp(7px, 4vh - 25px, 12px);
+  padding-bottom: 10px;
 }
 
 .distance-slider {
@@ -9,5 +11,19 @@
   input {
     height: 24px;
     accent-color: var(--accent);
+  }
+}
+
+.further-controls {
+  margin-top: auto;
+
+  summary {
+    font-weight: 600;
+    line-height: 24px;
+    cursor: pointer;
+  }
+
+  summary ~ * {
+    margin-top: 10px;
   }
 }

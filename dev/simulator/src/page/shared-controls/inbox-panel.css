@@ -9,19 +9,27 @@
   }
 
   li {
-    display: flex;
-    gap: 12px;
+    display: grid;
+    grid-template-columns: 1fr auto;
+    gap: 4px 12px;
     align-items: center;
-    justify-content: space-between;
-    height: 38px;
-    padding-inline: 12px;
+    padding: 9px 12px;
     border-radius: 12px;
 
     &:first-child {
       background: var(--accent-background);
     }
 
+    p {
+      grid-column: 1 / -1;
+
+      @media (height < 820px) {
+        display: none;
+      }
+    }
+
     span {
+      font-weight: 600;
       overflow: hidden;
       text-overflow: ellipsis;
     }

@@ -18,10 +18,11 @@ export function InboxPanel({ mail }: InboxPanelProps): ReactElement {
         <p className="hint">Sign-in codes for every address arrive here.</p>
       )}
       <ul aria-live="polite">
-        {mail.map(({ index, recipient, code }) => (
+        {mail.map(({ index, recipient, text, code }) => (
           <li key={index}>
             <span>{recipient}</span>
             <CopyButton text={code} />
+            {index === mail.length - 1 && <p className="hint">{text}</p>}
           </li>
         ))}
       </ul>
