@@ -1,16 +1,5 @@
+import { normalizeDigits } from '@gatepost/api-schema';
 import type { CatalogGate } from './voice-module.ts';
-
-const DECIMAL_DIGIT = /\p{Nd}/u;
-
-/** Unicode encodes each script's digits as consecutive runs of 0 to 9. */
-function getDigitValue(digit: string): number {
-  const codePoint = digit.codePointAt(0) ?? 0;
-  let runOffset = 0;
-  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - runOffset - 1))) {
-    runOffset += 1;
-  }
-  return runOffset % 10;
-}
 
 /**
  * Returns the key by which gate names are compared. It ignores letter case,
@@ -19,13 +8,11 @@ function getDigitValue(digit: string): number {
  * resolves a name before JavaScript starts.
  */
 export function normalizeGateName(name: string): string {
-  const words: string[] =
-    name
-      .normalize('NFKD')
-      .replace(/\p{Mn}/gu, '')
-      .toUpperCase()
-      .replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)))
-      .match(/[\p{L}\p{Mc}\p{N}]+/gu) ?? [];
+  const text = name
+    .normalize('NFKD')
+    .replace(/\p{Mn}/gu, '')
+    .toUpperCase();
+  const words = normalizeDigits(text).match(/[\p{L}\p{Mc}\p{N}]+/gu) ?? [];
   const hasLeadingArticle = words.length > 1 && words[0] === 'THE';
   return words.slice(hasLeadingArticle ? 1 : 0).join('');
 }

@@ -1,4 +1,5 @@
 import { findGate, type Client } from '@gatepost/client';
+import { i18n } from '../i18n/i18n.ts';
 import type { Adapters } from '../ports.ts';
 import { synchronizeCatalog } from './synchronize-catalog.ts';
 import { VOICE_TASK_NAME, type VoiceRequest } from './voice-module.ts';
@@ -24,7 +25,10 @@ async function handleRequest(
     canPrompt: false,
     deadlineMs: deadlineMs - COMPLETION_MARGIN_MS,
   });
-  const gateName = findGate(client.store.getState(), gateId)?.name ?? '';
+  // A revocation can remove the gate from the cache during the attempt.
+  const gateName =
+    findGate(client.store.getState(), gateId)?.name ??
+    i18n.t('voice:names.fallback');
   await adapters.voiceModule.completeRequest(
     requestId,
     createVoiceResult(outcome, gateName, client.getServerTimeMs())

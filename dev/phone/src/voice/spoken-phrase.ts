@@ -1,7 +1,7 @@
 import type { CatalogGate } from '@gatepost/mobile/voice/voice-module';
 
 const PHRASE_PATTERN =
-  /^(?:(?:hey |ok )?(?:siri|google),? )?open (?<name>.+) (?:with|on|in) gatepost[.!]?$/iu;
+  /^["“]?(?:(?:hey |ok )?(?:siri|google),? )?open (?<name>.+) (?:with|on|in) gatepost[.!"”]*$/iu;
 
 export function formatPhrase(gate: CatalogGate): string {
   return `Open ${gate.spokenName} with Gatepost`;

@@ -3,6 +3,7 @@ export const voiceStrings = {
   added: 'Added',
   notAdded: 'Not added',
   names: {
+    fallback: 'The gate',
     withPlace: '{{name}} at {{placeName}}',
     withOwner: '{{name}} from {{ownerName}}',
   },
@@ -18,7 +19,7 @@ export const voiceStrings = {
   ios: {
     phrase: '“Siri, open {{spokenName}} with Gatepost”',
     introduction:
-      'Add a gate, then ask Siri to open it. Gatepost can stay closed.',
+      'Choose the gates that Siri can open, even while Gatepost is closed.',
     privacyTitle: "Siri receives the gate's name",
     settingsTitle: 'Open Shortcuts',
     settingsDescription:
@@ -27,16 +28,16 @@ export const voiceStrings = {
   android: {
     phrase: '“Hey Google, open {{spokenName}} on Gatepost”',
     introduction:
-      'Add a gate to open it by voice, from Quick Settings or from your home screen. Gatepost can stay closed.',
+      'Choose the gates to open by voice or with a shortcut, even while Gatepost is closed.',
     privacyTitle: "Google receives the gate's name",
     settingsTitle: 'Open assistant settings',
     settingsDescription: 'Choose your assistant and manage its shortcuts.',
   },
   list: {
+    setUp: 'Set up',
     emptyTitle: 'No gates to add yet',
     emptyMessage:
       'Add a gate or accept a shared one, then open it with your voice.',
-    loadFailedMessage: 'Check your connection to load your gates.',
   },
   phraseCaption: { added: 'Say', notAdded: 'Once it is added, say' },
   add: 'Add to voice assistant',
@@ -44,7 +45,7 @@ export const voiceStrings = {
   saveFailed: "Couldn't save that change. Try again.",
   overview: {
     appClosedTitle: 'Works with Gatepost closed',
-    appClosedDescription: 'You hear whether the gate opened, and if not, why.',
+    appClosedDescription: 'You hear whether the gate opened.',
     offlineTitle: 'Works near or far',
     offlineDescription:
       'It uses Bluetooth beside the gate, and the internet anywhere else.',
@@ -61,14 +62,14 @@ export const voiceStrings = {
     faceConfirmation:
       "The owner asks you to confirm it's you. Gatepost appears for that, then opens the gate with no further tap.",
     gemini:
-      'Gemini may ignore this phrase. A Quick Settings tile or home screen shortcut works with any assistant.',
+      'Gemini may ignore this phrase. A Quick Settings tile or home screen shortcut works without it.',
   },
   locked: {
     section: 'Hands-free',
     title: 'Open while locked',
     offDescription: 'Off: you unlock your phone first.',
     onDescription: 'On: anyone near this phone can open this gate.',
-    guestDescription: 'Guests always unlock their phone first.',
+    guestDescription: 'Not available to guests.',
     confirmTitle: 'Open while locked?',
     confirmMessage:
       'Anyone near this phone could then open {{gateName}} without unlocking it. This applies only to this gate, on this phone.',
@@ -82,7 +83,7 @@ export const voiceStrings = {
     tileNotAdded:
       'To add the tile, edit Quick Settings and drag in “Open gate”.',
     pinTitle: 'Add to home screen',
-    pinDescription: 'An icon that opens this gate with one tap.',
+    pinDescription: 'An icon that opens this gate.',
     pinUnsupported: 'Touch and hold the Gatepost icon to find this shortcut.',
   },
 } as const;

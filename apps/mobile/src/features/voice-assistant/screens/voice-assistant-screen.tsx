@@ -1,52 +1,30 @@
-import {
-  EmptyState,
-  ErrorState,
-  ScreenList,
-  SkeletonList,
-  SPACING,
-  Text,
-} from '@gatepost/ui';
+import { EmptyState, ScreenList, SPACING, Text } from '@gatepost/ui';
 import { router } from 'expo-router';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawerScreen } from '../../../components/drawer-screen.tsx';
+import { InitialLoadState } from '../../../components/initial-load-state.tsx';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
 import { buildGateCatalog } from '../../../voice/gate-catalog.ts';
+import { useGateGroups } from '../../places/hooks/use-gate-groups.ts';
 import { VoiceGateCard } from '../components/voice-gate-card.tsx';
 
 function EmptyGateList(): ReactElement {
   const { t } = useTranslation(['voice', 'common']);
-  const client = useClient();
-  const { hasGateList, canLoad } = useClientState((state) => ({
-    hasGateList: state.hasGateList,
-    canLoad: state.isOnline && state.isServerReachable,
-  }));
-
-  if (hasGateList) {
-    return (
-      <EmptyState
-        icon={Mic}
-        title={t('list.emptyTitle')}
-        message={t('list.emptyMessage')}
-        action={{
-          label: t('common:goToGates'),
-          onPress: () => router.navigate('/'),
-        }}
-      />
-    );
-  }
-  if (canLoad) return <SkeletonList label={t('common:loading')} />;
+  const hasGateList = useClientState((state) => state.hasGateList);
+  if (!hasGateList) return <InitialLoadState />;
   return (
-    <ErrorState
-      title={t('common:errors.serverUnreachable')}
-      message={t('list.loadFailedMessage')}
+    <EmptyState
+      icon={Mic}
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
       action={{
-        label: t('common:retry'),
-        onPress: () => void client.synchronizeState(),
+        label: t('common:goToGates'),
+        onPress: () => router.navigate('/'),
       }}
     />
   );
@@ -56,7 +34,7 @@ export function VoiceAssistantScreen(): ReactElement {
   const { t } = useTranslation('voice');
   const { platform } = useAdapters();
   const client = useClient();
-  const gates = useClientState((state) => state.gates);
+  const gates = useGateGroups().flatMap((group) => group.gates);
   const voiceSettings = useClientState((state) => state.voiceSettings);
   const catalog = buildGateCatalog({ gates, voiceSettings });
   const introduction = (
