@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -203,6 +203,16 @@ test('completes a claim, then opens over Bluetooth and the internet', async () =
   service.child.kill('SIGTERM');
   expect(await service.exit).toEqual([0, null]);
   expect(bluez.getAdvertisement()).toBeNull();
+});
+
+test('stores its state for the service user only', async () => {
+  await claimGate();
+
+  const modes = ['.', 'identity', 'claim', 'journal'].map(
+    (name) => statSync(join(files.variables.STATE_DIRECTORY, name)).mode & 0o777
+  );
+
+  expect(modes).toEqual([0o700, 0o600, 0o600, 0o600]);
 });
 
 test('repeats no pulse after the process is killed', async () => {

@@ -4,6 +4,9 @@ import type { Logger } from '../ports/logger.ts';
 import type { OpenServerSocket } from '../ports/server-socket.ts';
 
 export function createWebSocketOpener(logger: Logger): OpenServerSocket {
+  // A controller without Wi-Fi fails in the same way for years.
+  let loggedCause: string | null = null;
+
   return (url, handlers) => {
     const socket = new WebSocket(url, {
       maxPayload: MAX_MESSAGE_BYTES,
@@ -14,8 +17,10 @@ export function createWebSocketOpener(logger: Logger): OpenServerSocket {
     socket.on('ping', () => handlers.handleHeartbeat());
     socket.on('pong', () => handlers.handleHeartbeat());
     socket.on('close', () => handlers.handleClose());
-    socket.on('error', ({ message }) => {
-      logger.warn({ cause: message }, 'server socket failed');
+    socket.on('open', () => (loggedCause = null));
+    socket.on('error', ({ message: cause }) => {
+      if (cause !== loggedCause) logger.warn({ cause }, 'server socket failed');
+      loggedCause = cause;
     });
 
     return {

@@ -10,6 +10,9 @@ import {
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import type { Claim } from '../storage/claim-store.ts';
 
+/** These stay even when expired, in case the clock is wrongly ahead. */
+const MIN_RETAINED_REVOCATION_COUNT = 200;
+
 export type DocumentFault = 'invalid_document' | 'wrong_gate';
 
 export function verifyPolicy(
@@ -63,8 +66,8 @@ export function verifyClaim(
 }
 
 /**
- * Keeps each unexpired revocation that the new policy omits or shortens, as a
- * policy issued after a database restore can.
+ * Keeps each revocation that the new policy omits or shortens, as a policy
+ * issued after a database restore can.
  */
 export function replacePolicy(
   claim: Claim,
@@ -74,19 +77,13 @@ export function replacePolicy(
   const expiryById = new Map(
     policy.revocations.map(({ id, expiresAtMs }) => [id, expiresAtMs])
   );
-  const retainedById = new Map<string, number>();
-  for (const { id, expiresAtMs } of [
-    ...claim.retainedRevocations,
-    ...claim.policy.revocations,
-  ]) {
-    const coveredUntilMs = retainedById.get(id) ?? expiryById.get(id) ?? 0;
-    if (expiresAtMs > Math.max(timeMs, coveredUntilMs)) {
-      retainedById.set(id, expiresAtMs);
-    }
-  }
-  const retainedRevocations = Array.from(retainedById, ([id, expiresAtMs]) => ({
-    id,
-    expiresAtMs,
-  }));
+  const retainedRevocations = claim.retainedRevocations
+    .concat(claim.policy.revocations)
+    .filter(({ id, expiresAtMs }) => expiresAtMs > (expiryById.get(id) ?? 0))
+    .sort((first, second) => second.expiresAtMs - first.expiresAtMs)
+    .filter(
+      ({ expiresAtMs }, index) =>
+        expiresAtMs > timeMs || index < MIN_RETAINED_REVOCATION_COUNT
+    );
   return { ...claim, policy, signedPolicy, retainedRevocations };
 }

@@ -34,9 +34,11 @@ export function createServerClient(
   // A random delay within a doubling window spreads out the controllers that
   // one server restart disconnects together.
   function scheduleReconnect(): void {
-    const delayMs = reconnectWindowMs * getRandomFraction(getRandomBytes);
+    const jitterMs =
+      (reconnectWindowMs - MIN_RECONNECT_DELAY_MS) *
+      getRandomFraction(getRandomBytes);
     reconnectWindowMs = Math.min(2 * reconnectWindowMs, MAX_RECONNECT_DELAY_MS);
-    reconnectTimer.restartTimer(Math.max(MIN_RECONNECT_DELAY_MS, delayMs));
+    reconnectTimer.restartTimer(MIN_RECONNECT_DELAY_MS + jitterMs);
   }
 
   function openConnection(): void {

@@ -66,7 +66,10 @@ export function createWallClock(
       isClockSet = true;
       knownTimeMs = timeMs;
       knownAtMs = clock.getMonotonicMs();
+      const previousBoundMs = journal.counters.timeBoundMs;
       storeBound(timeMs);
+      // After a power cut, the previous bound would reject the corrected RTC.
+      if (timeMs < previousBoundMs - RTC_TOLERANCE_MS) journal.flushChanges();
     },
   };
 }

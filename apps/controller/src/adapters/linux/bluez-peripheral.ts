@@ -20,7 +20,7 @@ import {
 import { createTaskQueue } from './task-queue.ts';
 
 const BLUEZ = 'org.bluez';
-const RETRY_DELAY_MS = 2 * SECOND_MS;
+const RETRY_DELAY_MS = 5 * SECOND_MS;
 
 interface BluezPeripheralOptions {
   bus: MessageBus;
