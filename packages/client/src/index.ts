@@ -4,7 +4,7 @@ export {
   type OfflineAccessWarning,
 } from './access/offline-access.ts';
 export type * from './api/api-client.ts';
-export * from './api/api-error.ts';
+export { ApiError, type ApiErrorKind } from './api/api-error.ts';
 export * from './api/http-api-client.ts';
 export type * from './bluetooth/bluetooth-central.ts';
 export type * from './claim/setup-result.ts';

@@ -7,6 +7,7 @@ import { sendCommand } from '../bluetooth/exchange.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
 import type { Client } from '../client.ts';
 import { deliverRemoval } from '../maintenance/policy-delivery.ts';
+import { relayTimeToken } from '../maintenance/time-delivery.ts';
 import type { ServiceContext } from '../session/service-context.ts';
 import { findGate } from '../state/selectors.ts';
 import { fetchGateList } from '../sync/gate-cache.ts';
@@ -129,6 +130,8 @@ async function claimGate(
     .sendRequest('completeClaim', { params, body: { receipt } })
     .finally(() => void context.synchronizer.uploadOutbox());
 
+  // A new controller's clock can be unset, or too far off to accept a grant.
+  await Promise.allSettled([relayTimeToken(context, peer)]);
   const grant = findOwnerGrant(context.getState().credentials[gate.id]);
   const wifiStatus =
     wifi && (await waitForWifiStatus(context, { ...peer, grant }));

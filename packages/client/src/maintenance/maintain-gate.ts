@@ -32,6 +32,8 @@ export async function maintainGate(
   const credentials = context.getState().credentials[gate.id];
   if (!credentials || !challenge.isClaimed) return;
 
+  const isControllerAhead = challenge.policySeq > credentials.seq;
+  if (isControllerAhead) void context.synchronizer.synchronizeGates();
   const isPolicyStale = challenge.policySeq < credentials.seq;
   if (isPolicyStale) await deliverPolicy(context, peer, credentials);
   if (!challenge.isClockSet) await restoreClock(context, peer);
@@ -49,7 +51,6 @@ export async function maintainGate(
     await relayTimeToken(context, peer);
   }
   // The server reissues its policy when it learns of a `seq` that a restore lost.
-  const isControllerAhead = challenge.policySeq > credentials.seq;
   if (
     isControllerAhead ||
     (!isPolicyStale && needsStatusReport(gate, estimateTimeMs()))

@@ -1,4 +1,5 @@
 import {
+  ACCESS_DENIAL_REASONS,
   applyTimeout,
   NEARBY_WINDOW_MS,
   SECOND_MS,
@@ -88,9 +89,11 @@ async function sendOpenCommand(
     timeoutMs,
     'sendCommand'
   );
-  const isUnknown =
-    response.type === 'refused' && response.reason === 'outcome_unknown';
-  request.status = isUnknown ? 'outcome_unknown' : 'answered';
+  const reason = response.type === 'refused' ? response.reason : null;
+  request.status = reason === 'outcome_unknown' ? reason : 'answered';
+  if (ACCESS_DENIAL_REASONS.some((denialReason) => denialReason === reason)) {
+    attempt.requests.recordAccessDenial();
+  }
   attempt.answeredChallenge = challenge;
   return response;
 }

@@ -7,6 +7,7 @@ import { replaceEntry } from '../state/by-gate-id.ts';
 import { findGate } from '../state/selectors.ts';
 import { createAttemptDeadline } from './attempt-deadline.ts';
 import type { Attempt } from './attempt.ts';
+import { canShowPrompt } from './face-confirmation.ts';
 import { createOpenEvent } from './open-event.ts';
 import {
   createOpenFailure,
@@ -86,6 +87,7 @@ export function createGateOpener(
   const lastOpenTimesMs = new Map<string, number>();
 
   async function completeAttempt(attempt: Attempt): Promise<OpenOutcome> {
+    const isStartedInForeground = appState.isInForeground();
     attempt.showStage('checking');
     let outcome = await runAttempt(context, attempt).catch((error: unknown) => {
       context.reportError(error);
@@ -110,8 +112,11 @@ export function createGateOpener(
     }
 
     pendingOutcomes.delete(gate.id);
-    // A result that the assistant has spoken must not appear at the next launch.
-    const isShown = appState.isInForeground();
+    // A failure waits for the user who left the app during the attempt. The
+    // caller of a background attempt presents its result.
+    const isShown =
+      appState.isInForeground() ||
+      (isStartedInForeground && outcome.status === 'failed');
     publishAttempt(
       context,
       gate.id,
@@ -120,9 +125,19 @@ export function createGateOpener(
     return outcome;
   }
 
-  return async (gateId, options = {}) => {
-    const joinedOutcome = pendingOutcomes.get(gateId);
-    if (joinedOutcome) return joinedOutcome;
+  async function openGate(
+    gateId: string,
+    options: OpenOptions = {}
+  ): Promise<OpenOutcome> {
+    const pendingOutcome = pendingOutcomes.get(gateId);
+    if (pendingOutcome) {
+      const joinedOutcome = await pendingOutcome;
+      // A tap can show the prompt that the attempt which it joined could not.
+      return joinedOutcome.status === 'requires_foreground' &&
+        canShowPrompt(context, options)
+        ? openGate(gateId, options)
+        : joinedOutcome;
+    }
     const gate = findGate(context.getState(), gateId);
     if (!gate) return createOpenFailure('unknown_gate');
     if (
@@ -133,5 +148,7 @@ export function createGateOpener(
     const outcome = completeAttempt(createAttempt(context, gate, options));
     pendingOutcomes.set(gateId, outcome);
     return outcome;
-  };
+  }
+
+  return openGate;
 }

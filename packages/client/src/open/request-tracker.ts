@@ -26,6 +26,11 @@ export interface RequestTracker {
   saveRequestId: () => Promise<void>;
   /** The caller updates `status` when an answer arrives. */
   addRequest: (transport: Transport, lifetimeMs: number) => SentRequest;
+  /**
+   * The controller checks a repeated `requestId` before access, so its access
+   * denial proves that no request that reached it earlier fired the relay.
+   */
+  recordAccessDenial: () => void;
   getLastRequest: () => SentRequest | undefined;
   mayHaveOpened: () => boolean;
   /** Resolves when no request of this attempt can fire the relay any more. */
@@ -41,7 +46,7 @@ export function createRequestTracker(
   const { clock } = context;
   const requests: SentRequest[] = [];
   const stored = context.getState().unresolvedRequests[gateId];
-  const inherited =
+  let inherited =
     stored &&
     Math.abs(clock.getTimeMs() - stored.endedAtMs) <= REQUEST_ID_REUSE_MS
       ? stored
@@ -77,6 +82,14 @@ export function createRequestTracker(
       };
       requests.push(request);
       return request;
+    },
+    recordAccessDenial() {
+      if (inherited && inherited.endedAtMs <= clock.getTimeMs())
+        inherited = null;
+      for (const request of requests) {
+        // An internet request can still be in transit.
+        if (request.transport === 'bluetooth') request.status = 'answered';
+      }
     },
     getLastRequest: () => requests.at(-1),
     mayHaveOpened: () => inherited !== null || hasUnknownOutcome(),

@@ -3,16 +3,15 @@ import {
   SECOND_MS,
   type RefusalReason,
 } from '@gatepost/protocol';
-import type { CachedGrant } from '../access/decode-credentials.ts';
 import { relayTimeToken } from '../maintenance/time-delivery.ts';
 import type { ServiceContext } from '../session/service-context.ts';
 import { findGate } from '../state/selectors.ts';
 import { refreshGrants } from '../sync/gate-cache.ts';
-import type { Attempt, TransportResult } from './attempt.ts';
-import { openOverBluetooth } from './bluetooth-transport.ts';
-import { checkAccess, confirmUser } from './check-access.ts';
+import type { Attempt } from './attempt.ts';
+import { checkAccess } from './check-access.ts';
+import { deliverRequest } from './deliver-request.ts';
 import { describeRefusal } from './describe-refusal.ts';
-import { openOverInternet, sampleServerTime } from './internet-transport.ts';
+import { confirmUser } from './face-confirmation.ts';
 import { createOpenFailure, type OpenOutcome } from './open-outcome.ts';
 
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
@@ -44,33 +43,6 @@ async function refreshStaleState(
         'relayTimeToken'
       ),
   ]);
-}
-
-async function deliverRequest(
-  context: ServiceContext,
-  attempt: Attempt,
-  grant: CachedGrant | null
-): Promise<TransportResult> {
-  const { getState } = context;
-  let result: TransportResult = {
-    type: 'undelivered',
-    reason: 'grant_expired',
-  };
-  if (grant) {
-    // After a background launch, this overlaps with the search for the gate.
-    const cancelSampling = context.clock.setTimer(() => {
-      if (!getState().nearbyGateIds.includes(attempt.gate.id)) {
-        void sampleServerTime(context, REFRESH_TIMEOUT_MS);
-      }
-    }, SECOND_MS);
-    result = await openOverBluetooth(context, attempt, grant).finally(
-      cancelSampling
-    );
-  }
-  if (result.type !== 'undelivered' || !getState().isOnline) return result;
-  return attempt.deadline.getRemainingMs() > 0
-    ? openOverInternet(context, attempt)
-    : { type: 'undelivered', reason: 'deadline_exceeded' };
 }
 
 /**

@@ -14,6 +14,9 @@ afterEach(() => system.stopSystem());
 
 async function installGateForOfflineMember(phoneOptions = {}) {
   const installation = await system.installGate();
+  await system.clock.advanceUntil(
+    () => installation.owner.getState().gates[0].isPolicyDelivered
+  );
   const { member } = await installation.addMember({}, phoneOptions);
   member.changeSettings({ isAirplaneMode: true });
   return { ...installation, member };

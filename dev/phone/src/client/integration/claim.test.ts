@@ -1,3 +1,4 @@
+import { DAY_MS } from '@gatepost/protocol';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { DEFAULT_GATE } from '../phone-flows.ts';
 import { createConnectionError } from '../simulated-network.ts';
@@ -223,6 +224,8 @@ test('Wi-Fi credentials reach the controller byte for byte, and no storage on th
 });
 
 test('a wrong password and an absent network differ, and the gate works without Wi-Fi', async () => {
+  // Without Wi-Fi, only the phone can correct a clock that left the factory wrong.
+  controller.rtc.setSkew(30 * DAY_MS);
   const { target } = await identifyController();
 
   const { gate, wifiStatus } = await claimGate(target, {

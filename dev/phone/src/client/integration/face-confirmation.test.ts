@@ -240,3 +240,14 @@ test('an offline guest with an older grant is prompted, and a refresh removes th
   });
   expect(countPrompts()).toBe(1);
 });
+
+test('a tap that joins a voice attempt shows the prompt that the voice attempt cannot', async () => {
+  const { guest, gate, openGate } = await installGateWithGuest();
+  const voiceOutcome = guest.client.openGate(gate.id, {
+    isVoice: true,
+    canPrompt: false,
+  });
+
+  expect(await openGate(guest)).toMatchObject({ status: 'opened' });
+  expect(await voiceOutcome).toEqual({ status: 'requires_foreground' });
+});

@@ -193,7 +193,7 @@ test('a response that arrives after sign-out does not reach the next account', a
   const synchronization = owner.client.synchronizeState();
   await arrival.promise;
 
-  await owner.client.signOut();
+  await system.clock.runUntilSettled(owner.client.signOut());
   await system.signIn(owner);
   delivery.resolve();
   await synchronization;

@@ -227,3 +227,21 @@ test('a power cut during the pulse is reported as unknown and is never repeated'
   await openGate(member);
   expect(controller.pulses).toHaveLength(2);
 });
+
+test('an access denial proves that an earlier lost request did not open the gate', async () => {
+  const { owner, addMember, openGate } = await system.installGate();
+  const { member, shareId } = await addMember();
+  member.changeSettings({ isAirplaneMode: true });
+  await owner.client.sendRequest('revokeShare', { params: { id: shareId } });
+  await system.clock.advanceTime(4000);
+  injectFaults(member, 'read_response', 'lose_request', 4);
+
+  expect(await openGate(member)).toMatchObject({
+    reason: 'bluetooth_failed',
+    mayHaveOpened: true,
+  });
+  expect(await openGate(member)).toMatchObject({
+    reason: 'access_revoked',
+    mayHaveOpened: false,
+  });
+});

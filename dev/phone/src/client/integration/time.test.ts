@@ -265,3 +265,41 @@ test('grants are refreshed after 24 h, and not before', async () => {
   await member.client.synchronizeState();
   expect(member.getState().credentials[gate.id].grants).not.toEqual(grants);
 });
+
+test('a withheld grant leaves the cached one, and after its expiry the internet opens', async () => {
+  const { controller, addMember, openGate } = await system.installGate({
+    hasWifi: true,
+  });
+  const { member } = await addMember();
+  member.network.interceptRequest = async (name, forwardRequest) => {
+    const response = await forwardRequest();
+    if (name !== 'refreshGrants') return response;
+    return {
+      ...response,
+      gates: response.gates.map((gate) => ({
+        ...gate,
+        grants: [],
+        isLimitReached: true,
+      })),
+    };
+  };
+  system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
+  await member.client.synchronizeState();
+  expect(await openGate(member)).toEqual({
+    status: 'opened',
+    transport: 'bluetooth',
+  });
+
+  controller.cutPower();
+  await member.waitForState(({ gates }) => !gates[0].online);
+  system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
+  controller.restorePower();
+  await member.waitForState(({ gates }) => gates[0].online);
+  await system.clock.waitUntil(
+    () => controller.getSnapshot().isServerConnected
+  );
+  expect(await openGate(member)).toEqual({
+    status: 'opened',
+    transport: 'internet',
+  });
+});

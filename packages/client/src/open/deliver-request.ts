@@ -1,0 +1,45 @@
+import { INTERNET_OPEN_TIMEOUT_MS, SECOND_MS } from '@gatepost/protocol';
+import type { CachedGrant } from '../access/decode-credentials.ts';
+import type { ServiceContext } from '../session/service-context.ts';
+import type { Attempt, TransportResult } from './attempt.ts';
+import { openOverBluetooth } from './bluetooth-transport.ts';
+import { openOverInternet, sampleServerTime } from './internet-transport.ts';
+
+/** A Bluetooth open that takes longer than this is likely to need the fallback. */
+const FALLBACK_PREPARATION_DELAY_MS = SECOND_MS;
+
+async function openWithoutGrant(
+  context: ServiceContext,
+  attempt: Attempt
+): Promise<TransportResult> {
+  const result = await openOverInternet(context, attempt);
+  const isUnreachable =
+    result.type === 'undelivered' && result.reason === 'server_unreachable';
+  // Beside the gate, the grant is the reason why the server is needed at all.
+  return isUnreachable &&
+    context.getState().nearbyGateIds.includes(attempt.gate.id)
+    ? { type: 'undelivered', reason: 'grant_expired' }
+    : result;
+}
+
+/** Tries Bluetooth, then the internet with the same `requestId`. */
+export async function deliverRequest(
+  context: ServiceContext,
+  attempt: Attempt,
+  grant: CachedGrant | null
+): Promise<TransportResult> {
+  if (!grant) return openWithoutGrant(context, attempt);
+
+  const cancelPreparation = context.clock.setTimer(
+    () => void sampleServerTime(context, INTERNET_OPEN_TIMEOUT_MS),
+    FALLBACK_PREPARATION_DELAY_MS
+  );
+  const result = await openOverBluetooth(context, attempt, grant).finally(
+    cancelPreparation
+  );
+  if (result.type !== 'undelivered' || !context.getState().isOnline)
+    return result;
+  return attempt.deadline.getRemainingMs() > 0
+    ? openOverInternet(context, attempt)
+    : { type: 'undelivered', reason: 'deadline_exceeded' };
+}
