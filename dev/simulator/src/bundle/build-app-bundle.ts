@@ -21,8 +21,8 @@ const LOCK_OPTIONS = {
   retries: { retries: 2400, factor: 1, minTimeout: 250 },
 };
 
-async function exportBundle(bundleDirectory: string): Promise<void> {
-  const outputDirectory = path.join(CACHE_DIRECTORY, 'partial');
+async function exportBundle(): Promise<string> {
+  const outputDirectory = path.join(CACHE_DIRECTORY, `output-${Date.now()}`);
   await promisify(execFile)(
     process.execPath,
     [
@@ -37,7 +37,7 @@ async function exportBundle(bundleDirectory: string): Promise<void> {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     }
   );
-  await rename(outputDirectory, bundleDirectory);
+  return outputDirectory;
 }
 
 async function removeUnusedBundles(): Promise<void> {
@@ -70,10 +70,15 @@ export async function buildAppBundle(): Promise<string> {
   try {
     // The sources or the cache may have changed while the lock was held.
     const bundleDirectory = await resolveBundleDirectory();
-    if (!existsSync(bundleDirectory)) {
-      await exportBundle(bundleDirectory);
-      await removeUnusedBundles();
+    if (existsSync(bundleDirectory)) return bundleDirectory;
+
+    const outputDirectory = await exportBundle();
+    await removeUnusedBundles();
+    // After an edit during the export, the output matches no hash.
+    if (bundleDirectory !== (await resolveBundleDirectory())) {
+      return outputDirectory;
     }
+    await rename(outputDirectory, bundleDirectory);
     return bundleDirectory;
   } finally {
     await releaseLock();

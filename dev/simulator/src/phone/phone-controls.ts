@@ -45,6 +45,10 @@ export function createPhoneControls(
     launchApp: () => callPage((page) => page.launchApp()),
     reinstallApp() {
       storage.eraseAppData(device.platform);
+      device.settings.setState({
+        bluetoothPermission: 'undetermined',
+        cameraPermission: 'undetermined',
+      });
       return closeApp();
     },
     restoreFromBackup() {

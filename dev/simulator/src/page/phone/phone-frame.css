@@ -28,10 +28,14 @@
 
   &.has-wallpaper {
     background:
-      radial-gradient(130% 34% at 15% 100%, var(--border) 99.5%, transparent),
+      radial-gradient(
+        130% 34% at 15% 100%,
+        color-mix(in srgb, var(--info) 16%, transparent) 99.5%,
+        transparent
+      ),
       radial-gradient(
         110% 42% at 95% 100%,
-        var(--surfacePressed) 99.5%,
+        color-mix(in srgb, var(--info) 10%, transparent) 99.5%,
         transparent
       ),
       var(--info-background);

@@ -11,6 +11,12 @@ import { SystemDialogView } from './system-dialog-view.tsx';
 
 const TIME_FORMAT = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' });
 
+const APP_STATUS_LABELS = {
+  closed: 'The app is closed',
+  headless: 'Running with no screen',
+  mounted: 'Running in the background',
+};
+
 interface PhoneFrameProps {
   phone: PhoneSnapshot;
   clockOffsetMs: number;
@@ -68,11 +74,7 @@ export function PhoneFrame({
                 <img src="/logo.svg" alt="" width={60} height={60} />
                 Gatepost
               </button>
-              <p className="hint">
-                {appStatus === 'closed'
-                  ? 'The app is closed'
-                  : 'Running in the background'}
-              </p>
+              <p className="hint">{APP_STATUS_LABELS[appStatus]}</p>
             </div>
           )}
         </div>
