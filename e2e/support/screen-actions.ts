@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { PhoneDriver } from './phone-driver.ts';
+import { expectAccessible, saveScreenshots } from './screen-checks.ts';
 
 export function getButton(
   scope: Page | Locator,
@@ -100,4 +101,15 @@ export async function scrollUntilMounted(
     });
     expect(await target.count()).toBe(1);
   }).toPass({ intervals: [50] });
+}
+
+/** Waits for `expectedText`, then saves screenshots and runs axe. */
+export async function checkScreen(
+  page: Page,
+  screenshotName: string,
+  expectedText: string
+): Promise<void> {
+  await expect(getVisibleText(page, expectedText).first()).toBeInViewport();
+  await saveScreenshots(page, screenshotName);
+  await expectAccessible(page);
 }

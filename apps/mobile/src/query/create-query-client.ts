@@ -62,6 +62,7 @@ export function createQueryClient({
   adapters.appState.subscribeToForeground((isInForeground) =>
     focusManager.setFocused(isInForeground)
   );
+  onlineManager.setOnline(client.store.getState().isOnline);
   client.store.subscribe(({ isOnline, session }, previousState) => {
     onlineManager.setOnline(isOnline);
     const wasSignedIn = previousState.session.status === 'signed_in';
