@@ -6,7 +6,7 @@ import {
 } from '@gatepost/protocol';
 import type { UnboundCommand } from '../controllers/controller-connection.ts';
 import { createCredential } from '../grants/create-credential.ts';
-import type { OpenState } from './open-statements.ts';
+import type { OpenState } from './open-state.ts';
 
 /** The state of a gate that the user owns, or holds or held a share of. */
 export type KnownGateState = OpenState & { gate: object; controller: object };

@@ -140,6 +140,36 @@ test('a revocation applies before the controller acknowledges it, and the denial
   ]);
 });
 
+test('concurrent requests each get their own decision', async () => {
+  const [revokedMember, otherAccount, signedOutMember] = await Promise.all(
+    [1, 2, 3].map(() => signInAccount(server))
+  );
+  await shareGate(owner, gateId, member);
+  await shareGate(owner, gateId, signedOutMember);
+  await signedOutMember.sendRequest('endSession');
+  await owner.sendRequest('revokeShare', {
+    params: { id: await shareGate(owner, gateId, revokedMember) },
+  });
+  const accounts = [signedOutMember, otherAccount, member, revokedMember];
+  // Warm connections let the requests arrive together and share a statement.
+  await Promise.all(
+    accounts.map((account) => account.sendRequest('checkHealth'))
+  );
+
+  const outcomes = accounts.map((account) =>
+    account.tryRequest('openGate', signRequest(account))
+  );
+  expect(await connection.answerCommand()).toMatchObject({
+    userId: member.user.id,
+  });
+  expect(await Promise.all(outcomes)).toMatchObject([
+    { code: 'session_ended' },
+    { code: 'forbidden' },
+    { status: 200 },
+    { code: 'revoked' },
+  ]);
+});
+
 test('a removed gate opens for nobody', async () => {
   await shareGate(owner, gateId, member);
   await owner.sendRequest('removeGate', { params: { id: gateId } });

@@ -138,6 +138,15 @@ describe('a repeated requestId', () => {
     expect(await connection.countMessages('open')).toBe(1);
   });
 
+  test('does not restart the rate limit when it arrives late', async () => {
+    const input = signRequest({ requestId });
+    await openGate(input);
+    await clock.advanceTime(4000);
+    await openGate(input);
+
+    expect(await openGate(signRequest())).toEqual({ result: 'opened' });
+  });
+
   test("is not answered from another user's report", async () => {
     await reportOpened(randomUUID());
 

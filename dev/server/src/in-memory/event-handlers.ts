@@ -19,15 +19,15 @@ import {
 } from '@gatepost/server/events/merge-reports';
 import {
   convertPhoneEvent,
-  processUpload,
   type UploadStatuses,
 } from '@gatepost/server/events/store-phone-reports';
+import { processUpload } from '@gatepost/server/events/upload-events';
 import { createApiError, HttpError } from '@gatepost/server/http/errors';
 import { authorizeOpen } from '@gatepost/server/opens/authorize-open';
 import {
   checkDeadline,
   DENIAL_MESSAGES,
-} from '@gatepost/server/opens/open-gate';
+} from '@gatepost/server/opens/open-refusals';
 import { getCurrentDate } from '@gatepost/server/server-context';
 import {
   getOwnedGate,

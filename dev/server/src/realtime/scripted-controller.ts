@@ -9,6 +9,7 @@ import {
   EVENT_BATCH_FORMAT,
   getSocketUrl,
   hashPolicy,
+  INTERNET_OPEN_TIMEOUT_MS,
   NONCE_BYTES,
   OPEN_COMMAND_FORMAT,
   POLICY_ACKNOWLEDGEMENT_FORMAT,
@@ -152,10 +153,13 @@ export function createScriptedController(
         sendMessage({ type: 'policy_acknowledged', acknowledgement });
         return policy;
       },
-      async answerCommand(response = { type: 'opened', occurredAtMs: 0 }) {
-        const { commandId, command } = await takeMessage('open');
+      async answerCommand(response) {
+        const { commandId, command: document } = await takeMessage('open');
+        const command = verifyServerDocument(OPEN_COMMAND_FORMAT, document);
+        const occurredAtMs = command.expiresAtMs - INTERNET_OPEN_TIMEOUT_MS;
+        response ??= { type: 'opened', occurredAtMs };
         sendMessage({ type: 'open_result', commandId, response });
-        return verifyServerDocument(OPEN_COMMAND_FORMAT, command);
+        return command;
       },
     };
   }
