@@ -39,7 +39,7 @@ export * from './components/text.tsx';
 export * from './components/toast.tsx';
 export * from './components/touchable.tsx';
 export * from './hooks/use-announcement.ts';
+export * from './hooks/use-wrapping-style.ts';
 export * from './theme/font-assets.ts';
-export * from './theme/motion.ts';
 export * from './theme/use-theme.ts';
 export * from './tokens/index.ts';

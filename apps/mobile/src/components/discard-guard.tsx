@@ -1,5 +1,5 @@
 import { ConfirmSheet } from '@gatepost/ui';
-import { usePreventRemove } from 'expo-router';
+import { router, useIsFocused, usePreventRemove } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,13 @@ export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
     repeat: () => void;
   } | null>(null);
   const [isDiscarded, setIsDiscarded] = useState(false);
-  usePreventRemove(isDirty && !isDiscarded, setBlockedNavigation);
+  const isFocused = useIsFocused();
+
+  usePreventRemove(isDirty && !isDiscarded, (navigation) => {
+    // An incoming link can put another screen above the form; reveal the form.
+    if (!isFocused) router.back();
+    setBlockedNavigation(navigation);
+  });
 
   function discardInput(): void {
     setIsDiscarded(true);
@@ -24,7 +30,7 @@ export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
 
   return (
     <ConfirmSheet
-      isOpen={blockedNavigation !== null}
+      isOpen={isFocused && blockedNavigation !== null}
       title={t('discard.title')}
       message={t('discard.message')}
       closeLabel={t('discard.keepEditing')}

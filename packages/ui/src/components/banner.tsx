@@ -49,7 +49,7 @@ export function Banner({
       <View style={styles.content}>
         <View style={styles.text}>
           {title ? (
-            <Text variant="smallStrong" tone={tone}>
+            <Text variant="smallBold" tone={tone}>
               {title}
             </Text>
           ) : null}

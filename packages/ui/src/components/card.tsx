@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useWrappingStyle } from '../hooks/use-wrapping-style.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SPACING, type Tone } from '../tokens/index.ts';
 import { IconTile } from './icon-tile.tsx';
@@ -23,6 +24,8 @@ export interface CardHeaderProps {
   children?: ReactNode;
 }
 
+const MIN_TITLE_WIDTH = 150;
+
 export function CardHeader({
   icon,
   tone,
@@ -32,12 +35,15 @@ export function CardHeader({
   children,
 }: CardHeaderProps): ReactElement {
   const styles = useStyles();
+  const titleStyle = useWrappingStyle(MIN_TITLE_WIDTH);
   return (
     <View style={styles.header}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.headerText}>
         <View style={styles.titleRow}>
-          <Text variant="subheading">{title}</Text>
+          <Text variant="subheading" style={titleStyle}>
+            {title}
+          </Text>
           {badge}
         </View>
         {description ? (
@@ -66,8 +72,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     columnGap: SPACING[2],
   },
 }));

@@ -12,8 +12,10 @@ export interface ChipProps {
   accessibilityLabel?: string;
   icon?: IconComponent;
   /** A `button` chip opens a picker, and shows a chevron. */
-  role?: 'checkbox' | 'radio' | 'button';
+  role?: 'checkbox' | 'button';
   isSelected: boolean;
+  /** A circle for a short label, in a compact `ChipGroup`. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   icon,
   role = 'checkbox',
   isSelected,
+  isCompact = false,
   onPress,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -33,7 +36,11 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[
+        styles.chip,
+        isCompact && styles.compactChip,
+        isSelected && styles.selectedChip,
+      ]}
     >
       {icon && <Icon icon={icon} tone={tone} size={16} />}
       <Text variant="smallStrong" tone={tone} numberOfLines={1}>
@@ -47,18 +54,22 @@ export function Chip({
 export interface ChipGroupProps {
   /** The accessible name. */
   label: string;
-  role?: 'group' | 'radiogroup';
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 export function ChipGroup({
   label,
-  role = 'group',
+  isCompact = false,
   children,
 }: ChipGroupProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={styles.group}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.group, isCompact && styles.compactGroup]}
+    >
       {children}
     </View>
   );
@@ -66,6 +77,7 @@ export function ChipGroup({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[2] },
+  compactGroup: { gap: SPACING[1] },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.surface,
   },
+  compactChip: { paddingHorizontal: SPACING[1] },
   selectedChip: {
     borderColor: colors.accent,
     backgroundColor: tones.accent.background,

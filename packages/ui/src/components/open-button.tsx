@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SIZES, SPACING } from '../tokens/index.ts';
 import { Icon } from './icon.tsx';
-import { Spinner } from './spinner.tsx';
 import { Text } from './text.tsx';
 import { Touchable } from './touchable.tsx';
 
@@ -14,8 +13,6 @@ export interface OpenButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   size?: 'regular' | 'large';
-  isBusy?: boolean;
-  isDisabled?: boolean;
 }
 
 /** The circle has a fixed diameter, which a larger label would overflow. */
@@ -25,35 +22,29 @@ export function OpenButton({
   label,
   accessibilityLabel,
   size = 'regular',
-  ...touchableProps
+  onPress,
 }: OpenButtonProps): ReactElement {
   const styles = useStyles();
   const isLarge = size === 'large';
   return (
     <View style={isLarge && styles.ring}>
       <Touchable
-        {...touchableProps}
+        onPress={onPress}
         aria-label={accessibilityLabel}
         style={[styles.button, styles[size]]}
       >
-        {touchableProps.isBusy ? (
-          <Spinner color="onAccent" size={isLarge ? 'large' : 'small'} />
-        ) : (
-          <>
-            <Icon
-              icon={LockKeyholeOpen}
-              color="onAccent"
-              size={isLarge ? 48 : SIZES.iconLarge}
-            />
-            <Text
-              variant={isLarge ? 'title' : 'button'}
-              color="onAccent"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {label}
-            </Text>
-          </>
-        )}
+        <Icon
+          icon={LockKeyholeOpen}
+          color="onAccent"
+          size={isLarge ? 48 : SIZES.iconLarge}
+        />
+        <Text
+          variant={isLarge ? 'title' : 'button'}
+          color="onAccent"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {label}
+        </Text>
       </Touchable>
     </View>
   );

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: SPACING[4],
-    paddingTop: SPACING[1],
+    paddingTop: SPACING[2],
   },
   spacedContent: { gap: SPACING[4] },
   separator: { height: SPACING[3] },

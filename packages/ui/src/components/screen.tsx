@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { SIZES, SPACING } from '../tokens/index.ts';
@@ -97,14 +97,17 @@ export function Screen({
           </View>
         </BottomInsetContext>
         {footer ? (
-          <View
-            style={[
-              styles.footer,
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+            contentContainerStyle={[
+              styles.footerContent,
               { paddingBottom: insets.bottom + SPACING[3] },
             ]}
           >
             {footer}
-          </View>
+          </ScrollView>
         ) : null}
       </View>
     </KeyboardAvoidingView>
@@ -130,10 +133,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titles: { flex: 1 },
   insetTitles: { paddingStart: SPACING[2] },
   body: { flex: 1 },
-  footer: {
+  footerContent: {
     gap: SPACING[2],
     paddingHorizontal: SPACING[4],
     paddingTop: SPACING[3],
+  },
+  // With large text and the keyboard open, it would otherwise cover the body.
+  footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
     borderTopWidth: 1,
     borderColor: colors.border,
   },

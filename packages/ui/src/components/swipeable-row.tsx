@@ -54,6 +54,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING[1],
+    // The inset keeps it from showing at the corners of the closed row.
+    margin: SPACING[1],
     marginStart: SPACING[2],
     paddingHorizontal: SPACING[6],
     borderRadius: RADIUS.card,

@@ -74,6 +74,6 @@ const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 const styles = StyleSheet.create({
   // React Native mirrors `left` in a right-to-left layout. Without it, a name
   // in a right-to-left script aligns to the opposite edge from its row.
-  base: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

@@ -14,6 +14,7 @@ export const TEXT_VARIANTS = {
   button: { fontFamily: bold, fontSize: 16, lineHeight: 24 },
   bodyStrong: { fontFamily: semibold, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
+  smallBold: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
   smallStrong: { fontFamily: semibold, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },

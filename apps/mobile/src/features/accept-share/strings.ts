@@ -7,11 +7,11 @@ export const acceptShareStrings = {
   accept: 'Accept',
   decline: 'Not now',
   accepted: {
-    title: 'You can now open {{gateName}}',
-    futureTitle: '{{gateName}} is ready for you',
+    title: 'Share accepted',
     message:
-      "It's under Shared with me. Near the gate, it opens even without the internet.",
-    futureMessage: "It's under Shared with me. Your access starts {{time}}.",
+      "{{gateName}} is under Shared with me. When you're near it, it opens even without the internet.",
+    futureMessage:
+      '{{gateName}} is under Shared with me. Your access starts {{time}}.',
     addToVoiceAssistant: 'Add to voice assistant',
   },
   refusals: {

@@ -32,9 +32,9 @@ export const accountStrings = {
     message:
       "Your details are erased, and you lose access to every gate shared with you. This can't be undone.",
     ownedGates_one:
-      'Your gate is removed too. Nobody will be able to open it with Gatepost.',
+      "Your gate is removed too, with all its shares. If it's offline, reset its controller with the button on the board, or Bluetooth access can last up to 7 days.",
     ownedGates_other:
-      'Your {{count}} gates are removed too. Nobody will be able to open them with Gatepost.',
+      'Your {{count}} gates are removed too, with all their shares. If one is offline, reset its controller with the button on the board, or Bluetooth access can last up to 7 days.',
     done: 'Account deleted',
   },
 } as const;

@@ -29,12 +29,9 @@ export function ShareAcceptedScreen({
   const currentTimeMs = useClient().getServerTimeMs();
   const formatTime = useFormatGateTime(gate.timeZone);
   const bluetoothNotice = useBluetoothNotice();
-  const { startsAt } = preview;
+  const { gateName, startsAt } = preview;
   const isInFuture = startsAt !== null && Date.parse(startsAt) > currentTimeMs;
-  const title = t(isInFuture ? 'accepted.futureTitle' : 'accepted.title', {
-    gateName: gate.name,
-  });
-  useAnnouncement(title);
+  useAnnouncement(t('accepted.title'));
 
   return (
     <StackScreen
@@ -57,11 +54,14 @@ export function ShareAcceptedScreen({
       <EmptyState
         icon={Check}
         tone="success"
-        title={title}
+        title={t('accepted.title')}
         message={
           isInFuture
-            ? t('accepted.futureMessage', { time: formatTime(startsAt) })
-            : t('accepted.message')
+            ? t('accepted.futureMessage', {
+                gateName,
+                time: formatTime(startsAt),
+              })
+            : t('accepted.message', { gateName })
         }
       />
       {preview.requireBiometric && <BiometricWarning />}

@@ -33,6 +33,12 @@ export function DeviceList({
   const currentTimeMs = useClient().getServerTimeMs();
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device | null>(null);
 
+  const devices = [...(query.data ?? [])].sort(
+    (first, second) =>
+      Number(second.id === currentDeviceId) -
+      Number(first.id === currentDeviceId)
+  );
+
   function renderDevice(device: Device): ReactElement {
     const { id, name, createdAt } = device;
     if (id === currentDeviceId)
@@ -69,7 +75,7 @@ export function DeviceList({
     <Section title={t('title')} footnote={t('footnote')}>
       <StaleDataBanner query={query} />
       {query.data ? (
-        <ListGroup>{query.data.map(renderDevice)}</ListGroup>
+        <ListGroup>{devices.map(renderDevice)}</ListGroup>
       ) : (
         <QueryPlaceholder query={query} isCompact />
       )}

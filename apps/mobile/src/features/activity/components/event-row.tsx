@@ -5,6 +5,7 @@ import {
   IconTile,
   SPACING,
   Text,
+  useWrappingStyle,
   type IconComponent,
 } from '@gatepost/ui';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -22,6 +23,8 @@ export interface EventRowProps {
   /** The formatted time of the event. */
   time: string;
 }
+
+const MIN_TITLE_WIDTH = 120;
 
 const METHOD_ICONS: Record<OpenMethod, IconComponent> = {
   ble: Bluetooth,
@@ -44,6 +47,7 @@ function isKnownReason(
 
 export function EventRow({ event, time }: EventRowProps): ReactElement {
   const { t } = useTranslation('activity');
+  const titleStyle = useWrappingStyle(MIN_TITLE_WIDTH);
   const { count, method, reason, result } = event;
   // Only a gap in the controller's log has no method.
   const content =
@@ -70,7 +74,9 @@ export function EventRow({ event, time }: EventRowProps): ReactElement {
       <IconTile icon={content.icon} tone={content.tone} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="bodyStrong">{content.title}</Text>
+          <Text variant="bodyStrong" style={titleStyle}>
+            {content.title}
+          </Text>
           <Text variant="small" color="textSecondary">
             {time}
           </Text>
@@ -109,8 +115,7 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: SPACING[3],
   },
 });

@@ -1,5 +1,12 @@
 import { extractShareToken } from '@gatepost/api-schema';
-import { Banner, Button, Card, CardHeader, RADIUS } from '@gatepost/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  CardHeader,
+  createThemedStyles,
+  RADIUS,
+} from '@gatepost/ui';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
@@ -41,6 +48,7 @@ interface ViewfinderProps extends QrScannerCardProps {
 
 function Viewfinder({ scanner, onScan }: ViewfinderProps): ReactElement | null {
   const { t } = useTranslation(['linkEntry', 'common']);
+  const styles = useStyles();
   const openSettings = useOpenSettings();
   const [hasInvalidCode, setHasInvalidCode] = useState(false);
   const permissionQuery = useQuery({
@@ -94,6 +102,7 @@ function Viewfinder({ scanner, onScan }: ViewfinderProps): ReactElement | null {
               onBarcodeScanned={handleBarcode}
               style={StyleSheet.absoluteFill}
             />
+            <View style={styles.frame} />
           </View>
           {hasInvalidCode && (
             <Banner tone="danger" message={t('scan.invalidCode')} />
@@ -103,10 +112,19 @@ function Viewfinder({ scanner, onScan }: ViewfinderProps): ReactElement | null {
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   viewfinder: {
+    alignItems: 'center',
+    justifyContent: 'center',
     aspectRatio: 4 / 3,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },
-});
+  frame: {
+    width: '55%',
+    aspectRatio: 1,
+    borderWidth: 2,
+    borderColor: colors.qrCodeBackground,
+    borderRadius: RADIUS.card,
+  },
+}));

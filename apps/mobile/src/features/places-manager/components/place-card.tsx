@@ -1,5 +1,11 @@
 import type { Place } from '@gatepost/api-schema';
-import { Card, IconButton, SPACING, Text } from '@gatepost/ui';
+import {
+  Card,
+  IconButton,
+  SPACING,
+  Text,
+  useWrappingStyle,
+} from '@gatepost/ui';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -15,6 +21,8 @@ export interface PlaceCardProps {
   onEdit: () => void;
 }
 
+const MIN_TEXT_WIDTH = 120;
+
 export function PlaceCard({
   place,
   isFirst,
@@ -23,10 +31,11 @@ export function PlaceCard({
   onEdit,
 }: PlaceCardProps): ReactElement {
   const { t } = useTranslation('placesManager');
+  const textStyle = useWrappingStyle(MIN_TEXT_WIDTH);
   const { name, gateCount } = place;
   return (
     <Card role="group" aria-label={name} style={styles.card}>
-      <View style={styles.text}>
+      <View style={textStyle}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="small" color="textSecondary">
           {gateCount === 0
@@ -50,7 +59,7 @@ export function PlaceCard({
         <IconButton
           icon={Pencil}
           label={t('edit', { name })}
-          color="accentText"
+
           onPress={onEdit}
         />
       </View>
@@ -67,6 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING[3],
     paddingEnd: SPACING[2],
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

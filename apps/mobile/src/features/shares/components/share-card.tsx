@@ -9,6 +9,7 @@ import {
   SwipeableRow,
   type Tone,
 } from '@gatepost/ui';
+import Link2 from 'lucide-react-native/icons/link-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,7 @@ export const ShareCard = memo(function ShareCard({
   const canRevoke = share.status === 'active' || share.canReplaceLink;
   const revokeAction = {
     label: t('revoke.action'),
+    icon: UserRoundX,
     onPress: () => onRevoke(share),
   };
 
@@ -69,6 +71,7 @@ export const ShareCard = memo(function ShareCard({
             <Button
               label={t('replaceLink.action')}
               accessibilityLabel={t('replaceLink.actionLabel', { label })}
+              icon={Link2}
               variant="ghost"
               isCompact
               onPress={() => onReplaceLink(share)}
@@ -85,9 +88,7 @@ export const ShareCard = memo(function ShareCard({
     </Card>
   );
   return canRevoke ? (
-    <SwipeableRow action={{ ...revokeAction, icon: UserRoundX }}>
-      {card}
-    </SwipeableRow>
+    <SwipeableRow action={revokeAction}>{card}</SwipeableRow>
   ) : (
     card
   );

@@ -42,15 +42,16 @@ export function ShareWeekdaysField({ control }: ShareFieldProps): ReactElement {
         }
       />
       {weekdays !== null && (
-        <View style={styles.fields}>
+        <View style={[styles.fields, styles.weekdays]}>
           <FormField
             label={t('form.days')}
             error={getFieldErrorMessage(fieldState.error)}
           >
-            <ChipGroup label={t('form.days')}>
+            <ChipGroup label={t('form.days')} isCompact>
               {WEEKDAY_KEYS.map((key, bitIndex) => (
                 <Chip
                   key={key}
+                  isCompact
                   label={t(`common:time.weekdays.${key}`)}
                   isSelected={(weekdays & (1 << bitIndex)) !== 0}
                   onPress={() => field.onChange(weekdays ^ (1 << bitIndex))}
@@ -151,6 +152,7 @@ export function ShareHoursField({ control }: ShareFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING[3], padding: SPACING[4] },
+  weekdays: { paddingEnd: SPACING[1] },
   timeFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[3] },
   timeField: { flexGrow: 1, flexShrink: 1 },
 });
