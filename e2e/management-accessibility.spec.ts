@@ -1,12 +1,8 @@
 import { createPhoneEvent } from '@gatepost/dev-server/fixtures';
 
+import { test } from './support/fixtures.ts';
 import {
-  expect,
-  expectAccessible,
-  saveScreenshots,
-  test,
-} from './support/fixtures.ts';
-import {
+  checkScreen,
   closeDialog,
   getVisibleText,
   openGateScreen,
@@ -19,11 +15,8 @@ const LONG_LABEL = 'Maximiliana Featherstonehaugh-Cholmonley';
 const HOUR_MS = 3_600_000;
 const OFFICE_HOURS = { weekdays: 0b001_1111, dayStart: 480, dayEnd: 1080 };
 
-async function checkScreen(page, name, expectedText) {
-  await expect(getVisibleText(page, expectedText).first()).toBeInViewport();
-  await saveScreenshots(page, name);
-  await expectAccessible(page);
-}
+// Sheets then reach their final size at once, and the setting itself is tested.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test.describe('accessibility', { tag: '@accessibility' }, () => {
   test('Share', async ({ stack }) => {
@@ -109,7 +102,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     await guest.openLink(link);
     await checkScreen(page, 'accept-share', 'Set up face recognition');
     await tapButton(page, 'Accept');
-    await checkScreen(page, 'accept-share-done', 'You can now open');
+    await checkScreen(page, 'accept-share-done', 'Share accepted');
     await guest.openLink(link.replace(/#.*/, `#${'A'.repeat(43)}`));
     await checkScreen(page, 'accept-share-invalid', 'no longer valid');
   });

@@ -107,7 +107,7 @@ export async function scrollUntilMounted(
 export async function checkScreen(
   page: Page,
   screenshotName: string,
-  expectedText: string
+  expectedText: string | RegExp
 ): Promise<void> {
   await expect(getVisibleText(page, expectedText).first()).toBeInViewport();
   await saveScreenshots(page, screenshotName);

@@ -1,0 +1,194 @@
+import { expect, test } from './support/fixtures.ts';
+import {
+  closeDialog,
+  getButton,
+  getCard,
+  getVisibleText,
+  openGateScreen,
+  scrollUntilMounted,
+  tapButton,
+  tapDialogButton,
+} from './support/screen-actions.ts';
+
+const DAY_MS = 86_400_000;
+const FACE_SWITCH = { name: 'Guests confirm with face recognition' };
+
+test('a share follows its acceptance and its member leaving, with no refresh', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const member = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  await openGateScreen(owner, gate, 'Share');
+  await expect(
+    getVisibleText(owner.page, /An offline gate finds out.*7 days/)
+  ).toBeVisible();
+  const card = getCard(owner.page, 'Maya');
+
+  const { token } = await gate.createShare({ label: 'Maya' });
+  await expect(card).toContainText(/Pending.*Link expires Wed 23 Jan/);
+  await member.sendRequest('acceptShare', { body: { token } });
+  await expect(card).toContainText(/Active.*Not used yet/);
+  await member.sendRequest('leaveGate', { params: { id: gate.id } });
+  await expect(card).toContainText("Can't open the gate");
+});
+
+test('a swipe leads to a confirm step that names the other share', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const member = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  const { page } = owner;
+  for (const label of ['Second stay', 'First stay'])
+    await gate.shareWith(member, { label });
+  await openGateScreen(owner, gate, 'Share');
+  const card = getCard(page, 'First stay');
+
+  await card.hover({ position: { x: 320, y: 80 } });
+  await page.mouse.down();
+  await page.mouse.move(100, (await card.boundingBox()).y + 80, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    'another share for this gate (Second stay)'
+  );
+  await closeDialog(page, 'Cancel');
+  expect(owner.countRequests('revokeShare')).toBe(0);
+  await tapButton(page, 'Revoke First stay');
+  await closeDialog(page, 'Revoke access');
+  await expect(card).toContainText('Revoked');
+  await expect(getCard(page, 'Second stay')).toContainText('Active');
+});
+
+test("a revocation stays undelivered until the owner's phone reaches the gate", async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner, { hasWifi: false });
+  const { page } = owner;
+  await gate.shareWith(await stack.addPhone());
+  await owner.setRssi(null);
+  await openGateScreen(owner, gate, 'Share', 'Revoke Gabriel');
+  await expect(page.getByRole('dialog')).toContainText('Front gate is offline');
+
+  await owner.setNetworkFault('server_unreachable');
+  await tapDialogButton(page, 'Revoke access');
+  await expect(page.getByRole('dialog')).toContainText(
+    "Can't reach the server"
+  );
+  await owner.setNetworkFault('none');
+  await closeDialog(page, 'Revoke access');
+
+  await expect(getCard(page, 'Gabriel')).toContainText(
+    /Not yet received by the gate.*until Wed 23 Jan/
+  );
+  await owner.setRssi(-60);
+  await expect(getCard(page, 'Gabriel')).toContainText('Received by the gate');
+});
+
+test('an expired link is replaced, and only the new one works', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const guest = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  const { page } = owner;
+  const { token } = await gate.createShare({ label: 'Maya' });
+  await gate.shareWith(guest, {
+    label: 'Ended stay',
+    endsAt: '2030-01-18T10:00:00Z',
+  });
+  await stack.advanceClock(8 * DAY_MS);
+  await openGateScreen(owner, gate, 'Share');
+  await expect(getCard(page, 'Maya')).toContainText(
+    /Expired.*Link expired yesterday/
+  );
+  await expect(getCard(page, 'Ended stay')).toContainText('Expired');
+  await expect(getCard(page, 'Ended stay').getByRole('button')).toHaveCount(0);
+
+  await tapButton(page, 'New link for Maya');
+  await tapButton(page, 'Create new link');
+  const link = await getVisibleText(page, /^http.*\/s#/).innerText();
+  await closeDialog(page, 'Done');
+
+  await expect(getCard(page, 'Maya')).toContainText('Pending');
+  expect(
+    await guest.tryRequest('acceptShare', { body: { token } })
+  ).toMatchObject({ code: 'link_invalid' });
+  expect(
+    await guest.tryRequest('acceptShare', {
+      body: { token: link.split('#')[1] },
+    })
+  ).toEqual({ status: 200 });
+});
+
+test(
+  'the face toggle reports a failed save and its delivery',
+  { tag: '@face' },
+  async ({ stack }) => {
+    const owner = await stack.addPhone();
+    const gate = await stack.addGate(owner, { hasWifi: false });
+    const { page } = owner;
+    const toggle = page.getByRole('switch', FACE_SWITCH);
+    await owner.setRssi(null);
+    await openGateScreen(owner, gate, 'Share');
+    await expect(
+      getVisibleText(page, /guests, not family or staff.*fingerprint/)
+    ).toBeVisible();
+    await expect(getVisibleText(page, 'Not shared with anyone')).toBeVisible();
+
+    await owner.setNetworkFault('server_unreachable');
+    await toggle.click();
+    await expect(page.getByRole('alert')).toHaveText(
+      /wasn't changed.*Can't reach the server/
+    );
+    await expect(toggle).not.toBeChecked();
+
+    await owner.setNetworkFault('none');
+    await toggle.click();
+    await expect(
+      getVisibleText(page, "hasn't received this change")
+    ).toBeVisible();
+    await expect(toggle).toBeChecked();
+    await owner.setRssi(-60);
+    await expect(
+      getVisibleText(page, 'The gate has this setting')
+    ).toBeVisible();
+    await gate.waitForState({
+      guestBiometric: true,
+      isGuestBiometricDelivered: true,
+    });
+  }
+);
+
+test('without push, Share refreshes on foreground', async ({ stack }) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  await owner.setNetworkFault('push_unreachable');
+  await openGateScreen(owner, gate, 'Share');
+  await expect(
+    getVisibleText(owner.page, 'Not shared with anyone')
+  ).toBeVisible();
+
+  await owner.updateSettings({ isAppInForeground: false });
+  await gate.createShare({ label: 'Maya' });
+  await owner.updateSettings({ isAppInForeground: true });
+
+  await expect(getCard(owner.page, 'Maya')).toBeVisible();
+});
+
+test('500 shares are virtualised', async ({ stack }) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  for (let index = 0; index < 500; index++)
+    await gate.createShare({ label: `Guest ${index}` });
+  await openGateScreen(owner, gate, 'Share');
+  const cards = owner.page.locator('[role=group][aria-label^=Guest]');
+
+  await expect(getButton(owner.page, 'Revoke Guest 499')).toBeVisible();
+  await scrollUntilMounted(cards, owner.page.getByText('Guest 440'));
+
+  await expect(owner.page.getByText('Guest 485')).toHaveCount(0);
+  expect(await cards.count()).toBeLessThan(60);
+});
