@@ -24,3 +24,4 @@ export * from './limits.ts';
 export * from './server-connection/handshake.ts';
 export * from './server-connection/messages.ts';
 export * from './time/clock.ts';
+export * from './time/timers.ts';
