@@ -23,7 +23,10 @@ export function startPeriodicTask(
 
   function startRun(): void {
     currentRun = runTask(signal)
-      .catch((err: unknown) => logger.warn({ err, task: name }, 'task failed'))
+      .catch((err: unknown) => {
+        if (err !== signal.reason)
+          logger.warn({ err, task: name }, 'task failed');
+      })
       .finally(() => {
         if (!signal.aborted) cancelTimer = clock.setTimer(startRun, intervalMs);
       });

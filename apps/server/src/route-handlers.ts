@@ -8,7 +8,7 @@ import { createClaimTicket, getController } from './claim/claim-ticket.ts';
 import { completeClaim } from './claim/complete-claim.ts';
 import type { Realtime } from './cluster/start-realtime.ts';
 import { listEvents, listPeople } from './events/list-events.ts';
-import { uploadEvents } from './events/store-phone-reports.ts';
+import { uploadEvents } from './events/upload-events.ts';
 import { listGates } from './gates/list-gates.ts';
 import { removeGate } from './gates/remove-gate.ts';
 import { updateGate } from './gates/update-gate.ts';

@@ -22,7 +22,7 @@ export interface SmtpInbox {
   stopInbox: () => Promise<void>;
 }
 
-/** An SMTP server on loopback that keeps every message in memory. */
+/** An SMTP server on loopback that keeps messages in memory. It refuses `*.invalid`. */
 export async function startSmtpInbox(port?: number): Promise<SmtpInbox> {
   const messages: InboxMessage[] = [];
   const readMessages = new Set<InboxMessage>();
@@ -45,6 +45,11 @@ export async function startSmtpInbox(port?: number): Promise<SmtpInbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      callback(
+        address.endsWith('.invalid') ? new Error('Unknown domain') : null
+      );
+    },
     onData(stream, { envelope }, callback) {
       const addresses = envelope.rcptTo.map(({ address }) => address);
       buffer(stream)

@@ -10,6 +10,10 @@ export const API_ERRORS = {
     message: 'expiresAt must be in the next 8 seconds of server time.',
   },
   invalid_signature: { status: 400, message: 'The signature is not valid.' },
+  email_undeliverable: {
+    status: 400,
+    message: "We can't deliver e-mail to this address. Check it for typos.",
+  },
   code_incorrect: {
     status: 400,
     message: "That code isn't right. Check the e-mail and try again.",

@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import {
   emailSchema,
   FIELD_MESSAGES,
@@ -12,6 +12,15 @@ function getMessage(schema, value) {
 }
 
 describe('emailSchema', () => {
+  test('refuses long input without normalising it', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    expect(getMessage(emailSchema, `a${'\u0301\u0316'.repeat(1000)}`)).toBe(
+      FIELD_MESSAGES.emailInvalid
+    );
+    expect(normalize).not.toHaveBeenCalled();
+    normalize.mockRestore();
+  });
+
   test.each([
     [' Ada@Example.COM\n', 'ada@example.com'],
     ['ada @ example. com', 'ada@example.com'],

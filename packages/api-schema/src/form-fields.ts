@@ -72,6 +72,11 @@ export const deviceNameSchema = createNameSchema(
 
 export const emailSchema = z
   .string()
+  // Checked first, because normalisation takes quadratic time on combining marks.
+  .max(2 * MAX_EMAIL_LENGTH, {
+    error: FIELD_MESSAGES.emailInvalid,
+    abort: true,
+  })
   .normalize('NFKC')
   .overwrite(removeInvisibleCharacters)
   .toLowerCase()

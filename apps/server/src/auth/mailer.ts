@@ -14,6 +14,15 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
+/** Whether the SMTP server permanently refused the recipient's address. */
+export function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode = 0 } = Object(error) as {
+    command?: string;
+    responseCode?: number;
+  };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 export function createMailer({ smtpUrl, mailFrom }: Configuration): Mailer {
   const transport = createTransport({
     url: smtpUrl,

@@ -7,7 +7,7 @@ import {
   type RateLimit,
 } from '../limits/rate-limits.ts';
 import type { ServerContext } from '../server-context.ts';
-import type { Mail } from './mailer.ts';
+import { isRecipientRejection, type Mail } from './mailer.ts';
 import {
   CODE_LIFETIME_MS,
   createSignInCode,
@@ -71,6 +71,7 @@ export async function requestSignInCode(
     await context.mailer.sendMail(createCodeMail(email, code));
   } catch (err) {
     context.logger.error({ err }, 'sign-in code could not be sent');
+    if (isRecipientRejection(err)) throw createApiError('email_undeliverable');
     // Retries during an outage must not lock the user out afterwards. A code
     // that someone has tried stays counted, or it would give free guesses.
     if (await deleteUntriedCode(context, { email, code })) {

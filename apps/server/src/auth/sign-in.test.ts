@@ -9,8 +9,9 @@ import { dumpTables } from '@gatepost/dev-server/inspect-database';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { encodeBase64Url, MINUTE_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
+import { createLogger } from '../logger.ts';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ logger: createLogger('silent') });
 
 function requestCode(email) {
   return createApiCaller(server.url).tryRequest('requestSignInCode', {
@@ -138,6 +139,13 @@ test.each([
     message: expect.stringMatching(/^email: /),
   });
   expect(server.inbox.listMessages()).toEqual(messages);
+});
+
+test('an address that the SMTP server refuses is reported as such', async () => {
+  expect(await requestCode('ada@example.invalid')).toMatchObject({
+    status: 400,
+    code: 'email_undeliverable',
+  });
 });
 
 test('a small-order device key is refused without using up the code', async () => {

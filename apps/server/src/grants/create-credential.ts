@@ -19,6 +19,8 @@ export interface CredentialSource {
   deviceId: string;
   seq: number;
   timeMs: number;
+  /** Shortens the window, which costs one time zone look-up per day. */
+  maxLifetimeMs?: number;
 }
 
 /**
@@ -32,9 +34,10 @@ export function createCredential({
   deviceId,
   seq,
   timeMs,
+  maxLifetimeMs = Infinity,
 }: CredentialSource): AccessCredential & { accessWindow: AccessWindow } {
   const role = share?.role ?? 'owner';
-  const validity = computeGrantValidity({
+  const { notBeforeMs, notAfterMs } = computeGrantValidity({
     issuedAtMs: timeMs,
     startsAtMs: share?.startsAt?.getTime() ?? null,
     endsAtMs: share?.endsAt?.getTime() ?? null,
@@ -46,7 +49,11 @@ export function createCredential({
     requireBiometric: isBiometricRequiredForRole(role, gate.guestBiometric),
     seq,
     accessWindow: createAccessWindow({
-      ...validity,
+      notBeforeMs,
+      notAfterMs: Math.min(
+        notAfterMs,
+        Math.max(timeMs, notBeforeMs) + maxLifetimeMs
+      ),
       timeZone: gate.timeZone,
       weekdays: share?.weekdays ?? null,
       dayStart: share?.dayStart ?? null,

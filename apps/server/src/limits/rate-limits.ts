@@ -39,10 +39,11 @@ export function incrementCounters(
     .returning();
 }
 
-/** Takes back one request that `consumeRateLimits` counted. */
+/** Takes back what `consumeRateLimits` counted. */
 export async function refundRateLimits(
   executor: Executor,
-  limits: RateLimit[]
+  limits: RateLimit[],
+  cost = 1
 ): Promise<void> {
   const keys = limits.map(({ key }) => key);
   const lockedKeys = executor
@@ -53,22 +54,25 @@ export async function refundRateLimits(
     .for('update');
   await executor
     .update(rateLimits)
-    .set({ requestCount: sql`greatest(${rateLimits.requestCount} - 1, 0)` })
+    .set({
+      requestCount: sql`greatest(${rateLimits.requestCount} - ${cost}, 0)`,
+    })
     .where(sql`${rateLimits.key} in ${lockedKeys}`);
 }
 
 /**
- * Counts one request against every limit and returns 0. If a limit is
+ * Counts `cost` against every limit and returns 0. If a limit is
  * exhausted, counts nothing and returns the milliseconds until it resets.
  */
 export function consumeRateLimits(
   { database, clock }: ServerContext,
-  limits: RateLimit[]
+  limits: RateLimit[],
+  cost = 1
 ): Promise<number> {
   const timeMs = clock.getTimeMs();
   const increments = limits.map(({ key, windowMs }) => ({
     key,
-    requestCount: 1,
+    requestCount: cost,
     expiresAt: new Date(timeMs + windowMs),
   }));
   return database.transaction(async (transaction) => {
@@ -80,7 +84,7 @@ export function consumeRateLimits(
         )
       )
       .map(({ expiresAt }) => expiresAt.getTime() - timeMs);
-    if (delaysMs.length > 0) await refundRateLimits(transaction, limits);
+    if (delaysMs.length > 0) await refundRateLimits(transaction, limits, cost);
     return Math.max(0, ...delaysMs);
   });
 }

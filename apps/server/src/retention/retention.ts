@@ -24,7 +24,9 @@ import {
   notExists,
   or,
   sql,
+  type SQL,
 } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { IS_AWAITING_RESET } from '../grants/gate-policies.ts';
 import { consumeRateLimits } from '../limits/rate-limits.ts';
 import { startPeriodicTask, type PeriodicTask } from '../periodic-task.ts';
@@ -37,27 +39,31 @@ const REMOVED_GATE_RETENTION_MS = 30 * DAY_MS;
 const DELETE_BATCH_SIZE = 5000;
 const POLL_INTERVAL_MS = MINUTE_MS;
 
-async function deleteEvents(
+type DeleteRows = (table: PgTable, condition: SQL | undefined) => Promise<void>;
+
+/** A locked row waits for the next run, so that no request waits for this one. */
+function createBatchDelete(
   database: Database,
-  gateId: string,
   signal?: AbortSignal
-): Promise<void> {
-  let deletedCount;
-  do {
-    signal?.throwIfAborted();
-    ({ rowCount: deletedCount } = await database
-      .delete(eventReports)
-      .where(
-        sql`ctid = any(array(select ctid from ${eventReports} where ${eventReports.gateId} = ${gateId} limit ${DELETE_BATCH_SIZE}))`
-      ));
-  } while (deletedCount === DELETE_BATCH_SIZE);
+): DeleteRows {
+  return async (table, condition) => {
+    const batch = sql`select ctid from ${table} where ${condition}
+      limit ${DELETE_BATCH_SIZE} for update skip locked`;
+    let rowCount;
+    do {
+      signal?.throwIfAborted();
+      ({ rowCount } = await database
+        .delete(table)
+        .where(sql`ctid = any(array(${batch}))`));
+    } while (rowCount === DELETE_BATCH_SIZE);
+  };
 }
 
 /** A deleted account's gates are purged without the 30 days' delay. */
 async function purgeRemovedGates(
   database: Database,
-  now: Date,
-  signal?: AbortSignal
+  deleteRows: DeleteRows,
+  now: Date
 ): Promise<void> {
   const removedBefore = new Date(now.getTime() - REMOVED_GATE_RETENTION_MS);
   const rows = await database
@@ -71,15 +77,14 @@ async function purgeRemovedGates(
     .innerJoin(users, eq(users.id, gates.ownerId))
     .where(or(lte(gates.removedAt, removedBefore), isNotNull(users.deletedAt)));
   for (const { id, isAwaitingReset } of rows) {
-    await deleteEvents(database, id, signal);
-    await database.delete(shares).where(eq(shares.gateId, id));
+    await deleteRows(eventReports, eq(eventReports.gateId, id));
+    await deleteRows(shares, eq(shares.gateId, id));
     // The gate's policy must stay, to reset the controller whenever it connects.
-    if (!isAwaitingReset) await database.delete(gates).where(eq(gates.id, id));
+    if (!isAwaitingReset) await deleteRows(gates, eq(gates.id, id));
   }
 }
 
 async function expireShares(database: Database, now: Date): Promise<void> {
-  const listedSince = new Date(now.getTime() - EXPIRED_SHARE_LISTING_MS);
   const expiredIds = database
     .select({ id: shares.id })
     .from(shares)
@@ -94,29 +99,32 @@ async function expireShares(database: Database, now: Date): Promise<void> {
     .update(shares)
     .set({ status: 'expired' })
     .where(inArray(shares.id, expiredIds));
-  // An accepted share stays, because it labels its events in Activity.
-  await database
-    .delete(shares)
-    .where(
-      and(isNull(shares.recipientId), lte(shares.linkExpiresAt, listedSince))
-    );
 }
 
-async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
-  await database.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
-  await database.delete(rateLimits).where(lte(rateLimits.expiresAt, now));
-  await database
-    .delete(openRateLimits)
-    .where(lte(openRateLimits.startedAtMs, now.getTime() - HOUR_MS));
-  await database.delete(grants).where(lte(grants.notAfter, now));
-  await database.delete(revocations).where(lte(revocations.expiresAt, now));
-  const deviceGrants = database
-    .select()
-    .from(grants)
-    .where(eq(grants.deviceId, devices.id));
-  await database
-    .delete(devices)
-    .where(and(isNotNull(devices.revokedAt), notExists(deviceGrants)));
+async function deleteExpiredRows(
+  deleteRows: DeleteRows,
+  now: Date
+): Promise<void> {
+  const timeMs = now.getTime();
+  await deleteRows(signInCodes, lte(signInCodes.expiresAt, now));
+  await deleteRows(rateLimits, lte(rateLimits.expiresAt, now));
+  await deleteRows(
+    openRateLimits,
+    lte(openRateLimits.startedAtMs, timeMs - HOUR_MS)
+  );
+  await deleteRows(grants, lte(grants.notAfter, now));
+  await deleteRows(revocations, lte(revocations.expiresAt, now));
+  // An accepted share stays, because it labels its events in Activity.
+  const listedSince = new Date(timeMs - EXPIRED_SHARE_LISTING_MS);
+  await deleteRows(
+    shares,
+    and(isNull(shares.recipientId), lte(shares.linkExpiresAt, listedSince))
+  );
+  const deviceGrants = sql`(select from ${grants} where ${grants.deviceId} = ${devices.id})`;
+  await deleteRows(
+    devices,
+    and(isNotNull(devices.revokedAt), notExists(deviceGrants))
+  );
 }
 
 export async function runRetention(
@@ -125,10 +133,11 @@ export async function runRetention(
 ): Promise<void> {
   const { database, logger } = context;
   const now = getCurrentDate(context);
+  const deleteRows = createBatchDelete(database, signal);
+  logger.info('retention started');
   await expireShares(database, now);
-  await deleteExpiredRows(database, now);
-  await purgeRemovedGates(database, now, signal);
-  logger.info('retention completed');
+  await deleteExpiredRows(deleteRows, now);
+  await purgeRemovedGates(database, deleteRows, now);
 }
 
 /** Returns true to one caller per hour, across all instances. */
