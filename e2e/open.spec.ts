@@ -201,3 +201,26 @@ test('a deep link shows the gate and waits for a tap', async ({ stack }) => {
   await tapButton(owner.page, 'Back');
   await expect(getCard(owner.page, 'Front gate')).toBeVisible();
 });
+
+test('a failure survives a short absence, but not a long one', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  await stack.addGate(owner);
+  await owner.updateSettings({ isAirplaneMode: true, isBluetoothOn: false });
+  await owner.launchApp();
+  await tapButton(owner.page, 'Open Front gate');
+  await expectOverlayTitle(owner, 'Bluetooth is off');
+
+  for (const [durationMs, expectedDialogCount] of [
+    [60_000, 1],
+    [DAY_MS, 0],
+  ]) {
+    await owner.updateSettings({ isAppInForeground: false });
+    await stack.advanceClock(durationMs);
+    await owner.launchApp();
+    await expect(owner.page.getByRole('dialog')).toHaveCount(
+      expectedDialogCount
+    );
+  }
+});

@@ -140,6 +140,17 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     await checkScreen(owner.page, 'not-found', "This link doesn't work");
   });
 
+  test('unreadable storage', async ({ stack }) => {
+    const phone = await stack.addPhone();
+    await phone.updateSettings({ isBeforeFirstUnlock: true });
+    await phone.launchApp();
+    await checkScreen(phone.page, 'storage-locked', "Can't read your gates");
+
+    await phone.updateSettings({ isBeforeFirstUnlock: false });
+    await tapButton(phone.page, 'Retry');
+    await expect(phone.page.getByText('Add your first gate')).toBeVisible();
+  });
+
   test('Open overlay', async ({ stack }) => {
     const gate = await stack.addGate(await stack.addPhone(), {
       name: LONG_NAME,

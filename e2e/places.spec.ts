@@ -4,6 +4,7 @@ import { expect, test } from './support/fixtures.ts';
 import { expectOverlayTitle, expectTapOpens } from './support/open-overlay.ts';
 import {
   closeDialog,
+  getButton,
   getCard,
   getVisibleText,
   openGateScreen,
@@ -215,4 +216,45 @@ test('an incomplete link and an unknown gate lead back to the gates', async ({
   await openLink(`gatepost://gates/${crypto.randomUUID()}`);
   await tapButton(page, 'Go to your gates');
   await expect(getVisibleText(page, 'Add your first gate')).toBeVisible();
+});
+
+test('a new banner does not move the Open button', async ({ stack }) => {
+  const owner = await stack.addPhone();
+  await stack.addGate(owner);
+  const openButton = getButton(owner.page, 'Open Front gate');
+  await owner.launchApp();
+  const expectedBounds = await openButton.boundingBox();
+
+  await owner.updateSettings({ isAirplaneMode: true });
+  await expect(owner.page.getByText("You're offline")).toBeVisible();
+
+  expect(await openButton.boundingBox()).toEqual(expectedBounds);
+});
+
+test('after a screen crashes, Retry leads back to a working Open button', async ({
+  stack,
+  pageProblems,
+}) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner, { hasWifi: false });
+  await owner.setRssi(null);
+  await owner.launchApp();
+  // Gate detail calls this method to format the time of the last contact.
+  await owner.page.evaluate(() => {
+    Date.prototype.getHours = () => {
+      throw new Error('injected render error');
+    };
+  });
+
+  await openGateScreen(owner, gate);
+  await expect(owner.page.getByText('Something went wrong')).toBeVisible();
+  await tapButton(owner.page, 'Retry');
+  await expect(getCard(owner.page, 'Front gate')).toBeVisible();
+  await owner.setRssi(-60);
+  await expect(getCard(owner.page, 'Front gate')).toContainText('Nearby');
+  await expectTapOpens(owner, 'Open Front gate');
+
+  expect(pageProblems.splice(0)).toEqual([
+    expect.stringContaining('injected render error'),
+  ]);
 });

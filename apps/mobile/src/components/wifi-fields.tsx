@@ -43,6 +43,8 @@ export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
         name="password"
         label={t('wifi.passwordLabel')}
         hint={t('wifi.passwordHint')}
+        // On iOS, this keyboard keeps Smart Punctuation from replacing quotes.
+        keyboardType="ascii-capable"
         secureTextEntry={!isPasswordVisible}
         enterKeyHint="done"
         onSubmitEditing={onSubmit}

@@ -1,10 +1,10 @@
 import type { RouteInput, RouteName, RouteOutput } from '@gatepost/api-schema';
-import {
-  useMutation,
-  type UseMutationOptions,
-  type UseMutationResult,
+import type {
+  UseMutationOptions,
+  UseMutationResult,
 } from '@tanstack/react-query';
 import { useClient } from './use-client.ts';
+import { useExclusiveMutation } from './use-exclusive-mutation.ts';
 
 export function useApiMutation<Name extends RouteName>(
   routeName: Name,
@@ -14,7 +14,7 @@ export function useApiMutation<Name extends RouteName>(
   >
 ): UseMutationResult<RouteOutput<Name>, Error, RouteInput<Name>> {
   const client = useClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (input) => client.sendRequest(routeName, input),
     ...options,
   });

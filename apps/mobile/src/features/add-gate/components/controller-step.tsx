@@ -8,7 +8,6 @@ import {
   Spinner,
   Text,
 } from '@gatepost/ui';
-import { useMutation } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { StepHeading } from '../../../components/step-heading.tsx';
 import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import { ControllerRow } from './controller-row.tsx';
 import { SetupFailureBanner } from './setup-failure-banner.tsx';
 import { WizardStep } from './wizard-step.tsx';
@@ -66,7 +66,7 @@ function ControllerList({
   const client = useClient();
   const isOnline = useClientState((state) => state.isOnline);
   const controllers = useClientState((state) => state.discoveredControllers);
-  const identification = useMutation({
+  const identification = useExclusiveMutation({
     mutationFn: (peripheralId: string) =>
       client.identifyController(peripheralId),
     onSuccess: (result) => {

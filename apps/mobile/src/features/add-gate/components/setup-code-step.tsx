@@ -1,12 +1,12 @@
 import type { ClaimTarget, SetupFailure } from '@gatepost/client';
 import { Button } from '@gatepost/ui';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { CodeField, useCodeForm } from '../../../components/code-field.tsx';
 import { StepHeading } from '../../../components/step-heading.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import { getSetupFailureMessage } from '../../../messages/setup-message.ts';
 import { WizardStep } from './wizard-step.tsx';
 
@@ -27,14 +27,13 @@ export function SetupCodeStep({
   const { t } = useTranslation(['addGate', 'common']);
   const client = useClient();
   const form = useCodeForm();
-  const verification = useMutation({
+  const verification = useExclusiveMutation({
     mutationFn: (setupCode: string) =>
       client.verifySetupCode(target, setupCode),
   });
   const result = verification.isIdle ? initialFailure : verification.data;
 
   function submitForm(): void {
-    if (verification.isPending) return;
     void form.handleSubmit(({ code }) =>
       verification.mutate(code, {
         onSuccess: ({ status }) => {

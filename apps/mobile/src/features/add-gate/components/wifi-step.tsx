@@ -2,7 +2,6 @@ import type { Gate } from '@gatepost/api-schema';
 import type { ClaimRequest, ClaimResult, SetupFailure } from '@gatepost/client';
 import type { WifiCredentials } from '@gatepost/protocol';
 import { Banner, Button } from '@gatepost/ui';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Keyboard } from 'react-native';
 import { StepHeading } from '../../../components/step-heading.tsx';
 import { WifiFields } from '../../../components/wifi-fields.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import { getWifiStatusMessage } from '../../../messages/setup-message.ts';
 import { SetupFailureBanner } from './setup-failure-banner.tsx';
 import { WizardStep } from './wizard-step.tsx';
@@ -62,7 +62,7 @@ export function WifiStep({
     }
   }
 
-  const setup = useMutation({
+  const setup = useExclusiveMutation({
     mutationFn: applySetup,
     onSuccess: handleResult,
   });
@@ -73,7 +73,7 @@ export function WifiStep({
 
   function startSetup(wifi: WifiCredentials | null): void {
     Keyboard.dismiss();
-    if (!setup.isPending) setup.mutate(wifi);
+    setup.mutate(wifi);
   }
 
   function submitForm(): void {

@@ -7,6 +7,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useWrappingStyle,
 } from '@gatepost/ui';
 import { router } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
@@ -15,7 +16,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 
@@ -33,7 +34,7 @@ export function OwnerLinks({ gate }: GateProps): ReactElement {
   const isInAssistant = useClientState(
     (state) => gate.id in state.voiceSettings
   );
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const tileStyle = useWrappingStyle(MIN_TILE_WIDTH);
 
   return (
     <>
@@ -42,7 +43,7 @@ export function OwnerLinks({ gate }: GateProps): ReactElement {
           <Touchable
             key={routeName}
             onPress={() => router.navigate(`/gates/${gate.id}/${routeName}`)}
-            style={[styles.tile, { flexBasis }]}
+            style={tileStyle}
           >
             <Card style={styles.tileContent}>
               <Icon icon={icon} size={SIZES.iconLarge} />
@@ -65,7 +66,6 @@ export function OwnerLinks({ gate }: GateProps): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[3] },
-  tile: { flexGrow: 1 },
   tileContent: {
     alignItems: 'center',
     gap: SPACING[1],

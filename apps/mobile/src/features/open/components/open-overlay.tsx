@@ -6,16 +6,18 @@ import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
 import { getOpenFailureText } from '../../../messages/open-outcome-message.ts';
 import { useFailureActions } from '../hooks/use-failure-actions.ts';
+import { useStaleResultDismissal } from '../hooks/use-stale-result-dismissal.ts';
 import { OutcomeWarning } from './outcome-warning.tsx';
 
 /** Shows the newest open attempt over every screen. */
 export function OpenOverlay(): ReactElement | null {
-  const { t } = useTranslation(['open', 'common']);
+  const { t } = useTranslation('open');
   const client = useClient();
   const listFailureActions = useFailureActions();
   const attempt = useClientState(({ openAttempts }) =>
     Object.values(openAttempts).at(-1)
   );
+  useStaleResultDismissal();
   if (!attempt) return null;
 
   const { gateId, gateName } = attempt;
@@ -25,6 +27,7 @@ export function OpenOverlay(): ReactElement | null {
   };
 
   if (attempt.stage === 'opened') {
+    // No button: a tap aimed at it could reach an Open button after dismissal.
     return (
       <ResultOverlay
         key={gateId}
@@ -32,7 +35,6 @@ export function OpenOverlay(): ReactElement | null {
         status="success"
         title={t('stages.opened')}
         message={t(`transports.${attempt.outcome.transport}`)}
-        actions={[{ label: t('common:done'), onPress: commonProps.onDismiss }]}
       />
     );
   }

@@ -1,9 +1,17 @@
 import { getLinkStatus } from '@gatepost/client';
-import { Card, IconTile, RADIUS, SPACING, Text, Touchable } from '@gatepost/ui';
+import {
+  Card,
+  IconTile,
+  RADIUS,
+  SPACING,
+  Text,
+  Touchable,
+  useWrappingStyle,
+} from '@gatepost/ui';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GateNotices } from '../../../components/gate-notices.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
@@ -19,7 +27,7 @@ export const GateCard = memo(function GateCard({
 }: GateProps): ReactElement {
   const { t } = useTranslation();
   const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
-  const flexBasis = MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+  const wrappingStyle = useWrappingStyle(MIN_SUMMARY_WIDTH);
 
   return (
     <Card role="group" aria-label={gate.name}>
@@ -28,7 +36,7 @@ export const GateCard = memo(function GateCard({
           role="link"
           hitSlop={{ top: SPACING[4], bottom: SPACING[4] }}
           onPress={() => router.navigate(`/gates/${gate.id}`)}
-          style={[styles.summary, { flexBasis }]}
+          style={[styles.summary, wrappingStyle]}
         >
           <IconTile icon={GATE_TYPE_ICONS[gate.type]} tone="neutral" />
           <View style={styles.text}>
@@ -59,8 +67,6 @@ const styles = StyleSheet.create({
     gap: SPACING[3],
   },
   summary: {
-    flexGrow: 1,
-    flexShrink: 1,
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',

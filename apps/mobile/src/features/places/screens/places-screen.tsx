@@ -1,12 +1,11 @@
-import { IconButton, ScreenList, Section, SPACING } from '@gatepost/ui';
+import { IconButton, ScreenList, Section } from '@gatepost/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ConnectionBanners } from '../../../components/connection-banners.tsx';
 import { DrawerScreen } from '../../../components/drawer-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useConnectionBanners } from '../../../hooks/use-connection-banners.tsx';
 import { GateCard } from '../components/gate-card.tsx';
 import { GateListPlaceholder } from '../components/gate-list-placeholder.tsx';
 import {
@@ -15,9 +14,6 @@ import {
   type GateListRow,
 } from '../gate-list-rows.ts';
 import { useGateGroups } from '../hooks/use-gate-groups.ts';
-
-/** In screen heights. The default of 21 would keep over 100 cards mounted. */
-const RENDER_WINDOW_SIZE = 5;
 
 function renderRow({ item }: { item: GateListRow }): ReactElement {
   return item.type === 'heading' ? (
@@ -31,6 +27,7 @@ export function PlacesScreen(): ReactElement {
   const { t } = useTranslation('places');
   const client = useClient();
   const params = useLocalSearchParams<{ group?: string }>();
+  const banners = useConnectionBanners();
   const groups = useGateGroups();
   // A deleted place matches no group, so the screen returns to all gates.
   const group = groups.find(({ id }) => id === params.group);
@@ -48,6 +45,8 @@ export function PlacesScreen(): ReactElement {
     <DrawerScreen
       title={group?.name ?? t('allGates')}
       isScrollable={false}
+      // Above the list, a new banner would move another gate's Open under a tap.
+      footer={hasRows && banners.length > 0 && banners}
       headerActions={
         hasRows && (
           <IconButton icon={Plus} label={t('addGate')} onPress={openAddGate} />
@@ -58,11 +57,7 @@ export function PlacesScreen(): ReactElement {
         key={group?.id}
         data={rows}
         renderItem={renderRow}
-        windowSize={RENDER_WINDOW_SIZE}
         onRefresh={client.synchronizeState}
-        ListHeaderComponent={
-          hasRows ? <ConnectionBanners style={styles.banners} /> : undefined
-        }
         ListEmptyComponent={
           <GateListPlaceholder groupId={group?.id} onAddGate={openAddGate} />
         }
@@ -70,5 +65,3 @@ export function PlacesScreen(): ReactElement {
     </DrawerScreen>
   );
 }
-
-const styles = StyleSheet.create({ banners: { marginBottom: SPACING[3] } });

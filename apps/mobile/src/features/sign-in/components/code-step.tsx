@@ -1,10 +1,10 @@
 import { Button, showToast } from '@gatepost/ui';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeField, useCodeForm } from '../../../components/code-field.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import { getRefusalMessage, SignInStep } from './sign-in-step.tsx';
 
 export interface CodeStepProps {
@@ -16,7 +16,7 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation('signIn');
   const client = useClient();
   const form = useCodeForm();
-  const verification = useMutation({ mutationFn: client.signIn });
+  const verification = useExclusiveMutation({ mutationFn: client.signIn });
   const codeRequest = useApiMutation('requestSignInCode', {
     onSuccess: () => {
       form.reset();
@@ -26,7 +26,6 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const error = verification.error ?? codeRequest.error;
 
   function submitForm(): void {
-    if (verification.isPending) return;
     codeRequest.reset();
     void form.handleSubmit(({ code }) =>
       verification.mutate({ email, code })

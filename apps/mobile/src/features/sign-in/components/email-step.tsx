@@ -33,7 +33,6 @@ export function EmailStep({
   });
 
   function submitForm(): void {
-    if (codeRequest.isPending) return;
     void form.handleSubmit((body) => codeRequest.mutate({ body }))();
   }
 
