@@ -36,6 +36,8 @@ export interface DirectConnection {
   writeMessage(message: Uint8Array): void;
   /** Returns null when no response is available. */
   readResponse(): Uint8Array | null;
+  /** Returns null if no authenticated response arrives. */
+  sendRequest(request: EncryptedRequest): BluetoothResponse | null;
 }
 
 export function openDirectConnection(
@@ -64,12 +66,20 @@ export function openDirectConnection(
     if (isOpen) void handlers.handleWrite(connectionId, fragment);
   }
 
+  function writeMessage(message: Uint8Array): void {
+    splitMessage(message, mtu).forEach(writeFragment);
+  }
+
   return {
     isOpen: () => isOpen,
     closeConnection: () => bluetooth.closeConnection(connectionId),
     writeFragment,
-    writeMessage: (message) =>
-      splitMessage(message, mtu).forEach(writeFragment),
+    writeMessage,
+    sendRequest(request) {
+      writeMessage(request.message);
+      const response = readMessage('response');
+      return response && request.decryptResponse(response);
+    },
     readResponse: () => readMessage('response'),
     readChallenge() {
       const message = readMessage('challenge');
@@ -117,10 +127,9 @@ export function sendBluetoothCommand(
     command,
     credentials
   );
-  connection.writeMessage(request.message);
-  const response = connection.readResponse();
+  const response = connection.sendRequest(request);
   connection.closeConnection();
-  return response && request.decryptResponse(response);
+  return response;
 }
 
 /** Claims with the code on the display, and returns the signed receipt. */

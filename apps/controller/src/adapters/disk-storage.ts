@@ -14,7 +14,7 @@ import type { FileStorage } from '../ports/file-storage.ts';
 const OWNER_ONLY_DIRECTORY_MODE = 0o700;
 const OWNER_ONLY_FILE_MODE = 0o600;
 
-function useFile(
+function runWithDescriptor(
   path: string,
   flags: string,
   runOperation: (descriptor: number) => void
@@ -51,11 +51,12 @@ export function createDiskStorage(directory: string): FileStorage {
       renameSync(temporaryPath, path);
       // A rename is durable only once its directory is. Windows, where only
       // simulated controllers run, cannot flush a directory.
-      if (process.platform !== 'win32') useFile(directory, 'r', fsyncSync);
+      if (process.platform !== 'win32')
+        runWithDescriptor(directory, 'r', fsyncSync);
     },
 
     appendToFile(fileName, content, { isDurable }) {
-      useFile(join(directory, fileName), 'a', (descriptor) => {
+      runWithDescriptor(join(directory, fileName), 'a', (descriptor) => {
         writeFileSync(descriptor, content);
         if (isDurable) fdatasyncSync(descriptor);
       });

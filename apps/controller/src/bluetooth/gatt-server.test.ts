@@ -35,23 +35,18 @@ function prepareOpen(connection) {
   );
 }
 
-function sendRequest(connection, request) {
-  connection.writeMessage(request.message);
-  return request.decryptResponse(connection.readResponse());
-}
-
 /** Nothing was pulsed, stored or thrown, and `connection` can still open. */
 function expectNoEffect(connection) {
   expect(controller.pulses).toHaveLength(0);
   expect(controller.injectStorageFault).not.toHaveBeenCalled();
   expect(logger.error).not.toHaveBeenCalled();
-  expect(sendRequest(connection, prepareOpen(connection)).type).toBe('opened');
+  expect(connection.sendRequest(prepareOpen(connection)).type).toBe('opened');
 }
 
 test.each([23, 24, 185, 247, 515, 517])('opens at MTU %d', (mtu) => {
   const connection = openDirectConnection(controller, mtu);
 
-  expect(sendRequest(connection, prepareOpen(connection)).type).toBe('opened');
+  expect(connection.sendRequest(prepareOpen(connection)).type).toBe('opened');
   expect(controller.pulses).toHaveLength(1);
 });
 
@@ -59,12 +54,12 @@ describe('nonces', () => {
   test('a replayed request gets no second pulse and no authenticated response', async () => {
     const connection = openDirectConnection(controller);
     const request = prepareOpen(connection);
-    sendRequest(connection, request);
+    connection.sendRequest(request);
     await fixture.clock.advanceTime(4000);
 
-    expect(sendRequest(connection, request)).toBeNull();
+    expect(connection.sendRequest(request)).toBeNull();
     connection.readChallenge();
-    expect(sendRequest(connection, request)).toBeNull();
+    expect(connection.sendRequest(request)).toBeNull();
     expect(controller.pulses).toHaveLength(1);
   });
 
@@ -73,7 +68,7 @@ describe('nonces', () => {
     const otherConnection = openDirectConnection(controller);
     otherConnection.readChallenge();
 
-    expect(sendRequest(otherConnection, request)).toBeNull();
+    expect(otherConnection.sendRequest(request)).toBeNull();
     expectNoEffect(otherConnection);
   });
 
@@ -88,7 +83,7 @@ describe('nonces', () => {
     const request = prepareOpen(connection);
     discardNonce(connection);
 
-    expect(sendRequest(connection, request)).toBeNull();
+    expect(connection.sendRequest(request)).toBeNull();
     expectNoEffect(connection);
   });
 });

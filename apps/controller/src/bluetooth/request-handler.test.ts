@@ -103,9 +103,7 @@ describe('authentication', () => {
       }
     );
 
-    connection.writeMessage(request.message);
-
-    expect(request.decryptResponse(connection.readResponse())).toEqual(
+    expect(connection.sendRequest(request)).toEqual(
       createRefusal('invalid_signature')
     );
     expect(controller.pulses).toHaveLength(0);

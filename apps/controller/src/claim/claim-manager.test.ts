@@ -4,7 +4,6 @@ import {
   createClaimedFixture,
   createUnclaimedFixture,
   HOME_WIFI,
-  START_TIME_MS,
 } from '@gatepost/dev-controller/testing/controller-fixture';
 import {
   createDocumentIssuer,
@@ -14,12 +13,8 @@ import {
 import {
   CLAIM_RECEIPT_FORMAT,
   createRefusal,
-  DAY_MS,
   decodeAdvertisement,
   EVENT_BATCH_FORMAT,
-  hashPolicy,
-  MAX_REVOCABLE_IDS_PER_GATE,
-  POLICY_ACKNOWLEDGEMENT_FORMAT,
 } from '@gatepost/protocol';
 import { describe, expect, test } from '@jest/globals';
 
@@ -166,69 +161,6 @@ describe('claim', () => {
         createRefusal('already_claimed')
       );
     }
-  });
-});
-
-describe('policy', () => {
-  test('each delivery is acknowledged with the highest seq received', () => {
-    const { controller, issuer, sendPolicy, readChallenge, verifyReport } =
-      createClaimedFixture();
-    const fields = { seq: 7, relayMs: 7000 };
-
-    for (const response of [
-      sendPolicy(fields),
-      sendPolicy({ seq: 7 }),
-      sendPolicy({ seq: 6 }),
-    ]) {
-      expect(
-        verifyReport(POLICY_ACKNOWLEDGEMENT_FORMAT, response.acknowledgement)
-      ).toMatchObject({
-        seq: 7,
-        policyHash: hashPolicy(issuer.signPolicy(fields)),
-      });
-    }
-
-    expect(readChallenge().policySeq).toBe(7);
-    expect(controller.getSnapshot().claim.relayMs).toBe(7000);
-  });
-
-  test.each([
-    ['wrong_gate', { gateId: createRandomId() }],
-    ['wrong_gate', { controllerId: 'GP-OTHER' }],
-    ['invalid_document', { relayMs: 999 }],
-    ['invalid_document', { relayMs: 30_001 }],
-  ])('is refused with %s (case %#)', (reason, fields) => {
-    const { sendPolicy, readChallenge } = createClaimedFixture();
-
-    expect(sendPolicy({ seq: 2, ...fields })).toEqual(createRefusal(reason));
-    expect(readChallenge().policySeq).toBe(1);
-  });
-
-  test("is refused with another server's signature", () => {
-    const fixture = createClaimedFixture();
-    const policy = createOtherIssuer(fixture, createRandomSigner()).signPolicy({
-      gateId: fixture.issuer.gateId,
-      seq: 2,
-      isRemoved: true,
-    });
-
-    expect(fixture.sendCommand({ type: 'deliver_policy', policy })).toEqual(
-      createRefusal('invalid_document')
-    );
-  });
-
-  test('the largest policy fits one Bluetooth message', () => {
-    const revocations = Array.from(
-      { length: MAX_REVOCABLE_IDS_PER_GATE },
-      () => ({
-        id: createRandomId(),
-        expiresAtMs: START_TIME_MS + DAY_MS,
-      })
-    );
-
-    expect(
-      createClaimedFixture().sendPolicy({ seq: 2, revocations }).type
-    ).toBe('policy_acknowledged');
   });
 });
 

@@ -1,10 +1,7 @@
 import {
-  encryptCommand,
-  openDirectConnection,
-} from '@gatepost/dev-controller/direct-connection';
-import {
   createClaimedFixture,
   createOpenCommand,
+  sendDelayedCommand,
   START_TIME_MS,
 } from '@gatepost/dev-controller/testing/controller-fixture';
 import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
@@ -131,6 +128,20 @@ describe('idempotency', () => {
     expect(fixture.collectEntries()).toHaveLength(1);
   });
 
+  test('a relay error gives an unknown outcome, which is never repeated', async () => {
+    const { clock, controller, owner, sendOpen } = createClaimedFixture();
+    const unsubscribe = controller.subscribeToPulses(() => {
+      throw new Error('EIO');
+    });
+    const response = sendOpen(owner, { requestId });
+    unsubscribe();
+    await clock.advanceTime(4000);
+
+    expect(response).toEqual(createRefusal('outcome_unknown'));
+    expect(sendOpen(owner, { requestId })).toEqual(response);
+    expect(controller.pulses).toHaveLength(1);
+  });
+
   test("a person cannot consume another person's requestId", async () => {
     const { clock, controller, issuer, owner, sendOpen } =
       createClaimedFixture();
@@ -160,24 +171,9 @@ describe('idempotency', () => {
 });
 
 describe('deadlines', () => {
-  async function sendDelayedOpen(
-    { clock, controller, owner },
-    deadlineOffsetMs,
-    delayMs
-  ) {
-    const connection = openDirectConnection(controller);
-    const request = encryptCommand(
-      controller.registration.encryptionPublicKey,
-      connection.readChallenge(),
-      createOpenCommand({ requestId, deadlineOffsetMs }),
-      owner
-    );
-    await clock.advanceTime(delayMs / 2);
-    // A first fragment resets the idle timeout.
-    connection.writeFragment(Uint8Array.of(0x80, 0));
-    await clock.advanceTime(delayMs / 2);
-    connection.writeMessage(request.message);
-    return request.decryptResponse(connection.readResponse());
+  function sendDelayedOpen(fixture, deadlineOffsetMs, delayMs) {
+    const command = createOpenCommand({ requestId, deadlineOffsetMs });
+    return sendDelayedCommand(fixture, delayMs, () => command, fixture.owner);
   }
 
   test.each([

@@ -1,9 +1,6 @@
 import {
-  encryptCommand,
-  openDirectConnection,
-} from '@gatepost/dev-controller/direct-connection';
-import {
   createClaimedFixture,
+  sendDelayedCommand,
   START_TIME_MS,
 } from '@gatepost/dev-controller/testing/controller-fixture';
 import {
@@ -23,25 +20,11 @@ async function createUnsetFixture(options) {
   return fixture;
 }
 
-async function deliverTime(
-  { clock, controller, issuer },
-  { delayMs = 0, ...overrides } = {}
-) {
-  const connection = openDirectConnection(controller);
-  const challenge = connection.readChallenge();
-  const request = encryptCommand(
-    controller.registration.encryptionPublicKey,
-    challenge,
-    {
-      type: 'deliver_time',
-      timeToken: issuer.signTimeToken(challenge.nonce, overrides),
-    }
-  );
-  await clock.advanceTime(delayMs / 2);
-  connection.writeFragment(Uint8Array.of(0x80, 0));
-  await clock.advanceTime(delayMs / 2);
-  connection.writeMessage(request.message);
-  return request.decryptResponse(connection.readResponse());
+function deliverTime(fixture, { delayMs = 0, ...overrides } = {}) {
+  return sendDelayedCommand(fixture, delayMs, ({ nonce }) => ({
+    type: 'deliver_time',
+    timeToken: fixture.issuer.signTimeToken(nonce, overrides),
+  }));
 }
 
 test.each([

@@ -19,6 +19,7 @@ import {
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import {
   claimController,
+  encryptCommand,
   openDirectConnection,
   sendBluetoothCommand,
   type PhoneCredentials,
@@ -171,4 +172,26 @@ export function createClaimedFixture(
     policy: issuer.signPolicy(),
   });
   return fixture;
+}
+
+/** Sends a command `delayMs` after reading the challenge for it. */
+export async function sendDelayedCommand(
+  { clock, controller }: ControllerFixture,
+  delayMs: number,
+  createCommand: (challenge: Challenge) => BluetoothCommand,
+  credentials?: PhoneCredentials
+): Promise<BluetoothResponse | null> {
+  const connection = openDirectConnection(controller);
+  const challenge = connection.readChallenge();
+  const request = encryptCommand(
+    controller.registration.encryptionPublicKey,
+    challenge,
+    createCommand(challenge),
+    credentials
+  );
+  await clock.advanceTime(delayMs / 2);
+  // A first fragment resets the idle timeout.
+  connection.writeFragment(Uint8Array.of(0x80, 0));
+  await clock.advanceTime(delayMs / 2);
+  return connection.sendRequest(request);
 }
