@@ -3,10 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ConnectionBanners } from '../../../components/connection-banners.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
-import { useConnectionBanners } from '../../../hooks/use-connection-banners.tsx';
 import { RecentEvents } from '../../activity/components/recent-events.tsx';
 import { GateOpenButton } from '../../open/components/gate-open-button.tsx';
 import { LeaveButton } from '../components/leave-button.tsx';
@@ -21,7 +21,6 @@ export function GateDetailScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation(['common', 'gateDetail']);
   const client = useClient();
   const queryClient = useQueryClient();
-  const banners = useConnectionBanners();
   const isWindowTall =
     useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_BUTTON;
 
@@ -44,7 +43,7 @@ export function GateDetailScreen({ gate }: GateProps): ReactElement {
         </View>
       }
     >
-      {banners}
+      <ConnectionBanners />
       <StatusCard gate={gate} />
       {gate.role === 'owner' ? (
         <>

@@ -3,9 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConnectionBanners } from '../../../components/connection-banners.tsx';
 import { DrawerScreen } from '../../../components/drawer-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
-import { useConnectionBanners } from '../../../hooks/use-connection-banners.tsx';
 import { GateCard } from '../components/gate-card.tsx';
 import { GateListPlaceholder } from '../components/gate-list-placeholder.tsx';
 import {

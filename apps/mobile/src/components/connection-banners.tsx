@@ -3,9 +3,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBluetoothNotice } from './use-bluetooth-notice.ts';
-import { useClientState } from './use-client-state.ts';
-import { useClient } from './use-client.ts';
+import { useBluetoothNotice } from '../hooks/use-bluetooth-notice.ts';
+import { useClientState } from '../hooks/use-client-state.ts';
+import { useClient } from '../hooks/use-client.ts';
 
 /** Returns one banner for each of the two transports that is unavailable. */
 export function useConnectionBanners(): ReactElement[] {
@@ -37,4 +37,8 @@ export function useConnectionBanners(): ReactElement[] {
   if (bluetoothNotice)
     banners.push(<Banner key="bluetooth" {...bluetoothNotice} />);
   return banners;
+}
+
+export function ConnectionBanners(): ReactElement {
+  return <>{useConnectionBanners()}</>;
 }
