@@ -72,7 +72,9 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-test('the link can be scanned, copied and sent', async ({ stack }) => {
+test('the link is shown with a QR code, and can be copied and sent', async ({
+  stack,
+}) => {
   const { owner, page, listShares } = await openForm(stack);
   await page.getByLabel('Label').fill('Maya');
   await getButton(page, 'Create link').evaluate((button) => [

@@ -107,9 +107,19 @@ test('an expired link is replaced, and only the new one works', async ({
   await expect(getCard(page, 'Ended stay')).toContainText('Expired');
   await expect(getCard(page, 'Ended stay').getByRole('button')).toHaveCount(0);
 
+  // At this size the sheet overflows, so it must scroll to its last button.
+  await page.setViewportSize({ width: 320, height: 480 });
   await tapButton(page, 'New link for Maya');
   await tapButton(page, 'Create new link');
   const link = await getVisibleText(page, /^http.*\/s#/).innerText();
+  await page.getByRole('img', { name: 'QR code of the link' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(getButton(page, 'Copy link')).toBeInViewport({
+      ratio: 1,
+      timeout: 500,
+    });
+  }).toPass();
   await closeDialog(page, 'Done');
 
   await expect(getCard(page, 'Maya')).toContainText('Pending');

@@ -40,8 +40,7 @@ export function NameSheet({
   });
 
   function submitForm(): void {
-    if (!mutation.isPending)
-      void form.handleSubmit(({ name }) => onSave(name))();
+    void form.handleSubmit(({ name }) => onSave(name))();
   }
 
   return (

@@ -77,7 +77,8 @@ export function ChipGroup({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[2] },
-  compactGroup: { gap: SPACING[1] },
+  // Seven chips fit inside a card on a 390-point screen.
+  compactGroup: { columnGap: 2 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -99,6 +99,7 @@ export function Screen({
         {footer ? (
           <ScrollView
             alwaysBounceVertical={false}
+            scrollsToTop={false}
             keyboardShouldPersistTaps="handled"
             style={styles.footer}
             contentContainerStyle={[

@@ -16,7 +16,7 @@ export const accountStrings = {
     signOutLabel: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
     confirmMessage:
-      "It stops opening online gates within 10 seconds. An offline gate finds out when it reconnects, or when its owner opens Gatepost beside it. At the latest, that phone's access runs out after 7 days.",
+      'It stops opening online gates within 10 seconds. An offline gate finds out when it reconnects, or when its owner opens Gatepost beside it. Until then, that phone may open it for up to 7 days.',
     done: 'Phone signed out',
   },
   signOut: {

@@ -34,7 +34,7 @@ export const sharesStrings = {
   revocation: {
     title: 'How revoking works',
     explanation:
-      'Revoking stops internet opening at once. An online gate stops Bluetooth opening within 10 seconds. An offline gate finds out when it reconnects, or when you open Gatepost beside it. At the latest, Bluetooth access runs out after 7 days.',
+      'Revoking stops internet opening at once. An online gate stops Bluetooth opening within 10 seconds. An offline gate finds out when it reconnects, or when you open Gatepost beside it. At the latest, Bluetooth access runs out after 7 days, counted from its start for a future share.',
     undeliveredTitle: 'Not yet received by the gate',
     undelivered:
       'Bluetooth may still open it until {{time}}. Open Gatepost beside the gate to stop that now.',

@@ -1,10 +1,10 @@
 import { Banner } from '@gatepost/ui';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmMutationSheet } from '../../../components/confirm-mutation-sheet.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 
 export interface SignOutSheetProps {
   onClose: () => void;
@@ -13,7 +13,7 @@ export interface SignOutSheetProps {
 export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
   const isOnline = useClientState((state) => state.isOnline);
-  const mutation = useMutation({ mutationFn: useClient().signOut });
+  const mutation = useExclusiveMutation({ mutationFn: useClient().signOut });
   return (
     <ConfirmMutationSheet
       title={t('title')}

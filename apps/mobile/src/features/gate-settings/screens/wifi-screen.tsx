@@ -6,7 +6,6 @@ import {
 import type { WifiCredentials } from '@gatepost/protocol';
 import { Banner, Button, EmptyState, Text } from '@gatepost/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,6 +21,7 @@ import { WifiFields } from '../../../components/wifi-fields.tsx';
 import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import {
   getSetupFailureMessage,
   getWifiStatusMessage,
@@ -51,15 +51,14 @@ export function WifiScreen({ gate }: GateProps): ReactElement {
     resolver: zodResolver(wifiCredentialsSchema),
     defaultValues: { ssid: '', password: '' },
   });
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (credentials: WifiCredentials) =>
       client.updateWifi(gate.id, credentials).then(describeResult),
   });
   const headerProps = { title: t('wifi.title'), subtitle: gate.name };
 
   function submitForm(): void {
-    if (!mutation.isPending)
-      void form.handleSubmit((credentials) => mutation.mutate(credentials))();
+    void form.handleSubmit((credentials) => mutation.mutate(credentials))();
   }
 
   if (mutation.data?.isSaved) {

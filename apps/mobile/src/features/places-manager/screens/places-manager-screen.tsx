@@ -1,9 +1,10 @@
-import { Button, EmptyState, ScreenList, SkeletonList } from '@gatepost/ui';
+import { Button, EmptyState, ScreenList } from '@gatepost/ui';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DrawerScreen } from '../../../components/drawer-screen.tsx';
+import { InitialLoadState } from '../../../components/initial-load-state.tsx';
 import { OfflineEditBanner } from '../../../components/query-status.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
@@ -13,7 +14,7 @@ import { PlaceCard } from '../components/place-card.tsx';
 import { usePlaceOrder } from '../hooks/use-place-order.ts';
 
 export function PlacesManagerScreen(): ReactElement {
-  const { t } = useTranslation(['placesManager', 'common']);
+  const { t } = useTranslation('placesManager');
   const client = useClient();
   const hasGateList = useClientState((state) => state.hasGateList);
   const { places, movePlace } = usePlaceOrder();
@@ -56,7 +57,7 @@ export function PlacesManagerScreen(): ReactElement {
               message={t('empty.message')}
             />
           ) : (
-            <SkeletonList label={t('common:loading')} />
+            <InitialLoadState />
           )
         }
       />

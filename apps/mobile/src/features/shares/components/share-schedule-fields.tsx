@@ -42,7 +42,7 @@ export function ShareWeekdaysField({ control }: ShareFieldProps): ReactElement {
         }
       />
       {weekdays !== null && (
-        <View style={[styles.fields, styles.weekdays]}>
+        <View style={styles.fields}>
           <FormField
             label={t('form.days')}
             error={getFieldErrorMessage(fieldState.error)}
@@ -152,7 +152,6 @@ export function ShareHoursField({ control }: ShareFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING[3], padding: SPACING[4] },
-  weekdays: { paddingEnd: SPACING[1] },
   timeFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[3] },
   timeField: { flexGrow: 1, flexShrink: 1 },
 });
