@@ -1,4 +1,6 @@
 import {
+  createScopedClock,
+  createTimer,
   encodeAdvertisement,
   getShortId,
   SECOND_MS,
@@ -13,7 +15,6 @@ import type { ControllerAdapters } from './ports/controller-adapters.ts';
 import { createServerClient } from './server/server-client.ts';
 import type { CommandHandlers } from './server/server-session.ts';
 import type { ControllerRegistration } from './storage/identity.ts';
-import { createScopedClock, createTimer } from './time/timers.ts';
 
 /** After a removal, the network stays up this long for the acknowledgement. */
 export const REMOVAL_LINGER_MS = SECOND_MS;

@@ -1,6 +1,7 @@
 import {
   BLUETOOTH_IDLE_TIMEOUT_MS,
   createReassembler,
+  createTimer,
   decryptRequest,
   encodeChallenge,
   getMaxValueBytes,
@@ -8,11 +9,11 @@ import {
   splitMessage,
   UNDECRYPTABLE_RESPONSE,
   type Reassembler,
+  type Timer,
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../controller-context.ts';
 import type { GattHandlers } from '../ports/bluetooth-peripheral.ts';
 import { issueNonce, type IssuedNonce } from '../time/time-token.ts';
-import { createTimer, type Timer } from '../time/timers.ts';
 import type { HandleRequest } from './request-handler.ts';
 
 export const MAX_BLUETOOTH_CONNECTIONS = 4;

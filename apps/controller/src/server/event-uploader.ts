@@ -1,10 +1,10 @@
 import {
+  createTimer,
   EVENT_ACKNOWLEDGEMENT_FORMAT,
   SECOND_MS,
   verifyDocument,
 } from '@gatepost/protocol';
 import { signEventBatch } from '../signed-reports.ts';
-import { createTimer } from '../time/timers.ts';
 import type { SessionContext } from './session-context.ts';
 
 /** Entries logged within this time share a batch. */

@@ -1,7 +1,6 @@
-import { SECOND_MS } from '@gatepost/protocol';
+import { createTimer, SECOND_MS } from '@gatepost/protocol';
 import type { ControllerContext } from '../controller-context.ts';
 import { getRandomFraction } from '../random-fraction.ts';
-import { createTimer } from '../time/timers.ts';
 import {
   openServerConnection,
   type ServerConnection,

@@ -1,5 +1,6 @@
 import {
   CONTROLLER_SOCKET_PATH,
+  createScopedClock,
   decodeServerMessage,
   encodeControllerMessage,
   getSocketUrl,
@@ -8,7 +9,6 @@ import {
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../controller-context.ts';
 import type { Claim } from '../storage/claim-store.ts';
-import { createScopedClock } from '../time/timers.ts';
 import {
   answerChallenge,
   verifyServerProof,

@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@gatepost/protocol';
+import { createTimer, HOUR_MS, SECOND_MS } from '@gatepost/protocol';
 import { getRandomFraction } from '../random-fraction.ts';
 import {
   applyServerTime,
@@ -7,7 +7,6 @@ import {
   verifyTimeToken,
   type IssuedNonce,
 } from '../time/time-token.ts';
-import { createTimer } from '../time/timers.ts';
 import type { SessionContext } from './session-context.ts';
 
 export const TIME_REFRESH_MS = HOUR_MS;

@@ -1,6 +1,5 @@
-import { SECOND_MS } from '@gatepost/protocol';
+import { createTimer, SECOND_MS } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
-import { createTimer } from '../time/timers.ts';
 import {
   createEntryTable,
   type EntryTable,

@@ -5,8 +5,12 @@ import type {
 } from '@gatepost/controller/ports/server-socket';
 import type { WifiInterface } from '@gatepost/controller/ports/wifi-interface';
 import { openRecordFile } from '@gatepost/controller/storage/record-file';
-import { createTimer } from '@gatepost/controller/time/timers';
-import type { Clock, WifiCredentials, WifiState } from '@gatepost/protocol';
+import {
+  createTimer,
+  type Clock,
+  type WifiCredentials,
+  type WifiState,
+} from '@gatepost/protocol';
 
 export const WIFI_JOIN_DURATION_MS = 200;
 

@@ -1,6 +1,5 @@
 import type { Relay } from '@gatepost/controller/ports/hardware';
-import { createTimer } from '@gatepost/controller/time/timers';
-import type { Clock } from '@gatepost/protocol';
+import { createTimer, type Clock } from '@gatepost/protocol';
 
 export interface RelayPulse {
   requestId: string;

@@ -1,11 +1,10 @@
-import { SECOND_MS, type Clock } from '@gatepost/protocol';
+import { createTimer, SECOND_MS, type Clock } from '@gatepost/protocol';
 import { Variant, type ManagedObjects, type MessageBus } from 'dbus-native';
 import type {
   BluetoothPeripheral,
   GattHandlers,
 } from '../../ports/bluetooth-peripheral.ts';
 import type { Logger } from '../../ports/logger.ts';
-import { createTimer } from '../../time/timers.ts';
 import {
   ADVERTISEMENT_PATH,
   APPLICATION_PATH,
