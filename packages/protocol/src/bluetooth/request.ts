@@ -32,7 +32,7 @@ export interface RequestAuthentication {
 
 export interface BluetoothRequest {
   command: BluetoothCommand;
-  /** Null for `check_setup_code`, `claim` and `deliver_time`. */
+  /** Needed only for `open` and the owner's commands. */
   authentication: RequestAuthentication | null;
 }
 
