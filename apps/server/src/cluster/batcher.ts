@@ -1,7 +1,9 @@
-export interface Batcher<Item, Result> {
-  /** Resolves with the result of the batch that contained `item`. */
-  submitItem(item: Item): Promise<Result>;
-  waitUntilIdle(): Promise<void>;
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+
+interface BatcherOptions {
+  maxBatchSize: number;
+  /** The pause after a batch that was not full, in which the next one grows. */
+  intervalMs?: number;
 }
 
 interface Batch<Item, Result> extends PromiseWithResolvers<Result> {
@@ -11,39 +13,34 @@ interface Batch<Item, Result> extends PromiseWithResolvers<Result> {
 /**
  * Group commit: one batch runs at a time, and items that arrive meanwhile form
  * the next one. An idle batcher starts at once, so batching adds no latency at
- * low load. A batch always starts after its items were submitted.
+ * low load. The returned function resolves with the result of its item's batch.
  */
 export function createBatcher<Item, Result>(
-  maxBatchSize: number,
+  { maxBatchSize, intervalMs }: BatcherOptions,
   processBatch: (items: Item[]) => Promise<Result>
-): Batcher<Item, Result> {
+): (item: Item) => Promise<Result> {
   const queue: Batch<Item, Result>[] = [];
-  let activeRun: Promise<void> | undefined;
+  let isRunning = false;
 
   async function processQueue(): Promise<void> {
+    isRunning = true;
     for (let batch = queue.shift(); batch; batch = queue.shift()) {
-      await Promise.try(processBatch, batch.items).then(
-        batch.resolve,
-        batch.reject
-      );
+      const { items, resolve, reject } = batch;
+      await Promise.try(processBatch, items).then(resolve, reject);
+      if (intervalMs && items.length < maxBatchSize)
+        await waitForDelay(intervalMs);
     }
-    activeRun = undefined;
+    isRunning = false;
   }
 
-  return {
-    submitItem(item) {
-      let batch = queue.at(-1);
-      if (!batch || batch.items.length >= maxBatchSize) {
-        batch = { ...Promise.withResolvers<Result>(), items: [] };
-        queue.push(batch);
-      }
-      batch.items.push(item);
-      activeRun ??= processQueue();
-      return batch.promise;
-    },
-
-    async waitUntilIdle() {
-      await activeRun;
-    },
+  return (item) => {
+    let batch = queue.at(-1);
+    if (!batch || batch.items.length >= maxBatchSize) {
+      batch = { ...Promise.withResolvers<Result>(), items: [] };
+      queue.push(batch);
+    }
+    batch.items.push(item);
+    if (!isRunning) void processQueue();
+    return batch.promise;
   };
 }

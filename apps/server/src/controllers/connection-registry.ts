@@ -46,15 +46,15 @@ export function createConnectionRegistry(
     updateBatch: (batch: ControllerConnection[]) => Promise<void>,
     failureMessage: string
   ): (connection: ControllerConnection) => Promise<void> {
-    const batcher = createBatcher(
-      MAX_CONNECTIONS_PER_BATCH,
+    const submitUpdate = createBatcher(
+      { maxBatchSize: MAX_CONNECTIONS_PER_BATCH },
       (batch: ControllerConnection[]) =>
         updateBatch([...new Set(batch)]).catch((err: unknown) => {
           for (const connection of batch) staleConnections.add(connection);
           context.logger.warn({ err }, failureMessage);
         })
     );
-    return (connection) => tasks.trackTask(batcher.submitItem(connection));
+    return (connection) => tasks.trackTask(submitUpdate(connection));
   }
 
   function closeReplacedConnection(
@@ -131,6 +131,8 @@ export function createConnectionRegistry(
     },
 
     recordAcknowledgement(connection, acknowledgement) {
+      // Verification runs in the thread pool, which can reorder two of them.
+      if (acknowledgement.seq < connection.acknowledgement.seq) return;
       connection.acknowledgement = acknowledgement;
       void storeAcknowledgement(connection);
     },

@@ -6,11 +6,15 @@ import {
   type OpenResponse,
   type PolicyAcknowledgement,
   type ServerMessage,
-  type Verifier,
 } from '@gatepost/protocol';
 import type { WebSocket } from 'ws';
-import { isSocketOpen, sendFrame } from '../cluster/socket-monitor.ts';
+import {
+  CLOSE_CODES,
+  isSocketOpen,
+  sendFrame,
+} from '../cluster/socket-monitor.ts';
 import type { ServerContext } from '../server-context.ts';
+import type { ControllerIdentity } from './controller-documents.ts';
 
 /** The instance that holds the connection adds its nonce and signs. */
 export type UnboundCommand = Omit<OpenCommand, 'connectionNonce'>;
@@ -29,10 +33,8 @@ export interface PendingCommands {
 }
 
 /** An authenticated controller's socket on this instance. */
-export interface ControllerConnection {
+export interface ControllerConnection extends Readonly<ControllerIdentity> {
   readonly socket: WebSocket;
-  readonly controllerId: string;
-  readonly verifier: Verifier;
   readonly connectionNonce: Uint8Array;
   /** Of two connections on any instances, the newer has the higher value. */
   readonly connectionSeq: number;
@@ -76,6 +78,14 @@ export function resolvePendingCommand(
 
 export function sendMessage(socket: WebSocket, message: ServerMessage): void {
   sendFrame(socket, encodeServerMessage(message));
+}
+
+export function closeAsInvalid(
+  { logger }: ServerContext,
+  { controllerId, socket }: ControllerConnection
+): void {
+  logger.warn({ controllerId }, 'controller sent an invalid message');
+  socket.close(CLOSE_CODES.invalidFrame, 'invalid message');
 }
 
 /** Sends `command` now or never: nothing waits for a later connection. */

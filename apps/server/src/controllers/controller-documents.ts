@@ -1,50 +1,35 @@
 import {
-  EVENT_ACKNOWLEDGEMENT_FORMAT,
-  EVENT_BATCH_FORMAT,
-  MAX_EVENTS_PER_BATCH,
+  decodeDocument,
+  getPayload,
+  SIGNATURE_BYTES,
   signDocument,
   TIME_TOKEN_FORMAT,
-  verifyDocument,
   type DocumentFormat,
-  type EventBatch,
-  type Verifier,
 } from '@gatepost/protocol';
+import { verifySignatureInThreadPool } from '@gatepost/protocol/node-primitives';
 import type { ServerContext } from '../server-context.ts';
 
 export interface ControllerIdentity {
   controllerId: string;
-  verifier: Verifier;
+  publicKey: Uint8Array;
 }
 
 /** Returns null unless the controller signed the document and it names that controller. */
-export function verifyControllerDocument<T extends { controllerId: string }>(
+export async function verifyControllerDocument<
+  T extends { controllerId: string },
+>(
   format: DocumentFormat<T>,
   document: Uint8Array,
-  { controllerId, verifier }: ControllerIdentity
-): T | null {
-  const value = verifyDocument(format, document, verifier);
-  return value?.controllerId === controllerId ? value : null;
-}
-
-export function verifyEventBatch(
-  document: Uint8Array,
-  identity: ControllerIdentity
-): EventBatch | null {
-  const batch = verifyControllerDocument(
-    EVENT_BATCH_FORMAT,
-    document,
-    identity
+  { controllerId, publicKey }: ControllerIdentity
+): Promise<T | null> {
+  const value = decodeDocument(format, document);
+  if (value?.controllerId !== controllerId) return null;
+  const isSigned = await verifySignatureInThreadPool(
+    publicKey,
+    getPayload(document),
+    document.subarray(-SIGNATURE_BYTES)
   );
-  return batch && batch.entries.length <= MAX_EVENTS_PER_BATCH ? batch : null;
-}
-
-/** The controller deletes the batch's entries, so sign only after their commit. */
-export function signEventAcknowledgement(
-  { signer }: ServerContext,
-  { controllerId, gateId, afterSequence, lastSequence }: EventBatch
-): Uint8Array {
-  const range = { controllerId, gateId, afterSequence, lastSequence };
-  return signDocument(EVENT_ACKNOWLEDGEMENT_FORMAT, range, signer);
+  return isSigned ? value : null;
 }
 
 export function signTimeToken(

@@ -26,28 +26,33 @@ import { verifyControllerDocument } from './controller-documents.ts';
 
 const MAX_LOOKUPS_PER_STATEMENT = 200;
 
-/**
- * Returns a function that runs the mutual authentication on a new socket. It
- * resolves with null if the peer is not a registered controller.
- */
+type HandshakeFailure =
+  | 'missing_proof'
+  | 'wrong_nonce'
+  | 'wrong_server_key'
+  | 'unregistered_serial'
+  | 'invalid_signature';
+
+/** Returns a function that runs the mutual authentication on a new socket. */
 export function createHandshake(
   context: ServerContext
-): (socket: WebSocket) => Promise<ControllerConnection | null> {
-  const { database, clock, primitives, signer } = context;
+): (socket: WebSocket) => Promise<ControllerConnection | HandshakeFailure> {
+  const { database, clock, signer } = context;
   // Batched, so that a fleet that reconnects occupies one pooled connection.
-  const lookups = createBatcher(MAX_LOOKUPS_PER_STATEMENT, (ids: string[]) =>
-    database
-      .select({
-        id: controllers.id,
-        publicKey: controllers.publicKey,
-        claimEpoch: controllers.claimEpoch,
-        connectionSeq: sql`nextval(${controllerConnectionSeq.seqName})`.mapWith(
-          Number
-        ),
-      })
-      .from(controllers)
-      .where(isAnyOf(controllers.id, ids))
-      .execute()
+  const lookUpController = createBatcher(
+    { maxBatchSize: MAX_LOOKUPS_PER_STATEMENT },
+    (ids: string[]) =>
+      database
+        .select({
+          id: controllers.id,
+          publicKey: controllers.publicKey,
+          claimEpoch: controllers.claimEpoch,
+          connectionSeq:
+            sql`nextval(${controllerConnectionSeq.seqName})`.mapWith(Number),
+        })
+        .from(controllers)
+        .where(isAnyOf(controllers.id, ids))
+        .execute()
   );
 
   return async (socket) => {
@@ -55,35 +60,41 @@ export function createHandshake(
     sendMessage(socket, { type: 'challenge', serverNonce });
     const frame = await receiveFrame(socket);
     const message = frame && decodeControllerMessage(frame);
-    if (message?.type !== 'authenticate') return null;
+    if (message?.type !== 'authenticate') return 'missing_proof';
 
     const proof = decodeDocument(CONTROLLER_PROOF_FORMAT, message.proof);
-    const isForThisChallenge =
-      proof !== null &&
-      CONTROLLER_ID_PATTERN.test(proof.controllerId) &&
-      areBytesEqual(proof.serverNonce, serverNonce) &&
-      areBytesEqual(proof.serverPublicKey, signer.publicKey);
-    if (!isForThisChallenge) return null;
+    if (!proof) return 'missing_proof';
+    if (!areBytesEqual(proof.serverNonce, serverNonce)) return 'wrong_nonce';
+    if (!areBytesEqual(proof.serverPublicKey, signer.publicKey)) {
+      return 'wrong_server_key';
+    }
 
     const { controllerId, controllerNonce } = proof;
-    const rows = await lookups.submitItem(controllerId);
+    // A NUL character would fail the lookup of every controller in the batch.
+    const rows = CONTROLLER_ID_PATTERN.test(controllerId)
+      ? await lookUpController(controllerId)
+      : [];
     const controller = rows.find(({ id }) => id === controllerId);
-    if (!controller) return null;
+    if (!controller) return 'unregistered_serial';
 
-    const verifier = primitives.createVerifier(controller.publicKey);
-    const identity = { controllerId, verifier };
-    const acknowledgement =
+    // A copy, because the driver's Buffer would retain its whole allocation pool.
+    const identity = {
+      controllerId,
+      publicKey: new Uint8Array(controller.publicKey),
+    };
+    const [verifiedProof, acknowledgement] = await Promise.all([
       verifyControllerDocument(
         CONTROLLER_PROOF_FORMAT,
         message.proof,
         identity
-      ) &&
+      ),
       verifyControllerDocument(
         POLICY_ACKNOWLEDGEMENT_FORMAT,
         message.acknowledgement,
         identity
-      );
-    if (!acknowledgement) return null;
+      ),
+    ]);
+    if (!verifiedProof || !acknowledgement) return 'invalid_signature';
 
     if (acknowledgement.claimEpoch !== controller.claimEpoch) {
       await applyClaimReceipt(context, controllerId, message.receipt);

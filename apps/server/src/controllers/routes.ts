@@ -16,24 +16,22 @@ import {
 } from './acknowledgements.ts';
 import {
   sanitizeFirmware,
-  signEventAcknowledgement,
   signTimeToken,
   verifyControllerDocument,
-  verifyEventBatch,
   type ControllerIdentity,
 } from './controller-documents.ts';
+import { signEventAcknowledgement, verifyEventBatch } from './event-batches.ts';
 
 async function getControllerIdentity(
-  { database, primitives }: ServerContext,
+  { database }: ServerContext,
   controllerId: string
 ): Promise<ControllerIdentity> {
   const [controller] = await database
-    .select({ publicKey: controllers.publicKey })
+    .select({ controllerId: controllers.id, publicKey: controllers.publicKey })
     .from(controllers)
     .where(eq(controllers.id, controllerId));
   if (!controller) throw createApiError('controller_unregistered');
-  const verifier = primitives.createVerifier(controller.publicKey);
-  return { controllerId, verifier };
+  return controller;
 }
 
 /** Needs no access to the gate: a token can only set the correct time. */
@@ -86,18 +84,21 @@ export async function uploadControllerReports(
   const identity = await getControllerIdentity(context, params.id);
   const acknowledgement =
     body.acknowledgement !== undefined &&
-    verifyControllerDocument(
+    (await verifyControllerDocument(
       POLICY_ACKNOWLEDGEMENT_FORMAT,
       decodeBase64Url(body.acknowledgement),
       identity
-    );
+    ));
   if (acknowledgement) {
     await storeCarriedAcknowledgement(context, acknowledgement);
   }
 
-  const batches = body.eventBatches.flatMap(
-    (text) => verifyEventBatch(decodeBase64Url(text), identity) ?? []
+  const results = await Promise.all(
+    body.eventBatches.map((text) =>
+      verifyEventBatch(decodeBase64Url(text), identity)
+    )
   );
+  const batches = results.filter((batch) => batch !== null);
   if (batches.length > 0) await storeControllerReports(context, batches);
   return {
     eventAcknowledgements: batches.map((batch) =>

@@ -54,6 +54,8 @@ export function authorizeOpen(
         deviceId,
         seq,
         timeMs,
+        // Only this instant is evaluated, which needs one time zone lookup.
+        maxLifetimeMs: 1,
       });
       const decision = evaluateAccess({
         credential,

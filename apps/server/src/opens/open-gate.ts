@@ -1,10 +1,12 @@
 import type { OpenResponse } from '@gatepost/api-schema';
 import {
   decodeBase64Url,
+  encodePayload,
+  INTERNET_REQUEST_FORMAT,
   isOpenRateLimited,
-  verifyInternetRequest,
   type InternetRequest,
 } from '@gatepost/protocol';
+import { verifySignatureInThreadPool } from '@gatepost/protocol/node-primitives';
 import { createApiError } from '../http/errors.ts';
 import type { HandlerRequest } from '../http/route-handler.ts';
 import type { ServerContext } from '../server-context.ts';
@@ -42,10 +44,12 @@ export function createOpenHandler(
 
     const state = await loadOpenState(stateKey);
     if (!state) throw createApiError('session_ended');
-    const verifier = context.primitives.createVerifier(state.device.publicKey);
-    if (!verifyInternetRequest(request, decodeBase64Url(signature), verifier)) {
-      throw createApiError('invalid_signature');
-    }
+    const isSigned = await verifySignatureInThreadPool(
+      state.device.publicKey,
+      encodePayload(INTERNET_REQUEST_FORMAT, request),
+      decodeBase64Url(signature)
+    );
+    if (!isSigned) throw createApiError('invalid_signature');
     if (!isGateKnownToUser(state)) throw createApiError('forbidden');
     if (state.isOpened) return { result: 'opened' };
 

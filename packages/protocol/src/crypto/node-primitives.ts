@@ -7,6 +7,7 @@ import {
   verify,
   type KeyObject,
 } from 'node:crypto';
+import { promisify } from 'node:util';
 import {
   decodeBase64Url,
   encodeBase64Url,
@@ -68,6 +69,19 @@ export const nodePrimitives: CryptoPrimitives = {
     };
   },
 };
+
+const verifyInThreadPool = promisify(verify);
+
+/** As `createVerifier`, without blocking the event loop. */
+export async function verifySignatureInThreadPool(
+  publicKey: Uint8Array,
+  message: Uint8Array,
+  signature: Uint8Array
+): Promise<boolean> {
+  if (!isAcceptablePublicKey(publicKey)) return false;
+  const key = importPublicKey('Ed25519', publicKey);
+  return verifyInThreadPool(null, message, key, signature);
+}
 
 export const getNodeRandomBytes: RandomSource = (byteCount) =>
   getRandomValues(new Uint8Array(byteCount));

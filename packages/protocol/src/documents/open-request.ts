@@ -41,7 +41,7 @@ export const OPEN_PARAMETER_FIELDS: FieldCodecs<OpenParameters> = {
   userVerified: BOOLEAN,
 };
 
-const INTERNET_REQUEST_FORMAT = defineDocument<InternetRequest>(
+export const INTERNET_REQUEST_FORMAT = defineDocument<InternetRequest>(
   'internet_request',
   { gateId: UUID, ...OPEN_PARAMETER_FIELDS, expiresAtMs: TIME_MS }
 );

@@ -1,0 +1,98 @@
+import { isDatabaseUnavailable } from '@gatepost/db';
+import {
+  EVENT_ACKNOWLEDGEMENT_FORMAT,
+  EVENT_BATCH_FORMAT,
+  MAX_EVENTS_PER_BATCH,
+  signDocument,
+  type EventBatch,
+} from '@gatepost/protocol';
+import { createBatcher } from '../cluster/batcher.ts';
+import { storeControllerReports } from '../events/store-controller-reports.ts';
+import type { ServerContext } from '../server-context.ts';
+import {
+  closeAsInvalid,
+  sendMessage,
+  type ControllerConnection,
+} from './controller-connection.ts';
+import {
+  verifyControllerDocument,
+  type ControllerIdentity,
+} from './controller-documents.ts';
+
+const MAX_BATCHES_PER_COMMIT = 500;
+/** A transaction costs as much as several opens, so busy periods share one. */
+const COMMIT_INTERVAL_MS = 100;
+
+interface Upload {
+  connection: ControllerConnection;
+  document: Uint8Array;
+}
+
+export async function verifyEventBatch(
+  document: Uint8Array,
+  identity: ControllerIdentity
+): Promise<EventBatch | null> {
+  const batch = await verifyControllerDocument(
+    EVENT_BATCH_FORMAT,
+    document,
+    identity
+  );
+  return batch && batch.entries.length <= MAX_EVENTS_PER_BATCH ? batch : null;
+}
+
+/** The controller deletes the batch's entries, so sign only after their commit. */
+export function signEventAcknowledgement(
+  { signer }: ServerContext,
+  { controllerId, gateId, afterSequence, lastSequence }: EventBatch
+): Uint8Array {
+  const range = { controllerId, gateId, afterSequence, lastSequence };
+  return signDocument(EVENT_ACKNOWLEDGEMENT_FORMAT, range, signer);
+}
+
+async function commitBatches(
+  context: ServerContext,
+  uploads: { connection: ControllerConnection; batch: EventBatch }[]
+): Promise<void> {
+  try {
+    await storeControllerReports(
+      context,
+      uploads.map(({ batch }) => batch)
+    );
+  } catch (err) {
+    if (uploads.length === 1 || isDatabaseUnavailable(err)) {
+      return context.logger.warn({ err }, 'event batches could not be stored');
+    }
+    // One controller's invalid data must not fail the rest of its commit.
+    for (const upload of uploads) await commitBatches(context, [upload]);
+    return;
+  }
+  for (const { connection, batch } of uploads) {
+    sendMessage(connection.socket, {
+      type: 'events_acknowledged',
+      acknowledgement: signEventAcknowledgement(context, batch),
+    });
+  }
+}
+
+/**
+ * Returns a function that verifies, stores and acknowledges a batch from a
+ * socket. A failure sends no reply, so the controller sends the batch again.
+ */
+export function createEventReceiver(
+  context: ServerContext
+): (upload: Upload) => Promise<void> {
+  return createBatcher(
+    { maxBatchSize: MAX_BATCHES_PER_COMMIT, intervalMs: COMMIT_INTERVAL_MS },
+    async (uploads: Upload[]) => {
+      const results = await Promise.all(
+        uploads.map(async ({ connection, document }) => {
+          const batch = await verifyEventBatch(document, connection);
+          if (!batch) closeAsInvalid(context, connection);
+          return batch && { connection, batch };
+        })
+      );
+      const validUploads = results.filter((upload) => upload !== null);
+      if (validUploads.length > 0) await commitBatches(context, validUploads);
+    }
+  );
+}
