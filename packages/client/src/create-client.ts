@@ -11,17 +11,15 @@ import { createClientStore } from './state/state-container.ts';
 
 /** Starts loading the stored state at once. */
 export function createClient(dependencies: ClientDependencies): Client {
-  const { api, appState, bluetooth, clock, network, pushChannel } =
-    dependencies;
+  const { api, appState, bluetooth, clock, pushChannel } = dependencies;
   const store = createClientStore();
   const { state, loadSession, signIn, eraseSession, stopManager } =
     createSessionManager(dependencies, store);
 
-  const subscriptions = [
-    network.subscribeToOnline((isOnline) => state.setState({ isOnline })),
-    // The phone is unlocked by the time the app is in the foreground.
-    appState.subscribeToForeground(() => void loadSession()),
-  ];
+  // The phone is unlocked by the time the app is in the foreground.
+  const unsubscribeFromForeground = appState.subscribeToForeground(
+    () => void loadSession()
+  );
   void loadSession();
 
   async function requireSession(): Promise<SessionServices> {
@@ -104,8 +102,8 @@ export function createClient(dependencies: ClientDependencies): Client {
       (await requireSession()).setVoiceSetting(gateId, setting),
 
     stopClient() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      return stopManager();
+      unsubscribeFromForeground();
+      stopManager();
     },
   };
 }

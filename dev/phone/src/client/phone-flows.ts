@@ -15,8 +15,9 @@ export async function signInPhone(
   const { email, displayName, readCode } = options;
   await client.sendRequest('requestSignInCode', { body: { email } });
   await client.signIn({ email, code: await readCode(email) });
-  if (displayName)
+  if (displayName) {
     await client.sendRequest('updateAccount', { body: { displayName } });
+  }
   await client.synchronizeState();
 }
 

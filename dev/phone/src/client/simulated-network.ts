@@ -27,8 +27,9 @@ export function routeThroughNetwork(
   device: FakeDevice
 ): ApiClient {
   function assertConnected(name: RouteName): void {
-    if (device.settings.getState().isAirplaneMode)
+    if (device.settings.getState().isAirplaneMode) {
       throw createConnectionError(name);
+    }
   }
 
   return {

@@ -52,8 +52,9 @@ export function createHttpApiClient(options: {
   const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   http.interceptors.request.use(
     (config) => {
-      if (sessionToken)
+      if (sessionToken) {
         config.headers.setAuthorization(`Bearer ${sessionToken}`);
+      }
       return config;
     },
     null,

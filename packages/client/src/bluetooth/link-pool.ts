@@ -62,8 +62,9 @@ export function createLinkPool(context: SessionContext): LinkPool {
   }
 
   function updateIdleLink(peripheralId: string): void {
-    if ([...leases].some((lease) => lease.peripheralId === peripheralId))
+    if ([...leases].some((lease) => lease.peripheralId === peripheralId)) {
       return;
+    }
     if (preconnection?.peripheralId !== peripheralId || !context.isActive()) {
       void links.get(peripheralId)?.closeLink();
       return;

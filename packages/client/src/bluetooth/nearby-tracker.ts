@@ -108,8 +108,9 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
   ): Promise<string | null> {
     const findPeripheralId = (): string | null =>
       listPeripherals(controllerId)[0]?.peripheralId ?? null;
-    if (timeoutMs <= 0 || findPeripheralId())
+    if (timeoutMs <= 0 || findPeripheralId()) {
       return Promise.resolve(findPeripheralId());
+    }
 
     return new Promise((resolve) => {
       const cancelTimer = clock.setTimer(finishWait, timeoutMs);

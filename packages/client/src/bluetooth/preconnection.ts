@@ -57,7 +57,7 @@ export function startPreconnection(context: ServiceContext): void {
       (attempt) => !('outcome' in attempt)
     );
     links.setPreconnection(isOpening ? null : (target ?? null));
-    expiryTimer.scheduleRun(MAX_CHALLENGE_AGE_MS);
+    expiryTimer.restartTimer(MAX_CHALLENGE_AGE_MS);
   }
 
   context.subscribeToState((state, previousState) => {
@@ -68,6 +68,6 @@ export function startPreconnection(context: ServiceContext): void {
     // Android runs no timer in the background, where `nearbyGateIds` is empty.
     const nearbyCount = state.nearbyGateIds.length;
     if (nearbyCount === 0 || nearbyCount === state.gates.length) selectGate();
-    else selectionTimer.scheduleRun(SELECTION_DELAY_MS);
+    else selectionTimer.restartTimer(SELECTION_DELAY_MS);
   });
 }

@@ -84,14 +84,15 @@ export function createSightings(
         sighting.lastNearbyAtMs ?? sighting.lastSeenAtMs
       );
     }
-    if (sightings.size > 0)
-      expiryTimer.scheduleRun(Math.ceil(oldestMs - cutoffMs));
+    if (sightings.size > 0) {
+      expiryTimer.restartTimer(Math.ceil(oldestMs - cutoffMs));
+    }
     if (isChanged) onChange();
   }
 
   return {
     recordScanResult(result) {
-      if (sightings.size === 0) expiryTimer.scheduleRun(NEARBY_WINDOW_MS);
+      if (sightings.size === 0) expiryTimer.restartTimer(NEARBY_WINDOW_MS);
       const previous = sightings.get(result.peripheralId);
       const sighting = updateSighting(previous, result, clock.getMonotonicMs());
       sightings.set(result.peripheralId, sighting);
@@ -106,7 +107,7 @@ export function createSightings(
     },
     listSightings: () => [...sightings.values()],
     clearSightings() {
-      expiryTimer.cancelRun();
+      expiryTimer.cancelTimer();
       sightings.clear();
       onChange();
     },

@@ -19,8 +19,9 @@ export async function retryOnLinkError<Result>(
       if (
         !(error instanceof LinkError) ||
         connectionCount === MAX_CONNECTION_COUNT
-      )
+      ) {
         throw error;
+      }
     }
   }
 }

@@ -40,8 +40,9 @@ export async function maintainGate(
   if (
     gate.role !== 'owner' ||
     isReachableOverInternet(context.getState(), gate.id)
-  )
+  ) {
     return;
+  }
 
   const controllerTimeMs = await collectEvents(context, peer, gate.id);
   if (

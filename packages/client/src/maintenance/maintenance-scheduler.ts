@@ -64,8 +64,9 @@ export function startMaintenanceScheduler(
     lease: LinkLease
   ): Promise<void> {
     const state = getState();
-    if (state.removedGates.includes(target))
+    if (state.removedGates.includes(target)) {
       return deliverRemoval(context, lease, target);
+    }
     const gate = findGate(state, target.gateId);
     if (!gate) return;
     const peer = {
@@ -113,17 +114,17 @@ export function startMaintenanceScheduler(
       const job = findNextJob();
       if (!job) return;
       const delayMs = Math.ceil(job.dueAtMs - clock.getMonotonicMs());
-      if (delayMs > 0) return timer.scheduleRun(delayMs);
+      if (delayMs > 0) return timer.restartTimer(delayMs);
       await runTarget(job.target, job.peripheralId);
     }
   });
 
   function markAllDue(): void {
     lastRuns.clear();
-    timer.scheduleRun(0);
+    timer.restartTimer(0);
   }
 
-  nearby.subscribeToSightings(() => timer.scheduleRun(0));
+  nearby.subscribeToSightings(() => timer.restartTimer(0));
   context.subscribeToState((state, previousState) => {
     if (state.isOnline && !previousState.isOnline) lastRuns.clear();
     for (const gateId of lastRuns.keys()) {
@@ -135,7 +136,8 @@ export function startMaintenanceScheduler(
         (previousState.eventAcknowledgements[gateId]?.length ?? 0);
       if (hasArrived || hasNewAcknowledgement) lastRuns.delete(gateId);
     }
-    if (state.openAttempts === previousState.openAttempts) timer.scheduleRun(0);
+    if (state.openAttempts === previousState.openAttempts)
+      timer.restartTimer(0);
   });
 
   return {

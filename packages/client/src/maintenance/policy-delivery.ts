@@ -44,8 +44,9 @@ export async function deliverRemoval(
 ): Promise<void> {
   const peer = { lease, controller: removedGate, grant: null };
   const response = await deliverPolicy(context, peer, removedGate);
-  if (response.type === 'refused' && response.reason === 'storage_failure')
+  if (response.type === 'refused' && response.reason === 'storage_failure') {
     return;
+  }
   // After any other refusal, the controller no longer holds this gate's claim.
   await context.saveState({
     removedGates: context

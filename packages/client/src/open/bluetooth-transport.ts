@@ -1,7 +1,6 @@
 import {
   ACCESS_DENIAL_REASONS,
   applyTimeout,
-  NEARBY_WINDOW_MS,
   SECOND_MS,
   TimeoutError,
   type BluetoothResponse,
@@ -15,54 +14,13 @@ import {
   type Peer,
 } from '../bluetooth/exchange.ts';
 import type { ServiceContext } from '../session/service-context.ts';
-import { isReachableOverInternet } from '../state/selectors.ts';
 import type { Attempt, TransportResult } from './attempt.ts';
+import { findPeripheral } from './find-peripheral.ts';
 
 const MAX_CONNECTION_COUNT = 3;
 /** Covers a write at the smallest MTU, with retransmissions. */
 const REQUEST_LIFETIME_MS = 3 * SECOND_MS;
 const RESPONSE_TIMEOUT_MS = SECOND_MS;
-
-interface Candidate {
-  peripheralId: string;
-  /** False for a cached id, which may be out of range or no longer valid. */
-  isAdvertising: boolean;
-}
-
-async function findCandidate(
-  context: ServiceContext,
-  { gate, deadline }: Attempt,
-  failedIds: readonly string[]
-): Promise<Candidate | null> {
-  const { bluetooth, nearby } = context;
-  const sightings = nearby.listPeripherals(gate.controllerId);
-  const sighting =
-    sightings.find(({ peripheralId }) => !failedIds.includes(peripheralId)) ??
-    sightings[0];
-  if (sighting)
-    return { peripheralId: sighting.peripheralId, isAdvertising: true };
-
-  const { bluetoothState, peripheralIds } = context.getState();
-  if (bluetoothState !== 'on' && (await bluetooth.getState()) !== 'on')
-    return null;
-
-  // No scan runs in the background, or while Android refuses to start one.
-  const scanDurationMs = bluetooth.getScanDurationMs();
-  const cachedId = scanDurationMs === null ? peripheralIds[gate.id] : undefined;
-  const cached = cachedId
-    ? { peripheralId: cachedId, isAdvertising: false }
-    : null;
-  if (cached && failedIds.length === 0) return cached;
-
-  const peripheralId = await nearby.waitForPeripheralId(
-    gate.controllerId,
-    Math.min(
-      NEARBY_WINDOW_MS - (scanDurationMs ?? 0),
-      deadline.getRemainingMs()
-    )
-  );
-  return peripheralId ? { peripheralId, isAdvertising: true } : cached;
-}
 
 async function sendOpenCommand(
   { clock }: ServiceContext,
@@ -117,17 +75,18 @@ async function tryConnection(
     return await sendOpenCommand(context, attempt, exchange);
   } catch (error) {
     peer.lease.releaseLease();
-    if (error instanceof LinkError || error instanceof TimeoutError)
+    if (error instanceof LinkError || error instanceof TimeoutError) {
       return null;
+    }
     throw error;
   }
 }
 
-/** Makes one connection if the internet can take over, and otherwise three. */
+/** Makes three connections, or stops at the first failure if `hasFallback`. */
 export async function openOverBluetooth(
   context: ServiceContext,
   attempt: Attempt,
-  grant: CachedGrant
+  { grant, hasFallback }: { grant: CachedGrant; hasFallback: boolean }
 ): Promise<TransportResult> {
   const { clock, getState, links } = context;
   const startedAtMs = clock.getMonotonicMs();
@@ -139,15 +98,16 @@ export async function openOverBluetooth(
     failedIds.length < MAX_CONNECTION_COUNT &&
     attempt.deadline.getRemainingMs() > 0
   ) {
-    const candidate = await findCandidate(context, attempt, failedIds);
+    const candidate = await findPeripheral(context, attempt, failedIds);
     if (!candidate) break;
     attempt.peer?.lease.releaseLease();
     const lease = links.acquireLease(candidate.peripheralId, 'open');
     attempt.peer = { lease, controller: attempt.gate, grant };
 
     const response = await tryConnection(context, attempt, attempt.peer);
-    if (response?.type === 'opened')
+    if (response?.type === 'opened') {
       return { type: 'opened', transport: 'bluetooth' };
+    }
     const reason = response?.type === 'refused' ? response.reason : null;
     if (
       reason &&
@@ -165,12 +125,10 @@ export async function openOverBluetooth(
     const mayHaveInvalidId =
       !isInRange &&
       clock.getMonotonicMs() - startedAtMs < CONNECT_TIMEOUT_MS / 2;
-    const prefersInternet =
-      reason !== 'nonce_expired' &&
-      !mayHaveInvalidId &&
-      isReachableOverInternet(getState(), attempt.gate.id);
+    const shouldFallBack =
+      hasFallback && reason !== 'nonce_expired' && !mayHaveInvalidId;
     // The second connection to a cached id follows a scan that found nothing.
-    if (prefersInternet || (!isInRange && failedIds.length > 1)) break;
+    if (shouldFallBack || (!isInRange && failedIds.length > 1)) break;
   }
 
   attempt.peer?.lease.releaseLease();

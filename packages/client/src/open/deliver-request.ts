@@ -1,6 +1,7 @@
 import { INTERNET_OPEN_TIMEOUT_MS, SECOND_MS } from '@gatepost/protocol';
 import type { CachedGrant } from '../access/decode-credentials.ts';
 import type { ServiceContext } from '../session/service-context.ts';
+import { isReachableOverInternet } from '../state/selectors.ts';
 import type { Attempt, TransportResult } from './attempt.ts';
 import { openOverBluetooth } from './bluetooth-transport.ts';
 import { openOverInternet, sampleServerTime } from './internet-transport.ts';
@@ -34,12 +35,29 @@ export async function deliverRequest(
     () => void sampleServerTime(context, INTERNET_OPEN_TIMEOUT_MS),
     FALLBACK_PREPARATION_DELAY_MS
   );
-  const result = await openOverBluetooth(context, attempt, grant).finally(
-    cancelPreparation
+  const hasFallback = isReachableOverInternet(
+    context.getState(),
+    attempt.gate.id
   );
-  if (result.type !== 'undelivered' || !context.getState().isOnline)
-    return result;
-  return attempt.deadline.getRemainingMs() > 0
-    ? openOverInternet(context, attempt)
-    : { type: 'undelivered', reason: 'deadline_exceeded' };
+  const firstResult = await openOverBluetooth(context, attempt, {
+    grant,
+    hasFallback,
+  }).finally(cancelPreparation);
+  if (firstResult.type !== 'undelivered') return firstResult;
+
+  const fallbackResult = context.getState().isOnline
+    ? await openOverInternet(context, attempt)
+    : firstResult;
+  const hasConnectionsLeft =
+    hasFallback && firstResult.reason === 'bluetooth_failed';
+  if (fallbackResult.type !== 'undelivered' || !hasConnectionsLeft) {
+    return fallbackResult;
+  }
+
+  // A phone whose weak signal carries no data is offline in effect.
+  const lastResult = await openOverBluetooth(context, attempt, {
+    grant,
+    hasFallback: false,
+  });
+  return lastResult.type === 'undelivered' ? fallbackResult : lastResult;
 }

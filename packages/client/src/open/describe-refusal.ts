@@ -22,8 +22,9 @@ export function describeRefusal(
   { reason, transport }: Refusal
 ): OpenFailureCause {
   const credentials = context.getState().credentials[gate.id];
-  if (reason === 'revoked' || reason === 'gate_removed')
+  if (reason === 'revoked' || reason === 'gate_removed') {
     return { reason: 'access_revoked' };
+  }
   if (reason === 'outside_window') {
     return describeTimeDenial(
       gate,

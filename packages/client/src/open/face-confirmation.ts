@@ -19,8 +19,9 @@ export async function confirmUser(
   context: SessionContext,
   attempt: Attempt
 ): Promise<OpenOutcome | null> {
-  if (!canShowPrompt(context, attempt.options))
+  if (!canShowPrompt(context, attempt.options)) {
     return { status: 'requires_foreground' };
+  }
 
   attempt.showStage('biometric');
   const outcome = await context.biometrics.verifyUser(attempt.gate.name);

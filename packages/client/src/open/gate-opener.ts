@@ -96,8 +96,9 @@ export function createGateOpener(
 
     const { gate, peer, answeredChallenge, requests } = attempt;
     peer?.lease.releaseLease();
-    if (peer && answeredChallenge)
+    if (peer && answeredChallenge) {
       maintenance.startPostOpenWork(gate, peer, answeredChallenge);
+    }
 
     if (outcome.status === 'opened') {
       lastOpenTimesMs.set(gate.id, clock.getTimeMs());

@@ -37,8 +37,9 @@ function parseRefusal(code: string | undefined): Refusal | undefined {
 }
 
 function parseResponse(response: OpenResponse): TransportResult {
-  if (response.result === 'opened')
+  if (response.result === 'opened') {
     return { type: 'opened', transport: 'internet' };
+  }
   return (
     (response.result === 'error' && parseRefusal(response.reason)) ||
     NOT_RESPONDING
@@ -107,8 +108,9 @@ async function sendOpenRequest(
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.kind === 'timeout') return NOT_RESPONDING;
-    if (error.kind === 'unreachable' || error.code === 'internal_error')
+    if (error.kind === 'unreachable' || error.code === 'internal_error') {
       return 'unanswered';
+    }
     request.status = 'answered';
     if (RETRYABLE_CODES.includes(error.code)) return 'retryable';
     return parseRefusal(error.code) ?? SERVER_UNREACHABLE;
@@ -128,6 +130,9 @@ export async function openOverInternet(
     clock,
     Math.min(INTERNET_OPEN_TIMEOUT_MS, attempt.deadline.getRemainingMs())
   );
+  if (deadline.getRemainingMs() === 0) {
+    return { type: 'undelivered', reason: 'deadline_exceeded' };
+  }
   attempt.showStage('connecting', 'internet');
   const [isSampled] = await Promise.all([
     sampleServerTime(context, deadline.getRemainingMs()),

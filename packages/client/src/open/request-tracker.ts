@@ -84,8 +84,9 @@ export function createRequestTracker(
       return request;
     },
     recordAccessDenial() {
-      if (inherited && inherited.endedAtMs <= clock.getTimeMs())
+      if (inherited && inherited.endedAtMs <= clock.getTimeMs()) {
         inherited = null;
+      }
       for (const request of requests) {
         // An internet request can still be in transit.
         if (request.transport === 'bluetooth') request.status = 'answered';

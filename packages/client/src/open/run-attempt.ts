@@ -65,10 +65,12 @@ export async function runAttempt(
 
     const access = checkAccess(context, attempt.gate);
     if (access.status === 'denied') return createOpenFailure(access.denial);
-    if (attempt.deadline.getRemainingMs() === 0)
+    if (attempt.deadline.getRemainingMs() === 0) {
       return createOpenFailure('deadline_exceeded');
-    if (!access.grant && !context.getState().isOnline)
+    }
+    if (!access.grant && !context.getState().isOnline) {
       return createOpenFailure('grant_expired');
+    }
     if (!access.grant && canRefresh()) {
       isRefreshed = true;
       await refreshStaleState(context, attempt);
@@ -88,8 +90,9 @@ export async function runAttempt(
 
     const result = await deliverRequest(context, attempt, access.grant);
     attempt.lastResult = result;
-    if (result.type === 'opened')
+    if (result.type === 'opened') {
       return { status: 'opened', transport: result.transport };
+    }
     if (result.type === 'undelivered') return createOpenFailure(result.reason);
 
     const { reason, transport } = result;

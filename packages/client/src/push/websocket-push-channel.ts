@@ -7,6 +7,7 @@ import {
   type PushServerFrame,
 } from '@gatepost/api-schema';
 import {
+  createTimer,
   getSocketUrl,
   SECOND_MS,
   type Clock,
@@ -14,7 +15,6 @@ import {
 } from '@gatepost/protocol';
 import type { PushChannel, PushChannelMessage } from '../ports.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
-import { createTimer } from '../scheduling/timer.ts';
 
 const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;
 const SILENCE_TIMEOUT_MS = 2 * PUSH_HEARTBEAT_INTERVAL_MS + 10 * SECOND_MS;
@@ -66,15 +66,15 @@ function maintainSocket(
   function closeSocket(): void {
     const socket = currentSocket;
     currentSocket = null;
-    reconnectTimer.cancelRun();
-    silenceTimer.cancelRun();
+    reconnectTimer.cancelTimer();
+    silenceTimer.cancelTimer();
     socket?.close();
   }
 
   function scheduleReconnect(): void {
     closeSocket();
     failureCount += 1;
-    reconnectTimer.scheduleRun(
+    reconnectTimer.restartTimer(
       computeBackoffMs(failureCount, MAX_RECONNECT_DELAY_MS, random)
     );
   }
@@ -84,7 +84,7 @@ function maintainSocket(
     if (sessionToken === null) return;
     const socket = openSocket(getSocketUrl(serverUrl, PUSH_PATH));
     currentSocket = socket;
-    silenceTimer.scheduleRun(HANDSHAKE_TIMEOUT_MS);
+    silenceTimer.restartTimer(HANDSHAKE_TIMEOUT_MS);
 
     socket.addEventListener('open', () => {
       const frame: PushClientFrame = { type: 'authenticate', sessionToken };
@@ -92,7 +92,7 @@ function maintainSocket(
     });
     socket.addEventListener('message', ({ data }) => {
       if (socket !== currentSocket) return;
-      silenceTimer.scheduleRun(SILENCE_TIMEOUT_MS);
+      silenceTimer.restartTimer(SILENCE_TIMEOUT_MS);
       failureCount = 0;
       const frame = parseFrame(data);
       if (frame && frame.type !== 'heartbeat') emitMessage(frame);

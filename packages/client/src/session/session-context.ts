@@ -1,10 +1,15 @@
-import { decodeBase64Url, type Signer } from '@gatepost/protocol';
+import {
+  createScopedClock,
+  createTimer,
+  decodeBase64Url,
+  type Signer,
+  type Timer,
+} from '@gatepost/protocol';
 import type { StoreApi } from 'zustand/vanilla';
 import type { SendRequest } from '../api/api-client.ts';
 import { createServerClock, type ServerClock } from '../api/server-clock.ts';
 import { createSessionRequestSender } from '../api/session-requests.ts';
 import type { ClientDependencies, SqlDatabase } from '../ports.ts';
-import { createTimer, type Timer } from '../scheduling/timer.ts';
 import {
   createStateContainer,
   type StateContainer,
@@ -44,7 +49,8 @@ export function createSessionContext(options: {
 }): SessionContext {
   const { dependencies, store, database, deviceSeed, onSessionEnded } = options;
   const { api, clock, primitives, reportError } = dependencies;
-  const cleanups: (() => void)[] = [];
+  const sessionClock = createScopedClock(clock);
+  const cleanups = [(): void => sessionClock.closeScope()];
   let isStopped = false;
   let deviceSigner: Signer | undefined;
 
@@ -77,16 +83,7 @@ export function createSessionContext(options: {
     }),
     getDeviceSigner: () =>
       (deviceSigner ??= primitives.createSigner(decodeBase64Url(deviceSeed))),
-    createSessionTimer(callback) {
-      const { scheduleRun, cancelRun } = createTimer(clock, callback);
-      cleanups.push(cancelRun);
-      return {
-        scheduleRun(delayMs) {
-          if (isActive()) scheduleRun(delayMs);
-        },
-        cancelRun,
-      };
-    },
+    createSessionTimer: (callback) => createTimer(sessionClock, callback),
     addCleanup: (cleanup) => cleanups.push(cleanup),
     isActive,
     stopSession() {

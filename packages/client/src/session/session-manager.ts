@@ -5,6 +5,7 @@ import { assertOnline } from '../api/session-requests.ts';
 import type { ClientDependencies, SqlDatabase } from '../ports.ts';
 import { createSerialQueue } from '../scheduling/serial-queue.ts';
 import type { SignOutCause } from '../state/client-state.ts';
+import { trackOnlineState } from '../state/online-state.ts';
 import {
   createStateContainer,
   type StateContainer,
@@ -61,6 +62,8 @@ export function createSessionManager(
     reportError,
   });
 
+  const onlineTracking = trackOnlineState(network, state);
+
   async function getDatabase(): Promise<SqlDatabase> {
     database ??= await migrateDatabase(await dependencies.openDatabase());
     return database;
@@ -99,8 +102,9 @@ export function createSessionManager(
     await deleteDeviceSecrets(secureStorage).catch(reportError);
     const database = await getDatabase();
     await eraseDatabase(database).catch(reportError);
-    if (heldShareToken)
+    if (heldShareToken) {
       await writeDocuments(database, { heldShareToken }).catch(reportError);
+    }
     state.setState({
       ...EMPTY_ACCOUNT_STATE,
       session: { status: 'signed_out', cause },
@@ -109,11 +113,8 @@ export function createSessionManager(
   }
 
   async function restoreSession(): Promise<void> {
-    const [storedState, isOnline] = await Promise.all([
-      getDatabase().then(readDocuments),
-      network.checkOnline(),
-    ]);
-    state.setState({ isOnline });
+    const storedState = await readDocuments(await getDatabase());
+    await onlineTracking.firstReading;
     const { session, heldShareToken = null } = storedState;
     // The session row is the install marker: the iOS keychain outlives an
     // uninstall, so secrets without the row belong to an earlier installation.
@@ -121,10 +122,12 @@ export function createSessionManager(
       return eraseAccountData(null, heldShareToken);
     }
     const secrets = await readDeviceSecrets(secureStorage, session.deviceId);
-    if (secrets === 'locked')
+    if (secrets === 'locked') {
       return state.setState({ session: { status: 'locked' } });
-    if (secrets === 'lost')
+    }
+    if (secrets === 'lost') {
       return eraseAccountData('credentials_lost', heldShareToken);
+    }
     return startSession(secrets, storedState);
   }
 
@@ -204,6 +207,7 @@ export function createSessionManager(
     eraseSession,
     stopManager() {
       isStopped = true;
+      onlineTracking.stopTracking();
       stopSession();
     },
   };

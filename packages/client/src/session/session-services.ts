@@ -41,10 +41,10 @@ function scheduleTableBuild(context: SessionContext): void {
   );
   const signerTimer = context.createSessionTimer(() => {
     context.getDeviceSigner();
-    keyAgreementTimer.scheduleRun(0);
+    keyAgreementTimer.restartTimer(0);
   });
   if (context.appState.isInForeground()) {
-    signerTimer.scheduleRun(TABLE_BUILD_DELAY_MS);
+    signerTimer.restartTimer(TABLE_BUILD_DELAY_MS);
   }
 }
 

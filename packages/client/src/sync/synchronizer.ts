@@ -40,7 +40,7 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
   }
 
   function scheduleSyncRetry(): void {
-    syncTimer.scheduleRun(
+    syncTimer.restartTimer(
       computeBackoffMs(syncFailureCount + 1, MAX_SYNC_RETRY_DELAY_MS, random)
     );
   }
@@ -69,7 +69,7 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
       await fetchGateList(context);
       await refreshStaleGrants();
       syncFailureCount = 0;
-      syncTimer.scheduleRun(SYNC_INTERVAL_MS);
+      syncTimer.restartTimer(SYNC_INTERVAL_MS);
       return true;
     } catch (error) {
       if (getState().isOnline) {
@@ -82,7 +82,7 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
 
   async function scheduleUploadRetry(): Promise<void> {
     const attemptCount = await context.outbox.incrementAttempts();
-    uploadTimer.scheduleRun(
+    uploadTimer.restartTimer(
       computeBackoffMs(attemptCount, MAX_UPLOAD_RETRY_DELAY_MS, random)
     );
   }

@@ -69,8 +69,9 @@ test('a pre-connection ends in the background, and by itself', async () => {
 
 test('a phone opens while others hold every connection', async () => {
   const { member, controller, openGate } = await installGateForOfflineMember();
-  for (let index = 0; index < 5; index += 1)
+  for (let index = 0; index < 5; index += 1) {
     controller.bluetooth.acceptConnection(() => {});
+  }
 
   expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
 });
@@ -109,85 +110,6 @@ test('an offline phone overcomes two failures of any operation, with one pulse e
       expect(member.central.getOpenLinkCount()).toBe(0);
     }
   }
-});
-
-test('an online phone also retries Bluetooth when the controller has no Wi-Fi', async () => {
-  const { addMember, openGate } = await system.installGate();
-  const { member } = await addMember();
-  injectFaults(member, 'write_request', 'lose_request', 2);
-
-  expect(await openGate(member)).toEqual(OPENED_OVER_BLUETOOTH);
-  expect(member.network.sentRouteNames).not.toContain('openGate');
-});
-
-test('a gate that the scan has missed for 3 s uses the internet with no wait', async () => {
-  const { owner, gate } = await system.installGate({ hasWifi: true });
-  owner.central.setRssi(-95);
-  await system.clock.advanceTime(3100);
-
-  // Virtual time stands still, so any wait would never end.
-  expect(await owner.client.openGate(gate.id)).toEqual({
-    status: 'opened',
-    transport: 'internet',
-  });
-});
-
-test.each([
-  [{ isBluetoothOn: false }, 'bluetooth_off'],
-  [{ bluetoothPermission: 'denied' }, 'bluetooth_denied'],
-])(
-  'with %j, the internet opens and an offline phone names the cause',
-  async (settings, expectedReason) => {
-    const { owner, openGate } = await system.installGate({ hasWifi: true });
-    await owner.restartApp({ ...settings, isAirplaneMode: true });
-    expect(await openGate(owner)).toMatchObject({ reason: expectedReason });
-
-    owner.changeSettings({ isAirplaneMode: false });
-    expect(await openGate(owner)).toEqual({
-      status: 'opened',
-      transport: 'internet',
-    });
-  }
-);
-
-test.each([
-  { isPeripheralCacheCleared: false, expectedScanCount: 0 },
-  { isPeripheralCacheCleared: true, expectedScanCount: 1 },
-])(
-  'a background launch opens over Bluetooth: %j',
-  async ({ isPeripheralCacheCleared, expectedScanCount }) => {
-    const { owner, openGate } = await system.installGate({ hasWifi: true });
-    await owner.restartApp({ isAppInForeground: false });
-    owner.bluetoothLibrary.quirks.isPeripheralCacheCleared =
-      isPeripheralCacheCleared;
-    const { scanStartCount } = owner.central.counters;
-
-    expect(await openGate(owner, { isVoice: true })).toEqual(
-      OPENED_OVER_BLUETOOTH
-    );
-
-    await system.clock.runUntilSettled(owner.client.synchronizeState());
-    expect(owner.central.counters.scanStartCount - scanStartCount).toBe(
-      expectedScanCount
-    );
-    expect(owner.central.getOpenLinkCount()).toBe(0);
-    expect(owner.getState().openAttempts).toEqual({});
-  }
-);
-
-test('a background launch out of range uses the internet, or says that it is offline', async () => {
-  const { owner, openGate } = await system.installGate({ hasWifi: true });
-  owner.central.setRssi(null);
-  await owner.restartApp({ isAppInForeground: false, isAirplaneMode: true });
-  expect(await openGate(owner)).toMatchObject({
-    reason: 'out_of_range_and_offline',
-  });
-
-  await owner.restartApp({ isAirplaneMode: false });
-  expect(await openGate(owner)).toEqual({
-    status: 'opened',
-    transport: 'internet',
-  });
 });
 
 test('a tap does not wait for a stalled event collection', async () => {

@@ -87,8 +87,9 @@ test.each(
       await owner.restartApp();
       result = await identifyController();
     }
-    if (result.status === 'identified')
+    if (result.status === 'identified') {
       result = await claimGate(result.target, wifi);
+    }
 
     expect(result).toMatchObject({
       status: 'claimed',

@@ -58,8 +58,9 @@ export async function startProxyPeripheral(
         ({ fragments }) => fragments.length > 0
       );
       for (const { handlers, connectionId, fragments } of usedLinks) {
-        for (const fragment of fragments)
+        for (const fragment of fragments) {
           await handlers.handleWrite(connectionId, fragment);
+        }
       }
       return usedLinks.length;
     },

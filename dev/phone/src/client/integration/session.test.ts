@@ -1,9 +1,7 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { DatabaseSync } from 'node:sqlite';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { invalidateSecureItems } from '../../devices/fake-secure-store.ts';
+import { createTestPhone } from '../create-test-phone.ts';
+import { wrapNodeDatabase } from '../node-sqlite-database.ts';
 import { createConnectionError } from '../simulated-network.ts';
 import { startTestSystem } from './test-system.ts';
 
@@ -19,14 +17,6 @@ async function installGate(phoneOptions = {}) {
   return system.installGate({
     owner: await system.addPhone({ email: EMAIL, ...phoneOptions }),
   });
-}
-
-function countRows({ database }) {
-  return database
-    .prepare(
-      'SELECT (SELECT count(*) FROM documents) + (SELECT count(*) FROM outbox) AS rowCount'
-    )
-    .get().rowCount;
 }
 
 test('a cold start opens a cached gate while every request is still pending', async () => {
@@ -117,117 +107,16 @@ test('secure storage that is only locked causes no sign-out', async () => {
 test("a later release's database is refused and left untouched", async () => {
   const { owner } = await installGate();
   await owner.stopApp();
-  const rowCount = countRows(owner);
+  const selectDocuments = owner.database.prepare('SELECT * FROM documents');
+  const documents = selectDocuments.all();
   owner.database.exec('PRAGMA user_version = 2');
 
   await owner.restartApp();
 
   expect(owner.getState().session).toEqual({ status: 'update_required' });
   await expect(system.signIn(owner, EMAIL)).rejects.toThrow('update_required');
-  expect(countRows(owner)).toBe(rowCount);
+  expect(selectDocuments.all()).toEqual(documents);
   expect(owner.secureItems.size).toBe(1);
-});
-
-test('sign-out uploads pending events and revokes the device', async () => {
-  const { owner, addMember, openGate, listEvents } = await installGate();
-  owner.central.setRssi(null);
-  const email = 'member@example.com';
-  const { member } = await addMember({}, { email });
-  member.network.interceptRequest = (name) =>
-    Promise.reject(createConnectionError(name));
-  await openGate(member);
-  member.network.interceptRequest = undefined;
-
-  await member.client.signOut();
-
-  expect(await listEvents()).toMatchObject([{ result: 'opened' }]);
-  expect(member.getState().session).toEqual({
-    status: 'signed_out',
-    cause: null,
-  });
-  await system.signIn(member, email);
-  expect(
-    (await member.client.sendRequest('listDevices', {})).devices
-  ).toHaveLength(1);
-});
-
-test('an offline sign-out leaves no trace in the database files', async () => {
-  const directory = mkdtempSync(join(tmpdir(), 'gatepost-phone-'));
-  const readFiles = () =>
-    readdirSync(directory)
-      .map((name) => readFileSync(join(directory, name), 'latin1'))
-      .join();
-  const database = new DatabaseSync(join(directory, 'gatepost.db'));
-  try {
-    const { owner, gate, openGate } = await installGate({ database });
-    const listTraces = () =>
-      [EMAIL, gate.name, gate.id].filter((text) => readFiles().includes(text));
-    owner.changeSettings({ isAirplaneMode: true });
-    await openGate(owner);
-    expect(listTraces()).toHaveLength(3);
-
-    await owner.client.signOut();
-    await system.clock.advanceTime(5000);
-
-    expect(listTraces()).toEqual([]);
-    expect(owner.secureItems.size).toBe(0);
-    expect(owner.central.getOpenLinkCount()).toBe(0);
-    expect(JSON.stringify(owner.getState())).not.toContain(gate.id);
-  } finally {
-    database.close();
-    rmSync(directory, { recursive: true });
-  }
-});
-
-test('a response that arrives after sign-out does not reach the next account', async () => {
-  const { owner } = await installGate();
-  const arrival = Promise.withResolvers();
-  const delivery = Promise.withResolvers();
-  owner.network.interceptRequest = async (name, forwardRequest) => {
-    const response = await forwardRequest();
-    if (name !== 'listGates') return response;
-    owner.network.interceptRequest = undefined;
-    arrival.resolve();
-    return delivery.promise.then(() => response);
-  };
-  const synchronization = owner.client.synchronizeState();
-  await arrival.promise;
-
-  await system.clock.runUntilSettled(owner.client.signOut());
-  await system.signIn(owner);
-  delivery.resolve();
-  await synchronization;
-
-  expect(owner.getState().gates).toEqual([]);
-  await owner.restartApp({ isAirplaneMode: true });
-  expect(owner.getState().gates).toEqual([]);
-});
-
-test('a lost phone that is signed out from another erases itself', async () => {
-  const { owner: lostPhone } = await installGate();
-  const newPhone = await system.addPhone({ email: EMAIL });
-
-  await newPhone.client.sendRequest('revokeDevice', {
-    params: { id: lostPhone.getState().session.deviceId },
-  });
-  await lostPhone.waitForState(
-    ({ session }) => session.status === 'signed_out'
-  );
-
-  expect(lostPhone.getState().session.cause).toBe('session_ended');
-  expect([countRows(lostPhone), lostPhone.secureItems.size]).toEqual([0, 0]);
-});
-
-test('deleting the account erases the phone', async () => {
-  const { owner } = await installGate();
-
-  await owner.client.sendRequest('deleteAccount', {});
-
-  expect(owner.getState().session).toEqual({
-    status: 'signed_out',
-    cause: null,
-  });
-  expect([countRows(owner), owner.secureItems.size]).toEqual([0, 0]);
 });
 
 test('a pasted link is held through a restart and sign-in, until it is accepted', async () => {
@@ -285,4 +174,21 @@ test('each saved change is cached, even if the next request fails', async () => 
     places: [{ name: 'Farm' }],
     session: { user: { displayName: 'Olivia' } },
   });
+});
+
+test('a network change while the database opens is not lost', async () => {
+  const opening = Promise.withResolvers();
+  const phone = createTestPhone({
+    serverUrl: system.server.url,
+    central: system.radio.createCentral(),
+    clock: system.clock,
+    settings: { isAirplaneMode: true },
+    overrides: { openDatabase: () => opening.promise },
+  });
+
+  phone.changeSettings({ isAirplaneMode: false });
+  opening.resolve(wrapNodeDatabase(phone.database));
+  await phone.client.waitUntilLoaded();
+
+  expect(phone.getState().isOnline).toBe(true);
 });

@@ -61,8 +61,9 @@ test('a lost HTTP response is recovered by a resend, with one pulse', async () =
   let sendCount = 0;
   owner.network.interceptRequest = async (name, forwardRequest) => {
     const response = await forwardRequest();
-    if (name === 'openGate' && ++sendCount <= 4)
+    if (name === 'openGate' && ++sendCount <= 4) {
       throw createConnectionError(name);
+    }
     return response;
   };
 
