@@ -162,7 +162,8 @@ test('each Wi-Fi failure has its own message and can be corrected', async ({
 
   await submitWifi(page, { ...WIFI_NETWORK, password: 'incorrect' });
   await expect(page.getByText("The Wi-Fi password isn't right")).toBeVisible();
-  await submitWifi(page, { ...WIFI_NETWORK, ssid: 'Elsewhere' });
+  await submitWifi(page, { ...WIFI_NETWORK, ssid: 'Jo’s' });
+  await expect(page.getByText('This has a curly quote')).toBeVisible();
   await expect(page.getByText("can't see that network")).toBeVisible();
   await submitWifi(page, WIFI_NETWORK);
 
@@ -191,9 +192,7 @@ test('a claim continues after the server or the controller was unreachable', asy
   await owner.setNetworkFault('none');
   await owner.setRssi(null);
   await tapButton(page, 'Finish without Wi-Fi');
-  await expect(page.getByText('Move closer and try again')).toBeVisible({
-    timeout: 60_000,
-  });
+  await expect(page.getByText('Move closer and try again')).toBeVisible();
   await owner.setRssi(-60);
   await tapButton(page, 'Finish without Wi-Fi');
 

@@ -3,7 +3,7 @@ import { IconButton } from '@gatepost/ui';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from './form-text-field.tsx';
 
@@ -22,9 +22,14 @@ const VERBATIM_INPUT_PROPS = {
   smartInsertDelete: false,
 } as const;
 
+// iOS substitutes these for typed quotes, and React Native cannot turn that off
+// for a field that accepts any script. Either form can be the network's name.
+const CURLY_QUOTE = /[‘’“”]/;
+
 export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
   const { t } = useTranslation('setup');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const ssid = useWatch({ control: form.control, name: 'ssid' });
   return (
     <>
       <FormTextField
@@ -32,7 +37,9 @@ export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
         control={form.control}
         name="ssid"
         label={t('wifi.ssidLabel')}
-        hint={t('wifi.ssidHint')}
+        hint={t(
+          CURLY_QUOTE.test(ssid) ? 'wifi.curlyQuoteHint' : 'wifi.ssidHint'
+        )}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

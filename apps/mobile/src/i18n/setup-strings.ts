@@ -16,6 +16,8 @@ export const setupStrings = {
   wifi: {
     ssidLabel: 'Network name',
     ssidHint: 'Exactly as your phone shows it, with capitals and spaces.',
+    curlyQuoteHint:
+      "This has a curly quote. For a straight one ('), press and hold the key.",
     passwordLabel: 'Wi-Fi password',
     passwordHint: 'Sent only to the controller, over Bluetooth.',
     showPassword: 'Show password',

@@ -44,7 +44,7 @@ export const addGateStrings = {
   wifi: {
     title: 'Connect to Wi-Fi',
     message:
-      'With Wi-Fi, the gate opens from anywhere. Without it, it opens over Bluetooth when you are nearby.',
+      'Optional. With Wi-Fi, the gate opens from anywhere, not only nearby.',
     submit: 'Finish',
     skip: 'Finish without Wi-Fi',
     progress: 'Setting up. Stay next to the controller.',

@@ -101,7 +101,7 @@ const failures = {
     message: 'Try again. If it keeps happening, turn it off and on.',
   },
   server_unreachable: {
-    title: "Can't reach the server",
+    title: '$t(common:errors.serverUnreachable)',
     message: 'Check your connection, or move closer to use Bluetooth.',
   },
   deadline_exceeded: {
@@ -122,8 +122,8 @@ const failures = {
     message: 'Open Gatepost and sign in.',
   },
   unknown_gate: {
-    title: "This gate isn't available",
-    message: "It was removed, or it's no longer shared with you.",
+    title: '$t(common:gateUnavailable.title)',
+    message: '$t(common:gateUnavailable.message)',
   },
   internal_error: {
     title: 'Something went wrong',

@@ -95,12 +95,11 @@ export function DrawerMenu({
           isActive={activeId === ALL_GROUPS_ID}
           onPress={() => selectGroup(ALL_GROUPS_ID)}
         />
-        {groups.map(({ id, name, gates }) => (
+        {groups.map(({ id, name }) => (
           <DrawerRow
             key={id}
             icon={id === SHARED_GROUP_ID ? Users : MapPin}
             label={name}
-            detail={gates.length > 0 ? String(gates.length) : undefined}
             isActive={activeId === id}
             onPress={() => selectGroup(id)}
           />
