@@ -11,8 +11,6 @@ export interface DrawerRowProps {
   label: string;
   onPress: () => void;
   isActive?: boolean;
-  /** Trailing text, such as a gate count. */
-  detail?: string;
 }
 
 // ARIA does not allow `aria-selected` on a button; React Native has no `aria-current`.
@@ -24,26 +22,19 @@ export function DrawerRow({
   label,
   onPress,
   isActive = false,
-  detail,
 }: DrawerRowProps): ReactElement {
   const styles = useStyles();
   const tone = isActive ? 'accent' : undefined;
   return (
     <Touchable
       {...{ [ACTIVE_ATTRIBUTE]: isActive }}
-      aria-label={label}
       onPress={onPress}
       style={[styles.row, isActive && styles.activeRow]}
     >
       <Icon icon={icon} tone={tone} />
-      <Text variant="bodyStrong" tone={tone} style={styles.label}>
+      <Text variant="bodyStrong" tone={tone}>
         {label}
       </Text>
-      {detail ? (
-        <Text variant="smallStrong" color="textSecondary" tone={tone}>
-          {detail}
-        </Text>
-      ) : null}
     </Touchable>
   );
 }
@@ -59,5 +50,4 @@ const useStyles = createThemedStyles(({ tones }) => ({
     borderRadius: RADIUS.control,
   },
   activeRow: { backgroundColor: tones.accent.background },
-  label: { flex: 1 },
 }));
