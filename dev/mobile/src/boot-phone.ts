@@ -88,7 +88,7 @@ export function bootPhone(
     launchApp: app.launchApp,
     openLink: app.openLink,
     sendInput: device.sendInput,
-    emitPushMessage: pushChannel.emitMessage,
+    emitPushMessage: (message) => pushChannel.emitMessage(message),
     applySettings(changes) {
       isApplyingHostSettings = true;
       device.settings.setState(changes);

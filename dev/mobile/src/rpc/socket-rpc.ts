@@ -32,7 +32,7 @@ export function createSocketRpc<RemoteFunctions extends object>(
     on: (handleMessage) =>
       socket.addEventListener('message', ({ data }) => handleMessage(data)),
     serialize: stringify,
-    deserialize: (data: string) => parse(data),
+    deserialize: (data: string) => parse<unknown>(data),
     resolver: resolveFunction,
     timeout: -1,
   });

@@ -68,11 +68,15 @@
 @media (width < 1344px) {
   .simulator {
     grid-template:
-      auto max(640px, 100dvh - 110px) auto / minmax(280px, 400px)
+      auto max(600px, 100dvh - 120px) auto / minmax(280px, 400px)
       max-content;
     justify-content: safe center;
     height: auto;
     max-height: none;
+  }
+
+  .column:not(.phone-panels) {
+    grid-row: span 2;
   }
 
   .phone-panels {
