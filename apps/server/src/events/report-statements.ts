@@ -15,37 +15,50 @@ export interface GateProgress {
   eventsCollectedAt?: Date;
 }
 
-/** Returns the stored reports that `mergeReports` needs for `reports`. */
-export function findRelatedReports(
+/**
+ * Returns the stored reports that `mergeReports` needs for `reports`. Each
+ * lateral subquery is one index look-up. With plain joins the planner, which
+ * assumes 100 incoming reports, scans the whole table for a single one.
+ */
+export async function findRelatedReports(
   transaction: Transaction,
   reports: EventReport[]
 ): Promise<MergedReport[]> {
   const window = sql.raw(`interval '${PAIRING_WINDOW_MS} ms'`);
-  const attemptKeys = sql`(
-    with incoming (gate_id, user_id, id, occurred_at) as (
-      select * from json_to_recordset(${JSON.stringify(reports)})
-        as ("gateId" uuid, "userId" uuid, id uuid, "occurredAt" timestamptz)
-    ), anchor as (
-      select gate_id, user_id, occurred_at from incoming
-      union
-      select gate_id, user_id, event_reports.occurred_at
-      from incoming join event_reports using (gate_id, user_id, id)
-    )
-    select gate_id, user_id, id from incoming
-    union all
-    select gate_id, user_id, id from anchor, lateral (
-      select id from event_reports
-      where gate_id = anchor.gate_id and user_id = anchor.user_id
-        and occurred_at between anchor.occurred_at - ${window}
-          and anchor.occurred_at + ${window}
-      order by occurred_at
-      limit ${MAX_NEIGHBOUR_COUNT}
-    ) as neighbour
-  )`;
-  return transaction
+  const isOfUser = sql`gate_id = "gateId" and user_id = "userId"`;
+  const attempts = sql`(
+    select distinct "gateId", "userId", related.id as attempt_id
+    from json_to_recordset(${JSON.stringify(reports)}) as incoming (
+      "gateId" uuid, "userId" uuid, id uuid, "occurredAt" timestamptz
+    ), lateral (
+      select incoming.id
+      union all
+      select neighbour.id from (
+        select "occurredAt" as time
+        union
+        select occurred_at from event_reports
+        where ${isOfUser} and id = incoming.id
+      ) as anchor, lateral (
+        select id from event_reports
+        where ${isOfUser}
+          and occurred_at between time - ${window} and time + ${window}
+        order by occurred_at
+        limit ${MAX_NEIGHBOUR_COUNT}
+      ) as neighbour
+    ) as related
+  ) as attempt`;
+  const attemptReports = transaction
     .select()
     .from(eventReports)
-    .where(sql`(gate_id, user_id, id) in ${attemptKeys}`);
+    .where(sql`${isOfUser} and id = attempt_id`)
+    // An ordering keeps the planner from flattening the subquery into a join.
+    .orderBy(eventReports.source)
+    .as('report');
+  const rows = await transaction
+    .select()
+    .from(attempts)
+    .crossJoinLateral(attemptReports);
+  return rows.map(({ report }) => report);
 }
 
 /** Writes the reports, their shares' `lastUsedAt` and the gates' progress. */
@@ -54,6 +67,9 @@ export async function writeReports(
   reports: MergedReport[],
   gateProgress: GateProgress[]
 ): Promise<void> {
+  // Redundant with the joins: they show the planner how few rows are updated.
+  const shareIds = reports.flatMap(({ shareId }) => shareId ?? []);
+  const gateIds = gateProgress.map(({ id }) => id);
   await transaction.execute(sql`
     with report as (
       select * from json_to_recordset(${JSON.stringify(reports)}) as (
@@ -78,11 +94,12 @@ export async function writeReports(
         from report where result = 'opened' group by 1, 2
       ) as last_open
       where shares.id = "shareId" and shares.gate_id = "gateId"
+        and shares.id = any(${sql.param(shareIds)})
     )
     update gates set
       event_revision = "eventRevision",
       events_collected_at = greatest(events_collected_at, "eventsCollectedAt")
     from json_to_recordset(${JSON.stringify(gateProgress)})
       as progress (id uuid, "eventRevision" bigint, "eventsCollectedAt" timestamptz)
-    where gates.id = progress.id`);
+    where gates.id = progress.id and gates.id = any(${sql.param(gateIds)})`);
 }
