@@ -136,8 +136,10 @@ export function startMaintenanceScheduler(
         (previousState.eventAcknowledgements[gateId]?.length ?? 0);
       if (hasArrived || hasNewAcknowledgement) lastRuns.delete(gateId);
     }
-    if (state.openAttempts === previousState.openAttempts)
+    // The progress of an open makes nothing due, and must cost no CPU time.
+    if (state.openAttempts === previousState.openAttempts) {
       timer.restartTimer(0);
+    }
   });
 
   return {
