@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND_MS } from '@gatepost/protocol';
+import { refuseUpgrade } from './cluster/socket-endpoint.ts';
 import { startRealtime } from './cluster/start-realtime.ts';
 import { recoverAfterRestore } from './grants/recover-after-restore.ts';
 import { createApp } from './http/create-app.ts';
@@ -76,7 +77,11 @@ export async function createServer({
   }
 
   Object.assign(httpServer, HTTP_TIMEOUTS);
-  httpServer.on('upgrade', realtime.handleUpgrade);
+  httpServer.on('upgrade', (request, stream, head) => {
+    if (requestLimiter.countRequest(request) > 0)
+      refuseUpgrade(stream, 'too_many_requests');
+    else realtime.handleUpgrade(request, stream, head);
+  });
   httpServer.on('request', (request, response) => {
     response.on('close', releaseIdleConnections);
     app(request, response);

@@ -1,6 +1,7 @@
 import { rateLimits } from '@gatepost/db';
 import { fetchRoute } from '@gatepost/dev-server/api-caller';
 import { createRandomEmail } from '@gatepost/dev-server/fixtures';
+import { openPushSocket } from '@gatepost/dev-server/realtime/test-socket';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { startDevServer } from '@gatepost/dev-server/start-dev-server';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
@@ -69,6 +70,11 @@ test.each([
     ).toEqual([204]);
   }
 );
+
+test('the request limit also applies to WebSocket upgrades', async () => {
+  await collectStatuses(5, '127.0.0.1');
+  await expect(openPushSocket(server.url)).rejects.toThrow('429');
+});
 
 test('instances share both limits', async () => {
   const { databaseUrl, clock, signingKey } = server;

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@gatepost/protocol';
 import type { RequestHandler } from 'express';
 import { createApiError } from '../http/errors.ts';
@@ -13,6 +14,8 @@ interface LocalCounter extends RateCounter {
 }
 
 export interface RequestLimiter extends PeriodicTask {
+  /** Returns 0, or the milliseconds until a client over the limit may retry. */
+  countRequest: (request: IncomingMessage) => number;
   limitRequest: RequestHandler;
 }
 
@@ -49,7 +52,7 @@ export function startRequestLimiter(context: ServerContext): RequestLimiter {
     }
   }
 
-  const limitRequest: RequestHandler = (request, _response, next) => {
+  function countRequest(request: IncomingMessage): number {
     const key = `request:${context.getClientAddress(request)}`;
     let counter = counterByKey.get(key);
     if (counter === undefined || getRemainingMs(counter) <= 0) {
@@ -58,11 +61,17 @@ export function startRequestLimiter(context: ServerContext): RequestLimiter {
       counterByKey.set(key, counter);
     }
     if (counter.requestCount >= configuration.requestsPerClientPerMinute) {
-      const retryAfterMs = getRemainingMs(counter);
-      throw createApiError('too_many_requests', { retryAfterMs });
+      return getRemainingMs(counter);
     }
     counter.requestCount += 1;
     counter.unsyncedCount += 1;
+    return 0;
+  }
+
+  const limitRequest: RequestHandler = (request, _response, next) => {
+    const retryAfterMs = countRequest(request);
+    if (retryAfterMs > 0)
+      throw createApiError('too_many_requests', { retryAfterMs });
     next();
   };
 
