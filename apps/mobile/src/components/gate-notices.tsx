@@ -12,7 +12,7 @@ import type { GateProps } from './gate-route.tsx';
 export function GateNotices({ gate }: GateProps): ReactElement | null {
   const styles = useStyles();
   const { access, face, offlineAccess } = useTimedClientState((state, timeMs) =>
-    getGateNoticeMessages(gate, state.credentials[gate.id], timeMs)
+    getGateNoticeMessages(state, gate, timeMs)
   );
   if (!access && !face && !offlineAccess) return null;
 

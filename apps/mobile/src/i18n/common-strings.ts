@@ -43,7 +43,7 @@ export const commonStrings = {
     },
     off: {
       title: 'Bluetooth is off',
-      message: 'Gates open only over the internet until you turn it on.',
+      message: 'Without it, gates open only over the internet.',
       action: 'Bluetooth settings',
     },
     location_off: {

@@ -2,7 +2,7 @@ import type { Gate } from '@gatepost/api-schema';
 import {
   getAccessStatus,
   getOfflineAccessWarning,
-  type GateCredentials,
+  type ClientState,
 } from '@gatepost/client';
 import { isBiometricRequiredForRole } from '@gatepost/protocol';
 import { i18n } from '../i18n/i18n.ts';
@@ -17,10 +17,11 @@ export interface GateNoticeMessages {
 }
 
 export function getGateNoticeMessages(
+  state: ClientState,
   gate: Gate,
-  credentials: GateCredentials | undefined,
   timeMs: number
 ): GateNoticeMessages {
+  const credentials = state.credentials[gate.id];
   const messages: GateNoticeMessages = {
     access: null,
     face: null,
@@ -43,7 +44,8 @@ export function getGateNoticeMessages(
   if (needsBiometric) messages.face = i18n.t('notices.faceRequired');
 
   const warning = getOfflineAccessWarning(gate, credentials, timeMs);
-  if (warning) {
+  // While the server is reachable, the client is already renewing the grants.
+  if (warning && !(state.isOnline && state.isServerReachable)) {
     messages.offlineAccess =
       warning.type === 'expired'
         ? i18n.t('notices.offlineAccessExpired')
