@@ -80,5 +80,5 @@ export function startRequestLimiter(context: ServerContext): RequestLimiter {
     intervalMs: SYNC_INTERVAL_MS,
     runTask: syncCounters,
   });
-  return { ...syncTask, limitRequest };
+  return { ...syncTask, countRequest, limitRequest };
 }
