@@ -25,14 +25,14 @@ const HTTP_TIMEOUTS = {
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface ServerDependencies extends ContextDependencies {
-  /** The caller makes it listen. `close` closes it. */
+  /** The caller makes it listen. `closeServer` closes it. */
   httpServer: HttpServer;
 }
 
 export interface Server {
   context: ServerContext;
   /** Finishes the requests in flight, then releases every resource. */
-  close(): Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 /** Migrates the database, and serves the API and the sockets on `httpServer`. */
@@ -86,5 +86,5 @@ export async function createServer({
     response.on('close', releaseIdleConnections);
     app(request, response);
   });
-  return { context, close: () => (shutdown ??= shutDownServer()) };
+  return { context, closeServer: () => (shutdown ??= shutDownServer()) };
 }

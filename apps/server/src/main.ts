@@ -38,7 +38,7 @@ async function runServer(): Promise<void> {
     logger.info({ host, port }, 'server listening');
     logger.info({ signal: await stopSignal }, 'server stopping');
   } finally {
-    await server.close();
+    await server.closeServer();
   }
 }
 

@@ -33,6 +33,8 @@ export interface ServerContext extends ContextDependencies {
 function createPool({ configuration, logger }: ContextDependencies): pg.Pool {
   const pool = new pg.Pool({
     connectionString: configuration.databaseUrl,
+    // An open after an idle period must not wait for a new connection.
+    min: 1,
     max: POOL_SIZE,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -71,12 +71,7 @@ export function createApiCaller(
       fetchRoute(serverUrl, sessionToken, name, input).then(readOutcome),
     async sendRequest(name, input) {
       const route: RouteDefinition = ROUTES[name];
-      const response = await fetchRoute(
-        serverUrl,
-        sessionToken,
-        name,
-        input as UncheckedInput
-      );
+      const response = await fetchRoute(serverUrl, sessionToken, name, input);
       const text = await response.text();
       if (response.status !== route.status) {
         throw new Error(

@@ -18,6 +18,6 @@ export function setUpTestServer(
   beforeAll(async () => {
     Object.assign(server, await startTestServer({ ...options, clock }));
   });
-  afterAll(() => server.stopServer());
+  afterAll(() => server.stopServer?.());
   return server;
 }

@@ -88,7 +88,7 @@ export async function startDevServer({
       logger,
       httpServer,
     });
-    closeServer = () => server.close();
+    closeServer = server.closeServer;
     if (fixedPort) await listenOnLoopback(httpServer, fixedPort);
 
     const { context } = server;

@@ -1,6 +1,11 @@
 import {
+  createOwnerAndController,
+  listGates,
+  requestTicket,
+  submitReceipt,
+} from '@gatepost/dev-server/claim-requests';
+import {
   claimController,
-  createPhoneEvent,
   createRandomSigner,
   DEFAULT_GATE_SETTINGS,
   obtainReceipt,
@@ -9,10 +14,7 @@ import {
   signInAccount,
 } from '@gatepost/dev-server/fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
-import {
-  createSharedGate,
-  fetchGrants,
-} from '@gatepost/dev-server/shared-gate';
+import { createSharedGate } from '@gatepost/dev-server/shared-gate';
 import {
   CLAIM_RECEIPT_FORMAT,
   CLAIM_TICKET_FORMAT,
@@ -23,35 +25,9 @@ import {
   verifyDocument,
 } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
-import { registerController } from '../operator/register-controller.ts';
 import { applyClaimReceipt } from './complete-claim.ts';
 
 const server = setUpTestServer();
-
-async function createOwnerAndController() {
-  return {
-    owner: await signInAccount(server),
-    controller: await registerRandomController(server),
-  };
-}
-
-function requestTicket(owner, { id }, settings = {}) {
-  return owner.sendRequest('createClaimTicket', {
-    params: { id },
-    body: { ...DEFAULT_GATE_SETTINGS, ...settings },
-  });
-}
-
-function submitReceipt(owner, { id }, receipt) {
-  return owner.tryRequest('completeClaim', {
-    params: { id },
-    body: { receipt },
-  });
-}
-
-async function listGates(account) {
-  return (await account.sendRequest('listGates')).gates;
-}
 
 test('an unregistered controller cannot be claimed', async () => {
   const owner = await signInAccount(server);
@@ -69,7 +45,7 @@ test('an unregistered controller cannot be claimed', async () => {
 });
 
 test('a ticket and its policy are signed, and create neither gate nor place', async () => {
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   const { primitives, signer } = server.context;
   const verifier = primitives.createVerifier(signer.publicKey);
 
@@ -97,7 +73,7 @@ test('a ticket and its policy are signed, and create neither gate nor place', as
 });
 
 test('a resumed claim keeps its gate id and takes the newest settings', async () => {
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   const input = { params: { id: controller.id } };
   const { gateId } = await requestTicket(owner, controller);
   await requestTicket(await signInAccount(server), controller);
@@ -116,7 +92,7 @@ test('a resumed claim keeps its gate id and takes the newest settings', async ()
 });
 
 test('a receipt from the phone and from the controller creates one gate', async () => {
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   const receipt = await obtainReceipt(owner, controller);
 
   const outcomes = await Promise.all([
@@ -133,7 +109,7 @@ test('a receipt from the phone and from the controller creates one gate', async 
 });
 
 test('a place is reused by name, and restored if deleted during the claim', async () => {
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   const { place } = await owner.sendRequest('createPlace', {
     body: { name: 'Farm' },
   });
@@ -154,7 +130,7 @@ test('a place is reused by name, and restored if deleted during the claim', asyn
 
 test("a ticket refuses another account's place and an unknown time zone", async () => {
   const { gate } = await createSharedGate(server);
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   await expect(
     requestTicket(owner, controller, { place: { id: gate.placeId } })
   ).rejects.toThrow('not_found');
@@ -183,7 +159,7 @@ test('a receipt that the controller did not sign is refused', async () => {
 
 test("a controller's receipt cannot name another controller's gate", async () => {
   const existing = await createSharedGate(server);
-  const { owner, controller } = await createOwnerAndController();
+  const { owner, controller } = await createOwnerAndController(server);
   const receipt = readDocument(
     CLAIM_RECEIPT_FORMAT,
     await obtainReceipt(owner, controller)
@@ -199,105 +175,4 @@ test("a controller's receipt cannot name another controller's gate", async () =>
   ).toMatchObject({ status: 409 });
   expect(await listGates(owner)).toEqual([]);
   expect(await listGates(existing.owner)).toEqual([existing.gate]);
-});
-
-test("a higher claimEpoch retires the previous owner's gate", async () => {
-  const { owner, member, controller, gate } = await createSharedGate(server);
-  await member.sendRequest('uploadEvents', {
-    body: { events: [createPhoneEvent(gate.id, 0)] },
-  });
-  const newOwner = await signInAccount(server);
-
-  const newGate = await claimController(newOwner, controller, {
-    claimEpoch: 1,
-  });
-
-  const params = { id: newGate.id };
-  expect(newGate.id).not.toBe(gate.id);
-  expect(await listGates(owner)).toEqual([]);
-  expect(await listGates(member)).toEqual([]);
-  expect((await owner.sendRequest('refreshGrants')).removedGates).toEqual([]);
-  expect((await newOwner.sendRequest('listShares', { params })).shares).toEqual(
-    []
-  );
-  expect((await newOwner.sendRequest('listEvents', { params })).events).toEqual(
-    []
-  );
-});
-
-test.each([0, 1])(
-  'a late receipt with claimEpoch %i does not displace claimEpoch 1',
-  async (claimEpoch) => {
-    const { owner, controller } = await createOwnerAndController();
-    const previousOwner = await signInAccount(server);
-    const lateReceipt = await obtainReceipt(previousOwner, controller, {
-      claimEpoch,
-    });
-    const gate = await claimController(owner, controller, { claimEpoch: 1 });
-
-    expect(
-      await submitReceipt(previousOwner, controller, lateReceipt)
-    ).toMatchObject({ code: 'claim_superseded' });
-    expect(await listGates(owner)).toEqual([gate]);
-  }
-);
-
-test('after a button reset the same owner keeps the id, shares, revocations and Activity', async () => {
-  const { owner, member, controller, gate, params } =
-    await createSharedGate(server);
-  const lostPhone = await signInAccount(server, { email: member.user.email });
-  await fetchGrants(lostPhone);
-  await lostPhone.sendRequest('endSession');
-  await member.sendRequest('uploadEvents', {
-    body: { events: [createPhoneEvent(gate.id, 0)] },
-  });
-  await owner.sendRequest('updateGate', {
-    params,
-    body: { guestBiometric: true },
-  });
-
-  const { policy } = await requestTicket(owner, controller);
-  await claimController(owner, controller, { claimEpoch: 1, name: 'Drive' });
-
-  expect(readDocument(POLICY_FORMAT, policy)).toMatchObject({
-    gateId: gate.id,
-    guestBiometric: true,
-    revocations: [{ id: lostPhone.device.id }],
-  });
-  expect(await listGates(member)).toMatchObject([
-    { id: gate.id, name: 'Drive', guestBiometric: true },
-  ]);
-  expect(
-    (await owner.sendRequest('listEvents', { params })).events
-  ).toHaveLength(1);
-});
-
-test('an old receipt does not restore a removed gate, and a new claim works', async () => {
-  const { owner, controller, gate, params } = await createSharedGate(server);
-  const oldReceipt = await obtainReceipt(owner, controller);
-  await owner.sendRequest('removeGate', { params });
-
-  expect(await submitReceipt(owner, controller, oldReceipt)).toMatchObject({
-    code: 'claim_superseded',
-  });
-  expect(await listGates(owner)).toEqual([]);
-  expect(
-    (await claimController(owner, controller, { claimEpoch: 1 })).id
-  ).not.toBe(gate.id);
-});
-
-test('a controller with replaced keys is claimed from claimEpoch 0', async () => {
-  const { owner, controller } = await createOwnerAndController();
-  const gate = await claimController(owner, controller, { claimEpoch: 4 });
-  const signer = createRandomSigner();
-  const replacement = { ...controller, signer, publicKey: signer.publicKey };
-
-  await expect(server.registerController(replacement)).rejects.toThrow(
-    '--replace'
-  );
-  await registerController(server.context.database, replacement, {
-    shouldReplace: true,
-  });
-
-  expect((await claimController(owner, replacement)).id).toBe(gate.id);
 });

@@ -111,6 +111,5 @@ export const pendingClaims = pgTable(
   (table) => [primaryKey({ columns: [table.ownerId, table.controllerId] })]
 );
 
-export type PlaceRow = typeof places.$inferSelect;
 export type GateRow = typeof gates.$inferSelect;
 export type PendingClaimRow = typeof pendingClaims.$inferSelect;
