@@ -38,6 +38,15 @@ const CONTROL_STYLE = {
   borderRadius: 12,
 };
 
+const DIALOG_BUTTON_STYLE = {
+  ...CONTROL_STYLE,
+  font: '600 14px system-ui',
+  border: 0,
+  background: 'none',
+  color: 'LinkText',
+  cursor: 'pointer',
+};
+
 function getZoneOptions({ timeZoneName }: PickerProps): {
   in?: ReturnType<typeof tz>;
 } {
@@ -100,17 +109,20 @@ function InlinePicker(props: IOSNativeProps): ReactElement {
 function openDialog(props: AndroidNativeProps): void {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.style.cssText =
-    'color-scheme: light dark; border: 0; border-radius: 24px';
+    'color-scheme: light dark; border: 0; border-radius: 24px; padding: 24px 24px 12px; box-shadow: 0 0 0 100vmax rgb(0 0 0 / 30%)';
   const root = createRoot(dialog);
   root.render(
     <form method="dialog" style={{ display: 'grid', gap: 8, width: 220 }}>
       <input {...getInputProps(props)} />
-      <button value="ok" style={CONTROL_STYLE}>
-        OK
-      </button>
-      <button formNoValidate style={CONTROL_STYLE}>
-        Cancel
-      </button>
+      {/* OK comes first in the DOM so that Enter submits it. */}
+      <div style={{ display: 'flex', flexDirection: 'row-reverse' }}>
+        <button value="ok" style={DIALOG_BUTTON_STYLE}>
+          OK
+        </button>
+        <button formNoValidate style={DIALOG_BUTTON_STYLE}>
+          Cancel
+        </button>
+      </div>
     </form>
   );
   dialog.addEventListener('close', () => {

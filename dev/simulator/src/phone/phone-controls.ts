@@ -1,5 +1,9 @@
 import type { PageFunctions } from '@gatepost/dev-mobile/rpc/phone-contract';
 import type { Remote } from '@gatepost/dev-mobile/rpc/socket-rpc';
+import {
+  isAppActive,
+  type BiometricResult,
+} from '@gatepost/dev-phone/devices/fake-device';
 import type { AssistantReply } from '@gatepost/dev-phone/voice/fake-voice-assistant';
 
 import type { PhoneControls } from '../controls/control-types.ts';
@@ -10,12 +14,23 @@ export function createPhoneControls(
   { device, state, storage, central }: PhoneContext,
   { callPage, notifyPage, killPage }: PageConnection
 ): PhoneControls {
+  function isPromptPending(): boolean {
+    return state.getState().dialog?.type === 'biometric_prompt';
+  }
+
+  function answerBiometricPrompt(result: BiometricResult): Promise<void> {
+    state.setState({ dialog: null });
+    return callPage((page) =>
+      page.sendInput({ type: 'biometric_answer', result })
+    );
+  }
+
   async function invokeAssistant(
     phrase: string | null,
     requestReply: (page: Remote<PageFunctions>) => Promise<AssistantReply>
   ): Promise<AssistantReply> {
     const dialog = { type: 'assistant', phrase, reply: null } as const;
-    state.setState({ dialog });
+    if (!isPromptPending()) state.setState({ dialog });
     const reply = await callPage(requestReply);
     // The app may have replaced the assistant with its biometric prompt.
     if (state.getState().dialog === dialog) {
@@ -33,9 +48,11 @@ export function createPhoneControls(
 
   return {
     closeApp,
-    updateSettings(changes) {
+    async updateSettings(changes) {
       device.settings.setState(changes);
-      return notifyPage((page) => page.applySettings(changes));
+      await notifyPage((page) => page.applySettings(changes));
+      if (isPromptPending() && !isAppActive(device.settings.getState()))
+        await answerBiometricPrompt('interrupted');
     },
     setRssi(rssiDbm, controllerId) {
       central.setRssi(rssiDbm, controllerId);
@@ -58,12 +75,7 @@ export function createPhoneControls(
     openLink: (url) => callPage((page) => page.openLink(url)),
     showQrCode: (text) =>
       callPage((page) => page.sendInput({ type: 'qr_code', text })),
-    answerBiometricPrompt(result) {
-      state.setState({ dialog: null });
-      return callPage((page) =>
-        page.sendInput({ type: 'biometric_answer', result })
-      );
-    },
+    answerBiometricPrompt,
     dismissDialog: () => state.setState({ dialog: null }),
     runBackgroundTask: () => callPage((page) => page.runBackgroundTask()),
     emitPushMessage: (message) =>

@@ -1,10 +1,14 @@
 import './controller-panel.css';
 
+import type { Remote } from '@gatepost/dev-mobile/rpc/socket-rpc';
 import { clsx } from 'clsx';
 import { Cpu, Plus, RotateCcw } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-import type { ControllerSnapshot } from '../../controls/control-types.ts';
+import type {
+  ControllerControls,
+  ControllerSnapshot,
+} from '../../controls/control-types.ts';
 import { WIFI_NETWORK } from '../../seed-data.ts';
 import { Button } from '../components/button.tsx';
 import { CopyButton } from '../components/copy-button.tsx';
@@ -31,6 +35,13 @@ export function ControllerPanel({
   const controller =
     controllers.find(({ id }) => id === selectedId) ?? controllers[0];
   if (!controller) return null;
+  const controllerId = controller.id;
+
+  function runControllerControl(
+    action: (controls: Remote<ControllerControls>) => Promise<void>
+  ): void {
+    runControl((client) => action(client.getController(controllerId)));
+  }
 
   return (
     <Panel
@@ -98,17 +109,15 @@ export function ControllerPanel({
           label="Power"
           isOn={controller.isPowered}
           onChange={(isOn) =>
-            runControl((client) =>
-              client.getController(controller.id).setPower(isOn)
-            )
+            runControllerControl(({ setPower }) => setPower(isOn))
           }
         />
         <Toggle
           label="Wi-Fi"
           isOn={controller.isWifiAvailable}
           onChange={(isOn) =>
-            runControl((client) =>
-              client.getController(controller.id).setWifiAvailable(isOn)
+            runControllerControl(({ setWifiAvailable }) =>
+              setWifiAvailable(isOn)
             )
           }
         />
@@ -116,9 +125,7 @@ export function ControllerPanel({
           icon={RotateCcw}
           disabled={!controller.isPowered}
           onClick={() =>
-            runControl((client) =>
-              client.getController(controller.id).pressResetButton()
-            )
+            runControllerControl(({ pressResetButton }) => pressResetButton())
           }
         >
           Press reset button

@@ -1,6 +1,9 @@
 import './phone-panel.css';
 
-import type { DeviceSettings } from '@gatepost/dev-phone/devices/fake-device';
+import type {
+  DeviceSettings,
+  PermissionStatus,
+} from '@gatepost/dev-phone/devices/fake-device';
 import { Link, Smartphone } from 'lucide-react';
 import type { ReactElement } from 'react';
 
@@ -46,6 +49,19 @@ export function PhonePanel({ phone }: PhonePanelProps): ReactElement {
     runPhoneControl(phone, (controls) => controls.updateSettings(changes));
   }
 
+  // Android sends no event for a permission change: the app reads it when the
+  // user returns from Settings.
+  function changePermission(bluetoothPermission: PermissionStatus): void {
+    const { isAppInForeground } = settings;
+    runPhoneControl(phone, async (controls) => {
+      await controls.updateSettings({
+        bluetoothPermission,
+        isAppInForeground: false,
+      });
+      await controls.updateSettings({ isAppInForeground });
+    });
+  }
+
   return (
     <Panel
       title={phone.deviceName}
@@ -84,9 +100,7 @@ export function PhonePanel({ phone }: PhonePanelProps): ReactElement {
           label="Bluetooth permission"
           value={settings.bluetoothPermission}
           optionLabels={PERMISSION_LABELS}
-          onChange={(bluetoothPermission) =>
-            updateSettings({ bluetoothPermission })
-          }
+          onChange={changePermission}
         />
         <SelectField
           label="Face recognition"
