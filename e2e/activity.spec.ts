@@ -119,6 +119,19 @@ test('pages load while scrolling, survive a failure and are virtualised', async 
 
   await expect(getButton(page, 'Show earlier activity')).toHaveCount(0);
   await expect.poll(() => rows.count()).toBeLessThan(100);
+
+  const laterPageUrls = [];
+  page.on('request', (request) => {
+    if (request.url().includes('cursor=')) laterPageUrls.push(request.url());
+  });
+  await uploadEvents(owner, gate, ['2030-01-17T11:30Z']);
+  await owner.updateSettings({ isAppInForeground: false });
+  await owner.updateSettings({ isAppInForeground: true });
+  await page.mouse.wheel(0, -100_000);
+  await expect(rows.first()).toContainText('11:30');
+  expect(laterPageUrls, 'a long list refetches only its first page').toEqual(
+    []
+  );
 });
 
 test("an offline gate's log is collected when the owner is beside it", async ({

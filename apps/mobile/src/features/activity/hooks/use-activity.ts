@@ -12,7 +12,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useClient } from '../../../hooks/use-client.ts';
 
 export interface ActivityFilter {
@@ -23,7 +23,15 @@ export interface ActivityFilter {
 
 type ActivityPages = InfiniteData<RouteOutput<'listEvents'>>;
 
+export interface ActivityPagesResult {
+  query: UseInfiniteQueryResult<ActivityPages>;
+  /** Fetches the first page again, and drops the others. */
+  refreshPages: () => Promise<unknown>;
+}
+
 const RECENT_EVENT_COUNT = 5;
+/** A refetch requests every loaded page, so a longer list awaits `refreshPages`. */
+const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
 
 export function isFilterActive({ userId, dayIndex }: ActivityFilter): boolean {
   return userId !== undefined || dayIndex !== undefined;
@@ -32,7 +40,7 @@ export function isFilterActive({ userId, dayIndex }: ActivityFilter): boolean {
 export function useActivityPages(
   gateId: string,
   { userId, dayIndex }: ActivityFilter
-): UseInfiniteQueryResult<ActivityPages> {
+): ActivityPagesResult {
   const client = useClient();
   const queryClient = useQueryClient();
   const date =
@@ -40,22 +48,20 @@ export function useActivityPages(
       ? undefined
       : new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
 
-  // A refetch requests every cached page, so only the first outlives the screen.
-  useEffect(
-    () => () => {
-      queryClient.setQueriesData<ActivityPages>(
-        { queryKey: ['listEvents', gateId, 'pages'] },
-        (data) =>
-          data && {
-            pages: data.pages.slice(0, 1),
-            pageParams: data.pageParams.slice(0, 1),
-          }
-      );
-    },
-    [queryClient, gateId]
-  );
+  const dropLaterPages = useCallback(() => {
+    queryClient.setQueriesData<ActivityPages>(
+      { queryKey: ['listEvents', gateId, 'pages'] },
+      (data) =>
+        data && {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        }
+    );
+  }, [queryClient, gateId]);
+  // Only the first page outlives the screen or its filter.
+  useEffect(() => dropLaterPages, [dropLaterPages, userId, date]);
 
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['listEvents', gateId, 'pages', { userId, date }],
     queryFn: ({ pageParam }) =>
       client.sendRequest('listEvents', {
@@ -64,7 +70,17 @@ export function useActivityPages(
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: ({ state }) =>
+      (state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT,
   });
+
+  return {
+    query,
+    refreshPages() {
+      dropLaterPages();
+      return query.refetch();
+    },
+  };
 }
 
 export function useRecentEvents(

@@ -42,7 +42,7 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
   const currentTimeMs = useClient().getServerTimeMs();
   const currentDayIndex = getDayIndex(currentTimeMs, timeZone);
   const [filter, setFilter] = useState<ActivityFilter>({});
-  const query = useActivityPages(gate.id, filter);
+  const { query, refreshPages } = useActivityPages(gate.id, filter);
   const pages = query.data?.pages;
   const collectedAt = pages?.[0]?.collectedAt;
   const items = useMemo(
@@ -122,7 +122,11 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
             currentDayIndex={currentDayIndex}
           />
         )}
-        onRefresh={query.refetch}
+        onRefresh={refreshPages}
+        onStartReachedThreshold={1}
+        onStartReached={() => {
+          if (!query.isEnabled) void refreshPages();
+        }}
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching && !query.isError)
             void query.fetchNextPage();
