@@ -9,9 +9,16 @@ import { createCredential } from '../grants/create-credential.ts';
 import type { OpenState } from './open-state.ts';
 
 /** The state of a gate that the user owns, or holds or held a share of. */
-export type KnownGateState = OpenState & { gate: object; controller: object };
+type KnownGateState = OpenState & { gate: object; controller: object };
 
-export interface Authorization {
+interface AccessState extends Pick<
+  KnownGateState,
+  'device' | 'gate' | 'shares'
+> {
+  controller: { id: string; revocationSeq: number };
+}
+
+interface Authorization {
   command: UnboundCommand;
   /** Null if `command` may be sent. */
   denialReason: AccessDenialReason | null;
@@ -33,7 +40,7 @@ function rankAuthorization({ denialReason }: Authorization): number {
 
 /** Evaluates each of the user's shares, and returns the most permissive result. */
 export function authorizeOpen(
-  { device, gate, controller, shares }: KnownGateState,
+  { device, gate, controller, shares }: AccessState,
   request: InternetRequest,
   timeMs: number
 ): Authorization {

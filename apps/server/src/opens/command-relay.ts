@@ -1,3 +1,4 @@
+import { createRefusal, isOpenRateLimited } from '@gatepost/protocol';
 import {
   publishNotifications,
   type ClusterMessage,
@@ -10,9 +11,11 @@ import {
   resolvePendingCommand,
   sendCommand,
   type CommandOutcome,
+  type ControllerConnection,
   type UnboundCommand,
 } from '../controllers/controller-connection.ts';
 import type { ServerContext } from '../server-context.ts';
+import { createOpenRateLimiter } from './open-rate-limiter.ts';
 
 /** The controller's connection, as the database records it. */
 export interface ConnectionRoute {
@@ -26,6 +29,8 @@ export interface CommandRelay {
     command: UnboundCommand,
     route: ConnectionRoute
   ): Promise<CommandOutcome>;
+  /** Stops counting a command that was not sent toward its user's rate limit. */
+  releaseCommand(command: UnboundCommand): void;
   handleMessage(
     message: Extract<ClusterMessage, { type: 'open_command' | 'open_outcome' }>
   ): void;
@@ -41,7 +46,23 @@ export function createCommandRelay(
 ): CommandRelay {
   const forwardedCommands = createPendingCommands();
   const tasks = createTaskGroup(context.logger);
+  const rateLimiter = createOpenRateLimiter(context.clock);
   let isDraining = false;
+
+  async function deliverCommand(
+    connection: ControllerConnection | undefined,
+    command: UnboundCommand
+  ): Promise<CommandOutcome> {
+    if (!rateLimiter.reserveOpen(command)) return createRefusal('rate_limited');
+    const outcome = await sendCommand(context, connection, command);
+    const isLateRepeat =
+      outcome.type === 'opened' &&
+      !isOpenRateLimited(outcome.occurredAtMs, context.clock.getTimeMs());
+    if (isLateRepeat || outcome.type === 'refused') {
+      rateLimiter.releaseOpen(command);
+    }
+    return outcome;
+  }
 
   function notifyInstance(
     recipientId: string,
@@ -83,7 +104,7 @@ export function createCommandRelay(
     const connection = isDraining
       ? undefined
       : registry.findConnection(command.controllerId);
-    const outcome = await sendCommand(context, connection, command);
+    const outcome = await deliverCommand(connection, command);
     await notifyInstance(replyInstanceId, {
       type: 'open_outcome',
       correlationId,
@@ -100,8 +121,10 @@ export function createCommandRelay(
         route.instanceId !== instanceId &&
         !isLocalNewest
         ? forwardCommand(command, route.instanceId)
-        : sendCommand(context, connection, command);
+        : deliverCommand(connection, command);
     },
+
+    releaseCommand: (command) => rateLimiter.releaseOpen(command),
 
     handleMessage(message) {
       if (message.type === 'open_outcome') {

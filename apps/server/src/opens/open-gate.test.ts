@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { openRateLimits } from '@gatepost/db';
 import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
 import { shareGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import {
@@ -17,12 +16,13 @@ import {
   beforeEach,
   describe,
   expect,
+  jest,
   test,
 } from '@jest/globals';
-import { eq } from 'drizzle-orm';
 
 const TIMEOUT = { result: 'timeout', reason: 'controller_not_responding' };
 const clock = createVirtualClock(Date.now());
+const setTimer = jest.spyOn(clock, 'setTimer');
 let server, gateId, owner, controller, connection, requestId;
 
 beforeAll(async () => {
@@ -35,6 +35,7 @@ beforeEach(async () => {
 });
 
 function signRequest(fields, account = owner) {
+  setTimer.mockClear();
   return signOpenRequest(account, gateId, clock.getTimeMs(), fields);
 }
 
@@ -70,12 +71,10 @@ async function advanceUntilAnswered(response) {
   return response;
 }
 
+/** The server schedules `pollReports` once it has authorised the request. */
 function waitForAuthorization() {
   return waitUntil(() =>
-    server.context.database.$count(
-      openRateLimits,
-      eq(openRateLimits.requestId, requestId)
-    )
+    setTimer.mock.calls.some(([callback]) => callback.name === 'pollReports')
   );
 }
 
@@ -96,6 +95,23 @@ describe('rate limit', () => {
     await clock.advanceTime(1);
     expect(await openGate(signRequest())).toEqual({ result: 'opened' });
     expect(await connection.countMessages('open')).toBe(3);
+  });
+
+  test('applies while an offline gate is awaited, and ends with the timeout', async () => {
+    await disconnectController();
+    const response = owner.sendRequest(
+      'openGate',
+      signRequest({ expiresAtMs: clock.getTimeMs() + 500 })
+    );
+    await waitForAuthorization();
+    expect(await owner.tryRequest('openGate', signRequest())).toMatchObject({
+      status: 429,
+    });
+
+    await clock.advanceTime(500);
+    expect(await response).toMatchObject(TIMEOUT);
+    connection = await controller.connect(server.url);
+    expect(await openGate(signRequest())).toEqual({ result: 'opened' });
   });
 
   test('lets one of 20 concurrent requests through', async () => {
@@ -161,21 +177,19 @@ describe('a repeated requestId', () => {
     const input = signRequest({ requestId });
     const firstResponse = owner.sendRequest('openGate', input);
     await connection.takeMessage('open');
+    await clock.advanceTime(100);
     await disconnectController();
-    await advanceUntilAnswered(firstResponse);
 
-    const retryTimeMs = clock.getTimeMs();
-    const response = owner.sendRequest('openGate', signRequest({ requestId }));
-    await waitUntil(() =>
-      server.context.database.$count(
-        openRateLimits,
-        eq(openRateLimits.startedAtMs, retryTimeMs)
-      )
-    );
-    expect(await advanceUntilAnswered(response)).toEqual({
-      ...TIMEOUT,
-      mayHaveOpened: true,
-    });
+    setTimer.mockClear();
+    const responses = Promise.all([
+      firstResponse,
+      owner.sendRequest('openGate', input),
+    ]);
+    const expectedResponse = { ...TIMEOUT, mayHaveOpened: true };
+    expect(await advanceUntilAnswered(responses)).toEqual([
+      expectedResponse,
+      expectedResponse,
+    ]);
   });
 });
 

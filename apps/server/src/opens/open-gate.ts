@@ -2,8 +2,8 @@ import type { OpenResponse } from '@gatepost/api-schema';
 import {
   decodeBase64Url,
   encodePayload,
+  INTERNET_OPEN_TIMEOUT_MS,
   INTERNET_REQUEST_FORMAT,
-  isOpenRateLimited,
   type InternetRequest,
 } from '@gatepost/protocol';
 import { verifySignatureInThreadPool } from '@gatepost/protocol/node-primitives';
@@ -12,12 +12,10 @@ import type { HandlerRequest } from '../http/route-handler.ts';
 import type { ServerContext } from '../server-context.ts';
 import { authorizeOpen, isGateKnownToUser } from './authorize-open.ts';
 import type { CommandRelay } from './command-relay.ts';
-import { createOpenRateLimiter } from './open-rate-limiter.ts';
 import {
   answerRefusal,
   answerTimeout,
   checkDeadline,
-  createRateLimitError,
 } from './open-refusals.ts';
 import { createOpenStateLoader } from './open-state.ts';
 import { waitForOutcome } from './wait-for-outcome.ts';
@@ -26,7 +24,7 @@ import { waitForOutcome } from './wait-for-outcome.ts';
  * Returns the handler of `POST /gates/:id/open`. It checks authentication, a
  * repeated `requestId`, the deadline, access and the rate limit, in that order.
  *
- * A successful open waits for no durable commit here: the controller logs it
+ * A successful open needs one SQL read and no write: the controller logs it
  * durably before the pulse, and that log entry becomes the event.
  */
 export function createOpenHandler(
@@ -34,7 +32,6 @@ export function createOpenHandler(
   relay: CommandRelay
 ): (request: HandlerRequest<'openGate'>) => Promise<OpenResponse> {
   const loadOpenState = createOpenStateLoader(context.database);
-  const rateLimiter = createOpenRateLimiter(context);
 
   return async ({ params: { id: gateId }, body, sessionTokenHash }) => {
     const { signature, expiresAt, ...parameters } = body;
@@ -58,9 +55,6 @@ export function createOpenHandler(
     const { command, denialReason } = authorizeOpen(state, request, timeMs);
     const attempt = { command, timeMs };
     if (denialReason) return answerRefusal(context, attempt, denialReason);
-    if (!(await rateLimiter.reserveOpen(command, state.reservation, timeMs))) {
-      throw createRateLimitError();
-    }
 
     const outcome = await waitForOutcome(
       context,
@@ -69,25 +63,21 @@ export function createOpenHandler(
       async () => (await loadOpenState(stateKey))?.isOpened ?? false
     );
     switch (outcome.type) {
+      case 'opened':
       case 'reported_opened':
         return { result: 'opened' };
-      case 'opened':
-        // A late repeat of an earlier open must not restart the rate limit.
-        if (
-          !isOpenRateLimited(outcome.occurredAtMs, context.clock.getTimeMs())
-        ) {
-          await rateLimiter.releaseOpen(command);
-        }
-        return { result: 'opened' };
       case 'refused':
-        await rateLimiter.releaseOpen(command);
         return answerRefusal(context, attempt, outcome.reason);
       case 'unanswered':
         return answerTimeout(context, attempt, { mayHaveOpened: true });
       case 'not_sent': {
-        // An earlier delivery of this request kept its reservation if it was sent.
-        const mayHaveOpened = state.reservation?.requestId === body.requestId;
-        if (!mayHaveOpened) await rateLimiter.releaseOpen(command);
+        relay.releaseCommand(command);
+        // An HTTP stack can resend silently, so an earlier delivery may have
+        // reached a controller that was online since the request was signed.
+        const { instanceId, lastSeenAt } = state.controller;
+        const mayHaveOpened =
+          instanceId !== null ||
+          Number(lastSeenAt) > expiresAtMs - INTERNET_OPEN_TIMEOUT_MS;
         return answerTimeout(context, attempt, { mayHaveOpened });
       }
     }

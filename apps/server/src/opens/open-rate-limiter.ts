@@ -1,91 +1,52 @@
-import { openRateLimits } from '@gatepost/db';
-import { isOpenRateLimited, OPEN_RATE_LIMIT_MS } from '@gatepost/protocol';
-import { and, eq, sql } from 'drizzle-orm';
-import type { ServerContext } from '../server-context.ts';
-import type { OpenState } from './open-state.ts';
-import { batchStatement } from './statement-batching.ts';
+import { isOpenRateLimited, type Clock } from '@gatepost/protocol';
 
-type Reservation = typeof openRateLimits.$inferSelect;
-type AttemptKey = Omit<Reservation, 'startedAtMs'>;
+interface AttemptKey {
+  gateId: string;
+  userId: string;
+  requestId: string;
+}
 
-/** One open per gate per user in `OPEN_RATE_LIMIT_MS`, across all instances. */
+/**
+ * One open per gate per user in 3 s. Every open of a gate passes through the
+ * instance that holds its controller's socket, so counting in that instance's
+ * memory covers the cluster. The controller's own durable count covers the 3 s
+ * after it moves to another instance.
+ */
 export interface OpenRateLimiter {
   /** Returns false if another `requestId` holds a recent reservation. */
-  reserveOpen(
-    key: AttemptKey,
-    previous: OpenState['reservation'],
-    timeMs: number
-  ): Promise<boolean>;
-  /** Never rejects: a reservation that stays blocks the user for 3 s at most. */
-  releaseOpen(key: AttemptKey): Promise<void>;
+  reserveOpen(key: AttemptKey): boolean;
+  releaseOpen(key: AttemptKey): void;
 }
 
-function formatKey({ gateId, userId, requestId }: AttemptKey): string {
-  return gateId + userId + requestId;
-}
+export function createOpenRateLimiter(clock: Clock): OpenRateLimiter {
+  /** By gate id and user id, oldest first. */
+  const reservations = new Map<string, { requestId: string; timeMs: number }>();
 
-export function createOpenRateLimiter({
-  database,
-  logger,
-}: ServerContext): OpenRateLimiter {
-  // The order rules out a deadlock between concurrent batches.
-  const upsertReservations = database
-    .insert(openRateLimits)
-    .select(
-      sql`select distinct on (1, 2) *
-        from json_to_recordset(${sql.placeholder('reservations')})
-          as ("gateId" uuid, "userId" uuid, "requestId" uuid, "startedAtMs" bigint)
-        order by 1, 2`
-    )
-    .onConflictDoUpdate({
-      target: [openRateLimits.gateId, openRateLimits.userId],
-      set: {
-        requestId: sql`excluded.request_id`,
-        startedAtMs: sql`excluded.started_at_ms`,
-      },
-      setWhere: sql`${openRateLimits.requestId} = excluded.request_id
-        or abs(excluded.started_at_ms - ${openRateLimits.startedAtMs}) >= ${OPEN_RATE_LIMIT_MS}`,
-    })
-    .returning({
-      gateId: openRateLimits.gateId,
-      userId: openRateLimits.userId,
-      requestId: openRateLimits.requestId,
-      // A row matters for 3 s, which a database crash outlasts, so this commit
-      // does not wait for the disk.
-      commitMode: sql`set_config('synchronous_commit', 'off', true)`,
-    })
-    .prepare('upsert_open_reservations');
-
-  const storeReservation = batchStatement(
-    async (reservations: readonly Reservation[]) => {
-      const rows = await upsertReservations.execute({
-        reservations: JSON.stringify(reservations),
-      });
-      const storedKeys = new Set(rows.map(formatKey));
-      return reservations.map((key) => storedKeys.has(formatKey(key)));
+  function deleteExpiredReservations(timeMs: number): void {
+    for (const [key, reservation] of reservations) {
+      if (isOpenRateLimited(reservation.timeMs, timeMs)) return;
+      reservations.delete(key);
     }
-  );
+  }
 
   return {
-    async reserveOpen({ gateId, userId, requestId }, previous, timeMs) {
-      return previous && isOpenRateLimited(previous.startedAtMs, timeMs)
-        ? previous.requestId === requestId
-        : storeReservation({ gateId, userId, requestId, startedAtMs: timeMs });
+    reserveOpen({ gateId, userId, requestId }) {
+      const timeMs = clock.getTimeMs();
+      const key = gateId + userId;
+      const previous = reservations.get(key);
+      if (isOpenRateLimited(previous?.timeMs ?? null, timeMs)) {
+        return previous?.requestId === requestId;
+      }
+      deleteExpiredReservations(timeMs);
+      reservations.set(key, { requestId, timeMs });
+      return true;
     },
 
-    async releaseOpen({ gateId, userId, requestId }) {
-      await database
-        .delete(openRateLimits)
-        .where(
-          and(
-            eq(openRateLimits.gateId, gateId),
-            eq(openRateLimits.userId, userId),
-            eq(openRateLimits.requestId, requestId)
-          )
-        )
-        .catch((err: unknown) => {
-          logger.warn({ err }, 'open reservation could not be released');
-        });
+    releaseOpen({ gateId, userId, requestId }) {
+      const key = gateId + userId;
+      if (reservations.get(key)?.requestId === requestId) {
+        reservations.delete(key);
+      }
     },
   };
 }

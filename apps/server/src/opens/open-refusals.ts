@@ -32,10 +32,6 @@ export function checkDeadline(expiresAtMs: number, timeMs: number): void {
   throw createApiError('invalid_deadline', { serverTime });
 }
 
-export function createRateLimitError(): HttpError {
-  return createApiError('rate_limited', { retryAfterMs: OPEN_RATE_LIMIT_MS });
-}
-
 /**
  * Stores it as the phone's report, so that the controller's takes precedence.
  * Never rejects: a database fault must not hide the open's result.
@@ -62,7 +58,9 @@ export async function answerRefusal(
   attempt: Attempt,
   reason: RefusalReason
 ): Promise<OpenResponse> {
-  if (reason === 'rate_limited') throw createRateLimitError();
+  if (reason === 'rate_limited') {
+    throw createApiError(reason, { retryAfterMs: OPEN_RATE_LIMIT_MS });
+  }
   if (reason === 'deadline_exceeded') {
     return answerTimeout(context, attempt, { mayHaveOpened: false });
   }

@@ -3,16 +3,15 @@ import {
   devices,
   eventReports,
   gates,
-  openRateLimits,
   shares,
   type Database,
   type GateRow,
   type ShareRow,
 } from '@gatepost/db';
-import { and, eq, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { CredentialShare } from '../grants/create-credential.ts';
 import type { ConnectionRoute } from './command-relay.ts';
-import { batchStatement, createArrayParameter } from './statement-batching.ts';
 
 /**
  * Any LIMIT keeps a lateral subquery an index lookup per request. Without one,
@@ -33,16 +32,31 @@ export interface OpenState {
     GateRow,
     'ownerId' | 'timeZone' | 'guestBiometric' | 'removedAt'
   > | null;
-  controller: (ConnectionRoute & { id: string; revocationSeq: number }) | null;
+  controller:
+    | (ConnectionRoute & {
+        id: string;
+        revocationSeq: number;
+        lastSeenAt: Date | null;
+      })
+    | null;
   /** The user's shares of the gate, including revoked and expired ones. */
   shares: (CredentialShare & Pick<ShareRow, 'status'>)[];
-  /** The user's latest authorised open of the gate. */
-  reservation: { requestId: string; startedAtMs: number } | null;
   /** Whether the controller has reported that this request opened the gate. */
   isOpened: boolean;
 }
 
-/** The returned function resolves with null for an unknown session. */
+/**
+ * The subquery hides the array's length from the planner, which would otherwise
+ * plan the prepared statement again at every execution.
+ */
+function createArrayParameter(name: string, elementType: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(elementType)}[])`;
+}
+
+/**
+ * The returned function resolves with null for an unknown session. Calls in one
+ * iteration of the event loop share one statement; no result is cached.
+ */
 export function createOpenStateLoader(
   database: Database
 ): (key: OpenStateKey) => Promise<OpenState | null> {
@@ -79,17 +93,6 @@ export function createOpenStateLoader(
     )
     .limit(UNREACHABLE_LIMIT)
     .as('share');
-  const reservation = database
-    .select()
-    .from(openRateLimits)
-    .where(
-      and(
-        eq(openRateLimits.gateId, gateId),
-        eq(openRateLimits.userId, device.userId)
-      )
-    )
-    .limit(1)
-    .as('reservation');
   const openedReport = database
     .select({ id: eventReports.id })
     .from(eventReports)
@@ -124,6 +127,7 @@ export function createOpenStateLoader(
         revocationSeq: controller.revocationSeq,
         instanceId: controller.instanceId,
         connectionSeq: controller.connectionSeq,
+        lastSeenAt: controller.lastSeenAt,
       },
       share: {
         id: share.id,
@@ -135,10 +139,6 @@ export function createOpenStateLoader(
         dayStart: share.dayStart,
         dayEnd: share.dayEnd,
       },
-      reservation: {
-        requestId: reservation.requestId,
-        startedAtMs: reservation.startedAtMs,
-      },
       isOpened: sql<boolean>`${openedReport.id} is not null`,
     })
     .from(requests)
@@ -146,11 +146,12 @@ export function createOpenStateLoader(
     .leftJoinLateral(gate, sql`true`)
     .leftJoinLateral(controller, sql`true`)
     .leftJoinLateral(share, sql`true`)
-    .leftJoinLateral(reservation, sql`true`)
     .leftJoinLateral(openedReport, sql`true`)
     .prepare('select_open_states');
 
-  return batchStatement(async (keys: readonly OpenStateKey[]) => {
+  async function loadStates(
+    keys: readonly OpenStateKey[]
+  ): Promise<(OpenState | null)[]> {
     const rows = await statement.execute({
       sessionTokenHashes: keys.map((key) => key.sessionTokenHash),
       gateIds: keys.map((key) => key.gateId),
@@ -162,5 +163,11 @@ export function createOpenStateLoader(
       const userShares = keyRows.flatMap((row) => row.share ?? []);
       return keyRows[0] ? { ...keyRows[0], shares: userShares } : null;
     });
+  }
+
+  const loader = new DataLoader(loadStates, {
+    cache: false,
+    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
   });
+  return (key) => loader.load(key);
 }
