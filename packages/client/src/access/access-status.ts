@@ -20,8 +20,17 @@ export interface AllowedAccess {
 export type AccessStatus =
   AllowedAccess | { status: 'denied'; denial: AccessDenial };
 
-function isCurrent(entitlement: Entitlement, timeMs: number): boolean {
-  return entitlement.startsAtMs <= timeMs && timeMs < entitlement.endsAtMs;
+/** A share that had started at the last refresh has started, whatever `timeMs` is. */
+function listCurrentEntitlements(
+  gate: Gate,
+  credentials: GateCredentials | undefined,
+  timeMs: number
+): Entitlement[] {
+  const latestTimeMs = Math.max(timeMs, credentials?.refreshedAtMs ?? timeMs);
+  return listEntitlements(gate, credentials).filter(
+    ({ startsAtMs, endsAtMs }) =>
+      startsAtMs <= latestTimeMs && timeMs < endsAtMs
+  );
 }
 
 /** The gate list can be newer than the signed policy, or older. */
@@ -50,8 +59,7 @@ export function describeTimeDenial(
   credentials: GateCredentials | undefined,
   timeMs: number
 ): AccessDenial {
-  const entitlements = listEntitlements(gate, credentials);
-  const current = entitlements.filter((item) => isCurrent(item, timeMs));
+  const current = listCurrentEntitlements(gate, credentials, timeMs);
   if (current.length > 0) {
     const accessWindow = current.find(({ grant }) => grant)?.grant
       ?.accessWindow;
@@ -64,7 +72,7 @@ export function describeTimeDenial(
         : null,
     };
   }
-  const startTimesMs = entitlements
+  const startTimesMs = listEntitlements(gate, credentials)
     .map(({ startsAtMs }) => startsAtMs)
     .filter((startsAtMs) => startsAtMs > timeMs);
   return startTimesMs.length > 0
@@ -83,9 +91,7 @@ export function getAccessStatus(
   timeMs: number
 ): AccessStatus {
   const policy = getNewestPolicy(gate, credentials);
-  const current = listEntitlements(gate, credentials).filter((item) =>
-    isCurrent(item, timeMs)
-  );
+  const current = listCurrentEntitlements(gate, credentials, timeMs);
   const candidates: AllowedAccess[] = [];
   let revokedCount = 0;
 

@@ -82,11 +82,11 @@ async function tryConnection(
   }
 }
 
-/** Makes three connections, or stops at the first failure if `hasFallback`. */
+/** Makes three connections, or stops at a failure once `hasFallback` is true. */
 export async function openOverBluetooth(
   context: ServiceContext,
   attempt: Attempt,
-  { grant, hasFallback }: { grant: CachedGrant; hasFallback: boolean }
+  { grant, hasFallback }: { grant: CachedGrant; hasFallback: () => boolean }
 ): Promise<TransportResult> {
   const { clock, getState, links } = context;
   const startedAtMs = clock.getMonotonicMs();
@@ -126,7 +126,7 @@ export async function openOverBluetooth(
       !isInRange &&
       clock.getMonotonicMs() - startedAtMs < CONNECT_TIMEOUT_MS / 2;
     const shouldFallBack =
-      hasFallback && reason !== 'nonce_expired' && !mayHaveInvalidId;
+      hasFallback() && reason !== 'nonce_expired' && !mayHaveInvalidId;
     // The second connection to a cached id follows a scan that found nothing.
     if (shouldFallBack || (!isInRange && failedIds.length > 1)) break;
   }

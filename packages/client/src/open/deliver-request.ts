@@ -35,21 +35,24 @@ export async function deliverRequest(
     () => void sampleServerTime(context, INTERNET_OPEN_TIMEOUT_MS),
     FALLBACK_PREPARATION_DELAY_MS
   );
-  const hasFallback = isReachableOverInternet(
-    context.getState(),
-    attempt.gate.id
-  );
+  // A reported network may carry no data; a recent time sample shows that it did.
+  const hasFallback = (): boolean =>
+    isReachableOverInternet(context.getState(), attempt.gate.id) &&
+    context.serverClock.getLowerBoundMs() !== null;
   const firstResult = await openOverBluetooth(context, attempt, {
     grant,
     hasFallback,
   }).finally(cancelPreparation);
   if (firstResult.type !== 'undelivered') return firstResult;
+  const hasStoppedEarly = hasFallback();
 
   const fallbackResult = context.getState().isOnline
     ? await openOverInternet(context, attempt)
     : firstResult;
   const hasConnectionsLeft =
-    hasFallback && firstResult.reason === 'bluetooth_failed';
+    firstResult.reason === 'bluetooth_failed'
+      ? hasStoppedEarly
+      : context.getState().nearbyGateIds.includes(attempt.gate.id);
   if (fallbackResult.type !== 'undelivered' || !hasConnectionsLeft) {
     return fallbackResult;
   }
@@ -57,7 +60,7 @@ export async function deliverRequest(
   // A phone whose weak signal carries no data is offline in effect.
   const lastResult = await openOverBluetooth(context, attempt, {
     grant,
-    hasFallback: false,
+    hasFallback: () => false,
   });
   return lastResult.type === 'undelivered' ? fallbackResult : lastResult;
 }

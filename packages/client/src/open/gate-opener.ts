@@ -70,9 +70,7 @@ async function recordAttempt(
   const event = createOpenEvent(attempt);
   await attempt.requests.saveResolution(attempt.lastResult?.type === 'opened');
   if (!event) return;
-  await context.outbox
-    .enqueueItem('event', event.id, event)
-    .catch(context.reportError);
+  await context.outbox.enqueueItem('event', event.id, event);
   void context.synchronizer.uploadOutbox();
   // A denial that the cached state did not predict means that it is stale.
   if (event.result === 'denied') void context.synchronizer.synchronizeGates();

@@ -80,8 +80,6 @@ export type OpenAttempt = { gateId: string; gateName: string } & (
   | { stage: 'failed'; outcome: OpenFailure }
 );
 
-export type OpenStage = OpenAttempt['stage'];
-
 export function createOpenFailure(
   cause: OpenFailureCause | PlainFailureReason
 ): OpenFailure {

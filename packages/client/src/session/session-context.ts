@@ -71,7 +71,7 @@ export function createSessionContext(options: {
       cleanups.push(unsubscribe);
       return unsubscribe;
     },
-    outbox: createOutbox(database, isActive),
+    outbox: createOutbox(database, isActive, reportError),
     serverClock,
     sendRequest: createSessionRequestSender({
       api,

@@ -48,11 +48,12 @@ export function createSessionManager(
   dependencies: ClientDependencies,
   store: StoreApi<InternalState>
 ): SessionManager {
-  const { api, network, secureStorage, reportError } = dependencies;
+  const { api, secureStorage, reportError } = dependencies;
   const enqueueTransition = createSerialQueue();
   let database: SqlDatabase | undefined;
   let services: SessionServices | null = null;
   let isStopped = false;
+  let hasAccountRows = true;
 
   const state = createStateContainer({
     store,
@@ -62,7 +63,7 @@ export function createSessionManager(
     reportError,
   });
 
-  const onlineTracking = trackOnlineState(network, state);
+  const onlineTracking = trackOnlineState(dependencies, state);
 
   async function getDatabase(): Promise<SqlDatabase> {
     database ??= await migrateDatabase(await dependencies.openDatabase());
@@ -91,6 +92,15 @@ export function createSessionManager(
     services = null;
   }
 
+  async function eraseAccountRows(
+    heldShareToken: string | null
+  ): Promise<void> {
+    const database = await getDatabase();
+    await eraseDatabase(database);
+    hasAccountRows = false;
+    if (heldShareToken) await writeDocuments(database, { heldShareToken });
+  }
+
   async function eraseAccountData(
     cause: SignOutCause | null,
     heldShareToken: string | null
@@ -100,11 +110,7 @@ export function createSessionManager(
     api.setSessionToken(null);
     // Either erasure ends the session, and the next start repeats the other.
     await deleteDeviceSecrets(secureStorage).catch(reportError);
-    const database = await getDatabase();
-    await eraseDatabase(database).catch(reportError);
-    if (heldShareToken) {
-      await writeDocuments(database, { heldShareToken }).catch(reportError);
-    }
+    await eraseAccountRows(heldShareToken).catch(reportError);
     state.setState({
       ...EMPTY_ACCOUNT_STATE,
       session: { status: 'signed_out', cause },
@@ -162,6 +168,8 @@ export function createSessionManager(
       throw new Error(`session.status must be signed_out, received ${status}`);
     }
     assertOnline(state);
+    // Rows that a failed erasure left would otherwise load as this account's.
+    if (hasAccountRows) await eraseAccountRows(state.getState().heldShareToken);
     const seed = dependencies.random(KEY_BYTES);
     const { publicKey } = dependencies.primitives.createSigner(seed);
     const { sessionToken, user, device } = await api.sendRequest(
@@ -184,6 +192,7 @@ export function createSessionManager(
     };
     const session = { status: 'signed_in', user, deviceId } as const;
     await writeDeviceSecrets(secureStorage, secrets);
+    hasAccountRows = true;
     await writeDocuments(await getDatabase(), { session });
     await startSession(secrets, { session });
     return user;

@@ -25,7 +25,10 @@ export interface OutboxItem<Kind extends OutboxKind> {
 
 /** The durable queue of everything that awaits upload. It never holds an open. */
 export interface Outbox {
-  /** Replaces the item that has the same `kind` and `key`. */
+  /**
+   * Replaces the item that has the same `kind` and `key`. A storage error is
+   * reported instead of thrown, so that a full disk stops no open or claim.
+   */
   enqueueItem<Kind extends OutboxKind>(
     kind: Kind,
     key: string,
@@ -41,15 +44,18 @@ export interface Outbox {
 /** Once `isActive` returns false, the outbox is empty and ignores new items. */
 export function createOutbox(
   database: SqlDatabase,
-  isActive: () => boolean
+  isActive: () => boolean,
+  reportError: (error: unknown) => void
 ): Outbox {
   return {
     async enqueueItem(kind, key, payload) {
       if (!isActive()) return;
-      await database.runAsync(
-        'INSERT OR REPLACE INTO outbox (kind, key, json) VALUES (?, ?, ?)',
-        [kind, key, JSON.stringify(payload)]
-      );
+      await database
+        .runAsync(
+          'INSERT OR REPLACE INTO outbox (kind, key, json) VALUES (?, ?, ?)',
+          [kind, key, JSON.stringify(payload)]
+        )
+        .catch(reportError);
     },
     async listItems(kind) {
       if (!isActive()) return [];

@@ -54,7 +54,7 @@ export function isBiometricRequiredForRole(
 }
 
 /** The newer of the credential and the policy decides. */
-export function isBiometricRequired(
+function isBiometricRequired(
   credential: Pick<AccessCredential, 'role' | 'requireBiometric' | 'seq'>,
   policy: Pick<AccessPolicy, 'seq' | 'guestBiometric'> | null
 ): boolean {

@@ -10,7 +10,7 @@ import {
 import { PROTOCOL_VERSION } from '../limits.ts';
 
 /** The tag is signed, so a signature for one type is invalid for any other. */
-export const DOCUMENT_TYPE_TAGS = {
+const DOCUMENT_TYPE_TAGS = {
   grant: 1,
   policy: 2,
   claim_ticket: 3,
