@@ -19,6 +19,8 @@ type ScanListener = Parameters<BleManager['startDeviceScan']>[2];
 
 const ANDROID_MAX_SCAN_STARTS = 5;
 const ANDROID_SCAN_WINDOW_MS = 30_000;
+/** The worst case: the limit and the effect of a downgrade vary by version. */
+const ANDROID_SCAN_DOWNGRADE_MS = 300_000;
 
 export function createFakeBleScanning(
   context: FakeBleContext
@@ -42,6 +44,11 @@ export function createFakeBleScanning(
     return null;
   }
 
+  function isScanDowngraded(): boolean {
+    const startMs = recentStartsMs.at(-1) ?? Infinity;
+    return clock.getMonotonicMs() - startMs > ANDROID_SCAN_DOWNGRADE_MS;
+  }
+
   return {
     async startDeviceScan(_serviceUuids, options, listener) {
       listeners.push(listener);
@@ -59,7 +66,7 @@ export function createFakeBleScanning(
       await central.setScanning(false);
     },
     handleRadioEvent(event) {
-      if (event.type !== 'advertisement') return;
+      if (event.type !== 'advertisement' || isScanDowngraded()) return;
       const { address, rssiDbm, manufacturerData } = event;
       // iOS ignores `allowDuplicates` in the background.
       const isDeduplicated =

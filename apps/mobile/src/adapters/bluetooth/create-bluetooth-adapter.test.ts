@@ -149,6 +149,21 @@ describe.each(['ios', 'android'])('%s', (platform) => {
     expect(adapter.getScanDurationMs()).toBe(100);
   });
 
+  test('finds a gate that comes into range after an hour of scanning', async () => {
+    const { adapter, clock, central } = await createFixture(platform);
+    const peripheralIds = new Set();
+    central.setRssi(null);
+    adapter.subscribeToScan(({ peripheralId }) =>
+      peripheralIds.add(peripheralId)
+    );
+    await clock.advanceTime(3_600_000);
+    expect([...peripheralIds]).toEqual([]);
+
+    central.setRssi(-60);
+    await clock.advanceTime(500);
+    expect([...peripheralIds]).toEqual(['gate']);
+  });
+
   test('reports a denied permission, and a later grant in Settings', async () => {
     const { adapter, device, initialState } = await createFixture(platform, {
       settings: { bluetoothPermission: 'denied' },

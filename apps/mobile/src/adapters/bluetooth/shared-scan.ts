@@ -23,6 +23,8 @@ const SCAN_START_WINDOW_MS = 30_500;
 const SCAN_RETRY_DELAY_MS = 7000;
 /** Scan errors reach the listener after the start call has resolved. */
 const SCAN_ERROR_WINDOW_MS = 1000;
+/** Android silently downgrades a long scan, whose results then become too rare. */
+const SCAN_RESTART_INTERVAL_MS = 240_000;
 
 function parseScanResult({
   id,
@@ -42,7 +44,7 @@ function parseScanResult({
 export function createSharedScan(
   monitor: StateMonitor,
   clock: Clock,
-  isStartLimited: boolean
+  isAndroid: boolean
 ): SharedScan {
   const listeners = new Set<(result: ScanResult) => void>();
   const locationOffStore = createStore(() => false);
@@ -64,8 +66,13 @@ export function createSharedScan(
 
   function getStartDelayMs(): number {
     const oldestStartMs = recentStartsMs.at(-MAX_SCAN_STARTS);
-    if (!isStartLimited || oldestStartMs === undefined) return 0;
+    if (!isAndroid || oldestStartMs === undefined) return 0;
     return oldestStartMs + SCAN_START_WINDOW_MS - clock.getMonotonicMs();
+  }
+
+  function restartScan(): void {
+    stopScan();
+    startScan();
   }
 
   function startScan(): void {
@@ -79,10 +86,12 @@ export function createSharedScan(
     recentStartsMs = [...recentStartsMs, scan.startedAtMs].slice(
       -MAX_SCAN_STARTS
     );
-    cancelTimer = clock.setTimer(
-      () => locationOffStore.setState(false),
-      SCAN_ERROR_WINDOW_MS
-    );
+    cancelTimer = clock.setTimer(() => {
+      locationOffStore.setState(false);
+      if (isAndroid) {
+        cancelTimer = clock.setTimer(restartScan, SCAN_RESTART_INTERVAL_MS);
+      }
+    }, SCAN_ERROR_WINDOW_MS);
 
     function handleError(error: unknown): void {
       if (activeScan !== scan) return;
