@@ -15,7 +15,8 @@ export function createFakeNetInfo({ settings }: FakeDevice): NetInfoLibrary {
         'NetInfo was used before configure(): the default reachabilityUrl is a third-party host'
       );
     }
-    return { isConnected: !settings.getState().isAirplaneMode };
+    const isConnected = !settings.getState().isAirplaneMode;
+    return { type: isConnected ? 'cellular' : 'none', isConnected };
   }
 
   settings.subscribe((current, previous) => {
