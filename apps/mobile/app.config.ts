@@ -108,6 +108,11 @@ const config: ExpoConfig = {
           'Gatepost uses Bluetooth to set up your gates and to open them with no signal.',
       },
     ],
+    [
+      './plugins/with-accent-color.ts',
+      { light: light.colors.accentText, dark: dark.colors.accentText },
+    ],
+    './plugins/with-launch-link-guard.ts',
     ['./plugins/with-voice-assistant.ts', { isAppFunctionEnabled: false }],
   ],
 };

@@ -224,6 +224,30 @@ describe('the Android project', () => {
     ]);
   });
 
+  test('drops the link of a restored launch before expo-linking reads it', () => {
+    const source = readProjectFile(
+      'android/app/src/main/java/com/gatepost/app/MainActivity.kt'
+    );
+
+    expect(source).toMatch(
+      /fun onCreate\(savedInstanceState:[^}]*intent\.data = null[^}]*super\.onCreate/
+    );
+  });
+
+  test.each([
+    ['values', '#c73800'],
+    ['values-night', '#ff5c0a'],
+  ])('gives system controls the accent colour in %s', (directory, expected) => {
+    const resourceDirectory = 'android/app/src/main/res';
+
+    expect(
+      readProjectFile(`${resourceDirectory}/${directory}/colors.xml`)
+    ).toContain(`<color name="colorAccent">${expected}<`);
+    expect(readProjectFile(`${resourceDirectory}/values/styles.xml`)).toContain(
+      '<item name="colorAccent">@color/colorAccent<'
+    );
+  });
+
   test('routes no URL to OpenGateActivity', async () => {
     const [, openGateActivity] = (await readApplication()).activity;
 
