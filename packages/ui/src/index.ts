@@ -11,6 +11,8 @@ export * from './components/icon-button.tsx';
 export * from './components/icon-label.tsx';
 export * from './components/icon-tile.tsx';
 export * from './components/icon.tsx';
+export { useInputStyles } from './components/input-styles.ts';
+export * from './components/keyboard-avoidance.tsx';
 export * from './components/list-row.tsx';
 export * from './components/logo.tsx';
 export * from './components/open-button.tsx';

@@ -1,17 +1,16 @@
 import { MAX_RELAY_MS, MIN_RELAY_MS, SECOND_MS } from '@gatepost/protocol';
 import {
-  createThemedStyles,
+  announceMessage,
   FormField,
   IconButton,
-  RADIUS,
-  SIZES,
   Text,
+  useInputStyles,
 } from '@gatepost/ui';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 export interface RelayDurationFieldProps {
   /** In milliseconds. */
@@ -24,7 +23,7 @@ export function RelayDurationField({
   onChange,
 }: RelayDurationFieldProps): ReactElement {
   const { t } = useTranslation('setup');
-  const styles = useStyles();
+  const inputStyles = useInputStyles();
 
   function formatDuration(relayMs: number): string {
     return t('relay.seconds', { count: relayMs / SECOND_MS });
@@ -36,12 +35,16 @@ export function RelayDurationField({
       MAX_RELAY_MS
     );
     onChange(relayMs);
-    AccessibilityInfo.announceForAccessibility(formatDuration(relayMs));
+    announceMessage(formatDuration(relayMs), 'replaceable');
   }
 
   return (
     <FormField label={t('relay.label')} hint={t('relay.hint')}>
-      <View role="group" aria-label={t('relay.label')} style={styles.stepper}>
+      <View
+        role="group"
+        aria-label={t('relay.label')}
+        style={inputStyles.outline}
+      >
         <IconButton
           icon={Minus}
           label={t('relay.decrease')}
@@ -62,15 +65,4 @@ export function RelayDurationField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: SIZES.control,
-    borderWidth: 1,
-    borderColor: colors.borderInput,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
-  },
-  value: { flex: 1 },
-}));
+const styles = StyleSheet.create({ value: { flex: 1 } });

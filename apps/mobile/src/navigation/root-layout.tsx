@@ -1,4 +1,9 @@
-import { FONT_ASSETS, ToastHost, useTheme } from '@gatepost/ui';
+import {
+  FONT_ASSETS,
+  KeyboardAvoidance,
+  ToastHost,
+  useTheme,
+} from '@gatepost/ui';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -28,7 +33,9 @@ export function RootLayout(): ReactElement | null {
       {status === 'locked' || status === 'update_required' ? (
         <StorageErrorScreen status={status} />
       ) : (
-        <RootNavigator />
+        <KeyboardAvoidance scope="app">
+          <RootNavigator />
+        </KeyboardAvoidance>
       )}
       <ToastHost />
     </>

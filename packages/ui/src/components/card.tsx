@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { useWrappingStyle } from '../hooks/use-wrapping-style.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SPACING, type Tone } from '../tokens/index.ts';
 import { IconTile } from './icon-tile.tsx';
@@ -24,8 +23,6 @@ export interface CardHeaderProps {
   children?: ReactNode;
 }
 
-const MIN_TITLE_WIDTH = 150;
-
 export function CardHeader({
   icon,
   tone,
@@ -35,16 +32,14 @@ export function CardHeader({
   children,
 }: CardHeaderProps): ReactElement {
   const styles = useStyles();
-  const titleStyle = useWrappingStyle(MIN_TITLE_WIDTH);
+
   return (
     <View style={styles.header}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.headerText}>
         <View style={styles.titleRow}>
-          <Text variant="subheading" style={titleStyle}>
-            {title}
-          </Text>
-          {badge}
+          <Text variant="subheading">{title}</Text>
+          {badge ? <View style={styles.badge}>{badge}</View> : null}
         </View>
         {description ? (
           <Text variant="small" color="textSecondary">
@@ -72,7 +67,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-start',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING[2],
   },
+  badge: { maxWidth: '100%', paddingVertical: SPACING[1] },
 }));

@@ -1,7 +1,7 @@
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SIZES } from '../tokens/index.ts';
 
-/** The outline that `TextField` and `SelectField` share. */
+/** The outline that every form control shares. */
 export const useInputStyles = createThemedStyles(({ colors }) => ({
   outline: {
     flexDirection: 'row',

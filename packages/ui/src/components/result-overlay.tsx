@@ -1,17 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import {
-  useEffect,
-  useEffectEvent,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useAnnouncement } from '../hooks/use-announcement.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
-import { SIZES, SPACING } from '../tokens/index.ts';
+import { RADIUS, SIZES, SPACING } from '../tokens/index.ts';
 import { Button, type Action, type ButtonVariant } from './button.tsx';
+import {
+  FullScreenModal,
+  type FullScreenModalProps,
+} from './full-screen-modal.tsx';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Spinner } from './spinner.tsx';
 import { Text } from './text.tsx';
@@ -24,13 +25,14 @@ export interface ResultOverlayProps {
   subject?: string;
   title: string;
   message?: string;
+  /** Emphasised below the message of a failure, and announced before it. */
+  warning?: string | null;
   /** Replaces the icon of `status`, or the spinner while pending. */
   icon?: IconComponent;
   /** The first action of a failure is the primary one. */
   actions?: readonly Action[];
   /** Called for the system Back action, and after a success has been shown. */
   onDismiss: () => void;
-  children?: ReactNode;
 }
 
 const SUCCESS_DISPLAY_MS = 2000;
@@ -51,39 +53,20 @@ function getActionVariant(
     : 'overlaySecondary';
 }
 
-interface OverlayWindowProps {
-  label: string;
-  onDismiss: () => void;
-  children: ReactNode;
-}
-
-function OverlayWindow({
-  label,
-  onDismiss,
-  children,
-}: OverlayWindowProps): ReactElement {
-  // iOS does not present a modal while an unrelated one, such as a sheet, is open.
-  if (Platform.OS === 'ios') {
-    return (
+function OverlayWindow(windowProps: FullScreenModalProps): ReactElement {
+  if (Platform.OS !== 'ios') return <FullScreenModal {...windowProps} />;
+  // A voice request can arrive while a sheet is open. iOS then presents no second
+  // modal, and draws the sheet above every view of the app's root.
+  return (
+    <FullWindowOverlay>
       <View
-        aria-modal
-        onAccessibilityEscape={onDismiss}
+        collapsable={false}
+        onAccessibilityEscape={windowProps.onDismiss}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        {windowProps.children}
       </View>
-    );
-  }
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
-      {children}
-    </Modal>
+    </FullWindowOverlay>
   );
 }
 
@@ -93,17 +76,21 @@ export function ResultOverlay({
   subject,
   title,
   message,
+  warning,
   icon = STATUS_ICONS[status],
   actions = [],
   onDismiss,
-  children,
 }: ResultOverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const color = status === 'pending' ? 'textPrimary' : 'onStatusFill';
   const iconColor = status === 'pending' ? 'accentText' : color;
   const handleTimeout = useEffectEvent(onDismiss);
-  useAnnouncement([title, message].filter(Boolean).join('. '));
+  useAnnouncement(
+    [title, warning, message].filter(Boolean).join('. '),
+    status === 'pending' ? 'replaceable' : 'urgent'
+  );
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (status !== 'success') return undefined;
@@ -146,7 +133,14 @@ export function ResultOverlay({
               </Text>
             ) : null}
           </View>
-          {children}
+          {warning ? (
+            <View role="alert" style={styles.warning}>
+              <Icon icon={TriangleAlert} color={color} size={SIZES.iconLarge} />
+              <Text variant="bodyStrong" color={color}>
+                {warning}
+              </Text>
+            </View>
+          ) : null}
         </View>
         <View style={styles.actions}>
           {actions.map((action, actionIndex) => (
@@ -182,5 +176,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   icon: { height: ICON_SIZE, justifyContent: 'center' },
   text: { alignSelf: 'stretch', gap: SPACING[2] },
+  warning: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: SPACING[3],
+    padding: SPACING[4],
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.onStatusButton,
+  },
   actions: { gap: SPACING[3], minHeight: SIZES.control },
 }));

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { SIZES, SPACING } from '../tokens/index.ts';
 import { IconButton, type IconButtonProps } from './icon-button.tsx';
+import { KeyboardAvoidance } from './keyboard-avoidance.tsx';
 import {
   BottomInsetContext,
   ScreenScrollView,
@@ -47,13 +48,7 @@ export function Screen({
   };
 
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both
-    // platforms use padding. The keyboard already covers the bottom inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, safeAreaStyle]}
-    >
+    <KeyboardAvoidance scope="screen" style={[styles.screen, safeAreaStyle]}>
       <View style={styles.column}>
         {(title !== undefined || navigationButton) && (
           <View style={styles.header}>
@@ -111,12 +106,12 @@ export function Screen({
           </ScrollView>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidance>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+  screen: { backgroundColor: colors.background },
   column: {
     flex: 1,
     alignSelf: 'center',

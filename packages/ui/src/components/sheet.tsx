@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Modal, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -17,6 +17,7 @@ import { TIMINGS } from '../theme/motion.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SIZES, SPACING } from '../tokens/index.ts';
 import { Button } from './button.tsx';
+import { FullScreenModal } from './full-screen-modal.tsx';
 import { Text } from './text.tsx';
 
 export const IsInSheetContext = createContext(false);
@@ -114,14 +115,11 @@ function PresentedSheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismissSheet}
-    >
-      <GestureHandlerRootView style={styles.root}>
+    <FullScreenModal label={title} onDismiss={dismissSheet}>
+      <GestureHandlerRootView
+        onAccessibilityEscape={dismissSheet}
+        style={styles.root}
+      >
         <Animated.View style={[styles.scrim, scrimStyle]}>
           <Pressable
             aria-hidden
@@ -159,7 +157,7 @@ function PresentedSheet({
           )}
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -66,7 +66,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.accent}
+          // Android takes a translucent selection colour from its theme.
+          selectionColor={Platform.select({ ios: colors.accentText })}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

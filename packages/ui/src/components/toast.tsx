@@ -2,10 +2,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Easing, View } from 'react-native';
+import { Easing, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { announceMessage } from '../hooks/use-announcement.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { MOTION, RADIUS, SPACING } from '../tokens/index.ts';
 import { Icon, type IconProps } from './icon.tsx';
@@ -27,7 +28,7 @@ const DISPLAY_MS: Record<ToastType, number> = {
 
 export function showToast(type: ToastType, message: string): void {
   Toast.show({ type, text1: message, visibilityTime: DISPLAY_MS[type] });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 interface ToastCardProps {
@@ -37,8 +38,10 @@ interface ToastCardProps {
 
 function ToastCard({ iconProps, message }: ToastCardProps): ReactElement {
   const styles = useStyles();
+  // Leaves the buttons at both ends of the header uncovered.
+  const maxWidth = useWindowDimensions().width - 2 * SPACING[12];
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, { maxWidth }]}>
       <Icon {...iconProps} />
       <Text variant="smallStrong">{message}</Text>
     </View>
@@ -77,8 +80,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING[2],
-    // Leaves the buttons at both ends of the header uncovered.
-    marginHorizontal: SPACING[12],
     paddingHorizontal: SPACING[4],
     paddingVertical: SPACING[3],
     borderWidth: 1,

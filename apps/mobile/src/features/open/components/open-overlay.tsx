@@ -7,7 +7,6 @@ import { useClient } from '../../../hooks/use-client.ts';
 import { getOpenFailureText } from '../../../messages/open-outcome-message.ts';
 import { useFailureActions } from '../hooks/use-failure-actions.ts';
 import { useStaleResultDismissal } from '../hooks/use-stale-result-dismissal.ts';
-import { OutcomeWarning } from './outcome-warning.tsx';
 
 /** Shows the newest open attempt over every screen. */
 export function OpenOverlay(): ReactElement | null {
@@ -40,10 +39,7 @@ export function OpenOverlay(): ReactElement | null {
   }
   if (attempt.stage === 'failed') {
     const { outcome } = attempt;
-    const { warning, ...text } = getOpenFailureText(
-      outcome,
-      client.getServerTimeMs()
-    );
+    const text = getOpenFailureText(outcome, client.getServerTimeMs());
     return (
       <ResultOverlay
         key={gateId}
@@ -52,9 +48,7 @@ export function OpenOverlay(): ReactElement | null {
         status="failure"
         icon={outcome.reason.startsWith('biometric_') ? ScanFace : undefined}
         actions={listFailureActions(gateId, outcome.reason)}
-      >
-        {warning !== null && <OutcomeWarning message={warning} />}
-      </ResultOverlay>
+      />
     );
   }
   return (
