@@ -1,6 +1,6 @@
 // A wall-clock value is a timestamp whose UTC fields are the local date and
 // time in some zone. It formats and compares without the phone's own zone.
-import { TZDateMini } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { DAY_MS, MINUTE_MS } from '@gatepost/protocol';
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
@@ -72,5 +72,5 @@ export function convertFromWallClock(
 
 /** Returns a date from which date-fns reads the fields of `wallClockMs`. */
 export function createWallClockDate(wallClockMs: number): Date {
-  return new TZDateMini(wallClockMs, '+00:00');
+  return new UTCDateMini(wallClockMs);
 }
