@@ -98,6 +98,16 @@ test('a hidden open returns when the report that hid it is matched', async () =>
   expect(await fetchIds()).toEqual([second.id, first.id]);
 });
 
+test('a later pulse that reuses a requestId is its own event, once', async () => {
+  const entry = createEntry(createEvent(DAY_MS));
+  const laterEntry = { ...entry, occurredAtMs: timeMs };
+  await storeEntries([entry]);
+  await storeEntries([laterEntry]);
+  await storeEntries([entry, laterEntry]);
+
+  expect(await fetchIds()).toEqual([expect.any(String), entry.id]);
+});
+
 test('repeated denials and gaps show their highest count', async () => {
   const denial = createEvent(0, { result: 'denied', reason: 'revoked' });
   const gap = {

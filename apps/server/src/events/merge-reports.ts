@@ -1,5 +1,12 @@
+import { hash } from 'node:crypto';
 import type { EventReportRow } from '@gatepost/db';
-import { SECOND_MS, type OpenResult } from '@gatepost/protocol';
+import {
+  formatUuid,
+  REQUEST_ID_REUSE_MS,
+  SECOND_MS,
+  UUID_BYTES,
+  type OpenResult,
+} from '@gatepost/protocol';
 
 /** Unmatched reports from the two sources this close are taken for one attempt. */
 export const PAIRING_WINDOW_MS = 5 * SECOND_MS;
@@ -26,6 +33,24 @@ type Attempt = [best: MergedReport, ...others: MergedReport[]];
 export function getReportKey(report: EventReport): string {
   const { gateId, userId, id, source, result, count } = report;
   return [gateId, userId, id, source, result, count].join();
+}
+
+/**
+ * A controller pulses again for a `requestId` that it no longer stores. That
+ * pulse gets its own id, or a modified app could hide it as a duplicate.
+ */
+function separateReusedId(
+  report: EventReport,
+  stored: EventReport | undefined
+): EventReport {
+  const timeMs = report.occurredAt.getTime();
+  const isAnotherPulse =
+    stored?.source === 'controller' &&
+    stored.result === 'opened' &&
+    Math.abs(timeMs - stored.occurredAt.getTime()) > REQUEST_ID_REUSE_MS;
+  if (!isAnotherPulse) return report;
+  const digest = hash('sha256', `${report.id} ${timeMs}`, 'buffer');
+  return { ...report, id: formatUuid(digest.subarray(0, UUID_BYTES)) };
 }
 
 function comparePrecedence(a: EventReport, b: EventReport): number {
@@ -130,12 +155,14 @@ export function mergeReports(
   const reportByKey = new Map(
     storedReports.map((report) => [getReportKey(report), { ...report }])
   );
-  const newReports = incomingReports.filter((report) => {
+  const newReports = incomingReports.flatMap((incoming) => {
+    const stored = reportByKey.get(getReportKey(incoming));
+    const report = separateReusedId(incoming, stored);
     const key = getReportKey(report);
-    if (reportByKey.has(key)) return false;
+    if (reportByKey.has(key)) return [];
     const hidden = { visibleFrom: 0, visibleUntil: 0, pairedId: null };
     reportByKey.set(key, { ...report, ...hidden });
-    return true;
+    return report;
   });
 
   const reportsByUser = Map.groupBy(reportByKey.values(), (row) => row.userId);

@@ -4,6 +4,7 @@ import { GAP_USER_ID, type EventReport } from './merge-reports.ts';
 import { limitToPresent, lockGates, storeReports } from './store-reports.ts';
 
 const MAX_STORED_COUNT = 2 ** 31 - 1;
+const MAX_STORED_TIME_MS = Date.UTC(2099, 11, 31);
 
 function convertLogEntry(
   clock: Clock,
@@ -11,15 +12,20 @@ function convertLogEntry(
   entry: LogEntry
 ): EventReport {
   const attempt = entry.type === 'attempt' ? entry : undefined;
+  const result = attempt?.result ?? 'opened';
   return {
     gateId,
     userId: attempt?.userId ?? GAP_USER_ID,
     id: entry.type === 'attempt' ? entry.requestId : entry.gapId,
     source: 'controller',
-    result: attempt?.result ?? 'opened',
+    result,
     // One controller's faulty value must not fail a transaction that others share.
     count: Math.min(Math.max(entry.count, 1), MAX_STORED_COUNT),
-    occurredAt: limitToPresent(clock, entry.occurredAtMs),
+    // A pulse keeps its signed time, by which a repeated report is recognised.
+    occurredAt:
+      result === 'opened'
+        ? new Date(Math.min(entry.occurredAtMs, MAX_STORED_TIME_MS))
+        : limitToPresent(clock, entry.occurredAtMs),
     shareId: attempt?.shareId ?? null,
     method: attempt?.method ?? null,
     userVerified: attempt?.userVerified ?? false,
