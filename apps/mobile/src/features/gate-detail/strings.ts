@@ -3,6 +3,7 @@ export const gateDetailStrings = {
     nearby: 'Opens over Bluetooth',
     online: 'Opens over the internet',
     unreachable: 'Move closer to use Bluetooth',
+    withoutBluetooth: "Can't be reached without Bluetooth",
   },
   firmware: 'Firmware',
   lastSeen: 'Last seen',

@@ -69,7 +69,8 @@ export const sharesStrings = {
     description:
       'Applies to guests, not family or staff. A phone without face recognition uses its fingerprint.',
     saving: 'Saving…',
-    delivered: 'The gate has this setting.',
+    deliveredOn: 'Turned on at the gate.',
+    deliveredOff: 'Turned off at the gate.',
     undelivered:
       "The gate hasn't received this change yet. It will when it reconnects, or when you open Gatepost beside it.",
     saveFailed: "The setting wasn't changed",

@@ -21,6 +21,7 @@ import {
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
 import { formatZoneName, isOffsetDifferent } from '../../../time/gate-time.ts';
 import {
   createActivityListItems,
@@ -40,7 +41,9 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
   const { timeZone } = gate;
   const formatTime = useFormatGateTime(timeZone);
   const currentTimeMs = useClient().getServerTimeMs();
-  const currentDayIndex = getDayIndex(currentTimeMs, timeZone);
+  const currentDayIndex = useTimedClientState((_state, timeMs) =>
+    getDayIndex(timeMs, timeZone)
+  );
   const [filter, setFilter] = useState<ActivityFilter>({});
   const { query, refreshPages } = useActivityPages(gate.id, filter);
   const pages = query.data?.pages;

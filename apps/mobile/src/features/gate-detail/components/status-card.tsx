@@ -13,6 +13,7 @@ import { GateNotices } from '../../../components/gate-notices.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
 import { LinkBadge } from '../../../components/link-badge.tsx';
+import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
 import { formatRelativeTime } from '../../../time/format-relative-time.ts';
@@ -20,6 +21,9 @@ import { formatRelativeTime } from '../../../time/format-relative-time.ts';
 export function StatusCard({ gate }: GateProps): ReactElement {
   const { t } = useTranslation(['gateDetail', 'common']);
   const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
+  const canScan = useBluetoothNotice() === null;
+  const descriptionKey =
+    linkStatus === 'unreachable' && !canScan ? 'withoutBluetooth' : linkStatus;
   return (
     <Card>
       <CardHeader
@@ -27,7 +31,7 @@ export function StatusCard({ gate }: GateProps): ReactElement {
         tone="neutral"
         title={t(`common:gateTypes.${gate.type}`)}
         badge={<LinkBadge status={linkStatus} />}
-        description={t(`linkStatus.${linkStatus}`)}
+        description={t(`linkStatus.${descriptionKey}`)}
       />
       {gate.role === 'owner' && <ControllerFacts gate={gate} />}
       <GateNotices gate={gate} />

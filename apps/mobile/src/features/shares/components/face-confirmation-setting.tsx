@@ -9,6 +9,7 @@ import {
 } from '@gatepost/ui';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Minus from 'lucide-react-native/icons/minus';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,8 @@ import { getApiErrorMessage } from '../../../messages/api-error-message.ts';
 
 const STATUS_ICONS = {
   saving: { icon: Hourglass },
-  delivered: { icon: Check },
+  deliveredOn: { icon: Check },
+  deliveredOff: { icon: Minus },
   undelivered: { icon: Hourglass, color: 'warning' },
 } as const satisfies Record<string, Omit<IconLabelProps, 'label'>>;
 
@@ -30,8 +32,9 @@ export function FaceConfirmationSetting({ gate }: GateProps): ReactElement {
     ? mutation.variables.body.guestBiometric
     : undefined;
   const isEnabled = pendingValue ?? gate.guestBiometric;
+  const deliveredStatus = isEnabled ? 'deliveredOn' : 'deliveredOff';
   const deliveryStatus = gate.isGuestBiometricDelivered
-    ? 'delivered'
+    ? deliveredStatus
     : 'undelivered';
   const status = mutation.isPending ? 'saving' : deliveryStatus;
 

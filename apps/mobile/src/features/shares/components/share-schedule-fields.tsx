@@ -23,6 +23,7 @@ import {
 import type { ShareFieldProps } from '../hooks/use-share-form.ts';
 
 const MONDAY_TO_FRIDAY = 0b001_1111;
+const WEEKEND_DAY_COUNT = 2;
 const DEFAULT_DAY_START = 8 * 60;
 const DEFAULT_DAY_END = 18 * 60;
 /** A time picker needs a date; only the time of its result is used. */
@@ -32,6 +33,17 @@ export function ShareWeekdaysField({ control }: ShareFieldProps): ReactElement {
   const { t } = useTranslation(['shares', 'common']);
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   const weekdays = field.value ?? null;
+  const dayChips =
+    weekdays !== null &&
+    WEEKDAY_KEYS.map((key, bitIndex) => (
+      <Chip
+        key={key}
+        isCompact
+        label={t(`common:time.weekdays.${key}`)}
+        isSelected={(weekdays & (1 << bitIndex)) !== 0}
+        onPress={() => field.onChange(weekdays ^ (1 << bitIndex))}
+      />
+    ));
   return (
     <ListGroup>
       <SwitchRow
@@ -41,22 +53,17 @@ export function ShareWeekdaysField({ control }: ShareFieldProps): ReactElement {
           field.onChange(isLimited ? MONDAY_TO_FRIDAY : null)
         }
       />
-      {weekdays !== null && (
+      {dayChips && (
         <View style={styles.fields}>
           <FormField
             label={t('form.days')}
             error={getFieldErrorMessage(fieldState.error)}
           >
             <ChipGroup label={t('form.days')} isCompact>
-              {WEEKDAY_KEYS.map((key, bitIndex) => (
-                <Chip
-                  key={key}
-                  isCompact
-                  label={t(`common:time.weekdays.${key}`)}
-                  isSelected={(weekdays & (1 << bitIndex)) !== 0}
-                  onPress={() => field.onChange(weekdays ^ (1 << bitIndex))}
-                />
-              ))}
+              {dayChips.slice(0, -WEEKEND_DAY_COUNT)}
+              <View style={styles.weekend}>
+                {dayChips.slice(-WEEKEND_DAY_COUNT)}
+              </View>
             </ChipGroup>
           </FormField>
         </View>
@@ -152,6 +159,8 @@ export function ShareHoursField({ control }: ShareFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING[3], padding: SPACING[4] },
+  // On a narrow screen, Saturday and Sunday wrap together.
+  weekend: { flexDirection: 'row', gap: 2 },
   timeFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING[3] },
   timeField: { flexGrow: 1, flexShrink: 1 },
 });
