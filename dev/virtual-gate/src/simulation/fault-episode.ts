@@ -1,20 +1,21 @@
 import type { OpenOutcome } from '@gatepost/client';
-import { POWER_CUT_OUTCOMES } from '@gatepost/dev-controller/hardware/simulated-storage';
 import { createSimulatedRadio } from '@gatepost/dev-environment/radio/simulated-radio';
 import { createSeededRandom } from '@gatepost/dev-environment/seeded-random';
 import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
-import { DAY_MS, SECOND_MS, type Role } from '@gatepost/protocol';
+import { DAY_MS, MINUTE_MS, SECOND_MS, type Role } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import {
   createVirtualGate,
   type VirtualGate,
   type VirtualUser,
 } from '../create-virtual-gate.ts';
+import { createInvariantMonitor } from './invariant-monitor.ts';
 import {
-  createInvariantMonitor,
-  MAX_CLOCK_SKEW_MS,
-} from './invariant-monitor.ts';
-import { runOwnerVisit, setConnectionFailureRate } from './visits.ts';
+  injectControllerFaults,
+  injectPhoneFaults,
+  selectSiteProfile,
+} from './random-faults.ts';
+import { runOnlineVisit } from './visits.ts';
 
 export interface EpisodeResult {
   outcomes: OpenOutcome[];
@@ -25,62 +26,8 @@ export interface EpisodeResult {
 /** Four days before daylight saving starts at the gate. */
 const START_TIME_MS = Date.parse('2027-03-24T09:00:00Z');
 const STAFF_SCHEDULE = { weekdays: null, dayStart: 8 * 60, dayEnd: 18 * 60 };
-
-function disturbController({ clock, controller, random }: VirtualGate): void {
-  controller.injectStorageFault = null;
-  controller.restorePower();
-  if (random.getBoolean(0.05))
-    controller.network.setAvailable(random.getBoolean(0.4));
-  if (random.getBoolean(0.02))
-    controller.rtc.setSkew(
-      random.getInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS)
-    );
-  controller.injectStorageFault = () =>
-    random.getBoolean(0.01)
-      ? random.pickItem([...POWER_CUT_OUTCOMES, 'io_error'] as const)
-      : null;
-  if (!random.getBoolean(0.05)) return;
-
-  clock.setTimer(
-    () => {
-      controller.injectStorageFault = null;
-      controller.cutPower(random.pickItem(POWER_CUT_OUTCOMES));
-      if (random.getBoolean(0.2)) controller.rtc.loseTime();
-      controller.restorePower();
-    },
-    random.getInteger(0, 2 * SECOND_MS)
-  );
-}
-
-async function preparePhone(
-  { clock, random }: VirtualGate,
-  user: VirtualUser
-): Promise<void> {
-  const { account, phone, phoneClock } = user;
-  if (random.getBoolean(0.02))
-    phoneClock.skewMs = random.getInteger(
-      -MAX_CLOCK_SKEW_MS,
-      MAX_CLOCK_SKEW_MS
-    );
-  if (random.getBoolean(0.05)) await clock.runUntilSettled(phone.restartApp());
-  setConnectionFailureRate(user, random, 0.2);
-  phone.central.conditions.maxMtu = random.getBoolean(0.1)
-    ? random.getInteger(23, 517)
-    : 185;
-  phone.central.conditions.transformValue = (_operation, value) => {
-    const corruptIndex = random.getBoolean(0.005)
-      ? random.getInteger(0, value.length)
-      : -1;
-    return value.map((byte, index) => (index === corruptIndex ? ~byte : byte));
-  };
-  phone.central.setRssi(random.getBoolean(0.9) ? -60 : null);
-  phone.changeSettings({
-    // A revoked user stays offline in order to keep the grant.
-    isAirplaneMode: account.isRevoked || random.getBoolean(0.7),
-    // An open in the background is a voice open.
-    isAppInForeground: random.getBoolean(0.8),
-  });
-}
+const POLICY_ROUTES = ['server', 'owner', 'member'] as const;
+type PolicyRoute = (typeof POLICY_ROUTES)[number];
 
 /** Runs at least `tapCount` taps by five users on one gate, under random faults. */
 export async function runFaultEpisode(
@@ -89,6 +36,7 @@ export async function runFaultEpisode(
 ): Promise<EpisodeResult> {
   const clock = createVirtualClock(START_TIME_MS);
   const random = createSeededRandom(seed);
+  const site = selectSiteProfile(seed);
   const radio = createSimulatedRadio({
     clock,
     advertisingIntervalMs: 500,
@@ -121,27 +69,35 @@ export async function runFaultEpisode(
   }
 
   async function runTaps(visitors: VirtualUser[]): Promise<void> {
-    for (const user of visitors) await preparePhone(gate, user);
+    for (const user of visitors) await injectPhoneFaults(gate, user, site);
     await clock.advanceTime(random.getInteger(0, SECOND_MS));
-    disturbController(gate);
+    injectControllerFaults(gate, site);
     const results = await clock.runUntilSettled(
       Promise.all(visitors.map((user) => monitor.tapOpen(user)))
     );
     outcomes.push(...results);
     await clock.advanceTime(random.getInteger(0, 2 * SECOND_MS));
-    const retryingUsers = visitors.filter(
-      (_user, index) =>
-        results[index]?.status === 'failed' && random.getBoolean(0.3)
-    );
+    const retryingUsers = visitors.filter((_user, index) => {
+      const result = results[index];
+      return (
+        result?.status === 'failed' &&
+        random.getBoolean(result.mayHaveOpened ? 0.7 : 0.3)
+      );
+    });
     if (retryingUsers.length > 0) await runTaps(retryingUsers);
     for (const { phone } of visitors)
       phone.changeSettings({ isAirplaneMode: true, isAppInForeground: false });
   }
 
-  async function synchronizeThroughOwner(): Promise<void> {
+  /** Connects the controller to the server by one route, without faults. */
+  async function synchronizeController(route: PolicyRoute): Promise<void> {
     isNetworkFaulty = false;
-    gate.controller.network.setAvailable(false);
-    await runOwnerVisit(gate, owner);
+    gate.controller.network.setAvailable(route === 'server');
+    await runOnlineVisit(gate, route === 'owner' ? owner : familyMember);
+    if (route === 'member') {
+      await clock.runUntilSettled(monitor.tapOpen(familyMember));
+    }
+    await clock.advanceTime(MINUTE_MS);
     for (const { account } of users)
       if (account.isRevoked) monitor.expectRevocation(account);
     isNetworkFaulty = true;
@@ -149,7 +105,7 @@ export async function runFaultEpisode(
 
   const owner = await addUser('owner');
   const guests = [await addUser('guest'), await addUser('guest')];
-  await addUser('family');
+  const familyMember = await addUser('family');
   await addUser('staff');
   isNetworkFaulty = true;
 
@@ -161,17 +117,21 @@ export async function runFaultEpisode(
       ),
     ]);
     if (random.getBoolean(0.01)) {
-      random.pickItem(guests).account.isRevoked = true;
+      const guest = random.pickItem(guests);
+      guest.account.isRevoked = true;
       gate.endpoint.pushPolicy();
+      if (random.getBoolean(0.8))
+        await synchronizeController(random.pickItem(POLICY_ROUTES));
+      await runTaps([guest]);
     }
-    if (random.getBoolean(0.02)) await synchronizeThroughOwner();
+    if (random.getBoolean(0.02)) await synchronizeController('owner');
     const isLongPause = random.getBoolean(0.04);
     if (isLongPause) gate.controller.cutPower();
     await clock.advanceTime(
       random.getInteger(0, isLongPause ? 5 * DAY_MS : 20 * SECOND_MS)
     );
   }
-  await synchronizeThroughOwner();
+  await synchronizeController('owner');
   monitor.checkActivity();
 
   return {

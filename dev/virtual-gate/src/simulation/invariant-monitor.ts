@@ -1,5 +1,9 @@
 import type { OpenOutcome } from '@gatepost/client';
-import { MINUTE_MS, PULSE_COALESCING_MS } from '@gatepost/protocol';
+import {
+  MINUTE_MS,
+  PULSE_COALESCING_MS,
+  REQUEST_ID_REUSE_MS,
+} from '@gatepost/protocol';
 import type { VirtualGate, VirtualUser } from '../create-virtual-gate.ts';
 import { TIME_ZONE, type Account } from '../gate-model.ts';
 
@@ -18,9 +22,12 @@ interface Tap {
   account: Account;
   requestId?: string;
   pulseCount: number;
+  /** It repeats a tap that caused a pulse but was reported as failed. */
+  isRetryOfPulse: boolean;
+  phoneSkewMs: number;
 }
 
-/** The simulation keeps every clock within this distance of the true time. */
+/** Every clock stays this close to the true time, unless its user sets it. */
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 /** The owner's phone can pass its skew, and a stale offset, to the controller. */
 const TIME_TOLERANCE_MS = 2 * MAX_CLOCK_SKEW_MS + MINUTE_MS;
@@ -70,6 +77,11 @@ export function createInvariantMonitor({
   const enforcedRevocations = new Set<Account>();
   const accountByPulseId = new Map<string, Account>();
   const firstTapMsById = new Map<string | undefined, number>();
+  const unreportedPulses = new Map<
+    Account,
+    { endedAtMs: number; phoneSkewMs: number }
+  >();
+  let previousPulseAtMs = -Infinity;
 
   function checkCondition(condition: boolean, violation: string): void {
     if (!condition)
@@ -78,7 +90,17 @@ export function createInvariantMonitor({
       );
   }
 
+  // A simulated restart takes no time; a real one outlasts the coalescing period.
+  controller.subscribeToChanges(() => {
+    if (!controller.getSnapshot().isPowered) previousPulseAtMs = -Infinity;
+  });
+
   controller.subscribeToPulses(({ requestId, startedAtMs }) => {
+    checkCondition(
+      startedAtMs - previousPulseAtMs >= PULSE_COALESCING_MS,
+      '1: a pulse followed another within the coalescing period'
+    );
+    previousPulseAtMs = startedAtMs;
     const tap = [...activeTaps].find(
       (candidate) => candidate.requestId === requestId
     );
@@ -92,6 +114,7 @@ export function createInvariantMonitor({
       ++tap.pulseCount === 1 && !accountByPulseId.has(requestId),
       '1: a request caused a second pulse'
     );
+    checkCondition(!tap.isRetryOfPulse, '1: a retry caused a second pulse');
     checkCondition(
       !account.isRevoked ||
         (!enforcedRevocations.has(account) &&
@@ -102,7 +125,7 @@ export function createInvariantMonitor({
   });
 
   function checkOutcome(
-    { account, requestId, pulseCount }: Tap,
+    { account, requestId, pulseCount, phoneSkewMs }: Tap,
     outcome: OpenOutcome
   ): void {
     const timeClass = classifyTime(account, clock.getTimeMs());
@@ -127,7 +150,9 @@ export function createInvariantMonitor({
     );
     if (!isFailure) return;
     checkCondition(
-      outcome.reason !== 'outside_window' || timeClass !== 'inside',
+      outcome.reason !== 'outside_window' ||
+        timeClass !== 'inside' ||
+        Math.abs(phoneSkewMs) > MAX_CLOCK_SKEW_MS,
       '6: an open was refused inside its window'
     );
     checkCondition(
@@ -139,8 +164,14 @@ export function createInvariantMonitor({
   return {
     violations,
     expectRevocation: (account) => void enforcedRevocations.add(account),
-    async tapOpen({ account, phone: { client } }) {
-      const tap: Tap = { account, pulseCount: 0 };
+    async tapOpen({ account, phone: { client }, phoneClock }) {
+      const phoneSkewMs = phoneClock.skewMs;
+      const unreportedPulse = unreportedPulses.get(account);
+      // The reuse period runs on the phone's wall clock, to survive a restart.
+      const isRetryOfPulse =
+        unreportedPulse?.phoneSkewMs === phoneSkewMs &&
+        clock.getTimeMs() - unreportedPulse.endedAtMs < REQUEST_ID_REUSE_MS;
+      const tap: Tap = { account, pulseCount: 0, isRetryOfPulse, phoneSkewMs };
       const unsubscribeFromState = client.store.subscribe((state) => {
         tap.requestId = findStoredRequestId(state, gateId) ?? tap.requestId;
         if (tap.requestId && !firstTapMsById.has(tap.requestId))
@@ -151,6 +182,14 @@ export function createInvariantMonitor({
       activeTaps.delete(tap);
       unsubscribeFromState();
       checkOutcome(tap, outcome);
+      if (outcome.status === 'opened' || !isRetryOfPulse)
+        unreportedPulses.delete(account);
+      if (outcome.status !== 'opened' && tap.pulseCount > 0) {
+        unreportedPulses.set(account, {
+          endedAtMs: clock.getTimeMs(),
+          phoneSkewMs,
+        });
+      }
       return outcome;
     },
     checkActivity() {

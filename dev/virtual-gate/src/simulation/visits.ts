@@ -32,8 +32,8 @@ export function setConnectionFailureRate(
   };
 }
 
-/** The owner stands at the gate with the app open and online, without faults or a tap. */
-export async function runOwnerVisit(
+/** The user stands at the gate with the app open and online, without faults or a tap. */
+export async function runOnlineVisit(
   { clock, controller }: VirtualGate,
   { phone }: VirtualUser
 ): Promise<void> {
