@@ -46,7 +46,7 @@ export interface Journal {
 }
 
 /** Long enough for a phone to read its result before the fsync starts. */
-export const FLUSH_DELAY_MS = 200;
+const FLUSH_DELAY_MS = 200;
 // Compaction rewrites the whole file, so it waits for a period without changes.
 export const COMPACTION_IDLE_MS = 10 * SECOND_MS;
 const MIN_OBSOLETE_RECORD_COUNT = 1000;

@@ -4,7 +4,7 @@ import { crc32 } from 'node:zlib';
 import type { FileStorage } from '../ports/file-storage.ts';
 
 /** Raise it with any change to a record, and migrate in `readRecords`. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const CHECKSUM_LENGTH = 8;
 

@@ -93,7 +93,8 @@ async function exportDevice(
   let isConnected = true;
 
   function disconnectDevice(): void {
-    if (!isConnected) throw createDbusError('org.bluez.Error.NotConnected');
+    // bluetoothd reports success here, though Device(5) lists NotConnected.
+    if (!isConnected) return;
     isConnected = false;
     bus.emitPropertiesChanged(path, 'org.bluez.Device1', { Connected: false });
   }

@@ -179,11 +179,16 @@ export function createBluezPeripheral({
 
     closeConnection(devicePath) {
       connections.set(devicePath, 'closing');
-      getInterface(devicePath, 'Device1')
+      void getInterface(devicePath, 'Device1')
         .callMethod('Disconnect')
         .catch((error: unknown) => {
           logger.warn({ cause: String(error) }, 'BlueZ disconnection failed');
-          removeConnection(devicePath);
+        })
+        .then(() => {
+          // A device that was already disconnected causes no signal.
+          if (connections.get(devicePath) === 'closing') {
+            removeConnection(devicePath);
+          }
         });
     },
 

@@ -33,7 +33,7 @@ export function createLinuxAdapters(
     openServerSocket: createWebSocketOpener(logger),
     relay: createLedRelay(configuration.RELAY_DIRECTORY, logger),
     display: createLineDisplay(configuration.DISPLAY_DIRECTORY, logger),
-    resetButton: createInputButton(configuration.BUTTON_DEVICE, clock),
+    resetButton: createInputButton(configuration.BUTTON_DEVICE, clock, logger),
     rtc: createHardwareClock({
       rtcDirectory: configuration.RTC_DIRECTORY,
       rtcDevicePath: configuration.RTC_DEVICE,

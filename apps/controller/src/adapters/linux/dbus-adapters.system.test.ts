@@ -137,6 +137,24 @@ describe('BlueZ peripheral', () => {
     expect(device.isConnected()).toBe(false);
   });
 
+  test('closes a connection whose last access followed its disconnection', async () => {
+    await startPeripheral();
+    const device = await connectDevice();
+    const [connectionId] = await waitUntil(
+      () => handlers.handleConnect.mock.lastCall
+    );
+    device.disconnectDevice();
+    await waitUntil(() => handlers.handleDisconnect.mock.lastCall);
+    handlers.handleDisconnect.mockClear();
+    await device.readValue(CHARACTERISTIC_UUIDS.challenge);
+
+    peripheral.closeConnection(connectionId);
+
+    expect(
+      await waitUntil(() => handlers.handleDisconnect.mock.lastCall)
+    ).toEqual([connectionId]);
+  });
+
   test('registers again after bluetoothd restarts', async () => {
     await startPeripheral();
     await connectDevice();

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createFakeDeviceFiles } from '@gatepost/dev-controller/linux/fake-device-files';
@@ -56,7 +56,8 @@ test('the button reports a long press once, and no short press', async () => {
   const listener = jest.fn();
   const unsubscribe = createInputButton(
     files.variables.BUTTON_DEVICE,
-    clock
+    clock,
+    logger
   ).subscribeToLongPress(listener);
 
   for (const [durationMs, expectedCount] of [
@@ -71,6 +72,35 @@ test('the button reports a long press once, and no short press', async () => {
   }
   unsubscribe();
 });
+
+test.each([
+  ['missing', () => {}],
+  ['unreadable', mkdirSync],
+])(
+  'a button device that is %s is logged once, and works when it returns',
+  async (_name, createFaultyDevice) => {
+    const { BUTTON_DEVICE } = files.variables;
+    const backupPath = `${BUTTON_DEVICE}.backup`;
+    const error = jest.fn();
+    const listener = jest.fn();
+    renameSync(BUTTON_DEVICE, backupPath);
+    createFaultyDevice(BUTTON_DEVICE);
+
+    const unsubscribe = createInputButton(BUTTON_DEVICE, clock, {
+      ...logger,
+      error,
+    }).subscribeToLongPress(listener);
+    await clock.advanceTime(LONG_PRESS_MS);
+    rmSync(BUTTON_DEVICE, { recursive: true, force: true });
+    renameSync(backupPath, BUTTON_DEVICE);
+    files.setButtonPressed(true);
+    await clock.advanceTime(2 * LONG_PRESS_MS);
+    unsubscribe();
+
+    expect(error).toHaveBeenCalledTimes(1);
+    expect(listener).toHaveBeenCalledTimes(1);
+  }
+);
 
 describe('RTC', () => {
   function createRtc() {

@@ -1,6 +1,7 @@
 import { closeSync, constants, openSync, readSync } from 'node:fs';
-import type { Clock } from '@gatepost/protocol';
+import { createTimer, type Clock } from '@gatepost/protocol';
 import type { ResetButton } from '../../ports/hardware.ts';
+import type { Logger } from '../../ports/logger.ts';
 
 export const LONG_PRESS_MS = 5000;
 const POLL_INTERVAL_MS = 100;
@@ -29,34 +30,57 @@ function* readKeyValues(descriptor: number): Generator<number> {
 /** Reads a `gpio-keys` input device that has a single key. */
 export function createInputButton(
   devicePath: string,
-  clock: Clock
+  clock: Clock,
+  logger: Logger
 ): ResetButton {
   return {
     subscribeToLongPress(listener) {
-      // A blocking read would occupy a libuv thread and prevent process exit.
-      const descriptor = openSync(
-        devicePath,
-        constants.O_RDONLY | constants.O_NONBLOCK
-      );
+      const pollTimer = createTimer(clock, pollDevice);
+      let descriptor: number | null = null;
       let pressedAtMs: number | null = null;
-      let cancelTimer = clock.setTimer(pollDevice, POLL_INTERVAL_MS);
+      let isFailureLogged = false;
+
+      function closeDevice(): void {
+        if (descriptor !== null) closeSync(descriptor);
+        descriptor = null;
+        pressedAtMs = null;
+      }
+
+      function readDevice(nowMs: number): void {
+        try {
+          // A blocking read would occupy a libuv thread and prevent process exit.
+          descriptor ??= openSync(
+            devicePath,
+            constants.O_RDONLY | constants.O_NONBLOCK
+          );
+          for (const keyValue of readKeyValues(descriptor)) {
+            if (keyValue === KEY_PRESSED) pressedAtMs = nowMs;
+            if (keyValue === KEY_RELEASED) pressedAtMs = null;
+          }
+          isFailureLogged = false;
+        } catch (error) {
+          // Only a reset needs the button, so its failure must not stop opens.
+          if (!isFailureLogged)
+            logger.error({ err: error }, 'button read failed');
+          isFailureLogged = true;
+          closeDevice();
+        }
+      }
 
       function pollDevice(): void {
-        cancelTimer = clock.setTimer(pollDevice, POLL_INTERVAL_MS);
+        pollTimer.startTimer(POLL_INTERVAL_MS);
         const nowMs = clock.getMonotonicMs();
-        for (const keyValue of readKeyValues(descriptor)) {
-          if (keyValue === KEY_PRESSED) pressedAtMs = nowMs;
-          if (keyValue === KEY_RELEASED) pressedAtMs = null;
-        }
+        readDevice(nowMs);
         if (pressedAtMs !== null && nowMs - pressedAtMs >= LONG_PRESS_MS) {
           pressedAtMs = null;
           listener();
         }
       }
 
+      pollDevice();
       return () => {
-        cancelTimer();
-        closeSync(descriptor);
+        pollTimer.cancelTimer();
+        closeDevice();
       };
     },
   };
