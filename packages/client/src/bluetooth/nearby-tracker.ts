@@ -63,7 +63,11 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
         isClaimed,
         signalLevel,
       }))
-      .sort((a, b) => b.signalLevel - a.signalLevel);
+      .sort(
+        (a, b) =>
+          Number(a.isClaimed) - Number(b.isClaimed) ||
+          b.signalLevel - a.signalLevel
+      );
   }
 
   function publishSightings(): void {

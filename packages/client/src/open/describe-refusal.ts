@@ -9,8 +9,8 @@ const FAILURE_BY_REFUSAL: Partial<Record<RefusalReason, PlainFailureReason>> = {
   clock_unset: 'controller_clock_unset',
   invalid_grant: 'grant_rejected',
   invalid_signature: 'grant_rejected',
-  wrong_gate: 'grant_rejected',
-  not_claimed: 'grant_rejected',
+  wrong_gate: 'controller_reset',
+  not_claimed: 'controller_reset',
   deadline_exceeded: 'controller_not_responding',
   outcome_unknown: 'outcome_unknown',
 };

@@ -19,7 +19,8 @@ export type AccessDenial =
 export type PlainFailureReason =
   // Access
   | 'grant_expired' // Offline access has ended; going online renews it.
-  | 'grant_rejected' // The controller was reset or does not trust the grant.
+  | 'grant_rejected' // The controller does not trust the grant.
+  | 'controller_reset' // It is unclaimed, or claimed for another gate.
   | 'controller_clock_unset'
   | 'controller_clock_wrong' // It refused by time what the phone's clock allows.
   | `biometric_${BiometricFailure}`

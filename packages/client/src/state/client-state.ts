@@ -59,7 +59,7 @@ export interface ClientState {
   /** Android 11 and older cannot scan while the location switch is off. */
   isLocationOff: boolean;
   nearbyGateIds: readonly string[];
-  /** Strongest first. Empty unless `startDiscovery` is running. */
+  /** Unclaimed first, then by signal. Empty unless `startDiscovery` is running. */
   discoveredControllers: readonly DiscoveredController[];
   /** An attempt that ends in the foreground stays until it is dismissed. */
   openAttempts: ByGateId<OpenAttempt>;

@@ -170,7 +170,7 @@ test("a claim by the same owner after a reset keeps the gate and an offline memb
   const { member } = await addMember();
   member.changeSettings({ isAirplaneMode: true });
   controller.pressResetButton();
-  expect(await openGate(owner)).toMatchObject({ reason: 'grant_rejected' });
+  expect(await openGate(owner)).toMatchObject({ reason: 'controller_reset' });
 
   expect(await claimGate((await identifyController()).target)).toMatchObject({
     gate: { id: gate.id },

@@ -97,11 +97,11 @@ test('50 gates that advertise ten times a second cause no notification', async (
   expect(handleChange).not.toHaveBeenCalled();
 });
 
-test("discovery lists controllers by signal, without the user's own gates", async () => {
+test("discovery lists unclaimed controllers first, without the user's own gates", async () => {
   const { owner } = await system.installGate();
   const { controller: claimedController } = await system.installGate();
   const newController = await system.addController();
-  owner.central.setRssi(-88, claimedController.controllerId);
+  owner.central.setRssi(-88, newController.controllerId);
 
   const stopDiscovery = owner.client.startDiscovery();
   await system.clock.advanceTime(3000);
@@ -109,12 +109,12 @@ test("discovery lists controllers by signal, without the user's own gates", asyn
     {
       peripheralId: newController.controllerId,
       isClaimed: false,
-      signalLevel: 4,
+      signalLevel: 1,
     },
     {
       peripheralId: claimedController.controllerId,
       isClaimed: true,
-      signalLevel: 1,
+      signalLevel: 4,
     },
   ]);
 

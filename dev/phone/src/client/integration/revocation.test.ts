@@ -176,7 +176,7 @@ test("the owner's new phone resets a removed gate's controller, which another ac
   expect(owner.getState().removedGates).toEqual([]);
 
   const nextInstallation = await system.installGate({ controller });
-  expect(await openGate(member)).toMatchObject({ reason: 'grant_rejected' });
+  expect(await openGate(member)).toMatchObject({ reason: 'controller_reset' });
   expect(await nextInstallation.openGate(nextInstallation.owner)).toMatchObject(
     { status: 'opened' }
   );
