@@ -44,14 +44,6 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_until_deleted" CHECK (("users"."email" is null) = ("users"."deleted_at" is not null))
 );
 --> statement-breakpoint
-CREATE TABLE "open_rate_limits" (
-	"gate_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	"request_id" uuid NOT NULL,
-	"started_at_ms" bigint NOT NULL,
-	CONSTRAINT "open_rate_limits_gate_id_user_id_pk" PRIMARY KEY("gate_id","user_id")
-);
---> statement-breakpoint
 CREATE TABLE "server_instances" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"heartbeat_at" timestamp (3) with time zone NOT NULL

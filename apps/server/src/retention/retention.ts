@@ -5,7 +5,6 @@ import {
   gatePolicies,
   gates,
   grants,
-  openRateLimits,
   rateLimits,
   revocations,
   shares,
@@ -108,10 +107,6 @@ async function deleteExpiredRows(
   const timeMs = now.getTime();
   await deleteRows(signInCodes, lte(signInCodes.expiresAt, now));
   await deleteRows(rateLimits, lte(rateLimits.expiresAt, now));
-  await deleteRows(
-    openRateLimits,
-    lte(openRateLimits.startedAtMs, timeMs - HOUR_MS)
-  );
   await deleteRows(grants, lte(grants.notAfter, now));
   await deleteRows(revocations, lte(revocations.expiresAt, now));
   // An accepted share stays, because it labels its events in Activity.

@@ -135,13 +135,7 @@ export const eventHandlers: MemoryHandlers = {
     const now = getCurrentDate(store);
     checkDeadline(request.expiresAtMs, now.getTime());
     const device = { id: session.deviceId, userId: user.id, publicKey };
-    const state = {
-      ...stored,
-      device,
-      shares,
-      isOpened: false,
-      reservation: null,
-    };
+    const state = { ...stored, device, shares };
     const { command, denialReason: code } = authorizeOpen(
       state,
       request,
