@@ -6,12 +6,12 @@ import {
 } from '@gatepost/client';
 import { showToast } from '@gatepost/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../../components/discard-guard.tsx';
 import { useRuntime } from '../../../runtime/runtime-context.ts';
+import { AddedGateRedirect } from '../components/added-gate-redirect.tsx';
 import { ControllerStep } from '../components/controller-step.tsx';
 import { DetailsStep } from '../components/details-step.tsx';
 import { SetupCodeStep } from '../components/setup-code-step.tsx';
@@ -30,7 +30,7 @@ type Step =
       setupCode: string;
       details: GateDetails;
     }
-  | { name: 'finished'; gateId: string };
+  | { name: 'finished'; gate: Gate };
 
 export function AddGateScreen(): ReactElement {
   const { t } = useTranslation('addGate');
@@ -47,7 +47,7 @@ export function AddGateScreen(): ReactElement {
   function finishSetup(gate: Gate): void {
     adapters.haptics.playSuccess();
     showToast('success', t('added', { gateName: gate.name }));
-    setStep({ name: 'finished', gateId: gate.id });
+    setStep({ name: 'finished', gate });
   }
 
   function renderStep(): ReactElement {
@@ -110,7 +110,7 @@ export function AddGateScreen(): ReactElement {
           />
         );
       case 'finished':
-        return <Redirect href={`/gates/${step.gateId}`} />;
+        return <AddedGateRedirect gate={step.gate} />;
     }
   }
 

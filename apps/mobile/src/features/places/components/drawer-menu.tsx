@@ -69,7 +69,11 @@ export function DrawerMenu({
     <Animated.View
       role="navigation"
       aria-label={t('common:menu')}
-      style={[styles.menu, { paddingTop: insets.top }, visibilityStyle]}
+      style={[
+        styles.menu,
+        { paddingTop: insets.top, paddingStart: insets.left },
+        visibilityStyle,
+      ]}
     >
       <ScrollView
         contentContainerStyle={[
