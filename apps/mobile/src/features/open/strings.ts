@@ -24,8 +24,11 @@ const failures = {
   },
   grant_rejected: {
     title: "The gate doesn't recognise this phone",
-    message:
-      'Go online and try again. If the controller was reset, its owner must add it again.',
+    message: 'Go online and try again.',
+  },
+  controller_reset: {
+    title: 'The controller was reset',
+    message: 'Its owner must add it again.',
   },
   controller_clock_unset: {
     title: "The gate's clock isn't set",

@@ -53,6 +53,7 @@ export function useFailureActions(): (
       case 'share_ended':
       case 'access_revoked':
       case 'unknown_gate':
+      case 'controller_reset':
       case 'biometric_no_hardware':
         return [close, retry];
       default:
