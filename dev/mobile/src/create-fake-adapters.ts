@@ -16,6 +16,7 @@ import { createBluetoothAdapter } from '@gatepost/mobile/adapters/bluetooth/crea
 import { createAdapters } from '@gatepost/mobile/adapters/create-adapters';
 import type { Adapters } from '@gatepost/mobile/ports';
 import type { Clock } from '@gatepost/protocol';
+import { systemClock } from '@gatepost/protocol/system-clock';
 
 import { version as appVersion } from '../package.json';
 import { createFakeCamera } from './devices/fake-camera.tsx';
@@ -48,7 +49,9 @@ export function createFakeAdapters(options: FakeAdapterOptions): Adapters {
     appVersion,
     clock,
     bluetooth: createBluetoothAdapter(
-      createFakeBluetoothLibrary({ device, central, clock }),
+      // A clock shift fires no timer, so on `clock` it would exceed Android's
+      // scan duration limit before the adapter could restart the scan.
+      createFakeBluetoothLibrary({ device, central, clock: systemClock }),
       clock
     ),
     voiceModule: assistant.voiceModule,

@@ -72,7 +72,9 @@ async function runSimulator(): Promise<void> {
     exitWithMessage('The simulator is already running in another terminal.');
 
   console.log('Bundling the app. The first time takes about a minute.');
-  let bundleDirectory = await buildAppBundle();
+  let bundleDirectory = await buildAppBundle().catch((error: Error) =>
+    exitWithMessage(error.message)
+  );
   const simulator = await startWithDevData(() => bundleDirectory);
   stopOnSignal(simulator);
 
