@@ -4,11 +4,7 @@ import { createSeededRandom } from '@gatepost/dev-environment/seeded-random';
 import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
 import { DAY_MS, MINUTE_MS, SECOND_MS, type Role } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
-import {
-  createVirtualGate,
-  type VirtualGate,
-  type VirtualUser,
-} from '../create-virtual-gate.ts';
+import { createVirtualGate, type VirtualUser } from '../create-virtual-gate.ts';
 import { createInvariantMonitor } from './invariant-monitor.ts';
 import {
   injectControllerFaults,
