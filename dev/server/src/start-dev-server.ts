@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { createServer as createHttpServer } from 'node:http';
 import { KEY_BYTES, type Clock } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
-import { createSignInCode } from '@gatepost/server/auth/sign-in-codes';
+import { storeSignInCode } from '@gatepost/server/auth/sign-in-codes';
+import { generateCode } from '@gatepost/server/auth/tokens';
 import { readConfiguration } from '@gatepost/server/configuration';
 import { createServer } from '@gatepost/server/create-server';
 import { createLogger } from '@gatepost/server/logger';
@@ -98,7 +99,11 @@ export async function startDevServer({
       signingKey,
       context,
       inbox,
-      createSignInCode: (email) => createSignInCode(context, email),
+      async createSignInCode(email) {
+        const code = generateCode();
+        await storeSignInCode(context, { email, code });
+        return code;
+      },
       registerController: (registration) =>
         registerController(context.database, registration),
       stopServer,

@@ -8,12 +8,8 @@ import {
 } from '../limits/rate-limits.ts';
 import type { ServerContext } from '../server-context.ts';
 import { isRecipientRejection, type Mail } from './mailer.ts';
-import {
-  CODE_LIFETIME_MS,
-  createSignInCode,
-  deleteUntriedCode,
-} from './sign-in-codes.ts';
-import { hashWithServerKey } from './tokens.ts';
+import { CODE_LIFETIME_MS, storeSignInCode } from './sign-in-codes.ts';
+import { generateCode, hashWithServerKey } from './tokens.ts';
 
 function getRateLimits(
   { configuration }: ServerContext,
@@ -66,17 +62,17 @@ export async function requestSignInCode(
     });
   }
 
-  const code = await createSignInCode(context, email);
+  const code = generateCode();
   try {
     await context.mailer.sendMail(createCodeMail(email, code));
   } catch (err) {
     context.logger.error({ err }, 'sign-in code could not be sent');
     if (isRecipientRejection(err)) throw createApiError('email_undeliverable');
-    // Retries during an outage must not lock the user out afterwards. A code
-    // that someone has tried stays counted, or it would give free guesses.
-    if (await deleteUntriedCode(context, { email, code })) {
-      await refundRateLimits(context.database, limits);
-    }
+    // Retries during an outage must not lock the user out afterwards.
+    await refundRateLimits(context.database, limits);
     throw createApiError('mail_unavailable');
   }
+  // Stored last, so an unsent code neither replaces a delivered one nor gives
+  // guesses that no limit has counted.
+  await storeSignInCode(context, { email, code });
 }

@@ -2,10 +2,10 @@ import { timingSafeEqual } from 'node:crypto';
 import type { ApiErrorCode } from '@gatepost/api-schema';
 import { signInCodes, type Transaction } from '@gatepost/db';
 import { MINUTE_MS } from '@gatepost/protocol';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Configuration } from '../configuration.ts';
 import type { ServerContext } from '../server-context.ts';
-import { generateCode, hashWithServerKey } from './tokens.ts';
+import { hashWithServerKey } from './tokens.ts';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
@@ -25,14 +25,13 @@ function hashSignInCode(
   };
 }
 
-/** Stores a new code for `email`, which replaces any earlier one. */
-export async function createSignInCode(
+/** Replaces any earlier code of the same address. */
+export async function storeSignInCode(
   { clock, configuration, database }: ServerContext,
-  email: string
-): Promise<string> {
-  const code = generateCode();
+  signInCode: SignInCode
+): Promise<void> {
   const row = {
-    ...hashSignInCode(configuration, { email, code }),
+    ...hashSignInCode(configuration, signInCode),
     attemptCount: 0,
     expiresAt: new Date(clock.getTimeMs() + CODE_LIFETIME_MS),
   };
@@ -40,25 +39,6 @@ export async function createSignInCode(
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-  return code;
-}
-
-/** Returns false if the code has been tried or replaced. */
-export async function deleteUntriedCode(
-  { configuration, database }: ServerContext,
-  signInCode: SignInCode
-): Promise<boolean> {
-  const { emailHash, codeHash } = hashSignInCode(configuration, signInCode);
-  const { rowCount } = await database
-    .delete(signInCodes)
-    .where(
-      and(
-        eq(signInCodes.emailHash, emailHash),
-        eq(signInCodes.codeHash, codeHash),
-        eq(signInCodes.attemptCount, 0)
-      )
-    );
-  return rowCount === 1;
 }
 
 /**

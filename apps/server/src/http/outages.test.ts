@@ -109,3 +109,24 @@ test.each([
     });
   }
 );
+
+test('a code that was delivered stays valid when the next one cannot be sent', async () => {
+  const { user, device } = await signInAccount(server);
+  const input = { body: { email: user.email } };
+  await caller.sendRequest('requestSignInCode', input);
+  const code = await inbox.waitForCode(user.email);
+
+  smtpProxy.setMode('refuse');
+  await caller.tryRequest('requestSignInCode', input);
+  smtpProxy.setMode('forward');
+
+  const body = {
+    ...input.body,
+    code,
+    devicePublicKey: device.publicKey,
+    deviceName: 'Phone',
+  };
+  expect(await caller.tryRequest('verifySignInCode', { body })).toEqual({
+    status: 200,
+  });
+});
