@@ -1,10 +1,15 @@
 import type { PhoneEvent } from '@gatepost/api-schema';
 import { isAnyOf, shares, type ShareRow } from '@gatepost/db';
-import type { Clock } from '@gatepost/protocol';
+import { DAY_MS, type Clock } from '@gatepost/protocol';
 import { and, desc, eq } from 'drizzle-orm';
+import { createApiError } from '../http/errors.ts';
+import { consumeRateLimits } from '../limits/rate-limits.ts';
 import type { ServerContext } from '../server-context.ts';
 import type { EventReport } from './merge-reports.ts';
 import { limitToPresent, lockGates, storeReports } from './store-reports.ts';
+
+/** Above one open every 3 s. It bounds what one account can make the server store. */
+export const MAX_EVENTS_PER_ACCOUNT_PER_DAY = 30_000;
 
 /** An event of a gate that the user never had access to has no entry. */
 export type UploadStatuses = Map<PhoneEvent, 'accepted' | 'duplicate'>;
@@ -30,11 +35,30 @@ export function convertPhoneEvent(
   };
 }
 
-export function storePhoneReports(
-  { clock, database }: ServerContext,
+async function consumeEventLimit(
+  context: ServerContext,
+  userId: string,
+  eventCount: number
+): Promise<void> {
+  const limit = {
+    key: `events:${userId}`,
+    maxCount: MAX_EVENTS_PER_ACCOUNT_PER_DAY,
+    windowMs: DAY_MS,
+  };
+  const retryAfterMs = await consumeRateLimits(context, [limit], eventCount);
+  if (retryAfterMs > 0) {
+    throw createApiError('too_many_requests', { retryAfterMs });
+  }
+}
+
+/** Rejects, and stores nothing, if `events` exceeds the account's daily limit. */
+export async function storePhoneReports(
+  context: ServerContext,
   userId: string,
   events: PhoneEvent[]
 ): Promise<UploadStatuses> {
+  const { clock, database } = context;
+  await consumeEventLimit(context, userId, events.length);
   const eventsByGateId = Map.groupBy(events, ({ gateId }) => gateId);
   const gateIds = [...eventsByGateId.keys()];
   return database.transaction(async (transaction) => {

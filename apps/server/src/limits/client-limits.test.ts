@@ -7,7 +7,7 @@ import { startDevServer } from '@gatepost/dev-server/start-dev-server';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
-import { eq } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 
 const variables = {
   TRUSTED_PROXIES: 'loopback',
@@ -70,6 +70,19 @@ test.each([
     ).toEqual([204]);
   }
 );
+
+test('a refused code request stores no counter', async () => {
+  const { database } = server.context;
+  const countCounters = () =>
+    database.$count(rateLimits, like(rateLimits.key, 'code%'));
+  await collectStatuses(2, '192.0.2.8', 'requestSignInCode');
+  const expectedCount = await countCounters();
+
+  expect(await collectStatuses(2, '192.0.2.8', 'requestSignInCode')).toEqual([
+    429, 429,
+  ]);
+  expect(await countCounters()).toBe(expectedCount);
+});
 
 test('the request limit also applies to WebSocket upgrades', async () => {
   await collectStatuses(5, '127.0.0.1');

@@ -1,5 +1,5 @@
 import { isAnyOf, rateLimits, type Executor } from '@gatepost/db';
-import { sql } from 'drizzle-orm';
+import { sql, TransactionRollbackError } from 'drizzle-orm';
 import type { ServerContext } from '../server-context.ts';
 
 export interface RateLimit {
@@ -39,11 +39,10 @@ export function incrementCounters(
     .returning();
 }
 
-/** Takes back what `consumeRateLimits` counted. */
+/** Subtracts one request that `consumeRateLimits` counted. */
 export async function refundRateLimits(
   executor: Executor,
-  limits: RateLimit[],
-  cost = 1
+  limits: RateLimit[]
 ): Promise<void> {
   const keys = limits.map(({ key }) => key);
   const lockedKeys = executor
@@ -54,17 +53,15 @@ export async function refundRateLimits(
     .for('update');
   await executor
     .update(rateLimits)
-    .set({
-      requestCount: sql`greatest(${rateLimits.requestCount} - ${cost}, 0)`,
-    })
+    .set({ requestCount: sql`greatest(${rateLimits.requestCount} - 1, 0)` })
     .where(sql`${rateLimits.key} in ${lockedKeys}`);
 }
 
 /**
  * Counts `cost` against every limit and returns 0. If a limit is
- * exhausted, counts nothing and returns the milliseconds until it resets.
+ * exhausted, stores nothing and returns the milliseconds until it resets.
  */
-export function consumeRateLimits(
+export async function consumeRateLimits(
   { database, clock }: ServerContext,
   limits: RateLimit[],
   cost = 1
@@ -75,16 +72,20 @@ export function consumeRateLimits(
     requestCount: cost,
     expiresAt: new Date(timeMs + windowMs),
   }));
-  return database.transaction(async (transaction) => {
-    const counters = await incrementCounters(transaction, increments, timeMs);
-    const delaysMs = counters
-      .filter(({ key, requestCount }) =>
-        limits.some(
-          (limit) => limit.key === key && requestCount > limit.maxCount
-        )
-      )
-      .map(({ expiresAt }) => expiresAt.getTime() - timeMs);
-    if (delaysMs.length > 0) await refundRateLimits(transaction, limits, cost);
-    return Math.max(0, ...delaysMs);
-  });
+  const isExceeded = ({ key, requestCount }: RateCounter): boolean =>
+    limits.some((limit) => limit.key === key && requestCount > limit.maxCount);
+
+  let delaysMs: number[] = [];
+  try {
+    await database.transaction(async (transaction) => {
+      const counters = await incrementCounters(transaction, increments, timeMs);
+      delaysMs = counters
+        .filter(isExceeded)
+        .map(({ expiresAt }) => expiresAt.getTime() - timeMs);
+      if (delaysMs.length > 0) transaction.rollback();
+    });
+  } catch (error) {
+    if (!(error instanceof TransactionRollbackError)) throw error;
+  }
+  return Math.max(0, ...delaysMs);
 }
