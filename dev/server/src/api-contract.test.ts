@@ -123,6 +123,9 @@ describe.each([
     });
     const response = await recipient.sendRequest('acceptShare', input);
     expect(await recipient.sendRequest('acceptShare', input)).toEqual(response);
+    expect(await recipient.tryRequest('previewShare', input)).toMatchObject({
+      code: 'already_accepted',
+    });
     expect(await member.tryRequest('previewShare', input)).toMatchObject(
       expectedRefusal
     );

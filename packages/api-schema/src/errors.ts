@@ -52,6 +52,10 @@ export const API_ERRORS = {
     status: 409,
     message: 'This is your own gate. Send the link to the person it is for.',
   },
+  already_accepted: {
+    status: 409,
+    message: "You've already accepted this share. It's under Shared with me.",
+  },
   link_not_replaceable: {
     status: 409,
     message: 'This share was accepted or has ended. Create a new share.',

@@ -5,7 +5,7 @@ import { timestampSchema } from './wire-fields.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-export const shareRoleSchema = z.enum(SHARE_ROLES);
+const shareRoleSchema = z.enum(SHARE_ROLES);
 export type ShareRole = z.infer<typeof shareRoleSchema>;
 
 /** What a share allows. A null field sets no limit. */
@@ -39,6 +39,14 @@ const { shape } = shareLimitsSchema;
 /** Strict, because a misspelled limit would otherwise give unlimited access. */
 export const newShareSchema = z
   .strictObject({
+    idempotencyKey: z
+      .string()
+      .min(1)
+      .max(64)
+      .optional()
+      .describe(
+        'A repeat replaces the pending share of the same gate and key.'
+      ),
     label: shareLabelSchema,
     role: shape.role,
     startsAt: shape.startsAt.default(null),

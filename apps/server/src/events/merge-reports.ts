@@ -1,12 +1,10 @@
-import { hash } from 'node:crypto';
 import type { EventReportRow } from '@gatepost/db';
 import {
-  formatUuid,
   REQUEST_ID_REUSE_MS,
   SECOND_MS,
-  UUID_BYTES,
   type OpenResult,
 } from '@gatepost/protocol';
+import { deriveUuid } from '../derive-uuid.ts';
 
 /** Unmatched reports from the two sources this close are taken for one attempt. */
 export const PAIRING_WINDOW_MS = 5 * SECOND_MS;
@@ -49,8 +47,7 @@ function separateReusedId(
     stored.result === 'opened' &&
     Math.abs(timeMs - stored.occurredAt.getTime()) > REQUEST_ID_REUSE_MS;
   if (!isAnotherPulse) return report;
-  const digest = hash('sha256', `${report.id} ${timeMs}`, 'buffer');
-  return { ...report, id: formatUuid(digest.subarray(0, UUID_BYTES)) };
+  return { ...report, id: deriveUuid(report.id, String(timeMs)) };
 }
 
 function comparePrecedence(a: EventReport, b: EventReport): number {

@@ -10,12 +10,15 @@ import { getCurrentDate, type ServerContext } from '../server-context.ts';
 import { serializeSharePreview } from './serialize-share.ts';
 import { getShareStatus } from './share-status.ts';
 
-/** An unknown, expired, revoked or used link gets the same refusal. */
+/** A link that is expired, revoked or another account's is refused like an unknown one. */
 export function checkAcceptable(
   share: ShareRow,
   userId: string,
   now: Date
 ): void {
+  if (isRepeatedAcceptance(share, userId, now)) {
+    throw createApiError('already_accepted');
+  }
   if (getShareStatus(share, now) !== 'pending') {
     throw createApiError('link_invalid');
   }

@@ -12,6 +12,7 @@ import {
 } from '@gatepost/db';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { createToken, hashToken } from '../auth/tokens.ts';
+import { deriveUuid } from '../derive-uuid.ts';
 import { lockOwnedGate } from '../gates/gate-access.ts';
 import { createApiError, createFieldError } from '../http/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
@@ -29,18 +30,19 @@ export const MAX_SHARES_PER_GATE = 1000;
 
 async function checkShareLimit(
   transaction: Transaction,
-  gateId: string,
+  { id, gateId }: ShareRow,
   now: Date
 ): Promise<void> {
-  const shareCount = await transaction.$count(
+  const otherShareCount = await transaction.$count(
     shares,
     and(
       eq(shares.gateId, gateId),
+      ne(shares.id, id),
       ne(shares.status, 'revoked'),
       sql`(${SHARE_EXPIRES_AT} > ${now}) is not false`
     )
   );
-  if (shareCount >= MAX_SHARES_PER_GATE) {
+  if (otherShareCount >= MAX_SHARES_PER_GATE) {
     throw createApiError('limit_reached', {
       message: `A gate can have up to ${MAX_SHARES_PER_GATE} shares. Revoke one first.`,
     });
@@ -65,7 +67,7 @@ async function publishLink(
 
 export function createShareRow(
   gate: GateRow,
-  newShare: NewShare,
+  { idempotencyKey = crypto.randomUUID(), ...newShare }: NewShare,
   token: string,
   now: Date
 ): ShareRow {
@@ -75,7 +77,7 @@ export function createShareRow(
   }
   return {
     ...newShare,
-    id: crypto.randomUUID(),
+    id: deriveUuid(gate.id, idempotencyKey),
     gateId: gate.id,
     createdBy: gate.ownerId,
     recipientId: null,
@@ -99,8 +101,16 @@ export function createShare(
     const now = getCurrentDate(context);
     const token = createToken();
     const share = createShareRow(gate, body, token, now);
-    await checkShareLimit(transaction, gate.id, now);
-    await transaction.insert(shares).values(share);
+    await checkShareLimit(transaction, share, now);
+    const { rowCount } = await transaction
+      .insert(shares)
+      .values(share)
+      .onConflictDoUpdate({
+        target: shares.id,
+        set: share,
+        setWhere: eq(shares.status, 'pending'),
+      });
+    if (rowCount === 0) throw createApiError('link_not_replaceable');
     return publishLink(context, transaction, share, token);
   });
 }
@@ -125,9 +135,7 @@ export function replaceShareLink(
     if (!canReplaceLink(previous, now)) {
       throw createApiError('link_not_replaceable');
     }
-    if (previous.linkExpiresAt <= now) {
-      await checkShareLimit(transaction, previous.gateId, now);
-    }
+    await checkShareLimit(transaction, previous, now);
 
     const token = createToken();
     const share = await transaction
