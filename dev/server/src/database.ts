@@ -18,7 +18,7 @@ export interface TemporaryDatabase {
 }
 
 /** `DATABASE_URL`, or the local PostgreSQL server as the current OS user. */
-export function getBaseDatabaseUrl(): string {
+function getBaseDatabaseUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   // Packaged servers accept the OS user without a password only on their socket.
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
@@ -77,20 +77,25 @@ export async function dropDatabase(name: string): Promise<void> {
 }
 
 /** Returns the URL of the database. */
-export async function createDatabaseIfMissing(name: string): Promise<string> {
+export async function createDatabaseIfMissing(
+  name: string,
+  optionsSql = "encoding 'UTF8'"
+): Promise<string> {
   if (!(await hasDatabase(name))) {
     await runAdminStatement(
-      `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`
+      `create database ${pg.escapeIdentifier(name)} template template0 ${optionsSql}`
     );
   }
   return getDatabaseUrl(name);
 }
 
 /** The database is empty; the server migrates it. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(
+  optionsSql?: string
+): Promise<TemporaryDatabase> {
   const name = `gatepost_test_${randomUUID().replaceAll('-', '')}`;
   return {
-    url: await createDatabaseIfMissing(name),
+    url: await createDatabaseIfMissing(name, optionsSql),
     dropDatabase: () => dropDatabase(name),
   };
 }

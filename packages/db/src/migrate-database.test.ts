@@ -46,3 +46,12 @@ test('concurrent starts migrate once, and a newer database is refused', async ()
     'run a newer release'
   );
 });
+
+test('a database that is not in UTF-8 is refused', async () => {
+  const { url, dropDatabase } = await createTemporaryDatabase(
+    "encoding 'SQL_ASCII' locale 'C' locale_provider libc"
+  );
+  await expect(migrateDatabase(url).finally(dropDatabase)).rejects.toThrow(
+    'encoding must be UTF8, received SQL_ASCII'
+  );
+});
