@@ -7,7 +7,7 @@ export const PUSH_HEARTBEAT_INTERVAL_MS = 25_000;
 export const PUSH_CLOSE_SESSION_ENDED = 4401;
 
 /** A hint to fetch again. No message carries an event. */
-export const pushMessageSchema = z.discriminatedUnion('type', [
+const pushMessageSchema = z.discriminatedUnion('type', [
   /** The user's gates, their settings or the user's places changed. */
   z.object({ type: z.literal('gates_changed') }),
   /** A share of the user was revoked, or its gate was removed. */

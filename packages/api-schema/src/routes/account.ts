@@ -24,7 +24,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: uuidSchema,
   userId: uuidSchema,
   publicKey: publicKeySchema,

@@ -18,7 +18,7 @@ import {
 } from '../wire-fields.ts';
 import { gateResponseSchema, gateTypeSchema } from './gates.ts';
 
-export const newGateSchema = z.object({
+const newGateSchema = z.object({
   name: gateNameSchema,
   place: z
     .union([z.object({ id: uuidSchema }), z.object({ name: placeNameSchema })])

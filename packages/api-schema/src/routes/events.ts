@@ -29,7 +29,7 @@ export const phoneEventSchema = z.object({
 });
 export type PhoneEvent = z.infer<typeof phoneEventSchema>;
 
-export const eventUploadResultSchema = z.object({
+const eventUploadResultSchema = z.object({
   id: uuidSchema.nullable().describe('Null if the item has no valid id.'),
   status: z
     .enum(['accepted', 'duplicate', 'rejected'])
@@ -38,7 +38,7 @@ export const eventUploadResultSchema = z.object({
 });
 export type EventUploadResult = z.infer<typeof eventUploadResultSchema>;
 
-export const activityEventSchema = z.object({
+const activityEventSchema = z.object({
   id: uuidSchema,
   gateId: uuidSchema,
   kind: z
@@ -63,7 +63,7 @@ export const activityEventSchema = z.object({
 });
 export type ActivityEvent = z.infer<typeof activityEventSchema>;
 
-export const activityPersonSchema = z.object({
+const activityPersonSchema = z.object({
   userId: uuidSchema,
   label: z.string(),
   isOwner: z.boolean(),

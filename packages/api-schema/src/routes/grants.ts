@@ -19,7 +19,7 @@ export const gatePolicySchema = z.object({
 });
 export type GatePolicy = z.infer<typeof gatePolicySchema>;
 
-export const gateGrantsSchema = gatePolicySchema.extend({
+const gateGrantsSchema = gatePolicySchema.extend({
   grants: z
     .array(signedDocumentSchema)
     .describe('One for an owner; one per active share for a member.'),

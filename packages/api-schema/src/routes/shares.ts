@@ -4,16 +4,11 @@ import { newShareSchema, shareLimitsSchema } from '../share-limits.ts';
 import { idParamsSchema, timestampSchema, uuidSchema } from '../wire-fields.ts';
 import { gateResponseSchema, gateTypeSchema } from './gates.ts';
 
-export const shareStatusSchema = z.enum([
-  'pending',
-  'active',
-  'revoked',
-  'expired',
-]);
+const shareStatusSchema = z.enum(['pending', 'active', 'revoked', 'expired']);
 export type ShareStatus = z.infer<typeof shareStatusSchema>;
 
 /** A share as its gate's owner sees it. */
-export const shareSchema = shareLimitsSchema.extend({
+const shareSchema = shareLimitsSchema.extend({
   id: uuidSchema,
   gateId: uuidSchema,
   label: z.string(),
@@ -38,7 +33,7 @@ export const shareSchema = shareLimitsSchema.extend({
 });
 export type Share = z.infer<typeof shareSchema>;
 
-export const sharePreviewSchema = shareLimitsSchema.extend({
+const sharePreviewSchema = shareLimitsSchema.extend({
   gateName: z.string(),
   gateType: gateTypeSchema,
   ownerName: z.string(),
