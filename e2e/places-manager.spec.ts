@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { expectTapShowsToast } from './support/record-texts.ts';
 import {
   closeDialog,
   getButton,
@@ -85,7 +86,6 @@ test('a refused name stays in its sheet, and a failed move is undone', async ({
   await closeDialog(page, 'Cancel');
 
   await owner.updateSettings({ isAirplaneMode: true });
-  await tapButton(page, 'Move Farm up');
-  await expect(page.getByRole('alert')).toContainText("The order wasn't saved");
+  await expectTapShowsToast(page, 'Move Farm up', "The order wasn't saved");
   await expect(page.getByRole('group')).toHaveText([/^Home/, /^Farm/]);
 });

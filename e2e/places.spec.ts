@@ -12,6 +12,7 @@ import {
   scrollUntilMounted,
   tapButton,
 } from './support/screen-actions.ts';
+import { waitForPaint } from './support/screen-checks.ts';
 
 test('the badge follows Bluetooth, the controller and the network', async ({
   stack,
@@ -223,6 +224,8 @@ test('a new banner does not move the Open button', async ({ stack }) => {
   await stack.addGate(owner);
   const openButton = getButton(owner.page, 'Open Front gate');
   await owner.launchApp();
+  await expect(getCard(owner.page, 'Front gate')).toContainText('Nearby');
+  await waitForPaint(owner.page);
   const expectedBounds = await openButton.boundingBox();
 
   await owner.updateSettings({ isAirplaneMode: true });

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@gatepost/protocol';
+
 import { expect, test } from './support/fixtures.ts';
 import {
   closeDialog,
@@ -10,7 +12,6 @@ import {
   tapDialogButton,
 } from './support/screen-actions.ts';
 
-const DAY_MS = 86_400_000;
 const FACE_SWITCH = { name: 'Guests confirm with face recognition' };
 
 test('a share follows its acceptance and its member leaving, with no refresh', async ({
@@ -147,6 +148,7 @@ test(
       getVisibleText(page, /guests, not family or staff.*fingerprint/)
     ).toBeVisible();
     await expect(getVisibleText(page, 'Not shared with anyone')).toBeVisible();
+    await expect(getVisibleText(page, 'Turned off at the gate')).toBeVisible();
 
     await owner.setNetworkFault('server_unreachable');
     await toggle.click();
@@ -162,9 +164,7 @@ test(
     ).toBeVisible();
     await expect(toggle).toBeChecked();
     await owner.setRssi(-60);
-    await expect(
-      getVisibleText(page, 'The gate has this setting')
-    ).toBeVisible();
+    await expect(getVisibleText(page, 'Turned on at the gate')).toBeVisible();
     await gate.waitForState({
       guestBiometric: true,
       isGuestBiometricDelivered: true,

@@ -76,17 +76,15 @@ test(
     await expect(guest.page.getByRole('dialog')).toContainText(
       'Your access was removed'
     );
-    await expect
-      .poll(gate.listEvents)
-      .toMatchObject([
-        {
-          result: 'denied',
-          reason: 'revoked',
-          method: 'ble',
-          source: 'controller',
-        },
-        { result: 'opened' },
-      ]);
+    await expect.poll(gate.listEvents).toMatchObject([
+      {
+        result: 'denied',
+        reason: 'revoked',
+        method: 'ble',
+        source: 'controller',
+      },
+      { result: 'opened' },
+    ]);
     expect(gate.getPulseCount()).toBe(1);
   }
 );

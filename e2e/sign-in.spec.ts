@@ -104,7 +104,7 @@ test('a share link is held through a restart and sign-in', async ({
 
   await tapButton(page, 'Accept');
   await expect(
-    getVisibleText(page, 'You can now open Front gate')
+    getVisibleText(page, 'Front gate is under Shared with me')
   ).toBeVisible();
 });
 

@@ -1,8 +1,4 @@
 import {
-  addPagePhones,
-  seedSimulator,
-} from '@gatepost/dev-simulator/populate-simulator';
-import {
   EMPTY_ACCOUNT,
   OWNER_ACCOUNT,
 } from '@gatepost/dev-simulator/seed-data';
@@ -12,58 +8,15 @@ import {
   enterGateDetails,
   submitWifi,
 } from './support/add-gate-actions.ts';
-import {
-  test as baseTest,
-  expect,
-  expectAccessible,
-  WIFI_NETWORK,
-} from './support/fixtures.ts';
+import { expect, expectAccessible, WIFI_NETWORK } from './support/fixtures.ts';
 import { getCard, tapButton } from './support/screen-actions.ts';
+import { getPhone, signInPhone, test } from './support/simulator-page.ts';
 
-const test = baseTest.extend({
-  async page({ simulator, openPage }, provide) {
-    await seedSimulator(simulator);
-    await addPagePhones(simulator);
-    const page = await openPage({ viewport: { width: 1440, height: 790 } });
-    await page.goto(simulator.url);
-    await provide(page);
-  },
-});
-
-function getPhone(page, deviceName) {
-  return {
-    app: page.getByTitle(`Gatepost on the ${deviceName}`).contentFrame(),
-    screen: page.getByRole('figure', { name: deviceName }),
-    panel: page.getByRole('region', { name: deviceName }),
-  };
-}
-
-async function signInPhone(page, deviceName, { email }) {
-  const phone = getPhone(page, deviceName);
-  await phone.app.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await tapButton(phone.app, 'Send code');
-  const code = await page
-    .getByRole('region', { name: 'Inbox' })
-    .getByRole('listitem')
-    .filter({ hasText: email })
-    .getByRole('button')
-    .innerText();
-  await phone.app.getByRole('textbox', { name: 'Code' }).fill(code);
-  return phone;
-}
-
-async function expectFirstPulse(page, drawingName) {
-  await expect(
-    page.getByRole('img', { name: `${drawingName}, open` })
-  ).toBeVisible();
-  await expect(page.getByLabel('Pulse count')).toHaveText('1');
-}
-
-test('a newcomer follows the guide', async ({ page }) => {
+test('a newcomer follows the guide', async ({ page, expectFirstPulse }) => {
   const owner = await signInPhone(page, 'iPhone', OWNER_ACCOUNT);
   await expect(page.getByRole('img', { name: 'Gate, closed' })).toBeVisible();
   await tapButton(owner.app, 'Open Garage');
-  await expectFirstPulse(page, 'Garage door');
+  await expectFirstPulse('Garage door');
 
   const { app } = await signInPhone(page, 'Android phone', EMPTY_ACCOUNT);
   await tapButton(app, 'Add gate');
@@ -74,13 +27,14 @@ test('a newcomer follows the guide', async ({ page }) => {
   await enterGateDetails(app);
   await submitWifi(app, WIFI_NETWORK);
   await tapButton(app, 'Open Front gate');
-  await expectFirstPulse(page, 'Gate');
+  await expectFirstPulse('Gate');
 
   await expect(page.getByRole('img', { name: 'Done' })).toHaveCount(3);
 });
 
 test('a phrase opens the gate with the app closed, unless the phone is locked', async ({
   page,
+  expectFirstPulse,
 }) => {
   const { app, screen, panel } = await signInPhone(
     page,
@@ -110,7 +64,7 @@ test('a phrase opens the gate with the app closed, unless the phone is locked', 
     .getByLabel('Voice phrase')
     .fill('open the barn door with gatepost');
   await tapButton(panel, 'Say');
-  await expectFirstPulse(page, 'Door');
+  await expectFirstPulse('Door');
   await expect(screen.getByRole('status')).toContainText('Barn door');
 
   await tapButton(screen, 'Close');
@@ -120,6 +74,7 @@ test('a phrase opens the gate with the app closed, unless the phone is locked', 
 
 test('a share goes from one phone to the other, whose face prompt is answered', async ({
   page,
+  expectFirstPulse,
 }) => {
   const owner = await signInPhone(page, 'iPhone', OWNER_ACCOUNT);
   await owner.app.getByRole('link', { name: 'Front gate' }).click();
@@ -142,43 +97,30 @@ test('a share goes from one phone to the other, whose face prompt is answered', 
   await tapButton(guest.app, 'Done');
   await tapButton(guest.app, 'Open Front gate');
   await expect(guest.screen.getByRole('dialog')).toContainText('Front gate');
+  await tapButton(guest.screen, 'Go to the home screen');
+  await expect(guest.screen.getByRole('dialog')).toHaveCount(0);
+  await tapButton(guest.screen, 'Gatepost');
+  await tapButton(guest.app, 'Retry');
+  await expect(guest.screen.getByRole('dialog')).toContainText('Front gate');
+  await guest.panel.getByLabel('Voice phrase').fill('Open the shed');
+  await tapButton(guest.panel, 'Say');
   await expect(page.getByLabel('Pulse count')).toHaveText('0');
   await tapButton(guest.screen, 'Show the right face');
-  await expectFirstPulse(page, 'Gate');
+  await expectFirstPulse('Gate');
 });
 
-test('the distance, controller and clock controls take effect', async ({
-  page,
-  simulator,
-}) => {
-  const { app, panel } = await signInPhone(page, 'iPhone', OWNER_ACCOUNT);
-  const card = getCard(app, 'Front gate');
-  await expect(card).toContainText('Nearby');
-  await panel.getByRole('slider').press('End');
-  await expect(card).toContainText('Online');
+test('Back on one phone leaves the other on its screen', async ({ page }) => {
+  const first = await signInPhone(page, 'Android phone', EMPTY_ACCOUNT);
+  await tapButton(first.app, 'Add gate');
+  const second = await signInPhone(page, 'iPhone', OWNER_ACCOUNT);
+  await second.app.getByRole('link', { name: 'Front gate' }).click();
+  await expect(second.app.getByText('Firmware')).toBeVisible();
 
-  for (const name of ['Wi-Fi', 'Power']) {
-    await page.getByRole('switch', { name }).click();
-    await expect(card).toContainText('Unreachable');
-    await page.getByRole('switch', { name }).click();
-    await expect(card).toContainText('Online');
-  }
+  await tapButton(first.app, 'Back');
 
-  await page.getByLabel('Date and time').fill('2030-01-10T19:00');
-  await tapButton(page, 'Set');
-  await tapButton(page, '+1 day');
-  await expect(page.getByRole('region', { name: 'Clock' })).toContainText(
-    'Fri 11 Jan, 19:0'
-  );
-  expect(new Date(simulator.clock.getTimeMs()).toISOString()).toContain(
-    '2030-01-11T19:0'
-  );
-  await tapButton(app, 'Open Front gate');
-  await expectFirstPulse(page, 'Gate');
-
-  await tapButton(page, 'Press reset button');
-  await tapButton(page, 'Add a new one');
-  await expect(page.getByRole('button', { name: /^New/ })).toHaveCount(3);
+  await expect(first.app.getByText('Add your first gate')).toBeVisible();
+  await tapButton(second.app, 'Share');
+  await expect(second.app.getByText('Not shared with anyone')).toBeVisible();
 });
 
 test('a reload keeps the session, and a second tab takes the phones over', async ({

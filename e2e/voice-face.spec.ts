@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { expectTapShowsToast } from './support/record-texts.ts';
 import {
   createMemberScenario,
   PHRASE,
@@ -78,10 +79,11 @@ test.describe('voice hand-off', { tag: ['@face', '@voice'] }, () => {
       const scenario = await createFaceScenario(stack, 'android');
       const { member, gate } = scenario;
       await openVoiceScreen(member, gate);
-      await member.page
-        .getByRole('button', { name: 'Add Quick Settings tile' })
-        .click();
-      await expect(member.page.getByText('The tile now opens')).toBeVisible();
+      await expectTapShowsToast(
+        member.page,
+        /^Add Quick Settings tile/,
+        'The tile now opens'
+      );
       await member.closeApp();
 
       expect(await sendRequest(scenario)).toEqual(HAND_OFF_REPLY);

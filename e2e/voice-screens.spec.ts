@@ -4,6 +4,7 @@ import {
   saveScreenshots,
   test,
 } from './support/fixtures.ts';
+import { expectTapShowsToast } from './support/record-texts.ts';
 import { openMenuItem, tapButton } from './support/screen-actions.ts';
 import {
   addToAssistant,
@@ -117,10 +118,11 @@ test.describe('voice screens', { tag: ['@voice', '@accessibility'] }, () => {
     await addToAssistant(owner, gate);
     await addToAssistant(owner, garage);
     await openVoiceScreen(owner, gate);
-    await tapButton(owner.page, /^Add Quick Settings tile/);
-    await expect(
-      owner.page.getByText('The tile now opens Front gate.')
-    ).toBeVisible();
+    await expectTapShowsToast(
+      owner.page,
+      /^Add Quick Settings tile/,
+      'The tile now opens Front gate.'
+    );
     await owner.closeApp();
 
     expect(await owner.tapTile()).toEqual(OPENED_REPLY);

@@ -1,30 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { PhoneDriver } from './phone-driver.ts';
+import { recordTexts, type ListTexts } from './record-texts.ts';
 import { tapButton } from './screen-actions.ts';
 
-/**
- * Returns a function that lists every title that the overlay has shown since.
- * Polling would miss a stage, or a success that has dismissed itself.
- */
-export async function recordOverlayTitles(
-  page: Page
-): Promise<() => Promise<string[]>> {
-  const titlesHandle = await page.evaluateHandle(() => {
-    const titles: string[] = [];
-    new MutationObserver(() => {
-      const title = document.querySelector(
-        '[aria-modal] [role="heading"]'
-      )?.textContent;
-      if (title && title !== titles.at(-1)) titles.push(title);
-    }).observe(document.body, {
-      subtree: true,
-      childList: true,
-      characterData: true,
-    });
-    return titles;
-  });
-  return () => titlesHandle.jsonValue();
+export function recordOverlayTitles(page: Page): Promise<ListTexts> {
+  return recordTexts(page, '[aria-modal] [role="heading"]');
 }
 
 /** Taps a button, then waits for "Opened" and for the overlay to dismiss itself. */

@@ -1,0 +1,75 @@
+import {
+  chooseController,
+  enterGateDetails,
+} from './support/add-gate-actions.ts';
+import { expect, test } from './support/fixtures.ts';
+import { expectOverlayTitle, expectTapOpens } from './support/open-overlay.ts';
+import {
+  closeDialog,
+  getCard,
+  getVisibleText,
+  openGateScreen,
+  openMenuItem,
+  tapButton,
+} from './support/screen-actions.ts';
+
+async function resetSharedGate(stack) {
+  const owner = await stack.addPhone();
+  const member = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  await gate.shareWith(member);
+  await gate.controller.pressResetButton();
+  return { owner, member, gate };
+}
+
+test('the owner learns of a reset, and adding the gate again keeps its shares', async ({
+  stack,
+}) => {
+  const { owner, member, gate } = await resetSharedGate(stack);
+  const { page } = owner;
+  await owner.launchApp();
+  await expect(getCard(page, 'Front gate')).toContainText('Nearby');
+  await tapButton(page, 'Open Front gate');
+  await expectOverlayTitle(owner, 'The controller was reset');
+  await closeDialog(page, 'Close');
+
+  await tapButton(page, 'Add gate');
+  await chooseController(page, gate.controller);
+  await page.getByLabel('Gate name').fill('Yard gate');
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Finish without Wi-Fi');
+
+  await gate.waitForState({ name: 'Yard gate' });
+  await member.launchApp();
+  await expectTapOpens(member, 'Open Yard gate');
+  expect(gate.getPulseCount()).toBe(1);
+});
+
+test("another account's claim removes the gate from its previous owner", async ({
+  stack,
+}) => {
+  const { owner, member, gate } = await resetSharedGate(stack);
+  const { page } = member;
+  await openGateScreen(owner, gate, 'Share');
+  await openMenuItem(member, 'Shared with me');
+
+  await tapButton(page, 'Add gate');
+  await chooseController(page, gate.controller);
+  await enterGateDetails(page);
+  await tapButton(page, 'Finish without Wi-Fi');
+
+  await expect(
+    getVisibleText(owner.page, "This gate isn't available")
+  ).toBeVisible();
+  await tapButton(page, 'Share');
+  await expect(getVisibleText(page, 'Not shared with anyone')).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(getVisibleText(page, 'Firmware')).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(
+    getCard(page, 'Front gate'),
+    'the filter does not hide the new gate'
+  ).not.toContainText('Shared by');
+  await expectTapOpens(member, 'Open Front gate');
+  expect(gate.getPulseCount()).toBe(1);
+});
