@@ -1,4 +1,8 @@
-import { restoreMarker } from '@gatepost/db';
+import { grants, restoreMarker } from '@gatepost/db';
+import {
+  createPendingShare,
+  signInAccount,
+} from '@gatepost/dev-server/fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import {
   createSharedGate,
@@ -18,6 +22,12 @@ async function copyMarker() {
   await database.insert(restoreMarker).values(rows);
 }
 
+async function startAnotherInstance() {
+  const { databaseUrl, clock, signingKey } = server;
+  const instance = await startDevServer({ databaseUrl, clock, signingKey });
+  await instance.stopServer();
+}
+
 test.each([
   {
     start: 'a restart',
@@ -30,14 +40,12 @@ test.each([
   async ({ isRestored, expectedDurationMs }) => {
     const sharedGate = await createSharedGate(server);
     const { owner, member, shareId } = sharedGate;
-    const { databaseUrl, clock, signingKey } = server;
+    const { clock } = server;
     await fetchGrants(member);
     clock.shiftTime(6 * DAY_MS);
 
     if (isRestored) await copyMarker();
-    await (
-      await startDevServer({ databaseUrl, clock, signingKey })
-    ).stopServer();
+    await startAnotherInstance();
     await owner.sendRequest('revokeShare', { params: { id: shareId } });
 
     expect((await fetchPolicy(sharedGate)).revocations).toEqual([
@@ -45,3 +53,52 @@ test.each([
     ]);
   }
 );
+
+test.each([0, 30])(
+  'a revocation covers a grant that the backup lacks, of a share that starts in %i days',
+  async (dayCount) => {
+    const startsAtMs = server.clock.getTimeMs() + dayCount * DAY_MS;
+    const sharedGate = await createSharedGate(server, {
+      startsAt: new Date(startsAtMs).toISOString(),
+    });
+    const { owner, member, shareId } = sharedGate;
+    const [grant] = await fetchGrants(member);
+    await server.context.database.delete(grants);
+    await copyMarker();
+    await startAnotherInstance();
+
+    await owner.sendRequest('revokeShare', { params: { id: shareId } });
+
+    expect((await fetchPolicy(sharedGate)).revocations).toEqual([
+      { id: shareId, expiresAtMs: grant.accessWindow.notAfterMs },
+    ]);
+  }
+);
+
+test("signing out an owner's phone covers a grant that the backup lacks", async () => {
+  const sharedGate = await createSharedGate(server);
+  const { owner } = sharedGate;
+  const { device } = await signInAccount(server, { email: owner.user.email });
+  await copyMarker();
+  await startAnotherInstance();
+
+  await owner.sendRequest('revokeDevice', { params: { id: device.id } });
+
+  expect((await fetchPolicy(sharedGate)).revocations).toEqual([
+    { id: device.id, expiresAtMs: server.clock.getTimeMs() + 7 * DAY_MS },
+  ]);
+});
+
+test('revoking a share that was pending in the backup waits for the controller', async () => {
+  const { owner, gate } = await createSharedGate(server);
+  const { share } = await createPendingShare(owner, gate.id);
+  await copyMarker();
+  await startAnotherInstance();
+
+  expect(
+    await owner.sendRequest('revokeShare', { params: { id: share.id } })
+  ).toMatchObject({ share: { revocation: { isDelivered: false } } });
+  expect(await fetchPolicy({ owner, gate })).toMatchObject({
+    revocations: [{ id: share.id }],
+  });
+});
