@@ -15,6 +15,7 @@ import {
   type ContextDependencies,
   type ServerContext,
 } from './server-context.ts';
+import { checkSigningKey } from './signing-key.ts';
 
 const HTTP_TIMEOUTS = {
   headersTimeout: 15 * SECOND_MS,
@@ -40,9 +41,11 @@ export async function createServer({
   httpServer,
   ...dependencies
 }: ServerDependencies): Promise<Server> {
-  await prepareDatabase(dependencies.configuration.databaseUrl, (executor) =>
-    recoverAfterRestore(executor, dependencies)
-  );
+  const { databaseUrl, signingKey } = dependencies.configuration;
+  await prepareDatabase(databaseUrl, async (executor) => {
+    await checkSigningKey(executor, signingKey);
+    await recoverAfterRestore(executor, dependencies);
+  });
   const context = createServerContext(dependencies);
   const realtime = await startRealtime(context);
   const retention = startRetention(context);

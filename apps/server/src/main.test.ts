@@ -4,8 +4,12 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { createApiCaller } from '@gatepost/dev-server/api-caller';
-import { signInAccount } from '@gatepost/dev-server/fixtures';
+import { createGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
+import {
+  generateSigningKey,
+  startDevServer,
+} from '@gatepost/dev-server/start-dev-server';
 import { describe, expect, test } from '@jest/globals';
 
 const server = setUpTestServer();
@@ -121,5 +125,27 @@ describe('the operator command', () => {
       exitCode: 1,
       stderr: 'publicKey: is not a valid Ed25519 key',
     });
+  });
+});
+
+describe('a changed SIGNING_KEY', () => {
+  const originalServer = setUpTestServer();
+
+  test('prevents start-up until the operator adopts it', async () => {
+    await createGate(originalServer, await signInAccount(originalServer));
+    const { databaseUrl } = originalServer;
+    const signingKey = generateSigningKey();
+    async function startAndStopServer() {
+      await (await startDevServer({ databaseUrl, signingKey })).stopServer();
+    }
+
+    await expect(startAndStopServer()).rejects.toThrow('another SIGNING_KEY');
+    expect(
+      await runProgram('operator/main.ts', ['adopt-signing-key'], {
+        DATABASE_URL: databaseUrl,
+        SIGNING_KEY: signingKey,
+      })
+    ).toMatchObject({ exitCode: 0 });
+    await expect(startAndStopServer()).resolves.toBeUndefined();
   });
 });

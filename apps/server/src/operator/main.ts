@@ -1,5 +1,5 @@
 import { controllerIdSchema, publicKeySchema } from '@gatepost/api-schema';
-import { createDatabase } from '@gatepost/db';
+import { createDatabase, type Database } from '@gatepost/db';
 import {
   decodeBase64Url,
   encodeBase64Url,
@@ -9,16 +9,20 @@ import {
 import { getNodeRandomBytes } from '@gatepost/protocol/node-primitives';
 import pg from 'pg';
 import { z } from 'zod';
-import { readDatabaseUrl } from '../configuration.ts';
+import { readConfiguration, readDatabaseUrl } from '../configuration.ts';
 import { describeFailure } from '../describe-failure.ts';
 import { describeIssue } from '../http/parse-request.ts';
 import { prepareDatabase } from '../prepare-database.ts';
+import { adoptSigningKey } from '../signing-key.ts';
 import { registerController } from './register-controller.ts';
 
 const USAGE = `Usage: npm run --silent operator -- <command>
 
   generate-signing-key
       Prints a new value for SIGNING_KEY.
+
+  adopt-signing-key
+      Lets the server start with a changed SIGNING_KEY. Stop every instance first.
 
   register-controller <serial> <public-key> <encryption-public-key> [--replace]
       Allows a controller to be claimed. Needs DATABASE_URL.`;
@@ -32,6 +36,15 @@ const registrationSchema = z.object({
   ),
   encryptionPublicKey: keySchema,
 });
+
+async function runWithDatabase(
+  connectionString: string,
+  runStatements: (database: Database) => Promise<void>
+): Promise<void> {
+  await prepareDatabase(connectionString);
+  const pool = new pg.Pool({ connectionString });
+  await runStatements(createDatabase(pool)).finally(() => pool.end());
+}
 
 // The arguments are read by position: a base64url key can start with "-", which
 // an option parser would take for a flag.
@@ -49,21 +62,31 @@ async function runRegisterController(args: string[]): Promise<string> {
   });
   if (error) throw new Error(describeIssue(error, 'arguments'));
 
-  const connectionString = readDatabaseUrl(process.env);
-  await prepareDatabase(connectionString);
-  const pool = new pg.Pool({ connectionString });
-  await registerController(
-    createDatabase(pool),
-    { ...data, id: data.serial },
-    { shouldReplace: args.includes('--replace') }
-  ).finally(() => pool.end());
+  await runWithDatabase(readDatabaseUrl(process.env), (database) =>
+    registerController(
+      database,
+      { ...data, id: data.serial },
+      { shouldReplace: args.includes('--replace') }
+    )
+  );
   return `Controller ${data.serial} is registered`;
+}
+
+async function runAdoptSigningKey(args: string[]): Promise<string> {
+  if (args.length > 0) throw new Error(USAGE);
+  const { databaseUrl, signingKey } = readConfiguration(process.env);
+  await runWithDatabase(databaseUrl, (database) =>
+    adoptSigningKey(database, signingKey)
+  );
+  return 'SIGNING_KEY is adopted. Each controller that was claimed under another key must be reset and added again';
 }
 
 async function runCommand([command, ...args]: string[]): Promise<string> {
   switch (command) {
     case 'generate-signing-key':
       return encodeBase64Url(getNodeRandomBytes(KEY_BYTES));
+    case 'adopt-signing-key':
+      return runAdoptSigningKey(args);
     case 'register-controller':
       return runRegisterController(args);
     case '--help':
