@@ -16,6 +16,21 @@ test('the first item starts at once and later items share batches of maxBatchSiz
   ]);
 });
 
+test('getItemSize weighs the items of a batch', async () => {
+  const submitItem = createBatcher(
+    { maxBatchSize: 5, getItemSize: (item) => item },
+    joinItems
+  );
+
+  expect(await Promise.all([1, 5, 2, 3, 1].map(submitItem))).toEqual([
+    '1',
+    '5',
+    '2+3',
+    '2+3',
+    '1',
+  ]);
+});
+
 test('items that arrive within intervalMs of a batch share the next one', async () => {
   const submitItem = createBatcher(
     { maxBatchSize: 9, intervalMs: 1 },

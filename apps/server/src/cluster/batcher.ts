@@ -1,13 +1,16 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
-interface BatcherOptions {
+interface BatcherOptions<Item> {
+  /** A batch takes no more items once their sizes add up to this. */
   maxBatchSize: number;
+  getItemSize?: (item: Item) => number;
   /** The pause after a batch that was not full, in which the next one grows. */
   intervalMs?: number;
 }
 
 interface Batch<Item, Result> extends PromiseWithResolvers<Result> {
   items: Item[];
+  size: number;
 }
 
 /**
@@ -16,7 +19,7 @@ interface Batch<Item, Result> extends PromiseWithResolvers<Result> {
  * low load. The returned function resolves with the result of its item's batch.
  */
 export function createBatcher<Item, Result>(
-  { maxBatchSize, intervalMs }: BatcherOptions,
+  { maxBatchSize, getItemSize = () => 1, intervalMs }: BatcherOptions<Item>,
   processBatch: (items: Item[]) => Promise<Result>
 ): (item: Item) => Promise<Result> {
   const queue: Batch<Item, Result>[] = [];
@@ -25,21 +28,21 @@ export function createBatcher<Item, Result>(
   async function processQueue(): Promise<void> {
     isRunning = true;
     for (let batch = queue.shift(); batch; batch = queue.shift()) {
-      const { items, resolve, reject } = batch;
+      const { items, size, resolve, reject } = batch;
       await Promise.try(processBatch, items).then(resolve, reject);
-      if (intervalMs && items.length < maxBatchSize)
-        await waitForDelay(intervalMs);
+      if (intervalMs && size < maxBatchSize) await waitForDelay(intervalMs);
     }
     isRunning = false;
   }
 
   return (item) => {
     let batch = queue.at(-1);
-    if (!batch || batch.items.length >= maxBatchSize) {
-      batch = { ...Promise.withResolvers<Result>(), items: [] };
+    if (!batch || batch.size >= maxBatchSize) {
+      batch = { ...Promise.withResolvers<Result>(), items: [], size: 0 };
       queue.push(batch);
     }
     batch.items.push(item);
+    batch.size += getItemSize(item);
     if (!isRunning) void processQueue();
     return batch.promise;
   };

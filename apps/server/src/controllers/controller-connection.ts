@@ -39,6 +39,8 @@ export interface ControllerConnection extends Readonly<ControllerIdentity> {
   /** Of two connections on any instances, the newer has the higher value. */
   readonly connectionSeq: number;
   readonly pendingCommands: PendingCommands;
+  /** Event batches that are received and not yet stored. */
+  pendingBatchCount: number;
   /** The controller's latest statement of the policy that it enforces. */
   acknowledgement: PolicyAcknowledgement;
 }

@@ -19,7 +19,10 @@ import {
   type ControllerIdentity,
 } from './controller-documents.ts';
 
-const MAX_BATCHES_PER_COMMIT = 500;
+/** About 2,000 entries, which bounds how long a commit locks its controllers. */
+const MAX_BYTES_PER_COMMIT = 128 * 1024;
+/** A controller has one batch in flight for each gate in its log. */
+const MAX_PENDING_BATCHES_PER_CONNECTION = 4;
 /** A transaction costs as much as several opens, so busy periods share one. */
 const COMMIT_INTERVAL_MS = 100;
 
@@ -76,13 +79,17 @@ async function commitBatches(
 
 /**
  * Returns a function that verifies, stores and acknowledges a batch from a
- * socket. A failure sends no reply, so the controller sends the batch again.
+ * socket. A failed or excess batch gets no reply, so the controller resends it.
  */
 export function createEventReceiver(
   context: ServerContext
 ): (upload: Upload) => Promise<void> {
-  return createBatcher(
-    { maxBatchSize: MAX_BATCHES_PER_COMMIT, intervalMs: COMMIT_INTERVAL_MS },
+  const submitUpload = createBatcher(
+    {
+      maxBatchSize: MAX_BYTES_PER_COMMIT,
+      getItemSize: ({ document }: Upload) => document.length,
+      intervalMs: COMMIT_INTERVAL_MS,
+    },
     async (uploads: Upload[]) => {
       const results = await Promise.all(
         uploads.map(async ({ connection, document }) => {
@@ -95,4 +102,15 @@ export function createEventReceiver(
       if (validUploads.length > 0) await commitBatches(context, validUploads);
     }
   );
+
+  return async (upload) => {
+    const { connection } = upload;
+    if (connection.pendingBatchCount >= MAX_PENDING_BATCHES_PER_CONNECTION) {
+      return;
+    }
+    connection.pendingBatchCount += 1;
+    await submitUpload(upload).finally(
+      () => (connection.pendingBatchCount -= 1)
+    );
+  };
 }

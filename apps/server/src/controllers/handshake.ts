@@ -115,6 +115,7 @@ export function createHandshake(
       connectionNonce: controllerNonce,
       connectionSeq: controller.connectionSeq,
       pendingCommands: createPendingCommands(),
+      pendingBatchCount: 0,
       acknowledgement,
     };
   };

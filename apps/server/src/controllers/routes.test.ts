@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { eventReports } from '@gatepost/db';
 import { createAdjustableClock } from '@gatepost/dev-server/adjustable-clock';
 import { signInAccount } from '@gatepost/dev-server/fixtures';
 import {
@@ -9,11 +10,15 @@ import {
 import { startTestServer } from '@gatepost/dev-server/start-test-server';
 import {
   decodeBase64Url,
+  decodeDocument,
   encodeBase64Url,
   EVENT_ACKNOWLEDGEMENT_FORMAT,
+  EVENT_BATCH_FORMAT,
+  MAX_EVENTS_PER_BATCH,
   TIME_TOKEN_FORMAT,
 } from '@gatepost/protocol';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { eq } from 'drizzle-orm';
 
 const clock = createAdjustableClock();
 let server;
@@ -68,6 +73,42 @@ test('a batch that arrives by both routes is acknowledged on each and stored onc
   expect(await listActivity(owner, gateId)).toMatchObject([
     { id: requestId, source: 'controller' },
   ]);
+});
+
+test('the backlog of a fleet, larger than one commit, is stored and acknowledged', async () => {
+  const gates = await Promise.all(
+    Array.from({ length: 20 }, () => createOnlineGate(server))
+  );
+  const userId = randomUUID();
+
+  for (const { controller, connection } of gates) {
+    const [entry] = decodeDocument(
+      EVENT_BATCH_FORMAT,
+      controller.signEventBatch({ userId })
+    ).entries;
+    const entries = Array.from(
+      { length: MAX_EVENTS_PER_BATCH },
+      (_item, index) => ({
+        ...entry,
+        requestId: randomUUID(),
+        occurredAtMs: entry.occurredAtMs - index * 60_000,
+      })
+    );
+    connection.sendMessage({
+      type: 'events',
+      batch: controller.signEventBatch({ userId }, { entries }),
+    });
+  }
+  await Promise.all(
+    gates.map(({ connection }) => connection.takeMessage('events_acknowledged'))
+  );
+
+  expect(
+    await server.context.database.$count(
+      eventReports,
+      eq(eventReports.userId, userId)
+    )
+  ).toBe(20 * MAX_EVENTS_PER_BATCH);
 });
 
 test('a forged, altered or truncated batch is skipped and does not block a valid one', async () => {
