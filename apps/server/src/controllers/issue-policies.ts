@@ -168,7 +168,12 @@ export async function issuePolicies(
   );
   await publishGateMessages(
     transaction,
-    policies.map(({ gateId, seq }) => ({ type: 'policy_changed', gateId, seq }))
+    policies.map(({ gateId, seq }) => ({
+      type: 'policy_changed',
+      gateId,
+      seq,
+    })),
+    getCurrentDate(context)
   );
   return new Map(policies.map(({ gateId, seq }) => [gateId, seq]));
 }

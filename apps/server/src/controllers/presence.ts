@@ -29,6 +29,7 @@ type PresenceUpdate = {
 };
 
 async function publishPresence(
+  context: ServerContext,
   transaction: Transaction,
   changes: { id: string; online: boolean }[]
 ): Promise<void> {
@@ -49,7 +50,8 @@ async function publishPresence(
       type: 'gate_presence',
       gateId,
       online: onlineById.get(controllerId) === true,
-    }))
+    })),
+    getCurrentDate(context)
   );
 }
 
@@ -126,6 +128,7 @@ export function storePresence(
       )
     );
     await publishPresence(
+      context,
       transaction,
       updates.filter(
         ({ online, previousInstanceId }) =>
@@ -162,6 +165,6 @@ export function removeInstances(
       .set({ instanceId: null, lastSeenAt: getCurrentDate(context) })
       .where(inArray(controllers.id, orphanedControllerIds))
       .returning({ id: controllers.id, online: controllers.online });
-    await publishPresence(transaction, changes);
+    await publishPresence(context, transaction, changes);
   });
 }

@@ -1,7 +1,8 @@
 import type { PushMessage } from '@gatepost/api-schema';
 import { gates, isAnyOf, shares, type Executor } from '@gatepost/db';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 import { publishNotifications } from '../cluster/notifications.ts';
+import { isShareActiveAt } from '../shares/share-status.ts';
 
 export interface AddressedPushMessage {
   userId: string;
@@ -24,7 +25,11 @@ export function publishPushMessages(
 /** Sends each message to the owner and the active members of its gate. */
 export async function publishGateMessages(
   executor: Executor,
-  messages: Extract<PushMessage, { type: 'gate_presence' | 'policy_changed' }>[]
+  messages: Extract<
+    PushMessage,
+    { type: 'gate_presence' | 'policy_changed' }
+  >[],
+  now: Date
 ): Promise<void> {
   if (messages.length === 0) return;
   const gateIds = messages.map(({ gateId }) => gateId);
@@ -39,9 +44,7 @@ export async function publishGateMessages(
           userId: sql<string>`${shares.recipientId}`,
         })
         .from(shares)
-        .where(
-          and(isAnyOf(shares.gateId, gateIds), eq(shares.status, 'active'))
-        )
+        .where(and(isAnyOf(shares.gateId, gateIds), isShareActiveAt(now)))
     );
   const recipientsByGate = Map.groupBy(recipients, ({ gateId }) => gateId);
   await publishPushMessages(

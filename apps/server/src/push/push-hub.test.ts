@@ -52,16 +52,18 @@ test.each([
 
 test('presence reaches the owner and active members, and nobody else', async () => {
   const { gateId, owner, controller } = await createOfflineGate(server);
-  const [member, revokedMember, otherAccount] = await Promise.all(
-    [1, 2, 3].map(() => signInAccount(server))
-  );
+  const [member, revokedMember, expiredMember, otherAccount] =
+    await Promise.all([1, 2, 3, 4].map(() => signInAccount(server)));
   await shareGate(owner, gateId, member);
   await shareGate(owner, gateId, member);
   await owner.sendRequest('revokeShare', {
     params: { id: await shareGate(owner, gateId, revokedMember) },
   });
+  const endsAt = new Date(clock.getTimeMs() + 1000).toISOString();
+  await shareGate(owner, gateId, expiredMember, { endsAt });
+  await clock.advanceTime(1000);
   const sockets = await Promise.all(
-    [owner, member, revokedMember, otherAccount].map((account) =>
+    [owner, member, revokedMember, expiredMember, otherAccount].map((account) =>
       subscribeToPush(server.url, account)
     )
   );
@@ -80,7 +82,7 @@ test('presence reaches the owner and active members, and nobody else', async () 
     await Promise.all(
       sockets.map((push) => push.countMessages('gate_presence'))
     )
-  ).toEqual([2, 2, 0, 0]);
+  ).toEqual([2, 2, 0, 0, 0]);
 });
 
 test('members learn of a new policy, and only the owner of events and acknowledgements', async () => {
