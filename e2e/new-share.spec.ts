@@ -159,3 +159,25 @@ test('typed text survives a failed save, and Back asks before discarding it', as
   await tapButton(page, 'Back');
   await expect(getButton(page, 'New share')).toBeVisible();
 });
+
+test('a share whose response is lost is created once', async ({ stack }) => {
+  const { page, listShares } = await openForm(stack);
+  const guest = await stack.addPhone();
+  await page.getByLabel('Label').fill('Maya');
+  await page.route('**/shares', (route) =>
+    route.request().method() === 'POST'
+      ? route.fetch().then(() => route.abort())
+      : route.continue()
+  );
+  await tapButton(page, 'Create link');
+  await expect(page.getByRole('alert')).toHaveText("Can't reach the server");
+  await page.unroute('**/shares');
+
+  await tapButton(page, 'Create link');
+
+  const link = await getVisibleText(page, /^http.*\/s#/).innerText();
+  await guest.sendRequest('acceptShare', {
+    body: { token: link.split('#')[1] },
+  });
+  expect(await listShares()).toMatchObject([{ status: 'active' }]);
+});

@@ -1,20 +1,21 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type FrameLocator,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import type { PhoneDriver } from './phone-driver.ts';
 import { expectAccessible, saveScreenshots } from './screen-checks.ts';
 
-export function getButton(
-  scope: Page | Locator,
-  name: string | RegExp
-): Locator {
+type Scope = Page | FrameLocator | Locator;
+
+export function getButton(scope: Scope, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
 /** Ignores the screens that the navigator keeps mounted below the current one. */
-export function getVisibleText(
-  scope: Page | Locator,
-  text: string | RegExp
-): Locator {
+export function getVisibleText(scope: Scope, text: string | RegExp): Locator {
   return scope.getByText(text).filter({ visible: true });
 }
 
@@ -23,10 +24,7 @@ export function getCard(page: Page, name: string): Locator {
   return page.getByRole('group', { name, exact: true });
 }
 
-export function tapButton(
-  scope: Page | Locator,
-  name: string | RegExp
-): Promise<void> {
+export function tapButton(scope: Scope, name: string | RegExp): Promise<void> {
   return getButton(scope, name).click();
 }
 

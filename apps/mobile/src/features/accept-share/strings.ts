@@ -17,8 +17,11 @@ export const acceptShareStrings = {
   refusals: {
     link_invalid: {
       title: 'This link is no longer valid',
-      message:
-        "It was used, revoked or has expired. If you've already accepted it, look under Shared with me. Otherwise ask for a new link.",
+      message: 'It was used, revoked or has expired. Ask for a new link.',
+    },
+    already_accepted: {
+      title: "You've already accepted this share",
+      message: 'The gate is under Shared with me.',
     },
     own_share: {
       title: 'This is your own gate',

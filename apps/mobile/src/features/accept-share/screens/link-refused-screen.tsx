@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
 
-export const LINK_REFUSALS = ['link_invalid', 'own_share'] as const;
+export const LINK_REFUSALS = [
+  'link_invalid',
+  'already_accepted',
+  'own_share',
+] as const;
 
 export interface LinkRefusedScreenProps {
   refusal: (typeof LINK_REFUSALS)[number];

@@ -1,7 +1,7 @@
-import { SHARE_ROLES } from '@gatepost/protocol';
+import { SHARE_ROLES, createUuid } from '@gatepost/protocol';
 import { Button, IconLabel, SegmentedControl } from '@gatepost/ui';
 import Globe from 'lucide-react-native/icons/globe';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
@@ -12,6 +12,7 @@ import {
   navigateBack,
   StackScreen,
 } from '../../../components/stack-screen.tsx';
+import { useAdapters } from '../../../hooks/use-adapters.ts';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
 import { formatZoneName } from '../../../time/gate-time.ts';
 import { ShareDateField } from '../components/share-date-field.tsx';
@@ -30,12 +31,18 @@ import { useCacheShare } from '../hooks/use-shares.ts';
 export function NewShareScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation('shares');
   const { control, handleSubmit, formState } = useShareForm();
+  const { random } = useAdapters();
+  // A retry after a lost response must not create a second share.
+  const [idempotencyKey] = useState(() => createUuid(random));
   const cacheShare = useCacheShare();
   const mutation = useApiMutation('createShare', {
     onSuccess: ({ share }) => cacheShare(share),
   });
   const submitForm = handleSubmit((body) =>
-    mutation.mutate({ params: { id: gate.id }, body })
+    mutation.mutate({
+      params: { id: gate.id },
+      body: { ...body, idempotencyKey },
+    })
   );
   const guestHintKey = gate.guestBiometric ? 'faceRequired' : 'faceOptional';
 
