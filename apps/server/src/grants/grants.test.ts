@@ -190,29 +190,25 @@ describe('the limit on revocable ids', () => {
     const now = new Date(server.clock.getTimeMs());
     const notAfter = new Date(now.getTime() + DAY_MS);
     const ids = Array.from({ length: deviceCount }, () => randomUUID());
-    await database
-      .insert(devices)
-      .values(
-        ids.map((id) => ({
-          id,
-          userId,
-          publicKey: randomBytes(32),
-          name: 'Phone',
-          createdAt: now,
-          revokedAt: now,
-        }))
-      );
-    await database
-      .insert(grants)
-      .values(
-        ids.map((deviceId) => ({
-          deviceId,
-          gateId,
-          seq: 1,
-          issuedAt: now,
-          notAfter,
-        }))
-      );
+    await database.insert(devices).values(
+      ids.map((id) => ({
+        id,
+        userId,
+        publicKey: randomBytes(32),
+        name: 'Phone',
+        createdAt: now,
+        revokedAt: now,
+      }))
+    );
+    await database.insert(grants).values(
+      ids.map((deviceId) => ({
+        deviceId,
+        gateId,
+        seq: 1,
+        issuedAt: now,
+        notAfter,
+      }))
+    );
   }
 
   test("withholds an account's new device until older grants expire", async () => {

@@ -80,15 +80,13 @@ test('of a move into a place and its deletion, exactly one succeeds', async () =
 });
 
 test('the number of places is limited', async () => {
-  await server.context.database
-    .insert(places)
-    .values(
-      Array.from({ length: MAX_PLACES_PER_ACCOUNT }, (_, sortOrder) => ({
-        ownerId: owner.user.id,
-        name: `Place ${sortOrder}`,
-        sortOrder,
-      }))
-    );
+  await server.context.database.insert(places).values(
+    Array.from({ length: MAX_PLACES_PER_ACCOUNT }, (_, sortOrder) => ({
+      ownerId: owner.user.id,
+      name: `Place ${sortOrder}`,
+      sortOrder,
+    }))
+  );
   await expect(createPlace('Farm')).rejects.toThrow('up to 200 places');
   await expect(createGate(server, owner)).rejects.toThrow('up to 200 places');
 });
