@@ -131,8 +131,6 @@ export function createConnectionRegistry(
     },
 
     recordAcknowledgement(connection, acknowledgement) {
-      // Verification runs in the thread pool, which can reorder two of them.
-      if (acknowledgement.seq < connection.acknowledgement.seq) return;
       connection.acknowledgement = acknowledgement;
       void storeAcknowledgement(connection);
     },

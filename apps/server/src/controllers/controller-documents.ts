@@ -1,12 +1,10 @@
 import {
-  decodeDocument,
-  getPayload,
-  SIGNATURE_BYTES,
   signDocument,
   TIME_TOKEN_FORMAT,
+  verifyDocument,
   type DocumentFormat,
 } from '@gatepost/protocol';
-import { verifySignatureInThreadPool } from '@gatepost/protocol/node-primitives';
+import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import type { ServerContext } from '../server-context.ts';
 
 export interface ControllerIdentity {
@@ -15,21 +13,14 @@ export interface ControllerIdentity {
 }
 
 /** Returns null unless the controller signed the document and it names that controller. */
-export async function verifyControllerDocument<
-  T extends { controllerId: string },
->(
+export function verifyControllerDocument<T extends { controllerId: string }>(
   format: DocumentFormat<T>,
   document: Uint8Array,
   { controllerId, publicKey }: ControllerIdentity
-): Promise<T | null> {
-  const value = decodeDocument(format, document);
-  if (value?.controllerId !== controllerId) return null;
-  const isSigned = await verifySignatureInThreadPool(
-    publicKey,
-    getPayload(document),
-    document.subarray(-SIGNATURE_BYTES)
-  );
-  return isSigned ? value : null;
+): T | null {
+  const verifier = nodePrimitives.createVerifier(publicKey);
+  const value = verifyDocument(format, document, verifier);
+  return value?.controllerId === controllerId ? value : null;
 }
 
 export function signTimeToken(

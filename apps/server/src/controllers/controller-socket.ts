@@ -30,11 +30,11 @@ export function createControllerProtocol(
   const runHandshake = createHandshake(context);
   const receiveEvents = createEventReceiver(context);
 
-  async function receiveAcknowledgement(
+  function receiveAcknowledgement(
     connection: ControllerConnection,
     document: Uint8Array
-  ): Promise<void> {
-    const acknowledgement = await verifyControllerDocument(
+  ): void {
+    const acknowledgement = verifyControllerDocument(
       POLICY_ACKNOWLEDGEMENT_FORMAT,
       document,
       connection
@@ -60,13 +60,10 @@ export function createControllerProtocol(
           timeToken: signTimeToken(context, controllerId, message.nonce),
         });
       case 'policy_acknowledged':
-        return tasks.trackBackgroundTask(
-          receiveAcknowledgement(connection, message.acknowledgement),
-          'acknowledgement could not be handled'
-        );
+        return receiveAcknowledgement(connection, message.acknowledgement);
       case 'events':
         return tasks.trackBackgroundTask(
-          receiveEvents({ connection, document: message.batch }),
+          receiveEvents(connection, message.batch),
           'event batch could not be handled'
         );
       default:

@@ -19,8 +19,8 @@ import {
   type ControllerIdentity,
 } from './controller-documents.ts';
 
-/** About 2,000 entries, which bounds how long a commit locks its controllers. */
-const MAX_BYTES_PER_COMMIT = 128 * 1024;
+/** Bounds how long a commit locks its controllers. */
+const MAX_ROWS_PER_COMMIT = 2000;
 /** A controller has one batch in flight for each gate in its log. */
 const MAX_PENDING_BATCHES_PER_CONNECTION = 4;
 /** A transaction costs as much as several opens, so busy periods share one. */
@@ -28,14 +28,14 @@ const COMMIT_INTERVAL_MS = 100;
 
 interface Upload {
   connection: ControllerConnection;
-  document: Uint8Array;
+  batch: EventBatch;
 }
 
-export async function verifyEventBatch(
+export function verifyEventBatch(
   document: Uint8Array,
   identity: ControllerIdentity
-): Promise<EventBatch | null> {
-  const batch = await verifyControllerDocument(
+): EventBatch | null {
+  const batch = verifyControllerDocument(
     EVENT_BATCH_FORMAT,
     document,
     identity
@@ -54,7 +54,7 @@ export function signEventAcknowledgement(
 
 async function commitBatches(
   context: ServerContext,
-  uploads: { connection: ControllerConnection; batch: EventBatch }[]
+  uploads: Upload[]
 ): Promise<void> {
   try {
     await storeControllerReports(
@@ -83,33 +83,25 @@ async function commitBatches(
  */
 export function createEventReceiver(
   context: ServerContext
-): (upload: Upload) => Promise<void> {
+): (connection: ControllerConnection, document: Uint8Array) => Promise<void> {
   const submitUpload = createBatcher(
     {
-      maxBatchSize: MAX_BYTES_PER_COMMIT,
-      getItemSize: ({ document }: Upload) => document.length,
+      maxBatchSize: MAX_ROWS_PER_COMMIT,
+      // A row for each entry, and the gate's row.
+      getItemSize: ({ batch }: Upload) => batch.entries.length + 1,
       intervalMs: COMMIT_INTERVAL_MS,
     },
-    async (uploads: Upload[]) => {
-      const results = await Promise.all(
-        uploads.map(async ({ connection, document }) => {
-          const batch = await verifyEventBatch(document, connection);
-          if (!batch) closeAsInvalid(context, connection);
-          return batch && { connection, batch };
-        })
-      );
-      const validUploads = results.filter((upload) => upload !== null);
-      if (validUploads.length > 0) await commitBatches(context, validUploads);
-    }
+    (uploads) => commitBatches(context, uploads)
   );
 
-  return async (upload) => {
-    const { connection } = upload;
+  return async (connection, document) => {
     if (connection.pendingBatchCount >= MAX_PENDING_BATCHES_PER_CONNECTION) {
       return;
     }
+    const batch = verifyEventBatch(document, connection);
+    if (!batch) return closeAsInvalid(context, connection);
     connection.pendingBatchCount += 1;
-    await submitUpload(upload).finally(
+    await submitUpload({ connection, batch }).finally(
       () => (connection.pendingBatchCount -= 1)
     );
   };

@@ -82,18 +82,16 @@ export function createHandshake(
       controllerId,
       publicKey: new Uint8Array(controller.publicKey),
     };
-    const [verifiedProof, acknowledgement] = await Promise.all([
-      verifyControllerDocument(
-        CONTROLLER_PROOF_FORMAT,
-        message.proof,
-        identity
-      ),
-      verifyControllerDocument(
-        POLICY_ACKNOWLEDGEMENT_FORMAT,
-        message.acknowledgement,
-        identity
-      ),
-    ]);
+    const verifiedProof = verifyControllerDocument(
+      CONTROLLER_PROOF_FORMAT,
+      message.proof,
+      identity
+    );
+    const acknowledgement = verifyControllerDocument(
+      POLICY_ACKNOWLEDGEMENT_FORMAT,
+      message.acknowledgement,
+      identity
+    );
     if (!verifiedProof || !acknowledgement) return 'invalid_signature';
 
     if (acknowledgement.claimEpoch !== controller.claimEpoch) {

@@ -84,21 +84,18 @@ export async function uploadControllerReports(
   const identity = await getControllerIdentity(context, params.id);
   const acknowledgement =
     body.acknowledgement !== undefined &&
-    (await verifyControllerDocument(
+    verifyControllerDocument(
       POLICY_ACKNOWLEDGEMENT_FORMAT,
       decodeBase64Url(body.acknowledgement),
       identity
-    ));
+    );
   if (acknowledgement) {
     await storeCarriedAcknowledgement(context, acknowledgement);
   }
 
-  const results = await Promise.all(
-    body.eventBatches.map((text) =>
-      verifyEventBatch(decodeBase64Url(text), identity)
-    )
+  const batches = body.eventBatches.flatMap(
+    (text) => verifyEventBatch(decodeBase64Url(text), identity) ?? []
   );
-  const batches = results.filter((batch) => batch !== null);
   if (batches.length > 0) await storeControllerReports(context, batches);
   return {
     eventAcknowledgements: batches.map((batch) =>

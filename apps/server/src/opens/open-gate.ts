@@ -1,12 +1,11 @@
 import type { OpenResponse } from '@gatepost/api-schema';
 import {
   decodeBase64Url,
-  encodePayload,
   INTERNET_OPEN_TIMEOUT_MS,
-  INTERNET_REQUEST_FORMAT,
+  verifyInternetRequest,
   type InternetRequest,
 } from '@gatepost/protocol';
-import { verifySignatureInThreadPool } from '@gatepost/protocol/node-primitives';
+import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import { createApiError } from '../http/errors.ts';
 import type { HandlerRequest } from '../http/route-handler.ts';
 import type { ServerContext } from '../server-context.ts';
@@ -41,10 +40,10 @@ export function createOpenHandler(
 
     const state = await loadOpenState(stateKey);
     if (!state) throw createApiError('session_ended');
-    const isSigned = await verifySignatureInThreadPool(
-      state.device.publicKey,
-      encodePayload(INTERNET_REQUEST_FORMAT, request),
-      decodeBase64Url(signature)
+    const isSigned = verifyInternetRequest(
+      request,
+      decodeBase64Url(signature),
+      nodePrimitives.createVerifier(state.device.publicKey)
     );
     if (!isSigned) throw createApiError('invalid_signature');
     if (!isGateKnownToUser(state)) throw createApiError('forbidden');

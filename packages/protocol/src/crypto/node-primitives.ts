@@ -1,87 +1,61 @@
-import {
-  createPrivateKey,
-  createPublicKey,
-  diffieHellman,
-  getRandomValues,
-  sign,
-  verify,
-  type KeyObject,
-} from 'node:crypto';
-import { promisify } from 'node:util';
-import {
-  decodeBase64Url,
-  encodeBase64Url,
-  type RandomSource,
-} from '../encoding/bytes.ts';
+import { getRandomValues } from 'node:crypto';
+import sodium from 'sodium-native';
+import type { RandomSource } from '../encoding/bytes.ts';
+import { KEY_BYTES, SIGNATURE_BYTES } from '../encoding/codec.ts';
 import type { CryptoPrimitives } from './primitives.ts';
-import { isAcceptablePublicKey } from './public-key.ts';
 
-type Curve = 'Ed25519' | 'X25519';
-
-// JWK import bypasses OpenSSL's DER decoder, which costs more than a signature.
-function importPublicKey(crv: Curve, publicKey: Uint8Array): KeyObject {
-  const key = { kty: 'OKP', crv, x: encodeBase64Url(publicKey) };
-  return createPublicKey({ format: 'jwk', key });
+/** sodium-native takes any typed array, but its declarations name only Buffer. */
+function castToBuffers<Arrays extends Uint8Array[]>(
+  ...arrays: Arrays
+): { [Index in keyof Arrays]: Buffer } {
+  return arrays as { [Index in keyof Arrays]: Buffer };
 }
 
-function importKeyPair(
-  crv: Curve,
-  secretKey: Uint8Array
-): { privateKey: KeyObject; publicKey: Uint8Array } {
-  const algorithmId = crv === 'Ed25519' ? '70' : '6e';
-  const pkcs8Header = `302e020100300506032b65${algorithmId}04220420`;
-  const key = Buffer.concat([Buffer.from(pkcs8Header, 'hex'), secretKey]);
-  const privateKey = createPrivateKey({ format: 'der', type: 'pkcs8', key });
-  const { x = '' } = privateKey.export({ format: 'jwk' });
-  return { privateKey, publicKey: decodeBase64Url(x) };
-}
-
-/** OpenSSL primitives for the server and the controller. */
+/**
+ * libsodium primitives for the server and the controller. Its Ed25519 is faster
+ * than `node:crypto`'s, and it refuses small-order and non-canonical keys.
+ */
 export const nodePrimitives: CryptoPrimitives = {
   createSigner(seed) {
-    const { privateKey, publicKey } = importKeyPair('Ed25519', seed);
+    const publicKey = new Uint8Array(KEY_BYTES);
+    const secretKey = new Uint8Array(sodium.crypto_sign_SECRETKEYBYTES);
+    sodium.crypto_sign_seed_keypair(
+      ...castToBuffers(publicKey, secretKey, seed)
+    );
     return {
       publicKey,
-      signMessage: (message) => new Uint8Array(sign(null, message, privateKey)),
+      signMessage(message) {
+        const signature = new Uint8Array(SIGNATURE_BYTES);
+        sodium.crypto_sign_detached(
+          ...castToBuffers(signature, message, secretKey)
+        );
+        return signature;
+      },
     };
   },
-  createVerifier(publicKey) {
-    if (!isAcceptablePublicKey(publicKey)) {
-      return { verifySignature: () => false };
-    }
-    const key = importPublicKey('Ed25519', publicKey);
-    return {
-      verifySignature: (message, signature) =>
-        verify(null, message, key, signature),
-    };
-  },
+  createVerifier: (publicKey) => ({
+    verifySignature: (message, signature) =>
+      publicKey.length === KEY_BYTES &&
+      signature.length === SIGNATURE_BYTES &&
+      sodium.crypto_sign_verify_detached(
+        ...castToBuffers(signature, message, publicKey)
+      ),
+  }),
   createKeyAgreement(secretKey) {
-    const { privateKey, publicKey } = importKeyPair('X25519', secretKey);
+    const publicKey = new Uint8Array(KEY_BYTES);
+    sodium.crypto_scalarmult_base(...castToBuffers(publicKey, secretKey));
     return {
       publicKey,
-      deriveSharedSecret: (peerPublicKey) =>
-        new Uint8Array(
-          diffieHellman({
-            privateKey,
-            publicKey: importPublicKey('X25519', peerPublicKey),
-          })
-        ),
+      deriveSharedSecret(peerPublicKey) {
+        const sharedSecret = new Uint8Array(KEY_BYTES);
+        sodium.crypto_scalarmult(
+          ...castToBuffers(sharedSecret, secretKey, peerPublicKey)
+        );
+        return sharedSecret;
+      },
     };
   },
 };
-
-const verifyInThreadPool = promisify(verify);
-
-/** As `createVerifier`, without blocking the event loop. */
-export async function verifySignatureInThreadPool(
-  publicKey: Uint8Array,
-  message: Uint8Array,
-  signature: Uint8Array
-): Promise<boolean> {
-  if (!isAcceptablePublicKey(publicKey)) return false;
-  const key = importPublicKey('Ed25519', publicKey);
-  return verifyInThreadPool(null, message, key, signature);
-}
 
 export const getNodeRandomBytes: RandomSource = (byteCount) =>
   getRandomValues(new Uint8Array(byteCount));

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { ED25519_TORSION_SUBGROUP } from '@noble/curves/ed25519.js';
+import { ed25519, ED25519_TORSION_SUBGROUP } from '@noble/curves/ed25519.js';
 import { bytesToNumberLE, numberToBytesLE } from '@noble/curves/utils.js';
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import * as fc from 'fast-check';
@@ -61,7 +61,11 @@ const HPKE_VECTOR = {
 };
 
 const GROUP_ORDER = 2n ** 252n + 27742317777372353535851937790883648493n;
-const IDENTITY_POINT = numberToBytesLE(1n, 32);
+const UNACCEPTABLE_KEYS = [
+  ...ED25519_TORSION_SUBGROUP.map(hexToBytes),
+  numberToBytesLE(2n ** 255n - 18n, 32),
+  new Uint8Array(31).fill(7),
+];
 
 describe.each([
   ['noblePrimitives', noblePrimitives],
@@ -108,10 +112,21 @@ describe.each([
     );
   });
 
-  test('refuses the constant signature of a small-order public key', () => {
-    const signature = concatBytes(IDENTITY_POINT, new Uint8Array(32));
-    const verifier = primitives.createVerifier(IDENTITY_POINT);
-    expect(verifier.verifySignature(Uint8Array.of(1), signature)).toBe(false);
+  // For a key of order n, R = the base point and S = 1 fit one message in n.
+  test('refuses the constant signature of an unacceptable public key', () => {
+    const signature = concatBytes(
+      ed25519.Point.BASE.toBytes(),
+      numberToBytesLE(1n, 32)
+    );
+    const messages = Array.from({ length: 64 }, (_item, index) =>
+      Uint8Array.of(index)
+    );
+    const acceptedKeys = UNACCEPTABLE_KEYS.filter((key) =>
+      messages.some((message) =>
+        primitives.createVerifier(key).verifySignature(message, signature)
+      )
+    );
+    expect(acceptedKeys).toEqual([]);
   });
 
   test('refuses a non-canonical, truncated or extended signature', () => {
@@ -139,12 +154,7 @@ describe.each([
 });
 
 test('isAcceptablePublicKey refuses small-order, non-canonical and short keys', () => {
-  const keys = [
-    ...ED25519_TORSION_SUBGROUP.map(hexToBytes),
-    numberToBytesLE(2n ** 255n - 18n, 32),
-    new Uint8Array(31).fill(7),
-  ];
-  expect(keys.filter(isAcceptablePublicKey)).toEqual([]);
+  expect(UNACCEPTABLE_KEYS.filter(isAcceptablePublicKey)).toEqual([]);
 });
 
 test("the phone's and the server's primitives interoperate", async () => {

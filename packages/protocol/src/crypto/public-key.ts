@@ -15,7 +15,7 @@ const SMALL_ORDER_Y = [
 
 /**
  * Refuses an Ed25519 public key that is non-canonical or has small order, for
- * which anyone can forge a signature. OpenSSL accepts both.
+ * which anyone can forge a signature.
  */
 export function isAcceptablePublicKey(publicKey: Uint8Array): boolean {
   if (publicKey.length !== KEY_BYTES) return false;
