@@ -8,3 +8,4 @@ export * from './schema/gates.ts';
 export * from './schema/policies.ts';
 export * from './schema/restore-marker.ts';
 export * from './schema/shares.ts';
+export * from './select-as-json.ts';

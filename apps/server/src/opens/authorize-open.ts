@@ -3,6 +3,7 @@ import {
   evaluateAccess,
   type AccessDenialReason,
   type InternetRequest,
+  type WeeklySchedule,
 } from '@gatepost/protocol';
 import type { UnboundCommand } from '../controllers/controller-connection.ts';
 import { createCredential } from '../grants/create-credential.ts';
@@ -33,6 +34,13 @@ export function isGateKnownToUser(state: OpenState): state is KnownGateState {
   );
 }
 
+function hasWeeklySchedule(share: WeeklySchedule | null): boolean {
+  return (
+    share !== null &&
+    (share.weekdays ?? share.dayStart ?? share.dayEnd) !== null
+  );
+}
+
 /** `evaluateAccess` checks in this order, so a later reason is closer to access. */
 function rankAuthorization({ denialReason }: Authorization): number {
   return denialReason ? ACCESS_DENIAL_REASONS.indexOf(denialReason) : Infinity;
@@ -56,12 +64,13 @@ export function authorizeOpen(
   return (gate.ownerId === userId ? [null] : shares)
     .map((share): Authorization => {
       const credential = createCredential({
-        gate,
+        // A time zone lookup is slow, and only a weekly schedule depends on it.
+        gate: hasWeeklySchedule(share) ? gate : { ...gate, timeZone: 'UTC' },
         share,
         deviceId,
         seq,
         timeMs,
-        // Only this instant is evaluated, which needs one time zone lookup.
+        // Only this instant is evaluated.
         maxLifetimeMs: 1,
       });
       const decision = evaluateAccess({

@@ -219,6 +219,20 @@ test.each([
     'outside_window',
   ],
   [
+    'hours without weekdays in summer time',
+    { dayStart: 480, dayEnd: 1080 },
+    '2027-03-29T07:00:00Z',
+    '2027-03-29T06:59:59Z',
+    'outside_window',
+  ],
+  [
+    'a weekday without hours in summer time',
+    { weekdays: 0b1 },
+    '2027-03-28T23:00:00Z',
+    '2027-03-28T22:59:59Z',
+    'outside_window',
+  ],
+  [
     'an overnight window',
     FRIDAY_NIGHT,
     '2027-03-27T02:00:00Z',

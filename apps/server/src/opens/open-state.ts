@@ -3,6 +3,7 @@ import {
   devices,
   eventReports,
   gates,
+  selectAsJson,
   shares,
   type Database,
   type GateRow,
@@ -116,20 +117,20 @@ export function createOpenStateLoader(
         userId: device.userId,
         publicKey: device.publicKey,
       },
-      gate: {
+      gate: selectAsJson({
         ownerId: gate.ownerId,
         timeZone: gate.timeZone,
         guestBiometric: gate.guestBiometric,
         removedAt: gate.removedAt,
-      },
-      controller: {
+      }),
+      controller: selectAsJson({
         id: controller.id,
         revocationSeq: controller.revocationSeq,
         instanceId: controller.instanceId,
         connectionSeq: controller.connectionSeq,
         lastSeenAt: controller.lastSeenAt,
-      },
-      share: {
+      }),
+      share: selectAsJson({
         id: share.id,
         role: share.role,
         status: share.status,
@@ -138,7 +139,7 @@ export function createOpenStateLoader(
         weekdays: share.weekdays,
         dayStart: share.dayStart,
         dayEnd: share.dayEnd,
-      },
+      }),
       isOpened: sql<boolean>`${openedReport.id} is not null`,
     })
     .from(requests)

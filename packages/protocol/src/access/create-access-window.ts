@@ -14,6 +14,7 @@ export interface AccessWindowOptions extends WeeklySchedule {
 }
 
 function lookUpOffsetMinutes(timeZone: string, timeMs: number): number {
+  if (timeZone === 'UTC') return 0;
   const offsetMinutes = tzOffset(timeZone, new Date(timeMs));
   if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`timeZone must be an IANA name, received ${timeZone}`);
