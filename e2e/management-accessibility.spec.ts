@@ -103,6 +103,9 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     await checkScreen(page, 'accept-share', 'Set up face recognition');
     await tapButton(page, 'Accept');
     await checkScreen(page, 'accept-share-done', 'Share accepted');
+    await guest.closeApp();
+    await guest.openLink(link);
+    await checkScreen(page, 'accept-share-repeated', 'already accepted');
     await guest.openLink(link.replace(/#.*/, `#${'A'.repeat(43)}`));
     await checkScreen(page, 'accept-share-invalid', 'no longer valid');
   });
