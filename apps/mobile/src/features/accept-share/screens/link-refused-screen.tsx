@@ -1,5 +1,6 @@
-import { ErrorState } from '@gatepost/ui';
+import { EmptyState, ErrorState } from '@gatepost/ui';
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,14 +22,16 @@ export function LinkRefusedScreen({
 }: LinkRefusedScreenProps): ReactElement {
   const { t } = useTranslation(['acceptShare', 'common']);
   const client = useClient();
+  const hasAccess = refusal !== 'link_invalid';
+  const StateView = hasAccess ? EmptyState : ErrorState;
 
   // The refusal is final, so the next launch must not return to this screen.
   useEffect(() => void client.releaseShareLink(), [client]);
 
   return (
     <StackScreen title={t('title')}>
-      <ErrorState
-        icon={Link2Off}
+      <StateView
+        icon={hasAccess ? CircleCheck : Link2Off}
         title={t(`refusals.${refusal}.title`)}
         message={t(`refusals.${refusal}.message`)}
         action={{
