@@ -21,7 +21,7 @@ import {
 import { createPhoneDriver, type PhoneDriver } from './phone-driver.ts';
 import { PHONE_VIEWPORT } from './screen-checks.ts';
 
-export const TIME_ZONE = 'Europe/London';
+const TIME_ZONE = 'Europe/London';
 
 export type OpenPage = (options?: BrowserContextOptions) => Promise<Page>;
 
