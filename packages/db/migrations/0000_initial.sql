@@ -215,7 +215,7 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_created_by_users_id_fk" FOREIGN KEY 
 ALTER TABLE "shares" ADD CONSTRAINT "shares_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "devices_user_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "event_reports_time_index" ON "event_reports" USING btree ("gate_id","occurred_at","sequence");--> statement-breakpoint
-CREATE INDEX "event_reports_user_time_index" ON "event_reports" USING btree ("gate_id","user_id","occurred_at","sequence");--> statement-breakpoint
+CREATE INDEX "event_reports_user_time_index" ON "event_reports" USING btree ("gate_id","user_id","occurred_at","sequence") WHERE occurred_at > '-infinity';--> statement-breakpoint
 CREATE INDEX "gates_owner_index" ON "gates" USING btree ("owner_id","place_id");--> statement-breakpoint
 CREATE INDEX "gates_controller_index" ON "gates" USING btree ("controller_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "gates_one_per_controller" ON "gates" USING btree ("controller_id") WHERE "gates"."removed_at" is null;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import {
   eventReports,
   shares,
+  USER_TIME_INDEX_PREDICATE,
   users,
   type Executor,
   type GateRow,
@@ -54,7 +55,9 @@ function findPageRows(
     .where(
       and(
         eq(eventReports.gateId, gate.id),
-        userId === undefined ? undefined : eq(eventReports.userId, userId),
+        userId === undefined
+          ? undefined
+          : and(eq(eventReports.userId, userId), USER_TIME_INDEX_PREDICATE),
         from && gte(occurredAt, from),
         to && lt(occurredAt, to),
         cursor &&

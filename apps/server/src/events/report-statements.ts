@@ -1,4 +1,8 @@
-import { eventReports, type Transaction } from '@gatepost/db';
+import {
+  eventReports,
+  USER_TIME_INDEX_PREDICATE,
+  type Transaction,
+} from '@gatepost/db';
 import { sql } from 'drizzle-orm';
 import {
   PAIRING_WINDOW_MS,
@@ -40,7 +44,7 @@ export async function findRelatedReports(
         where ${isOfUser} and id = incoming.id
       ) as anchor, lateral (
         select id from event_reports
-        where ${isOfUser}
+        where ${isOfUser} and ${USER_TIME_INDEX_PREDICATE}
           and occurred_at between time - ${window} and time + ${window}
         order by occurred_at
         limit ${MAX_NEIGHBOUR_COUNT}

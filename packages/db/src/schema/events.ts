@@ -15,6 +15,13 @@ import {
 import { createTimestampColumn } from './columns.ts';
 import { gates } from './gates.ts';
 
+/**
+ * True of every report. Only a query that states it can use the index by user
+ * and time. The planner would otherwise choose that index for lookups by id,
+ * each of which would then read the user's whole history.
+ */
+export const USER_TIME_INDEX_PREDICATE = sql`occurred_at > '-infinity'`;
+
 export const eventMethod = pgEnum('event_method', OPEN_METHODS);
 export const eventSource = pgEnum('event_source', ['phone', 'controller']);
 export const eventResult = pgEnum('event_result', OPEN_RESULTS);
@@ -74,12 +81,9 @@ export const eventReports = pgTable(
       table.occurredAt,
       table.sequence
     ),
-    index('event_reports_user_time_index').on(
-      table.gateId,
-      table.userId,
-      table.occurredAt,
-      table.sequence
-    ),
+    index('event_reports_user_time_index')
+      .on(table.gateId, table.userId, table.occurredAt, table.sequence)
+      .where(USER_TIME_INDEX_PREDICATE),
     check('event_reports_count_positive', sql`${table.count} > 0`),
   ]
 );
