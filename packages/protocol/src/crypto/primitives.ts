@@ -14,7 +14,7 @@ export interface KeyAgreement {
   deriveSharedSecret(peerPublicKey: Uint8Array): Uint8Array;
 }
 
-/** Ed25519 and X25519. Creating an object imports its key, so reuse it. */
+/** Ed25519 and X25519. Deriving a public key is slow, so reuse each object. */
 export interface CryptoPrimitives {
   createSigner(seed: Uint8Array): Signer;
   /** A malformed or small-order `publicKey` verifies no signature. */
