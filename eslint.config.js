@@ -1,6 +1,8 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import typescriptEslint from 'typescript-eslint';
+import { LAYERS } from './layers.js';
 
 const TEST_FILES = ['**/*.test.ts', '**/*.spec.ts'];
 const REACT_FILES = [
@@ -42,6 +44,16 @@ function restrictImports(directory, patterns) {
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { paths, patterns }] },
   };
+}
+
+/** A layer may import itself and the layers before it, and nothing else in `src`. */
+function listLayerZones([workspace, layers]) {
+  return layers.map((layer, index) => ({
+    target: `${workspace}/src/${layer}`,
+    from: `${workspace}/src`,
+    except: layers.slice(0, index + 1),
+    message: `${layer} may import only the directories before it in layers.js.`,
+  }));
 }
 
 export default defineConfig(
@@ -90,6 +102,20 @@ export default defineConfig(
   {
     files: ['**/*.cjs', '{apps,dev}/mobile/**/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: { layers: importPlugin },
+    rules: {
+      'layers/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: Object.entries(LAYERS).flatMap(listLayerZones),
+        },
+      ],
+    },
   },
   restrictImports('{apps,packages}', [DEV_IMPORTS, APP_IMPORTS]),
   restrictImports('packages/protocol', [DEV_IMPORTS, WORKSPACE_IMPORTS]),

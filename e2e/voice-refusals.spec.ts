@@ -1,4 +1,4 @@
-import { VOICE_REQUEST_TIMEOUT_MS } from '@gatepost/mobile/voice/voice-module';
+import { VOICE_REQUEST_TIMEOUT_MS } from '@gatepost/mobile/ports/voice-module';
 import { DAY_MS } from '@gatepost/protocol';
 
 import { expect, test } from './support/fixtures.ts';

@@ -1,11 +1,11 @@
 import { ROUTES, type RouteName } from '@gatepost/api-schema';
 import type { ClientState } from '@gatepost/client';
-import type { SimulatedCentral } from '@gatepost/dev-environment/radio/simulated-central';
+import type { SimulatedCentral } from '@gatepost/dev-stand-ins/environment/radio/simulated-central';
 import type {
   DeviceEvent,
   DeviceSettings,
-} from '@gatepost/dev-phone/devices/fake-device';
-import type { VoiceStorage } from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import type { VoiceStorage } from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 import {
   createApiCaller,
   type ApiCaller,

@@ -9,7 +9,7 @@ import {
 import { createGattServer } from './bluetooth/gatt-server.ts';
 import { createRequestHandler } from './bluetooth/request-handler.ts';
 import { createClaimManager, type ClaimChange } from './claim/claim-manager.ts';
-import { loadControllerContext } from './controller-context.ts';
+import { loadControllerContext } from './context/controller-context.ts';
 import { createOpenHandler } from './opens/open-handler.ts';
 import type { ControllerAdapters } from './ports/controller-adapters.ts';
 import { createServerClient } from './server/server-client.ts';

@@ -5,12 +5,12 @@ import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { exchangeThroughBluez } from '@gatepost/dev-controller/linux/bluez-phone';
-import { startFakeBluez } from '@gatepost/dev-controller/linux/fake-bluez';
-import { createFakeDeviceFiles } from '@gatepost/dev-controller/linux/fake-device-files';
-import { startFakeNetworkManager } from '@gatepost/dev-controller/linux/fake-network-manager';
-import { startPrivateBus } from '@gatepost/dev-controller/linux/private-bus';
-import { createOpenCommand } from '@gatepost/dev-controller/testing/controller-fixture';
+import { exchangeThroughBluez } from '@gatepost/dev-stand-ins/controller/linux/bluez-phone';
+import { startFakeBluez } from '@gatepost/dev-stand-ins/controller/linux/fake-bluez';
+import { createFakeDeviceFiles } from '@gatepost/dev-stand-ins/controller/linux/fake-device-files';
+import { startFakeNetworkManager } from '@gatepost/dev-stand-ins/controller/linux/fake-network-manager';
+import { startPrivateBus } from '@gatepost/dev-stand-ins/controller/linux/private-bus';
+import { createOpenCommand } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   DEFAULT_GATE_SETTINGS,
   signInAccount,

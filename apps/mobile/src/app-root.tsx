@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { i18n } from './i18n/i18n.ts';
-import type { Adapters } from './ports.ts';
+import type { Adapters } from './ports/app-adapters.ts';
 import { createQueryClient } from './query/create-query-client.ts';
 import { getAppRuntime } from './runtime/app-runtime.ts';
 import { RuntimeContext } from './runtime/runtime-context.ts';

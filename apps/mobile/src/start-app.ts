@@ -1,4 +1,4 @@
-import type { Adapters } from './ports.ts';
+import type { Adapters } from './ports/app-adapters.ts';
 import { getAppRuntime, type AppRuntime } from './runtime/app-runtime.ts';
 import { registerVoiceHandler } from './voice/register-voice-handler.ts';
 

@@ -1,21 +1,21 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND_MS } from '@gatepost/protocol';
 import { refuseUpgrade } from './cluster/socket-endpoint.ts';
-import { startRealtime } from './cluster/start-realtime.ts';
+import { startRealtime } from './start-realtime.ts';
 import { recoverAfterRestore } from './grants/recover-after-restore.ts';
 import { createApp } from './http/create-app.ts';
 import { createDispatcher } from './http/dispatch-request.ts';
 import { createRequestLog } from './http/request-log.ts';
 import { startRequestLimiter } from './limits/request-limiter.ts';
-import { prepareDatabase } from './prepare-database.ts';
+import { prepareDatabase } from './core/prepare-database.ts';
 import { startRetention } from './retention/retention.ts';
 import { createRouteHandlers } from './route-handlers.ts';
+import { createServerContext } from './create-server-context.ts';
 import {
-  createServerContext,
   type ContextDependencies,
   type ServerContext,
-} from './server-context.ts';
-import { checkSigningKey } from './signing-key.ts';
+} from './core/server-context.ts';
+import { checkSigningKey } from './core/signing-key.ts';
 
 const HTTP_TIMEOUTS = {
   headersTimeout: 15 * SECOND_MS,

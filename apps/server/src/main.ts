@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { systemClock } from '@gatepost/protocol/system-clock';
-import { ConfigurationError, readConfiguration } from './configuration.ts';
+import { ConfigurationError, readConfiguration } from './core/configuration.ts';
 import { createServer } from './create-server.ts';
-import { describeFailure } from './describe-failure.ts';
-import { createLogger } from './logger.ts';
+import { describeFailure } from './core/describe-failure.ts';
+import { createLogger } from './core/logger.ts';
 
 async function runServer(): Promise<void> {
   const configuration = readConfiguration(process.env);

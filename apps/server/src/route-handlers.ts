@@ -6,14 +6,14 @@ import { requestSignInCode } from './auth/request-sign-in-code.ts';
 import { verifySignInCode } from './auth/verify-sign-in-code.ts';
 import { createClaimTicket, getController } from './claim/claim-ticket.ts';
 import { completeClaim } from './claim/complete-claim.ts';
-import type { Realtime } from './cluster/start-realtime.ts';
+import type { Realtime } from './start-realtime.ts';
 import { listEvents, listPeople } from './events/list-events.ts';
 import { uploadEvents } from './events/upload-events.ts';
-import { listGates } from './gates/list-gates.ts';
+import { listGates } from './access/list-gates.ts';
 import { removeGate } from './gates/remove-gate.ts';
 import { updateGate } from './gates/update-gate.ts';
 import { refreshGrants } from './grants/refresh-grants.ts';
-import { createApiError } from './http/errors.ts';
+import { createApiError } from './core/errors.ts';
 import { getOpenApiDocument } from './http/openapi.ts';
 import type { RouteHandlers } from './http/route-handler.ts';
 import {

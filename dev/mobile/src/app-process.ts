@@ -1,5 +1,5 @@
-import type { FakeDevice } from '@gatepost/dev-phone/devices/fake-device';
-import type { Adapters } from '@gatepost/mobile/ports';
+import type { FakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import type { Adapters } from '@gatepost/mobile/ports/app-adapters';
 import type { AppRuntime } from '@gatepost/mobile/runtime/app-runtime';
 import { startApp } from '@gatepost/mobile/start-app';
 import { registerRootComponent } from 'expo';

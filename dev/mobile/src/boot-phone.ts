@@ -1,11 +1,11 @@
-import { createFakePushChannel } from '@gatepost/dev-phone/client/fake-push-channel';
-import { createFakeBackgroundTask } from '@gatepost/dev-phone/devices/fake-background-task';
+import { createFakePushChannel } from '@gatepost/dev-stand-ins/phone/client/fake-push-channel';
+import { createFakeBackgroundTask } from '@gatepost/dev-stand-ins/phone/devices/fake-background-task';
 import {
   createFakeDevice,
   type DeviceSettings,
-} from '@gatepost/dev-phone/devices/fake-device';
-import { createShiftedClock } from '@gatepost/dev-phone/devices/shifted-clock';
-import { createFakeVoiceAssistant } from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import { createShiftedClock } from '@gatepost/dev-stand-ins/phone/devices/shifted-clock';
+import { createFakeVoiceAssistant } from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 import { systemClock } from '@gatepost/protocol/system-clock';
 
 import { createAppProcess } from './app-process.ts';

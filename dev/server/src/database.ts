@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { describeFailure } from '@gatepost/server/describe-failure';
+import { describeFailure } from '@gatepost/server/core/describe-failure';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 10_000;

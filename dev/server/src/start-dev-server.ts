@@ -3,15 +3,15 @@ import { createServer as createHttpServer } from 'node:http';
 import { KEY_BYTES, type Clock } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
 import { storeSignInCode } from '@gatepost/server/auth/sign-in-codes';
-import { generateCode } from '@gatepost/server/auth/tokens';
-import { readConfiguration } from '@gatepost/server/configuration';
+import { generateCode } from '@gatepost/server/core/tokens';
+import { readConfiguration } from '@gatepost/server/core/configuration';
 import { createServer } from '@gatepost/server/create-server';
-import { createLogger } from '@gatepost/server/logger';
+import { createLogger } from '@gatepost/server/core/logger';
 import {
   registerController,
   type ControllerRegistration,
 } from '@gatepost/server/operator/register-controller';
-import type { ServerContext } from '@gatepost/server/server-context';
+import type { ServerContext } from '@gatepost/server/core/server-context';
 import type { Logger } from 'pino';
 import { listenOnLoopback } from './listen-on-loopback.ts';
 import { startSmtpInbox, type SmtpInbox } from './smtp-inbox.ts';

@@ -4,8 +4,8 @@ import {
   createSimulatedController,
   SILENT_LOGGER,
   type SimulatedController,
-} from '@gatepost/dev-controller/simulated-controller';
-import type { SimulatedRadio } from '@gatepost/dev-environment/radio/simulated-radio';
+} from '@gatepost/dev-stand-ins/controller/simulated-controller';
+import type { SimulatedRadio } from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
 import type { Clock } from '@gatepost/protocol';
 
 import type {

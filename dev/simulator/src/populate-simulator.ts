@@ -1,4 +1,4 @@
-import { createTestPhone } from '@gatepost/dev-phone/client/create-test-phone';
+import { createTestPhone } from '@gatepost/dev-stand-ins/phone/client/create-test-phone';
 
 import { EMPTY_ACCOUNT, OWNER_ACCOUNT, OWNER_GATES } from './seed-data.ts';
 import { claimGate, signInWithoutMail } from './setup-flows.ts';

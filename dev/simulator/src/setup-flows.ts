@@ -1,6 +1,6 @@
 import type { Gate, NewGate } from '@gatepost/api-schema';
-import type { TestPhone } from '@gatepost/dev-phone/client/create-test-phone';
-import { claimController } from '@gatepost/dev-phone/client/phone-flows';
+import type { TestPhone } from '@gatepost/dev-stand-ins/phone/client/create-test-phone';
+import { claimController } from '@gatepost/dev-stand-ins/phone/client/phone-flows';
 import type { ApiServer } from '@gatepost/dev-server/start-dev-server';
 
 import type { InstalledController } from './installed-controller.ts';

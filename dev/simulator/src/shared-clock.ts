@@ -1,7 +1,7 @@
 import {
   createShiftedClock,
   type ClockShift,
-} from '@gatepost/dev-phone/devices/shifted-clock';
+} from '@gatepost/dev-stand-ins/phone/devices/shifted-clock';
 import type { Clock } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import {
   createSimulatedRadio,
   type SimulatedRadio,
-} from '@gatepost/dev-environment/radio/simulated-radio';
+} from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
 import type { DevServer } from '@gatepost/dev-server/start-dev-server';
 
 import { startControlServer } from './controls/control-server.ts';

@@ -1,7 +1,7 @@
 import type { User } from '@gatepost/api-schema';
 import type { WifiCredentials } from '@gatepost/protocol';
-import type { SendRequest } from './api/api-client.ts';
-import type { BluetoothState } from './bluetooth/bluetooth-central.ts';
+import type { SendRequest } from './ports/api-client.ts';
+import type { BluetoothState } from './ports/bluetooth-central.ts';
 import type {
   ClaimRequest,
   ClaimResult,
@@ -9,9 +9,9 @@ import type {
   IdentifyResult,
   SetupCodeResult,
   WifiUpdateResult,
-} from './claim/setup-result.ts';
-import type { OpenOptions, OpenOutcome } from './open/open-outcome.ts';
-import type { PushChannelMessage } from './ports.ts';
+} from './outcomes/setup-result.ts';
+import type { OpenOptions, OpenOutcome } from './outcomes/open-outcome.ts';
+import type { PushChannelMessage } from './ports/client-dependencies.ts';
 import type { ClientStore, VoiceSetting } from './state/client-state.ts';
 
 /** The phone's logic. Screens, voice and the background task share one. */

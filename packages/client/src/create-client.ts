@@ -2,10 +2,10 @@ import { extractShareToken } from '@gatepost/api-schema';
 import { estimateServerTimeMs } from './api/server-clock.ts';
 import { assertOnline } from './api/session-requests.ts';
 import type { Client } from './client.ts';
-import { createOpenFailure } from './open/open-outcome.ts';
-import type { ClientDependencies } from './ports.ts';
-import { createSessionManager } from './session/session-manager.ts';
-import type { SessionServices } from './session/session-services.ts';
+import { createOpenFailure } from './outcomes/open-outcome.ts';
+import type { ClientDependencies } from './ports/client-dependencies.ts';
+import { createSessionManager } from './session-manager.ts';
+import type { SessionServices } from './session-services.ts';
 import { replaceEntry } from './state/by-gate-id.ts';
 import { createClientStore } from './state/state-container.ts';
 

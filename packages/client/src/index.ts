@@ -3,16 +3,16 @@ export {
   getOfflineAccessWarning,
   type OfflineAccessWarning,
 } from './access/offline-access.ts';
-export type * from './api/api-client.ts';
+export type * from './ports/api-client.ts';
 export { ApiError, type ApiErrorKind } from './api/api-error.ts';
 export * from './api/http-api-client.ts';
-export type * from './bluetooth/bluetooth-central.ts';
-export type * from './claim/setup-result.ts';
+export type * from './ports/bluetooth-central.ts';
+export type * from './outcomes/setup-result.ts';
 export * from './claim/wifi-schema.ts';
 export type * from './client.ts';
 export * from './create-client.ts';
-export type * from './open/open-outcome.ts';
-export type * from './ports.ts';
+export type * from './outcomes/open-outcome.ts';
+export type * from './ports/client-dependencies.ts';
 export * from './push/websocket-push-channel.ts';
 export type * from './state/client-state.ts';
 export * from './state/selectors.ts';

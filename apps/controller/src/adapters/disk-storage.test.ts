@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import {
   createClaimedFixture,
   createUnclaimedFixture,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createDiskStorage } from './disk-storage.ts';
 

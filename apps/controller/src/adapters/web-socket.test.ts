@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { SILENT_LOGGER } from '@gatepost/dev-controller/simulated-controller';
+import { SILENT_LOGGER } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
 import { MAX_MESSAGE_BYTES } from '@gatepost/protocol';
 import { afterEach, expect, jest, test } from '@jest/globals';

@@ -1,12 +1,12 @@
 import {
   encryptCommand,
   openDirectConnection,
-} from '@gatepost/dev-controller/direct-connection';
-import { SILENT_LOGGER } from '@gatepost/dev-controller/simulated-controller';
+} from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { SILENT_LOGGER } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import {
   createClaimedFixture,
   createOpenCommand,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   BLUETOOTH_IDLE_TIMEOUT_MS,
   MAX_MESSAGE_BYTES,

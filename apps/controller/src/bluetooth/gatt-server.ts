@@ -11,9 +11,9 @@ import {
   type Reassembler,
   type Timer,
 } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import type { GattHandlers } from '../ports/bluetooth-peripheral.ts';
-import { issueNonce, type IssuedNonce } from '../time/time-token.ts';
+import { issueNonce, type IssuedNonce } from '../context/time-token.ts';
 import type { HandleRequest } from './request-handler.ts';
 
 export const MAX_BLUETOOTH_CONNECTIONS = 4;

@@ -6,12 +6,12 @@ import {
   type BluetoothResponse,
   type Grant,
 } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import { checkAccess } from '../opens/check-access.ts';
 import {
   signEventBatch,
   signPolicyAcknowledgement,
-} from '../signed-reports.ts';
+} from '../context/signed-reports.ts';
 import type { Claim } from '../storage/claim-store.ts';
 
 type OwnerCommand = Extract<

@@ -1,19 +1,19 @@
 import {
   encryptRawRequest,
   openDirectConnection,
-} from '@gatepost/dev-controller/direct-connection';
-import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-controller/hardware/simulated-network';
+} from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-stand-ins/controller/hardware/simulated-network';
 import {
   createClaimedFixture,
   createOpenCommand,
   createUnclaimedFixture,
   HOME_WIFI,
   START_TIME_MS,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   createRandomId,
   createRandomSigner,
-} from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import {
   createRefusal,
   DAY_MS,

@@ -6,7 +6,7 @@ import {
   type BluetoothResponse,
 } from '@gatepost/protocol';
 import type { ClaimManager } from '../claim/claim-manager.ts';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import type { HandleOpen } from '../opens/open-handler.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import { StorageError } from '../storage/record-file.ts';
@@ -15,7 +15,7 @@ import {
   getNonceAgeMs,
   verifyTimeToken,
   type IssuedNonce,
-} from '../time/time-token.ts';
+} from '../context/time-token.ts';
 import { runOwnerCommand } from './owner-commands.ts';
 
 export type HandleRequest = (

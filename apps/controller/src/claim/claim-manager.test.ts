@@ -1,15 +1,15 @@
-import { claimController } from '@gatepost/dev-controller/direct-connection';
-import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-controller/hardware/simulated-network';
+import { claimController } from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-stand-ins/controller/hardware/simulated-network';
 import {
   createClaimedFixture,
   createUnclaimedFixture,
   HOME_WIFI,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   createDocumentIssuer,
   createRandomId,
   createRandomSigner,
-} from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import {
   CLAIM_RECEIPT_FORMAT,
   createRefusal,

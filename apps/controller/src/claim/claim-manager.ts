@@ -4,11 +4,11 @@ import {
   type BluetoothCommand,
   type BluetoothResponse,
 } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import {
   signClaimReceipt,
   signPolicyAcknowledgement,
-} from '../signed-reports.ts';
+} from '../context/signed-reports.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import {
   replacePolicy,

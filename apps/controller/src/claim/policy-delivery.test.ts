@@ -1,8 +1,8 @@
 import {
   createClaimedFixture,
   START_TIME_MS,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import {
   createRefusal,
   DAY_MS,

@@ -1,7 +1,7 @@
 import {
   createClaimedFixture,
   createUnclaimedFixture,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import { createRefusal } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 

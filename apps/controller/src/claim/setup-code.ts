@@ -7,7 +7,7 @@ import {
   type RefusedResponse,
 } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
-import { getRandomFraction } from '../random-fraction.ts';
+import { getRandomFraction } from '../context/random-fraction.ts';
 
 const MAX_WRONG_CODE_COUNT = 5;
 const FIRST_LOCKOUT_MS = 30 * SECOND_MS;

@@ -1,11 +1,11 @@
-import { createMemoryStorage } from '@gatepost/dev-controller/hardware/memory-storage';
-import { SILENT_LOGGER } from '@gatepost/dev-controller/simulated-controller';
+import { createMemoryStorage } from '@gatepost/dev-stand-ins/controller/hardware/memory-storage';
+import { SILENT_LOGGER } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import {
   createClaimedFixture,
   START_TIME_MS,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { createRefusal } from '@gatepost/protocol';
 import { getNodeRandomBytes } from '@gatepost/protocol/node-primitives';
 import { describe, expect, test } from '@jest/globals';

@@ -3,9 +3,9 @@ import {
   createOpenCommand,
   sendDelayedCommand,
   START_TIME_MS,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { createRefusal, HOUR_MS } from '@gatepost/protocol';
 import { describe, expect, test } from '@jest/globals';
 

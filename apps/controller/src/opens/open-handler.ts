@@ -8,7 +8,7 @@ import {
   type OpenResponse,
   type RefusalReason,
 } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import type { Attempt } from '../events/event-log.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import type { StoredAttempt } from '../storage/entry-table.ts';

@@ -1,6 +1,6 @@
-import { claimController } from '@gatepost/dev-controller/direct-connection';
-import { createClaimedFixture } from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
+import { claimController } from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { createClaimedFixture } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import { EVENT_BATCH_FORMAT, MAX_EVENTS_PER_BATCH } from '@gatepost/protocol';
 import { beforeEach, expect, test } from '@jest/globals';
 import { UPLOAD_DELAY_MS, UPLOAD_RETRY_MS } from './event-uploader.ts';

@@ -4,7 +4,7 @@ import {
   SECOND_MS,
   verifyDocument,
 } from '@gatepost/protocol';
-import { signEventBatch } from '../signed-reports.ts';
+import { signEventBatch } from '../context/signed-reports.ts';
 import type { SessionContext } from './session-context.ts';
 
 /** Entries logged within this time share a batch. */

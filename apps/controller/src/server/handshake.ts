@@ -9,9 +9,9 @@ import {
 import {
   signClaimReceipt,
   signPolicyAcknowledgement,
-} from '../signed-reports.ts';
+} from '../context/signed-reports.ts';
 import type { Claim } from '../storage/claim-store.ts';
-import { issueNonce, type IssuedNonce } from '../time/time-token.ts';
+import { issueNonce, type IssuedNonce } from '../context/time-token.ts';
 import type { SessionContext } from './session-context.ts';
 
 export interface Handshake {

@@ -1,10 +1,10 @@
-import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-controller/hardware/simulated-network';
+import { WIFI_JOIN_DURATION_MS } from '@gatepost/dev-stand-ins/controller/hardware/simulated-network';
 import {
   createClaimedFixture,
   createUnclaimedFixture,
   HOME_WIFI,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomSigner } from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomSigner } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import {
   CLAIM_RECEIPT_FORMAT,
   CONTROLLER_PROOF_FORMAT,

@@ -1,6 +1,6 @@
 import { createTimer, SECOND_MS } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
-import { getRandomFraction } from '../random-fraction.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
+import { getRandomFraction } from '../context/random-fraction.ts';
 import {
   openServerConnection,
   type ServerConnection,

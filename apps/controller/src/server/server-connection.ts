@@ -7,7 +7,7 @@ import {
   SECOND_MS,
   type ServerMessage,
 } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import {
   answerChallenge,

@@ -1,12 +1,12 @@
-import { claimController } from '@gatepost/dev-controller/direct-connection';
+import { claimController } from '@gatepost/dev-stand-ins/controller/direct-connection';
 import {
   createClaimedFixture,
   HOME_WIFI,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   createRandomId,
   createRandomSigner,
-} from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import {
   createRefusal,
   DAY_MS,

@@ -10,7 +10,7 @@ import {
 } from '@gatepost/protocol';
 import type { ClaimManager } from '../claim/claim-manager.ts';
 import type { HandleOpen } from '../opens/open-handler.ts';
-import type { IssuedNonce } from '../time/time-token.ts';
+import type { IssuedNonce } from '../context/time-token.ts';
 import { createEventUploader } from './event-uploader.ts';
 import { trackServerTime } from './server-time.ts';
 import type { SessionContext } from './session-context.ts';

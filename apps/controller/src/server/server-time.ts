@@ -1,12 +1,12 @@
 import { createTimer, HOUR_MS, SECOND_MS } from '@gatepost/protocol';
-import { getRandomFraction } from '../random-fraction.ts';
+import { getRandomFraction } from '../context/random-fraction.ts';
 import {
   applyServerTime,
   getNonceAgeMs,
   issueNonce,
   verifyTimeToken,
   type IssuedNonce,
-} from '../time/time-token.ts';
+} from '../context/time-token.ts';
 import type { SessionContext } from './session-context.ts';
 
 export const TIME_REFRESH_MS = HOUR_MS;

@@ -1,5 +1,5 @@
 import type { ControllerMessage, Verifier } from '@gatepost/protocol';
-import type { ControllerContext } from '../controller-context.ts';
+import type { ControllerContext } from '../context/controller-context.ts';
 
 /** The context of one socket. Its `clock` cancels all timers when that closes. */
 export interface SessionContext extends ControllerContext {

@@ -1,10 +1,10 @@
-import { createMemoryStorage } from '@gatepost/dev-controller/hardware/memory-storage';
+import { createMemoryStorage } from '@gatepost/dev-stand-ins/controller/hardware/memory-storage';
 import {
   mountStorage,
   POWER_CUT_OUTCOMES,
-} from '@gatepost/dev-controller/hardware/simulated-storage';
-import { SILENT_LOGGER as logger } from '@gatepost/dev-controller/simulated-controller';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+} from '@gatepost/dev-stand-ins/controller/hardware/simulated-storage';
+import { SILENT_LOGGER as logger } from '@gatepost/dev-stand-ins/controller/simulated-controller';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { MINUTE_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 import { COMPACTION_IDLE_MS, openJournal } from './journal.ts';

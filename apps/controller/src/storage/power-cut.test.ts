@@ -1,10 +1,10 @@
-import { POWER_CUT_OUTCOMES } from '@gatepost/dev-controller/hardware/simulated-storage';
+import { POWER_CUT_OUTCOMES } from '@gatepost/dev-stand-ins/controller/hardware/simulated-storage';
 import {
   createClaimedFixture,
   createUnclaimedFixture,
   HOME_WIFI,
-} from '@gatepost/dev-controller/testing/controller-fixture';
-import { createRandomId } from '@gatepost/dev-controller/testing/document-issuer';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createRandomId } from '@gatepost/dev-stand-ins/controller/testing/document-issuer';
 import { createRefusal, EVENT_BATCH_FORMAT, HOUR_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 

@@ -1,6 +1,6 @@
-import { createMemoryStorage } from '@gatepost/dev-controller/hardware/memory-storage';
-import { mountStorage } from '@gatepost/dev-controller/hardware/simulated-storage';
-import { createClaimedFixture } from '@gatepost/dev-controller/testing/controller-fixture';
+import { createMemoryStorage } from '@gatepost/dev-stand-ins/controller/hardware/memory-storage';
+import { mountStorage } from '@gatepost/dev-stand-ins/controller/hardware/simulated-storage';
+import { createClaimedFixture } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import { crc32 } from 'node:zlib';
 import { expect, test } from '@jest/globals';
 import { openRecordFile } from './record-file.ts';

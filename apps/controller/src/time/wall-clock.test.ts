@@ -2,7 +2,7 @@ import {
   createClaimedFixture,
   sendDelayedCommand,
   START_TIME_MS,
-} from '@gatepost/dev-controller/testing/controller-fixture';
+} from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   createRefusal,
   DAY_MS,

@@ -1,4 +1,4 @@
-import type { AppState } from '../ports.ts';
+import type { AppState } from '../ports/app-adapters.ts';
 
 /** The part of React Native's `AppState` that the app uses. */
 export interface AppStateLibrary {

@@ -1,4 +1,4 @@
-import type { BackgroundTask } from '../ports.ts';
+import type { BackgroundTask } from '../ports/app-adapters.ts';
 
 /** The part of expo-background-task that the app uses. */
 export interface BackgroundTaskLibrary {

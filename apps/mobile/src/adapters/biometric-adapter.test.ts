@@ -1,5 +1,5 @@
-import { createFakeDevice } from '@gatepost/dev-phone/devices/fake-device';
-import { createFakeLocalAuthentication } from '@gatepost/dev-phone/devices/fake-local-authentication';
+import { createFakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import { createFakeLocalAuthentication } from '@gatepost/dev-stand-ins/phone/devices/fake-local-authentication';
 import { describe, expect, test } from '@jest/globals';
 import { createBiometricAdapter } from './biometric-adapter.ts';
 

@@ -1,7 +1,11 @@
 import type { BiometricFailure, BiometricOutcome } from '@gatepost/client';
 import type * as LocalAuthentication from 'expo-local-authentication';
 import { i18n } from '../i18n/i18n.ts';
-import type { BiometricAvailability, Biometrics, Platform } from '../ports.ts';
+import type {
+  BiometricAvailability,
+  Biometrics,
+  Platform,
+} from '../ports/app-adapters.ts';
 
 export type LocalAuthenticationLibrary = Pick<
   typeof LocalAuthentication,

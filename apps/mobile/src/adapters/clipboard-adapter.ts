@@ -1,5 +1,5 @@
 import type * as ExpoClipboard from 'expo-clipboard';
-import type { Clipboard } from '../ports.ts';
+import type { Clipboard } from '../ports/app-adapters.ts';
 
 export type ClipboardLibrary = Pick<
   typeof ExpoClipboard,

@@ -4,7 +4,7 @@ import {
   type SqlDatabase,
 } from '@gatepost/client';
 import { noblePrimitives } from '@gatepost/protocol/noble-primitives';
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 import {
   createAppStateAdapter,
   type AppStateLibrary,

@@ -3,7 +3,7 @@ import type {
   IOSNativeProps,
 } from '@react-native-community/datetimepicker';
 import type { ComponentType } from 'react';
-import type { DateTimePicker, Platform } from '../ports.ts';
+import type { DateTimePicker, Platform } from '../ports/app-adapters.ts';
 
 /** The part of @react-native-community/datetimepicker that the app uses. */
 export interface DateTimePickerLibrary {

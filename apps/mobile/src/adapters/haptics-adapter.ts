@@ -1,5 +1,5 @@
 import type * as ExpoHaptics from 'expo-haptics';
-import type { Haptics } from '../ports.ts';
+import type { Haptics } from '../ports/app-adapters.ts';
 
 export type HapticsLibrary = Pick<
   typeof ExpoHaptics,

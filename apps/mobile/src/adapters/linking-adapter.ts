@@ -1,5 +1,5 @@
 import type * as ExpoLinking from 'expo-linking';
-import type { Linking, Platform, SettingsPage } from '../ports.ts';
+import type { Linking, Platform, SettingsPage } from '../ports/app-adapters.ts';
 
 export type LinkingLibrary = Pick<
   typeof ExpoLinking,

@@ -24,8 +24,8 @@ import {
 import { BleManager } from 'react-native-ble-plx';
 import { z } from 'zod';
 import { i18n } from '../i18n/i18n.ts';
-import type { Adapters } from '../ports.ts';
-import { VOICE_MODULE_NAME, type VoiceModule } from '../voice/voice-module.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
+import { VOICE_MODULE_NAME, type VoiceModule } from '../ports/voice-module.ts';
 import { createBluetoothAdapter } from './bluetooth/create-bluetooth-adapter.ts';
 // Without an extension, Metro selects camera-library.android.ts for Android.
 import { cameraLibrary } from './camera-library';

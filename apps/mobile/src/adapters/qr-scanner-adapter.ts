@@ -1,4 +1,4 @@
-import type { CameraPermission, QrScanner } from '../ports.ts';
+import type { CameraPermission, QrScanner } from '../ports/app-adapters.ts';
 
 interface PermissionResponse {
   granted: boolean;

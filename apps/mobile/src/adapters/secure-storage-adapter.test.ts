@@ -1,8 +1,8 @@
-import { createFakeDevice } from '@gatepost/dev-phone/devices/fake-device';
+import { createFakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import {
   createFakeSecureStore,
   invalidateSecureItems,
-} from '@gatepost/dev-phone/devices/fake-secure-store';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import { expect, test } from '@jest/globals';
 import { createSecureStorageAdapter } from './secure-storage-adapter.ts';
 

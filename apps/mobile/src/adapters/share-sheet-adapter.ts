@@ -1,4 +1,4 @@
-import type { ShareSheet } from '../ports.ts';
+import type { ShareSheet } from '../ports/app-adapters.ts';
 
 /** The part of React Native's `Share` that the app uses. */
 export interface ShareSheetLibrary {

@@ -1,4 +1,4 @@
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 import { useRuntime } from '../runtime/runtime-context.ts';
 
 export function useAdapters(): Adapters {

@@ -3,7 +3,10 @@ import { Button, Sheet, showToast, useTheme } from '@gatepost/ui';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DateTimeDialogOptions, DateTimePicker } from '../ports.ts';
+import type {
+  DateTimeDialogOptions,
+  DateTimePicker,
+} from '../ports/app-adapters.ts';
 import { useAdapters } from './use-adapters.ts';
 
 /** Every time in a request is a wall-clock value (see time/wall-clock.ts). */

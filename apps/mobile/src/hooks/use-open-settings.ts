@@ -1,6 +1,6 @@
 import { showToast } from '@gatepost/ui';
 import { useTranslation } from 'react-i18next';
-import type { SettingsPage } from '../ports.ts';
+import type { SettingsPage } from '../ports/app-adapters.ts';
 import { useAdapters } from './use-adapters.ts';
 
 /** Returns a function that opens a page of the system's Settings app. */

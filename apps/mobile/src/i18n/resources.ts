@@ -1,20 +1,20 @@
 import { FIELD_MESSAGES } from '@gatepost/api-schema';
 import { WIFI_FIELD_MESSAGES } from '@gatepost/client';
-import { acceptShareStrings } from '../features/accept-share/strings.ts';
-import { accountStrings } from '../features/account/strings.ts';
-import { activityStrings } from '../features/activity/strings.ts';
-import { addGateStrings } from '../features/add-gate/strings.ts';
-import { gateDetailStrings } from '../features/gate-detail/strings.ts';
-import { gateSettingsStrings } from '../features/gate-settings/strings.ts';
-import { linkEntryStrings } from '../features/link-entry/strings.ts';
-import { openStrings } from '../features/open/strings.ts';
-import { placesManagerStrings } from '../features/places-manager/strings.ts';
-import { placesStrings } from '../features/places/strings.ts';
-import { sharesStrings } from '../features/shares/strings.ts';
-import { signInStrings } from '../features/sign-in/strings.ts';
-import { voiceStrings } from '../features/voice-assistant/strings.ts';
-import { commonStrings } from './common-strings.ts';
-import { setupStrings } from './setup-strings.ts';
+import { acceptShareStrings } from './strings/accept-share.ts';
+import { accountStrings } from './strings/account.ts';
+import { activityStrings } from './strings/activity.ts';
+import { addGateStrings } from './strings/add-gate.ts';
+import { gateDetailStrings } from './strings/gate-detail.ts';
+import { gateSettingsStrings } from './strings/gate-settings.ts';
+import { linkEntryStrings } from './strings/link-entry.ts';
+import { openStrings } from './strings/open.ts';
+import { placesManagerStrings } from './strings/places-manager.ts';
+import { placesStrings } from './strings/places.ts';
+import { sharesStrings } from './strings/shares.ts';
+import { signInStrings } from './strings/sign-in.ts';
+import { voiceStrings } from './strings/voice-assistant.ts';
+import { commonStrings } from './strings/common.ts';
+import { setupStrings } from './strings/setup.ts';
 
 /** The English text, by i18next namespace. */
 export const resources = {

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { openStrings } from '../features/open/strings.ts';
+import { openStrings } from '../i18n/strings/open.ts';
 import {
   getOpenFailureMessage,
   getOpenFailureText,

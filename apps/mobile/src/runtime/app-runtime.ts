@@ -1,5 +1,5 @@
 import { createClient, type Client } from '@gatepost/client';
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 
 export interface AppRuntime {
   adapters: Adapters;

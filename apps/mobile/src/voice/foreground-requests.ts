@@ -1,4 +1,4 @@
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 
 /**
  * Calls `listener` once per unexpired foreground request. It waits until the

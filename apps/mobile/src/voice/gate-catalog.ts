@@ -2,7 +2,7 @@ import type { Gate } from '@gatepost/api-schema';
 import type { ClientState, VoiceSetting } from '@gatepost/client';
 import { i18n } from '../i18n/i18n.ts';
 import { findGates, normalizeGateName } from './gate-name.ts';
-import type { CatalogGate } from './voice-module.ts';
+import type { CatalogGate } from '../ports/voice-module.ts';
 
 export const DEFAULT_VOICE_SETTING: VoiceSetting = {
   isAllowedWhileLocked: false,

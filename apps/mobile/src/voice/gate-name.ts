@@ -1,5 +1,5 @@
 import { normalizeDigits } from '@gatepost/api-schema';
-import type { CatalogGate } from './voice-module.ts';
+import type { CatalogGate } from '../ports/voice-module.ts';
 
 /**
  * Returns the key by which gate names are compared. It ignores letter case,

@@ -1,8 +1,8 @@
 import { findGate, type Client } from '@gatepost/client';
 import { i18n } from '../i18n/i18n.ts';
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 import { synchronizeCatalog } from './synchronize-catalog.ts';
-import { VOICE_TASK_NAME, type VoiceRequest } from './voice-module.ts';
+import { VOICE_TASK_NAME, type VoiceRequest } from '../ports/voice-module.ts';
 import { createVoiceResult } from './voice-result.ts';
 
 /** Time to store the event and return the result before the native timeout. */

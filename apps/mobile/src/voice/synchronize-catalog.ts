@@ -1,5 +1,5 @@
 import type { ClientState, ClientStore } from '@gatepost/client';
-import type { Adapters } from '../ports.ts';
+import type { Adapters } from '../ports/app-adapters.ts';
 import { buildGateCatalog } from './gate-catalog.ts';
 
 /** Keeps the native catalog equal to the one derived from the client's state. */

@@ -1,7 +1,7 @@
 import type { OpenOutcome } from '@gatepost/client';
 import { i18n } from '../i18n/i18n.ts';
 import { getOpenFailureText } from '../messages/open-outcome-message.ts';
-import type { VoiceResult } from './voice-module.ts';
+import type { VoiceResult } from '../ports/voice-module.ts';
 
 /** Returns what the assistant says about `outcome`. */
 export function createVoiceResult(

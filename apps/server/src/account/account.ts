@@ -1,11 +1,11 @@
 import type { User } from '@gatepost/api-schema';
 import { getOnlyRow, users, type UserRow } from '@gatepost/db';
 import { eq } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import { createApiError } from '../http/errors.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 export function serializeUser(user: UserRow): User {
   // The account was deleted after this request was authenticated.

@@ -10,16 +10,13 @@ import {
 } from '@gatepost/db';
 import { KEY_BYTES } from '@gatepost/protocol';
 import { and, eq } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import {
-  issuePolicies,
-  lockControllers,
-} from '../controllers/issue-policies.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
 import { retireGates } from '../gates/remove-gate.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { revokeShares } from '../shares/revoke-shares.ts';
-import { isShareActiveAt } from '../shares/share-status.ts';
+import { isShareActiveAt } from '../share-state/share-status.ts';
 import { findGrantedGateIds, signOutDevices } from './devices.ts';
 
 const ERASED_NAME = 'Deleted';

@@ -8,19 +8,16 @@ import {
 } from '@gatepost/db';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { and, desc, eq, isNull } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import {
-  issuePolicies,
-  lockControllers,
-} from '../controllers/issue-policies.ts';
-import { revokeGrants } from '../grants/revoke-grants.ts';
-import { createApiError } from '../http/errors.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
+import { revokeGrants } from '../policies/revoke-grants.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import {
   closePushConnections,
   publishPushMessages,
 } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 
 export function serializeDevice(device: DeviceRow): Device {
   return {

@@ -1,15 +1,15 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import {
   consumeRateLimits,
   refundRateLimits,
   type RateLimit,
 } from '../limits/rate-limits.ts';
-import type { ServerContext } from '../server-context.ts';
-import { isRecipientRejection, type Mail } from './mailer.ts';
+import type { ServerContext } from '../core/server-context.ts';
+import { isRecipientRejection, type Mail } from '../core/mailer.ts';
 import { CODE_LIFETIME_MS, storeSignInCode } from './sign-in-codes.ts';
-import { generateCode, hashWithServerKey } from './tokens.ts';
+import { generateCode, hashWithServerKey } from '../core/tokens.ts';
 
 function getRateLimits(
   { configuration }: ServerContext,

@@ -3,9 +3,9 @@ import type { ApiErrorCode } from '@gatepost/api-schema';
 import { signInCodes, type Transaction } from '@gatepost/db';
 import { MINUTE_MS } from '@gatepost/protocol';
 import { eq } from 'drizzle-orm';
-import type { Configuration } from '../configuration.ts';
-import type { ServerContext } from '../server-context.ts';
-import { hashWithServerKey } from './tokens.ts';
+import type { Configuration } from '../core/configuration.ts';
+import type { ServerContext } from '../core/server-context.ts';
+import { hashWithServerKey } from '../core/tokens.ts';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;

@@ -9,7 +9,7 @@ import { dumpTables } from '@gatepost/dev-server/inspect-database';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { encodeBase64Url, MINUTE_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
-import { createLogger } from '../logger.ts';
+import { createLogger } from '../core/logger.ts';
 
 const server = setUpTestServer({ logger: createLogger('silent') });
 

@@ -3,12 +3,12 @@ import { devices, getOnlyRow, users } from '@gatepost/db';
 import { decodeBase64Url, isAcceptablePublicKey } from '@gatepost/protocol';
 import { serializeUser } from '../account/account.ts';
 import { serializeDevice } from '../account/devices.ts';
-import { createApiError, createFieldError } from '../http/errors.ts';
+import { createApiError, createFieldError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { consumeSignInCode } from './sign-in-codes.ts';
-import { createToken, hashToken } from './tokens.ts';
+import { createToken, hashToken } from '../core/tokens.ts';
 
 /** The default until the user has chosen a display name. */
 export function deriveDisplayName(email: string): string {

@@ -17,14 +17,14 @@ import {
   type Signer,
 } from '@gatepost/protocol';
 import { and, eq, isNull } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import { signClaimPolicy } from '../controllers/issue-policies.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { signClaimPolicy } from '../policies/issue-policies.ts';
 import { checkTimeZone } from '../gates/time-zone.ts';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { findPlaceIdByName, getOwnedPlace } from '../places/place-queries.ts';
 import { checkPlaceLimit } from '../places/places.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 /** A controller as one account sees it: other accounts' claims are left out. */
 interface ClaimState {

@@ -14,15 +14,15 @@ import {
   type ClaimReceipt,
 } from '@gatepost/protocol';
 import { and, eq, isNull } from 'drizzle-orm';
-import { lockAccount } from '../auth/sessions.ts';
-import { issuePolicies } from '../controllers/issue-policies.ts';
-import { getGateResponse } from '../gates/list-gates.ts';
+import { lockAccount } from '../core/sessions.ts';
+import { issuePolicies } from '../policies/issue-policies.ts';
+import { getGateResponse } from '../access/list-gates.ts';
 import { retireGates } from '../gates/remove-gate.ts';
 import { publishGateChange } from '../gates/update-gate.ts';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { findPlaceIdByName, insertPlace } from '../places/place-queries.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 
 export type ClaimOutcome =
   { status: 'claimed'; gateId: string } | { status: 'invalid' | 'superseded' };

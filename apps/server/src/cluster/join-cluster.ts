@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@gatepost/protocol';
 import pg from 'pg';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   BROADCAST_CHANNEL,
   getInstanceChannel,

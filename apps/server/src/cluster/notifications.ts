@@ -1,10 +1,7 @@
 import type { PushMessage } from '@gatepost/api-schema';
 import type { Executor } from '@gatepost/db';
 import { sql } from 'drizzle-orm';
-import type {
-  CommandOutcome,
-  UnboundCommand,
-} from '../controllers/controller-connection.ts';
+import type { CommandOutcome, UnboundCommand } from './open-commands.ts';
 
 export const BROADCAST_CHANNEL = 'gatepost';
 

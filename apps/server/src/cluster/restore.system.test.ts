@@ -4,8 +4,8 @@ import { promisify } from 'node:util';
 import {
   claimController,
   sendBluetoothCommand,
-} from '@gatepost/dev-controller/direct-connection';
-import { createSimulatedController } from '@gatepost/dev-controller/simulated-controller';
+} from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { createSimulatedController } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import { createTemporaryDatabase } from '@gatepost/dev-server/database';
 import {
   DEFAULT_GATE_SETTINGS,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import {
   createOfflineGate,
   createOnlineGate,

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { API_ERRORS, type ApiErrorCode } from '@gatepost/api-schema';
 import { SECOND_MS } from '@gatepost/protocol';
 import { WebSocketServer, type WebSocket } from 'ws';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import { CLOSE_CODES, monitorSocket } from './socket-monitor.ts';
 
 export const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;

@@ -14,8 +14,8 @@ import {
 } from '@gatepost/protocol';
 import { and, eq, exists, lt, lte, sql } from 'drizzle-orm';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import type { ServerContext } from '../server-context.ts';
-import { issuePolicies, lockControllers } from './issue-policies.ts';
+import type { ServerContext } from '../core/server-context.ts';
+import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
 
 /**
  * Half the column's range. A compromised controller could otherwise exhaust it,

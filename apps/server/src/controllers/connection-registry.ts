@@ -2,7 +2,7 @@ import type { PolicyAcknowledgement } from '@gatepost/protocol';
 import { createBatcher } from '../cluster/batcher.ts';
 import { CLOSE_CODES, isSocketOpen } from '../cluster/socket-monitor.ts';
 import type { TaskGroup } from '../cluster/task-group.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   applyAcknowledgement,
   joinStoredPolicies,

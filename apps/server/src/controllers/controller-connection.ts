@@ -2,29 +2,21 @@ import {
   encodeServerMessage,
   OPEN_COMMAND_FORMAT,
   signDocument,
-  type OpenCommand,
-  type OpenResponse,
   type PolicyAcknowledgement,
   type ServerMessage,
 } from '@gatepost/protocol';
 import type { WebSocket } from 'ws';
+import type {
+  CommandOutcome,
+  UnboundCommand,
+} from '../cluster/open-commands.ts';
 import {
   CLOSE_CODES,
   isSocketOpen,
   sendFrame,
 } from '../cluster/socket-monitor.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import type { ControllerIdentity } from './controller-documents.ts';
-
-/** The instance that holds the connection adds its nonce and signs. */
-export type UnboundCommand = Omit<OpenCommand, 'connectionNonce'>;
-
-export type CommandOutcome =
-  | OpenResponse
-  // The command did not leave the servers, so it caused no pulse.
-  | { type: 'not_sent' }
-  // No result arrived by the deadline; the command may have caused a pulse.
-  | { type: 'unanswered' };
 
 /** Commands that await their outcome, by id. */
 export interface PendingCommands {

@@ -5,7 +5,7 @@ import {
   type DocumentFormat,
 } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 export interface ControllerIdentity {
   controllerId: string;

@@ -6,7 +6,7 @@ import {
 import type { SocketProtocol } from '../cluster/socket-endpoint.ts';
 import { CLOSE_CODES, isSocketOpen } from '../cluster/socket-monitor.ts';
 import type { TaskGroup } from '../cluster/task-group.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import type { ConnectionRegistry } from './connection-registry.ts';
 import {
   closeAsInvalid,

@@ -8,7 +8,7 @@ import {
 } from '@gatepost/protocol';
 import { createBatcher } from '../cluster/batcher.ts';
 import { storeControllerReports } from '../events/store-controller-reports.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   closeAsInvalid,
   sendMessage,

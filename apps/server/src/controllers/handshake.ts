@@ -16,7 +16,7 @@ import type { WebSocket } from 'ws';
 import { applyClaimReceipt } from '../claim/complete-claim.ts';
 import { createBatcher } from '../cluster/batcher.ts';
 import { receiveFrame } from '../cluster/socket-monitor.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   createPendingCommands,
   sendMessage,

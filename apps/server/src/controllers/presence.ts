@@ -17,7 +17,7 @@ import {
 import { publishNotifications } from '../cluster/notifications.ts';
 import { isSocketOpen } from '../cluster/socket-monitor.ts';
 import { publishGateMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import type { ControllerConnection } from './controller-connection.ts';
 import { sanitizeFirmware } from './controller-documents.ts';
 

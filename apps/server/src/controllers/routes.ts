@@ -7,9 +7,9 @@ import {
 } from '@gatepost/protocol';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
 import { storeControllerReports } from '../events/store-controller-reports.ts';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   applyAcknowledgement,
   joinStoredPolicies,

@@ -5,7 +5,7 @@ import type {
   RouteRequest,
 } from '@gatepost/api-schema';
 import type { EventReportRow, GateRow } from '@gatepost/db';
-import { createFieldError } from '../http/errors.ts';
+import { createFieldError } from '../core/errors.ts';
 import { GAP_USER_ID } from './merge-reports.ts';
 
 export interface ActivityCursor {

@@ -19,9 +19,9 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
-import { getOwnedGate } from '../gates/gate-access.ts';
+import { getOwnedGate } from '../access/gate-access.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   createActivityPage,
   resolveActivityQuery,

@@ -4,7 +4,7 @@ import {
   SECOND_MS,
   type OpenResult,
 } from '@gatepost/protocol';
-import { deriveUuid } from '../derive-uuid.ts';
+import { deriveUuid } from '../core/derive-uuid.ts';
 
 /** Unmatched reports from the two sources this close are taken for one attempt. */
 export const PAIRING_WINDOW_MS = 5 * SECOND_MS;

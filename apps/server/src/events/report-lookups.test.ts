@@ -3,7 +3,7 @@ import { createGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { beforeAll, expect, test } from '@jest/globals';
 import { sql } from 'drizzle-orm';
-import { hashToken } from '../auth/tokens.ts';
+import { hashToken } from '../core/tokens.ts';
 import { createOpenStateLoader } from '../opens/open-state.ts';
 import { findRelatedReports } from './report-statements.ts';
 

@@ -1,5 +1,5 @@
 import type { Clock, EventBatch, LogEntry } from '@gatepost/protocol';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import { GAP_USER_ID, type EventReport } from './merge-reports.ts';
 import { limitToPresent, lockGates, storeReports } from './store-reports.ts';
 

@@ -2,9 +2,9 @@ import type { PhoneEvent } from '@gatepost/api-schema';
 import { isAnyOf, shares, type ShareRow } from '@gatepost/db';
 import { DAY_MS, type Clock } from '@gatepost/protocol';
 import { and, desc, eq } from 'drizzle-orm';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import { consumeRateLimits } from '../limits/rate-limits.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import type { EventReport } from './merge-reports.ts';
 import { limitToPresent, lockGates, storeReports } from './store-reports.ts';
 

@@ -1,6 +1,6 @@
 import { gates, isAnyOf, type GateRow, type Transaction } from '@gatepost/db';
 import { GRANT_BACKDATE_MS, type Clock } from '@gatepost/protocol';
-import { lockControllers } from '../controllers/issue-policies.ts';
+import { lockControllers } from '../policies/issue-policies.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
 import { mergeReports, type EventReport } from './merge-reports.ts';
 import { findRelatedReports, writeReports } from './report-statements.ts';

@@ -6,7 +6,7 @@ import {
 } from '@gatepost/api-schema';
 import { describeIssue } from '../http/parse-request.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   storePhoneReports,
   type UploadStatuses,

@@ -8,16 +8,13 @@ import {
   type Transaction,
 } from '@gatepost/db';
 import { and, eq, isNull } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import {
-  issuePolicies,
-  lockControllers,
-} from '../controllers/issue-policies.ts';
-import { findGatePolicies } from '../grants/gate-policies.ts';
-import { createApiError } from '../http/errors.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
+import { findGatePolicies } from '../policies/gate-policies.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { markSharesRevoked } from '../shares/revoke-shares.ts';
 
 /**

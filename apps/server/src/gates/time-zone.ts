@@ -1,5 +1,5 @@
 import { FIELD_MESSAGES } from '@gatepost/api-schema';
-import { createFieldError } from '../http/errors.ts';
+import { createFieldError } from '../core/errors.ts';
 
 export function checkTimeZone(timeZone: string): void {
   try {

@@ -1,14 +1,14 @@
 import { gates, shares, type GateRow, type Transaction } from '@gatepost/db';
 import { and, eq } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import { issuePolicies } from '../controllers/issue-policies.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { issuePolicies } from '../policies/issue-policies.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { getOwnedPlace } from '../places/place-queries.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
-import { isShareActiveAt } from '../shares/share-status.ts';
-import { lockOwnedGate } from './gate-access.ts';
-import { getGateResponse } from './list-gates.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { isShareActiveAt } from '../share-state/share-status.ts';
+import { lockOwnedGate } from '../access/gate-access.ts';
+import { getGateResponse } from '../access/list-gates.ts';
 import { checkTimeZone } from './time-zone.ts';
 
 // `timeZone` is not in the policy, but a higher seq makes phones replace the

@@ -1,7 +1,7 @@
 import { devices, grants, isAnyOf, type Transaction } from '@gatepost/db';
 import { MAX_REVOCABLE_IDS_PER_GATE, type Grant } from '@gatepost/protocol';
 import { and, countDistinct, eq, gt } from 'drizzle-orm';
-import type { Session } from '../auth/sessions.ts';
+import type { Session } from '../core/sessions.ts';
 
 /** Counts the devices with an unexpired grant, signed-out ones included. */
 export const MAX_GRANTED_DEVICES_PER_ACCOUNT = 30;

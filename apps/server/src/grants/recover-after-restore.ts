@@ -1,7 +1,10 @@
 import { restoreMarker, type Executor, type Transaction } from '@gatepost/db';
 import { GRANT_MAX_VALIDITY_MS } from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
-import { getCurrentDate, type ContextDependencies } from '../server-context.ts';
+import {
+  getCurrentDate,
+  type ContextDependencies,
+} from '../core/server-context.ts';
 
 /**
  * Records a grant, issued at `now`, for each gate and share of each signed-in

@@ -7,13 +7,16 @@ import {
   type Signer,
 } from '@gatepost/protocol';
 import { and, eq, sql } from 'drizzle-orm';
-import { runAccountTransaction, type Session } from '../auth/sessions.ts';
-import { lockControllers } from '../controllers/issue-policies.ts';
-import { findGateAccess, type GateAccess } from '../gates/gate-access.ts';
+import { runAccountTransaction, type Session } from '../core/sessions.ts';
+import { lockControllers } from '../policies/issue-policies.ts';
+import { findGateAccess, type GateAccess } from '../access/gate-access.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { createCredential } from './create-credential.ts';
-import { findGatePolicies, IS_AWAITING_RESET } from './gate-policies.ts';
+import {
+  findGatePolicies,
+  IS_AWAITING_RESET,
+} from '../policies/gate-policies.ts';
 import { applyGrantLimits } from './grant-limits.ts';
 
 /** One grant for the owner, or one per share for a member. */

@@ -12,7 +12,7 @@ import express, {
 } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
-import { createApiError, createErrorHandler } from './errors.ts';
+import { createApiError, createErrorHandler } from '../core/errors.ts';
 
 interface AppOptions {
   logger: Logger;

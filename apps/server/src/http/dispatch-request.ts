@@ -1,9 +1,9 @@
 import { ROUTES, type RouteName } from '@gatepost/api-schema';
 import type { Request } from 'express';
-import { authenticateSession, readBearerToken } from '../auth/sessions.ts';
-import { hashToken } from '../auth/tokens.ts';
-import type { ServerContext } from '../server-context.ts';
-import { createApiError } from './errors.ts';
+import { authenticateSession, readBearerToken } from '../core/sessions.ts';
+import { hashToken } from '../core/tokens.ts';
+import type { ServerContext } from '../core/server-context.ts';
+import { createApiError } from '../core/errors.ts';
 import { parseRequest } from './parse-request.ts';
 import type { RouteHandlers } from './route-handler.ts';
 

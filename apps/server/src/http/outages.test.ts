@@ -12,7 +12,7 @@ import {
 } from '@gatepost/dev-server/tcp-proxy';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
-import { createLogger } from '../logger.ts';
+import { createLogger } from '../core/logger.ts';
 
 let database, databaseProxy, inbox, smtpProxy, server, caller;
 

@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '@gatepost/api-schema';
 import type { Request } from 'express';
 import type { z } from 'zod';
-import { createApiError } from './errors.ts';
+import { createApiError } from '../core/errors.ts';
 
 /** Names the field and the cause of the first issue. */
 export function describeIssue(error: z.ZodError, rootName: string): string {

@@ -1,5 +1,5 @@
 import type { IRoute, RequestHandler } from 'express';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 /** Logs the route's pattern. URLs, headers and bodies can hold secrets. */
 export function createRequestLog({

@@ -4,8 +4,8 @@ import type {
   RouteRequest,
   ROUTES,
 } from '@gatepost/api-schema';
-import type { Session } from '../auth/sessions.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { Session } from '../core/sessions.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 /**
  * `openGate` authenticates within its own query, which saves a database round

@@ -1,6 +1,6 @@
 import { isAnyOf, rateLimits, type Executor } from '@gatepost/db';
 import { sql, TransactionRollbackError } from 'drizzle-orm';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 export interface RateLimit {
   key: string;

@@ -1,9 +1,9 @@
 import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@gatepost/protocol';
 import type { RequestHandler } from 'express';
-import { createApiError } from '../http/errors.ts';
-import { startPeriodicTask, type PeriodicTask } from '../periodic-task.ts';
-import type { ServerContext } from '../server-context.ts';
+import { createApiError } from '../core/errors.ts';
+import { startPeriodicTask, type PeriodicTask } from '../core/periodic-task.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import { incrementCounters, type RateCounter } from './rate-limits.ts';
 
 const SYNC_INTERVAL_MS = SECOND_MS;

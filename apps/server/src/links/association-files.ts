@@ -1,5 +1,5 @@
 import { SHARE_LINK_PATH, type RouteOutput } from '@gatepost/api-schema';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 export function getAppleAssociation({
   configuration: { iosAppIds },

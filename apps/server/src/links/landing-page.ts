@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 const STYLE_SHEET = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }

@@ -5,7 +5,7 @@ import {
   type InternetRequest,
   type WeeklySchedule,
 } from '@gatepost/protocol';
-import type { UnboundCommand } from '../controllers/controller-connection.ts';
+import type { UnboundCommand } from '../cluster/open-commands.ts';
 import { createCredential } from '../grants/create-credential.ts';
 import type { OpenState } from './open-state.ts';
 

@@ -5,16 +5,18 @@ import {
 } from '../cluster/notifications.ts';
 import { createTaskGroup } from '../cluster/task-group.ts';
 import type { ConnectionRegistry } from '../controllers/connection-registry.ts';
+import type {
+  CommandOutcome,
+  UnboundCommand,
+} from '../cluster/open-commands.ts';
 import {
   addPendingCommand,
   createPendingCommands,
   resolvePendingCommand,
   sendCommand,
-  type CommandOutcome,
   type ControllerConnection,
-  type UnboundCommand,
 } from '../controllers/controller-connection.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import { createOpenRateLimiter } from './open-rate-limiter.ts';
 
 /** The controller's connection, as the database records it. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { shareGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import {
   createOnlineGate,

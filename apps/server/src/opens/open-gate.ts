@@ -6,9 +6,9 @@ import {
   type InternetRequest,
 } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest } from '../http/route-handler.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import { authorizeOpen, isGateKnownToUser } from './authorize-open.ts';
 import type { CommandRelay } from './command-relay.ts';
 import {

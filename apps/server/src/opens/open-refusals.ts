@@ -5,10 +5,10 @@ import {
   type OpenResult,
   type RefusalReason,
 } from '@gatepost/protocol';
-import type { UnboundCommand } from '../controllers/controller-connection.ts';
+import type { UnboundCommand } from '../cluster/open-commands.ts';
 import { storePhoneReports } from '../events/store-phone-reports.ts';
-import { createApiError, HttpError } from '../http/errors.ts';
-import type { ServerContext } from '../server-context.ts';
+import { createApiError, HttpError } from '../core/errors.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 /** Users see these. Any other refusal is a fault, not a denial of access. */
 export const DENIAL_MESSAGES: Partial<Record<RefusalReason, string>> = {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@gatepost/protocol';
-import type { CommandOutcome } from '../controllers/controller-connection.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { CommandOutcome } from '../cluster/open-commands.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 const REPORT_POLL_INTERVAL_MS = SECOND_MS;
 /** Lets "nothing was sent" reach the phone before its own timeout does. */

@@ -9,11 +9,11 @@ import {
 import { getNodeRandomBytes } from '@gatepost/protocol/node-primitives';
 import pg from 'pg';
 import { z } from 'zod';
-import { readConfiguration, readDatabaseUrl } from '../configuration.ts';
-import { describeFailure } from '../describe-failure.ts';
+import { readConfiguration, readDatabaseUrl } from '../core/configuration.ts';
+import { describeFailure } from '../core/describe-failure.ts';
 import { describeIssue } from '../http/parse-request.ts';
-import { prepareDatabase } from '../prepare-database.ts';
-import { adoptSigningKey } from '../signing-key.ts';
+import { prepareDatabase } from '../core/prepare-database.ts';
+import { adoptSigningKey } from '../core/signing-key.ts';
 import { registerController } from './register-controller.ts';
 
 const USAGE = `Usage: npm run --silent operator -- <command>

@@ -1,7 +1,7 @@
 import type { Place } from '@gatepost/api-schema';
 import { gates, places, type Executor, type Transaction } from '@gatepost/db';
 import { and, count, eq, sql } from 'drizzle-orm';
-import { createApiError } from '../http/errors.ts';
+import { createApiError } from '../core/errors.ts';
 
 export function findPlaces(
   executor: Executor,

@@ -1,11 +1,11 @@
 import { MAX_PLACES_PER_ACCOUNT } from '@gatepost/api-schema';
 import { places, type Transaction } from '@gatepost/db';
 import { eq, sql } from 'drizzle-orm';
-import { runAccountTransaction, type Session } from '../auth/sessions.ts';
-import { createApiError } from '../http/errors.ts';
+import { runAccountTransaction, type Session } from '../core/sessions.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 import {
   findPlaceIdByName,
   findPlaces,

@@ -2,7 +2,7 @@ import type { PushMessage } from '@gatepost/api-schema';
 import { gates, isAnyOf, shares, type Executor } from '@gatepost/db';
 import { and, isNull, sql } from 'drizzle-orm';
 import { publishNotifications } from '../cluster/notifications.ts';
-import { isShareActiveAt } from '../shares/share-status.ts';
+import { isShareActiveAt } from '../share-state/share-status.ts';
 
 export interface AddressedPushMessage {
   userId: string;

@@ -2,7 +2,7 @@ import {
   PUSH_CLOSE_SESSION_ENDED,
   PUSH_HEARTBEAT_INTERVAL_MS,
 } from '@gatepost/api-schema';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { shareGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import {
   createOfflineGate,

@@ -8,7 +8,7 @@ import {
 import { devices, isAnyOf } from '@gatepost/db';
 import { and, isNull } from 'drizzle-orm';
 import type { WebSocket } from 'ws';
-import { authenticateSession } from '../auth/sessions.ts';
+import { authenticateSession } from '../core/sessions.ts';
 import type { SocketProtocol } from '../cluster/socket-endpoint.ts';
 import {
   CLOSE_CODES,
@@ -16,7 +16,7 @@ import {
   receiveFrame,
   sendFrame,
 } from '../cluster/socket-monitor.ts';
-import type { ServerContext } from '../server-context.ts';
+import type { ServerContext } from '../core/server-context.ts';
 
 export const MAX_PUSH_FRAME_BYTES = 1024;
 /** Above one, because a phone that changes network leaves a half-open socket. */

@@ -26,12 +26,12 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { IS_AWAITING_RESET } from '../grants/gate-policies.ts';
+import { IS_AWAITING_RESET } from '../policies/gate-policies.ts';
 import { consumeRateLimits } from '../limits/rate-limits.ts';
-import { startPeriodicTask, type PeriodicTask } from '../periodic-task.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { startPeriodicTask, type PeriodicTask } from '../core/periodic-task.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { EXPIRED_SHARE_LISTING_MS } from '../shares/list-shares.ts';
-import { SHARE_EXPIRES_AT } from '../shares/share-status.ts';
+import { SHARE_EXPIRES_AT } from '../share-state/share-status.ts';
 
 const REMOVED_GATE_RETENTION_MS = 30 * DAY_MS;
 /** Keeps each statement well under the statement timeout. */

@@ -1,14 +1,14 @@
 import { gates, shares, users, type ShareRow } from '@gatepost/db';
 import { eq } from 'drizzle-orm';
-import { runAccountTransaction } from '../auth/sessions.ts';
-import { hashToken } from '../auth/tokens.ts';
-import { getGateResponse } from '../gates/list-gates.ts';
-import { createApiError } from '../http/errors.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { hashToken } from '../core/tokens.ts';
+import { getGateResponse } from '../access/list-gates.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
-import { serializeSharePreview } from './serialize-share.ts';
-import { getShareStatus } from './share-status.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { serializeSharePreview } from '../share-state/serialize-share.ts';
+import { getShareStatus } from '../share-state/share-status.ts';
 
 /** A link that is expired, revoked or another account's is refused like an unknown one. */
 export function checkAcceptable(

@@ -11,19 +11,19 @@ import {
   type Transaction,
 } from '@gatepost/db';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { createToken, hashToken } from '../auth/tokens.ts';
-import { deriveUuid } from '../derive-uuid.ts';
-import { lockOwnedGate } from '../gates/gate-access.ts';
-import { createApiError, createFieldError } from '../http/errors.ts';
+import { createToken, hashToken } from '../core/tokens.ts';
+import { deriveUuid } from '../core/derive-uuid.ts';
+import { lockOwnedGate } from '../access/gate-access.ts';
+import { createApiError, createFieldError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
-import { serializeShare } from './serialize-share.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { serializeShare } from '../share-state/serialize-share.ts';
 import {
   canReplaceLink,
   computeLinkDeadline,
   SHARE_EXPIRES_AT,
-} from './share-status.ts';
+} from '../share-state/share-status.ts';
 
 /** Counts pending and active shares. */
 export const MAX_SHARES_PER_GATE = 1000;

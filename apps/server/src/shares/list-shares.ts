@@ -7,12 +7,15 @@ import {
 } from '@gatepost/db';
 import { DAY_MS } from '@gatepost/protocol';
 import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { getOwnedGate } from '../gates/gate-access.ts';
-import { createApiError } from '../http/errors.ts';
+import { getOwnedGate } from '../access/gate-access.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
-import { serializeShare, type ShareDetails } from './serialize-share.ts';
-import { SHARE_EXPIRES_AT } from './share-status.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import {
+  serializeShare,
+  type ShareDetails,
+} from '../share-state/serialize-share.ts';
+import { SHARE_EXPIRES_AT } from '../share-state/share-status.ts';
 
 export const EXPIRED_SHARE_LISTING_MS = 90 * DAY_MS;
 const REVOKED_SHARE_LISTING_MS = DAY_MS;

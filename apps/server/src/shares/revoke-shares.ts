@@ -1,17 +1,14 @@
 import { isAnyOf, shares, type Transaction } from '@gatepost/db';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
-import {
-  issuePolicies,
-  lockControllers,
-} from '../controllers/issue-policies.ts';
-import { revokeGrants } from '../grants/revoke-grants.ts';
-import { createApiError } from '../http/errors.ts';
+import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
+import { revokeGrants } from '../policies/revoke-grants.ts';
+import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../server-context.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { getOwnedShare } from './list-shares.ts';
-import { serializeShare } from './serialize-share.ts';
-import { getShareStatus } from './share-status.ts';
+import { serializeShare } from '../share-state/serialize-share.ts';
+import { getShareStatus } from '../share-state/share-status.ts';
 
 /** Ends internet opening for the matching shares and tells both sides. */
 export async function markSharesRevoked(

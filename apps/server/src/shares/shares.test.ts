@@ -15,7 +15,7 @@ import {
 import { newShareSchema } from '@gatepost/api-schema';
 import { DAY_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
-import { createToken } from '../auth/tokens.ts';
+import { createToken } from '../core/tokens.ts';
 import { createShareRow, MAX_SHARES_PER_GATE } from './create-share.ts';
 
 const server = setUpTestServer();

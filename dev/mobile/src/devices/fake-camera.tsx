@@ -2,7 +2,7 @@ import {
   requestPermission,
   type FakeDevice,
   type PermissionStatus,
-} from '@gatepost/dev-phone/devices/fake-device';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import type { CameraLibrary } from '@gatepost/mobile/adapters/qr-scanner-adapter';
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';

@@ -9,13 +9,13 @@ import type {
   DeviceInput,
   DevicePlatform,
   DeviceSettings,
-} from '@gatepost/dev-phone/devices/fake-device';
-import type { SecureItem } from '@gatepost/dev-phone/devices/fake-secure-store';
-import type { ClockShift } from '@gatepost/dev-phone/devices/shifted-clock';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import type { SecureItem } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
+import type { ClockShift } from '@gatepost/dev-stand-ins/phone/devices/shifted-clock';
 import type {
   FakeVoiceAssistant,
   VoiceStorage,
-} from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 
 export const API_PATH_PREFIX = '/api';
 export const DEVICE_SOCKET_PATH = '/device';

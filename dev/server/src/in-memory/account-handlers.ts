@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { decodeBase64Url } from '@gatepost/protocol';
 import { serializeUser } from '@gatepost/server/account/account';
 import { serializeDevice } from '@gatepost/server/account/devices';
-import { createToken, generateCode } from '@gatepost/server/auth/tokens';
+import { createToken, generateCode } from '@gatepost/server/core/tokens';
 import { deriveDisplayName } from '@gatepost/server/auth/verify-sign-in-code';
-import { createApiError } from '@gatepost/server/http/errors';
-import { getCurrentDate } from '@gatepost/server/server-context';
+import { createApiError } from '@gatepost/server/core/errors';
+import { getCurrentDate } from '@gatepost/server/core/server-context';
 import type { MemoryHandlers, MemoryStore } from './memory-store.ts';
 
 export function createMemoryCode(store: MemoryStore, email: string): string {

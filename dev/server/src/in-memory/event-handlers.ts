@@ -22,13 +22,13 @@ import {
   type UploadStatuses,
 } from '@gatepost/server/events/store-phone-reports';
 import { processUpload } from '@gatepost/server/events/upload-events';
-import { createApiError, HttpError } from '@gatepost/server/http/errors';
+import { createApiError, HttpError } from '@gatepost/server/core/errors';
 import { authorizeOpen } from '@gatepost/server/opens/authorize-open';
 import {
   checkDeadline,
   DENIAL_MESSAGES,
 } from '@gatepost/server/opens/open-refusals';
-import { getCurrentDate } from '@gatepost/server/server-context';
+import { getCurrentDate } from '@gatepost/server/core/server-context';
 import {
   getOwnedGate,
   type MemoryHandlers,

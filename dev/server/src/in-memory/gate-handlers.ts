@@ -8,13 +8,13 @@ import {
   signDocument,
 } from '@gatepost/protocol';
 import { signClaimTicket } from '@gatepost/server/claim/claim-ticket';
-import { serializeGate } from '@gatepost/server/gates/list-gates';
+import { serializeGate } from '@gatepost/server/access/list-gates';
 import {
   createGrants,
   signGrant,
 } from '@gatepost/server/grants/refresh-grants';
-import { createApiError } from '@gatepost/server/http/errors';
-import { getCurrentDate } from '@gatepost/server/server-context';
+import { createApiError } from '@gatepost/server/core/errors';
+import { getCurrentDate } from '@gatepost/server/core/server-context';
 import { readDocument } from '../fixtures.ts';
 import {
   getAccess,

@@ -11,11 +11,11 @@ import type {
   UserRow,
 } from '@gatepost/db';
 import type { Clock, Signer } from '@gatepost/protocol';
-import type { Session } from '@gatepost/server/auth/sessions';
-import type { GateAccess } from '@gatepost/server/gates/gate-access';
-import { createApiError } from '@gatepost/server/http/errors';
-import { getCurrentDate } from '@gatepost/server/server-context';
-import { getShareStatus } from '@gatepost/server/shares/share-status';
+import type { Session } from '@gatepost/server/core/sessions';
+import type { GateAccess } from '@gatepost/server/access/gate-access';
+import { createApiError } from '@gatepost/server/core/errors';
+import { getCurrentDate } from '@gatepost/server/core/server-context';
+import { getShareStatus } from '@gatepost/server/share-state/share-status';
 
 /** Unlike in `GateAccess`, `shares` holds every share of the gate. */
 export interface StoredGate extends Omit<GateAccess, 'ownerName'> {

@@ -1,8 +1,8 @@
 import { createShareLink, type Share } from '@gatepost/api-schema';
 import type { ShareRow } from '@gatepost/db';
-import { createToken } from '@gatepost/server/auth/tokens';
-import { createApiError } from '@gatepost/server/http/errors';
-import { getCurrentDate } from '@gatepost/server/server-context';
+import { createToken } from '@gatepost/server/core/tokens';
+import { createApiError } from '@gatepost/server/core/errors';
+import { getCurrentDate } from '@gatepost/server/core/server-context';
 import {
   checkAcceptable,
   isRepeatedAcceptance,
@@ -11,7 +11,7 @@ import { createShareRow } from '@gatepost/server/shares/create-share';
 import {
   serializeShare,
   serializeSharePreview,
-} from '@gatepost/server/shares/serialize-share';
+} from '@gatepost/server/share-state/serialize-share';
 import { describeGate } from './gate-handlers.ts';
 import {
   getAccess,

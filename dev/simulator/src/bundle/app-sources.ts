@@ -11,9 +11,9 @@ export const REPOSITORY_DIRECTORY = path.resolve(
 export const APP_SOURCE_DIRECTORIES = [
   'apps/mobile/assets',
   'apps/mobile/src',
-  'dev/environment/src',
   'dev/mobile/src',
-  'dev/phone/src',
+  'dev/stand-ins/src/environment',
+  'dev/stand-ins/src/phone',
   'packages/api-schema/src',
   'packages/client/src',
   'packages/protocol/src',

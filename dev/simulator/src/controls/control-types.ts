@@ -7,11 +7,11 @@ import type {
   BiometricResult,
   DevicePlatform,
   DeviceSettings,
-} from '@gatepost/dev-phone/devices/fake-device';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import type {
   AssistantReply,
   VoiceStorage,
-} from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 import type { GateType } from '@gatepost/protocol';
 
 export const CONTROL_SOCKET_PATH = '/control';

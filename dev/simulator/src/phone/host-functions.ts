@@ -1,6 +1,6 @@
 import type { HostFunctions } from '@gatepost/dev-mobile/rpc/phone-contract';
-import { wrapNodeDatabase } from '@gatepost/dev-phone/client/node-sqlite-database';
-import type { DeviceEvent } from '@gatepost/dev-phone/devices/fake-device';
+import { wrapNodeDatabase } from '@gatepost/dev-stand-ins/phone/client/node-sqlite-database';
+import type { DeviceEvent } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 
 import type { PhoneContext } from './phone-context.ts';
 

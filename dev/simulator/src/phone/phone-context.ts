@@ -1,6 +1,6 @@
-import type { SimulatedCentral } from '@gatepost/dev-environment/radio/simulated-central';
+import type { SimulatedCentral } from '@gatepost/dev-stand-ins/environment/radio/simulated-central';
 import type { AppStatus } from '@gatepost/dev-mobile/rpc/phone-contract';
-import type { FakeDevice } from '@gatepost/dev-phone/devices/fake-device';
+import type { FakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { NetworkFault, SystemDialog } from '../controls/control-types.ts';

@@ -3,8 +3,8 @@ import type { Remote } from '@gatepost/dev-mobile/rpc/socket-rpc';
 import {
   isAppActive,
   type BiometricResult,
-} from '@gatepost/dev-phone/devices/fake-device';
-import type { AssistantReply } from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import type { AssistantReply } from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 
 import type { PhoneControls } from '../controls/control-types.ts';
 import type { PageConnection } from './page-connection.ts';

@@ -2,12 +2,12 @@ import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import type { DevicePlatform } from '@gatepost/dev-phone/devices/fake-device';
-import type { SecureItem } from '@gatepost/dev-phone/devices/fake-secure-store';
+import type { DevicePlatform } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
+import type { SecureItem } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import {
   EMPTY_VOICE_STORAGE,
   type VoiceStorage,
-} from '@gatepost/dev-phone/voice/fake-voice-assistant';
+} from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readJsonFile, writeJsonFile } from '../json-file.ts';

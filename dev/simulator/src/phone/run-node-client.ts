@@ -1,10 +1,10 @@
 import { createHttpApiClient } from '@gatepost/client';
-import type { SimulatedRadio } from '@gatepost/dev-environment/radio/simulated-radio';
+import type { SimulatedRadio } from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
 import {
   createTestPhone,
   type TestPhone,
-} from '@gatepost/dev-phone/client/create-test-phone';
-import { createFakeSecureStore } from '@gatepost/dev-phone/devices/fake-secure-store';
+} from '@gatepost/dev-stand-ins/phone/client/create-test-phone';
+import { createFakeSecureStore } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import { createSecureStorageAdapter } from '@gatepost/mobile/adapters/secure-storage-adapter';
 import type { Clock } from '@gatepost/protocol';
 

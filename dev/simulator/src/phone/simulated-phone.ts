@@ -1,10 +1,10 @@
-import { serveRadioBridge } from '@gatepost/dev-environment/radio/radio-bridge';
-import type { SimulatedRadio } from '@gatepost/dev-environment/radio/simulated-radio';
+import { serveRadioBridge } from '@gatepost/dev-stand-ins/environment/radio/radio-bridge';
+import type { SimulatedRadio } from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
 import {
   createFakeDevice,
   type DevicePlatform,
   type DeviceSettings,
-} from '@gatepost/dev-phone/devices/fake-device';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import type { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
 

@@ -5,7 +5,7 @@ import {
   isBiometricRequiredForRole,
   type AccessPolicy,
 } from '@gatepost/protocol';
-import type { AccessDenial } from '../open/open-outcome.ts';
+import type { AccessDenial } from '../outcomes/open-outcome.ts';
 import type { GateCredentials } from '../state/client-state.ts';
 import { decodeCredentials, type CachedGrant } from './decode-credentials.ts';
 import { listEntitlements, type Entitlement } from './entitlements.ts';

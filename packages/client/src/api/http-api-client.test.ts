@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { listenOnLoopback } from '@gatepost/dev-server/listen-on-loopback';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createHttpApiClient } from './http-api-client.ts';

@@ -9,7 +9,7 @@ import {
 } from '@gatepost/api-schema';
 import { SECOND_MS, type Clock } from '@gatepost/protocol';
 import axios, { type AxiosResponse } from 'axios';
-import type { ApiClient, RequestOptions } from './api-client.ts';
+import type { ApiClient, RequestOptions } from '../ports/api-client.ts';
 import { ApiError } from './api-error.ts';
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;

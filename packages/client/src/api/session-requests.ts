@@ -1,6 +1,6 @@
-import type { ClientDependencies } from '../ports.ts';
+import type { ClientDependencies } from '../ports/client-dependencies.ts';
 import type { StateContainer } from '../state/state-container.ts';
-import type { SendRequest } from './api-client.ts';
+import type { SendRequest } from '../ports/api-client.ts';
 import { ApiError } from './api-error.ts';
 import type { ServerClock } from './server-clock.ts';
 

@@ -11,7 +11,7 @@ import {
   type PreparedEnvelope,
 } from '@gatepost/protocol';
 import type { SessionContext } from '../session/session-context.ts';
-import type { BluetoothConnection } from './bluetooth-central.ts';
+import type { BluetoothConnection } from '../ports/bluetooth-central.ts';
 
 export const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
 /** Leaves time to write a request at the smallest MTU before the nonce expires. */

@@ -1,5 +1,5 @@
 import { getShortId } from '@gatepost/protocol';
-import type { DiscoveredController } from '../claim/setup-result.ts';
+import type { DiscoveredController } from '../outcomes/setup-result.ts';
 import type { SessionContext } from '../session/session-context.ts';
 import { createSightings, type Sighting } from './sightings.ts';
 

@@ -1,6 +1,6 @@
 import type { Gate } from '@gatepost/api-schema';
 import { getAccessStatus } from '../access/access-status.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { MAX_CHALLENGE_AGE_MS } from './controller-link.ts';
 
 /** Lets every gate in range advertise once before the strongest is chosen. */

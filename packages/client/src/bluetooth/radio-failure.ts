@@ -1,4 +1,4 @@
-import type { BluetoothState } from './bluetooth-central.ts';
+import type { BluetoothState } from '../ports/bluetooth-central.ts';
 
 /** The reason code for a state that the user can change in Settings. */
 export function findRadioFailure(

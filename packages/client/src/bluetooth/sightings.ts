@@ -1,6 +1,6 @@
 import { MIN_RSSI_DBM, NEARBY_WINDOW_MS } from '@gatepost/protocol';
 import type { SessionContext } from '../session/session-context.ts';
-import type { ScanResult } from './bluetooth-central.ts';
+import type { ScanResult } from '../ports/bluetooth-central.ts';
 
 /** Consecutive readings of a stationary controller differ by 10 dB or more. */
 const RSSI_SMOOTHING_FACTOR = 0.2;

@@ -8,7 +8,7 @@ import type { LinkLease } from '../bluetooth/link-pool.ts';
 import type { Client } from '../client.ts';
 import { deliverRemoval } from '../maintenance/policy-delivery.ts';
 import { relayTimeToken } from '../maintenance/time-delivery.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { findGate } from '../state/selectors.ts';
 import { fetchGateList } from '../sync/gate-cache.ts';
 import type {
@@ -17,7 +17,7 @@ import type {
   ClaimTarget,
   IdentifyResult,
   SetupCodeResult,
-} from './setup-result.ts';
+} from '../outcomes/setup-result.ts';
 import {
   describeSetupRefusal,
   retryOnLinkError,

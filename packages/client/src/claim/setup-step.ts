@@ -3,8 +3,8 @@ import { ApiError } from '../api/api-error.ts';
 import { LinkError } from '../bluetooth/controller-link.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
 import { findRadioFailure } from '../bluetooth/radio-failure.ts';
-import type { ServiceContext } from '../session/service-context.ts';
-import type { SetupFailure } from './setup-result.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
+import type { SetupFailure } from '../outcomes/setup-result.ts';
 
 const MAX_CONNECTION_COUNT = 3;
 

@@ -8,9 +8,9 @@ import { findOwnerGrant } from '../access/decode-credentials.ts';
 import { LinkError } from '../bluetooth/controller-link.ts';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
 import { findRadioFailure } from '../bluetooth/radio-failure.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { findGate } from '../state/selectors.ts';
-import type { WifiStatus, WifiUpdateResult } from './setup-result.ts';
+import type { WifiStatus, WifiUpdateResult } from '../outcomes/setup-result.ts';
 import {
   describeSetupRefusal,
   retryOnLinkError,

@@ -5,7 +5,7 @@ import {
   EVENT_BATCH_FORMAT,
 } from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from './service-context.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
 
 /** Keeps one request far below the protocol's message size limit. */

@@ -1,7 +1,7 @@
 import type { Gate } from '@gatepost/api-schema';
 import { MINUTE_MS, SECOND_MS, type Challenge } from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from './service-context.ts';
 import { isReachableOverInternet } from '../state/selectors.ts';
 import { collectEvents } from './event-collection.ts';
 import { carryAcknowledgement, deliverPolicy } from './policy-delivery.ts';

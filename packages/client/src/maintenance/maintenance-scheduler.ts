@@ -6,7 +6,7 @@ import { beginExchange, type Peer } from '../bluetooth/exchange.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
 import { coalesceRuns } from '../scheduling/coalesce-runs.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from './service-context.ts';
 import { findGate, isReachableOverInternet } from '../state/selectors.ts';
 import type { InternalState } from '../state/stored-state.ts';
 import { maintainGate } from './maintain-gate.ts';

@@ -6,7 +6,7 @@ import {
 } from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from './service-context.ts';
 
 /** Queues the signed acknowledgement that `response` carries, if any. */
 export async function carryAcknowledgement(

@@ -7,7 +7,7 @@ import type {
   OpenProgressStage,
   PlainFailureReason,
   Transport,
-} from './open-outcome.ts';
+} from '../outcomes/open-outcome.ts';
 import type { RequestTracker } from './request-tracker.ts';
 
 /** The mutable state of one open, from the tap to its outcome. */

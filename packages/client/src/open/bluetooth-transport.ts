@@ -13,7 +13,7 @@ import {
   type Exchange,
   type Peer,
 } from '../bluetooth/exchange.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import type { Attempt, TransportResult } from './attempt.ts';
 import { findPeripheral } from './find-peripheral.ts';
 

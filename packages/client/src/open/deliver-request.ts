@@ -1,6 +1,6 @@
 import { INTERNET_OPEN_TIMEOUT_MS, SECOND_MS } from '@gatepost/protocol';
 import type { CachedGrant } from '../access/decode-credentials.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { isReachableOverInternet } from '../state/selectors.ts';
 import type { Attempt, TransportResult } from './attempt.ts';
 import { openOverBluetooth } from './bluetooth-transport.ts';

@@ -3,7 +3,10 @@ import { describeTimeDenial } from '../access/access-status.ts';
 import { listEntitlements } from '../access/entitlements.ts';
 import type { SessionContext } from '../session/session-context.ts';
 import type { Attempt, Refusal } from './attempt.ts';
-import type { OpenFailureCause, PlainFailureReason } from './open-outcome.ts';
+import type {
+  OpenFailureCause,
+  PlainFailureReason,
+} from '../outcomes/open-outcome.ts';
 
 const FAILURE_BY_REFUSAL: Partial<Record<RefusalReason, PlainFailureReason>> = {
   clock_unset: 'controller_clock_unset',

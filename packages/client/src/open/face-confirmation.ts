@@ -5,7 +5,7 @@ import {
   createOpenFailure,
   type OpenOptions,
   type OpenOutcome,
-} from './open-outcome.ts';
+} from '../outcomes/open-outcome.ts';
 
 export function canShowPrompt(
   context: SessionContext,

@@ -1,5 +1,5 @@
 import { NEARBY_WINDOW_MS } from '@gatepost/protocol';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import type { Attempt } from './attempt.ts';
 
 interface PeripheralCandidate {

@@ -2,7 +2,7 @@ import type { Gate } from '@gatepost/api-schema';
 import { isOpenRateLimited } from '@gatepost/protocol';
 import type { Client } from '../client.ts';
 import type { MaintenanceScheduler } from '../maintenance/maintenance-scheduler.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
 import { findGate } from '../state/selectors.ts';
 import { createAttemptDeadline } from './attempt-deadline.ts';
@@ -14,7 +14,7 @@ import {
   type OpenAttempt,
   type OpenOptions,
   type OpenOutcome,
-} from './open-outcome.ts';
+} from '../outcomes/open-outcome.ts';
 import { createRequestTracker } from './request-tracker.ts';
 import { runAttempt } from './run-attempt.ts';
 

@@ -7,7 +7,7 @@ import {
 import type { SessionContext } from '../session/session-context.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
 import type { UnresolvedRequest } from '../state/stored-state.ts';
-import type { Transport } from './open-outcome.ts';
+import type { Transport } from '../outcomes/open-outcome.ts';
 
 export interface SentRequest {
   transport: Transport;

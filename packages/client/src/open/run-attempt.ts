@@ -4,7 +4,7 @@ import {
   type RefusalReason,
 } from '@gatepost/protocol';
 import { relayTimeToken } from '../maintenance/time-delivery.ts';
-import type { ServiceContext } from '../session/service-context.ts';
+import type { ServiceContext } from '../maintenance/service-context.ts';
 import { findGate } from '../state/selectors.ts';
 import { refreshGrants } from '../sync/gate-cache.ts';
 import type { Attempt } from './attempt.ts';
@@ -12,7 +12,10 @@ import { checkAccess } from './check-access.ts';
 import { deliverRequest } from './deliver-request.ts';
 import { describeRefusal } from './describe-refusal.ts';
 import { confirmUser } from './face-confirmation.ts';
-import { createOpenFailure, type OpenOutcome } from './open-outcome.ts';
+import {
+  createOpenFailure,
+  type OpenOutcome,
+} from '../outcomes/open-outcome.ts';
 
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
 

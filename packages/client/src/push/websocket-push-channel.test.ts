@@ -1,5 +1,5 @@
-import { createSeededRandom } from '@gatepost/dev-environment/seeded-random';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createSeededRandom } from '@gatepost/dev-stand-ins/environment/seeded-random';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { createWebSocketPushChannel } from './websocket-push-channel.ts';
 

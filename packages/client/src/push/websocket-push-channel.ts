@@ -13,7 +13,10 @@ import {
   type Clock,
   type RandomSource,
 } from '@gatepost/protocol';
-import type { PushChannel, PushChannelMessage } from '../ports.ts';
+import type {
+  PushChannel,
+  PushChannelMessage,
+} from '../ports/client-dependencies.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
 
 const HANDSHAKE_TIMEOUT_MS = 15 * SECOND_MS;

@@ -1,4 +1,4 @@
-import type { SecureStorage } from '../ports.ts';
+import type { SecureStorage } from '../ports/client-dependencies.ts';
 
 /** The suffix is the item's format version. */
 const SECRETS_KEY = 'gatepost.device-secrets.v1';

@@ -6,10 +6,13 @@ import {
   type Timer,
 } from '@gatepost/protocol';
 import type { StoreApi } from 'zustand/vanilla';
-import type { SendRequest } from '../api/api-client.ts';
+import type { SendRequest } from '../ports/api-client.ts';
 import { createServerClock, type ServerClock } from '../api/server-clock.ts';
 import { createSessionRequestSender } from '../api/session-requests.ts';
-import type { ClientDependencies, SqlDatabase } from '../ports.ts';
+import type {
+  ClientDependencies,
+  SqlDatabase,
+} from '../ports/client-dependencies.ts';
 import {
   createStateContainer,
   type StateContainer,

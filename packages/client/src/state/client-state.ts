@@ -1,8 +1,8 @@
 import type { Gate, GatePolicy, Place, User } from '@gatepost/api-schema';
 import type { StoreApi } from 'zustand/vanilla';
-import type { BluetoothState } from '../bluetooth/bluetooth-central.ts';
-import type { DiscoveredController } from '../claim/setup-result.ts';
-import type { OpenAttempt } from '../open/open-outcome.ts';
+import type { BluetoothState } from '../ports/bluetooth-central.ts';
+import type { DiscoveredController } from '../outcomes/setup-result.ts';
+import type { OpenAttempt } from '../outcomes/open-outcome.ts';
 
 /**
  * `session_ended`: the server revoked this device.

@@ -1,5 +1,5 @@
 import { applyTimeout } from '@gatepost/protocol';
-import type { ClientDependencies } from '../ports.ts';
+import type { ClientDependencies } from '../ports/client-dependencies.ts';
 import type { StateContainer } from './state-container.ts';
 
 /** A Bluetooth open needs no network state, so start-up waits only briefly. */

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../ports.ts';
+import type { SqlDatabase } from '../ports/client-dependencies.ts';
 import { createSerialQueue } from '../scheduling/serial-queue.ts';
 
 /** The script at index `n` migrates format version `n` to `n + 1`. Append only. */

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../ports.ts';
+import type { SqlDatabase } from '../ports/client-dependencies.ts';
 import type { StoredState } from '../state/stored-state.ts';
 
 export async function readDocuments(

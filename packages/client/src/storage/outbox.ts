@@ -1,5 +1,5 @@
 import type { PhoneEvent } from '@gatepost/api-schema';
-import type { SqlDatabase } from '../ports.ts';
+import type { SqlDatabase } from '../ports/client-dependencies.ts';
 
 /** A document that a controller signed, in base64url. */
 interface CarriedDocument {

@@ -1,7 +1,7 @@
 import { MAX_GATES_PER_REFRESH } from '@gatepost/api-schema';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { decodeCredentials } from '../access/decode-credentials.ts';
-import type { RequestOptions } from '../api/api-client.ts';
+import type { RequestOptions } from '../ports/api-client.ts';
 import type { SessionContext } from '../session/session-context.ts';
 import { filterByGateId } from '../state/by-gate-id.ts';
 import type { GateCredentials } from '../state/client-state.ts';

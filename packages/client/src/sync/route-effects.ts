@@ -5,7 +5,7 @@ import type {
   RouteName,
   RouteOutput,
 } from '@gatepost/api-schema';
-import type { SendRequest } from '../api/api-client.ts';
+import type { SendRequest } from '../ports/api-client.ts';
 import type { SessionContext } from '../session/session-context.ts';
 import { saveUser } from './account-cache.ts';
 import { saveGates } from './gate-cache.ts';

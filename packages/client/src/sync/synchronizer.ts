@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
 import { needsGrantRefresh } from '../access/offline-access.ts';
 import { ApiError } from '../api/api-error.ts';
-import { startPushSubscription } from '../push/push-subscription.ts';
+import { startPushSubscription } from './push-subscription.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
 import { coalesceRuns } from '../scheduling/coalesce-runs.ts';
 import type { SessionContext } from '../session/session-context.ts';

@@ -1,12 +1,12 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startFakeBluez } from '@gatepost/dev-controller/linux/fake-bluez';
-import { startFakeNetworkManager } from '@gatepost/dev-controller/linux/fake-network-manager';
-import { startPrivateBus } from '@gatepost/dev-controller/linux/private-bus';
-import { SILENT_LOGGER as logger } from '@gatepost/dev-controller/simulated-controller';
-import { HOME_WIFI } from '@gatepost/dev-controller/testing/controller-fixture';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { startFakeBluez } from '@gatepost/dev-stand-ins/controller/linux/fake-bluez';
+import { startFakeNetworkManager } from '@gatepost/dev-stand-ins/controller/linux/fake-network-manager';
+import { startPrivateBus } from '@gatepost/dev-stand-ins/controller/linux/private-bus';
+import { SILENT_LOGGER as logger } from '@gatepost/dev-stand-ins/controller/simulated-controller';
+import { HOME_WIFI } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
 import {
   CHARACTERISTIC_UUIDS,

@@ -1,10 +1,10 @@
 import { mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createFakeDeviceFiles } from '@gatepost/dev-controller/linux/fake-device-files';
-import { SILENT_LOGGER as logger } from '@gatepost/dev-controller/simulated-controller';
-import { START_TIME_MS } from '@gatepost/dev-controller/testing/controller-fixture';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
+import { createFakeDeviceFiles } from '@gatepost/dev-stand-ins/controller/linux/fake-device-files';
+import { SILENT_LOGGER as logger } from '@gatepost/dev-stand-ins/controller/simulated-controller';
+import { START_TIME_MS } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { waitUntil } from '@gatepost/dev-server/wait-until';
 import { DAY_MS, HOUR_MS } from '@gatepost/protocol';
 import {

@@ -1,7 +1,7 @@
-import { createSimulatedRadio } from '@gatepost/dev-environment/radio/simulated-radio';
-import { createVirtualClock } from '@gatepost/dev-environment/virtual-clock';
-import { createFakeBluetoothLibrary } from '@gatepost/dev-phone/bluetooth/fake-bluetooth-library';
-import { createFakeDevice } from '@gatepost/dev-phone/devices/fake-device';
+import { createSimulatedRadio } from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
+import { createFakeBluetoothLibrary } from '@gatepost/dev-stand-ins/phone/bluetooth/fake-bluetooth-library';
+import { createFakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import {
   createReassembler,
   encodeAdvertisement,

@@ -3,7 +3,7 @@ import './phone-panel.css';
 import type {
   DeviceSettings,
   PermissionStatus,
-} from '@gatepost/dev-phone/devices/fake-device';
+} from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import { Link, Smartphone } from 'lucide-react';
 import type { ReactElement } from 'react';
 

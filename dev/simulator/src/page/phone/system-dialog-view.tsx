@@ -1,4 +1,4 @@
-import type { BiometricResult } from '@gatepost/dev-phone/devices/fake-device';
+import type { BiometricResult } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import {
   AudioLines,
   ScanFace,

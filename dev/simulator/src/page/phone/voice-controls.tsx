@@ -1,4 +1,4 @@
-import { formatPhrase } from '@gatepost/dev-phone/voice/spoken-phrase';
+import { formatPhrase } from '@gatepost/dev-stand-ins/phone/voice/spoken-phrase';
 import { LayoutGrid, Mic, SquareArrowOutUpRight } from 'lucide-react';
 import type { ReactElement } from 'react';
 

@@ -16,7 +16,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { activityStrings } from '../strings.ts';
+import { activityStrings } from '../../../i18n/strings/activity.ts';
 
 export interface EventRowProps {
   event: ActivityEvent;

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
 import { useOpenSettings } from '../../../hooks/use-open-settings.ts';
-import type { QrScanner } from '../../../ports.ts';
+import type { QrScanner } from '../../../ports/app-adapters.ts';
 
 export interface QrScannerCardProps {
   /** Called for every camera frame that shows a share link. */

@@ -1,0 +1,40 @@
+import { createTransport } from 'nodemailer';
+import type { Configuration } from './configuration.ts';
+
+const CONNECT_TIMEOUT_MS = 3000;
+const REPLY_TIMEOUT_MS = 5000;
+
+export interface Mail {
+  address: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+/** Whether the SMTP server permanently refused the recipient's address. */
+export function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode = 0 } = Object(error) as {
+    command?: string;
+    responseCode?: number;
+  };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
+export function createMailer({ smtpUrl, mailFrom }: Configuration): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: CONNECT_TIMEOUT_MS,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: CONNECT_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
+  });
+  return {
+    async sendMail({ address, subject, text }) {
+      const to = { name: '', address };
+      await transport.sendMail({ from: mailFrom, to, subject, text });
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { IncomingMessage } from 'node:http';
+import { devices, users, type Transaction } from '@gatepost/db';
+import { and, eq, isNull } from 'drizzle-orm';
+import { createApiError } from './errors.ts';
+import type { ServerContext } from './server-context.ts';
+import { hashToken } from './tokens.ts';
+
+export interface Session {
+  userId: string;
+  deviceId: string;
+  devicePublicKey: Uint8Array;
+}
+
+export function readBearerToken({ headers }: IncomingMessage): string {
+  const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  if (token === undefined) throw createApiError('session_ended');
+  return token;
+}
+
+/** Returns null for a token that is unknown or whose device is revoked. */
+export async function authenticateSession(
+  { database }: ServerContext,
+  token: string
+): Promise<Session | null> {
+  const [session] = await database
+    .select({
+      userId: devices.userId,
+      deviceId: devices.id,
+      devicePublicKey: devices.publicKey,
+    })
+    .from(devices)
+    .where(eq(devices.sessionTokenHash, hashToken(token)));
+  return session ?? null;
+}
+
+/** Transactions lock the account first, then controllers, then any other row. */
+export async function lockAccount(
+  transaction: Transaction,
+  userId: string
+): Promise<void> {
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+}
+
+/**
+ * Runs a transaction under the account's lock. The session is checked again
+ * under the lock, so nothing is created after a sign-out or account deletion.
+ */
+export function runAccountTransaction<T>(
+  { database }: ServerContext,
+  session: Session,
+  runStatements: (transaction: Transaction) => Promise<T>
+): Promise<T> {
+  return database.transaction(async (transaction) => {
+    await lockAccount(transaction, session.userId);
+    const deviceCount = await transaction.$count(
+      devices,
+      and(eq(devices.id, session.deviceId), isNull(devices.revokedAt))
+    );
+    if (deviceCount === 0) throw createApiError('session_ended');
+    return runStatements(transaction);
+  });
+}

@@ -1,0 +1,116 @@
+import { getOfflineAccessWarning } from '@gatepost/client';
+import { DAY_MS, HOUR_MS } from '@gatepost/protocol';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { createConnectionError } from '@gatepost/dev-stand-ins/phone/client/simulated-network';
+import { START_TIME_MS, startTestSystem } from './test-system.ts';
+
+let system;
+beforeEach(async () => {
+  system = await startTestSystem();
+});
+afterEach(() => system.stopSystem());
+
+test('a guest who accepted three weeks earlier arrives without signal', async () => {
+  const startsAtMs = START_TIME_MS + 21 * DAY_MS;
+  const { addMember, openGate } = await system.installGate();
+  const { member } = await addMember({
+    startsAt: new Date(startsAtMs).toISOString(),
+  });
+  member.changeSettings({ isAirplaneMode: true });
+  expect(await openGate(member)).toMatchObject({
+    reason: 'not_started',
+    startsAtMs,
+  });
+
+  system.clock.setTimeMs(startsAtMs + HOUR_MS);
+  await member.restartApp();
+
+  expect(await openGate(member)).toMatchObject({ status: 'opened' });
+});
+
+test('a failed refresh keeps the grant; its expiry is announced, explained and repaired', async () => {
+  const { gate, addMember, openGate } = await system.installGate();
+  const { member } = await addMember();
+  const getWarning = () => {
+    const { gates, credentials } = member.getState();
+    return getOfflineAccessWarning(
+      gates[0],
+      credentials[gate.id],
+      member.client.getServerTimeMs()
+    );
+  };
+  member.network.interceptRequest = (name) =>
+    Promise.reject(createConnectionError(name));
+  system.clock.setTimeMs(START_TIME_MS + 6 * DAY_MS);
+  expect(await member.client.synchronizeState()).toBe(false);
+  expect(getWarning()).toMatchObject({ type: 'expiring' });
+  expect(await openGate(member)).toMatchObject({ status: 'opened' });
+
+  system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
+  await member.restartApp({ isAirplaneMode: true });
+  expect(getWarning()).toEqual({ type: 'expired' });
+  expect(await openGate(member)).toMatchObject({ reason: 'grant_expired' });
+
+  member.network.interceptRequest = undefined;
+  await member.restartApp({ isAirplaneMode: false, isAppInForeground: false });
+  expect(await openGate(member)).toEqual({
+    status: 'opened',
+    transport: 'bluetooth',
+  });
+  expect(getWarning()).toBeNull();
+});
+
+test('grants are refreshed after 24 h, and not before', async () => {
+  const { gate, addMember } = await system.installGate();
+  const { member } = await addMember(
+    {},
+    { settings: { isAppInForeground: false } }
+  );
+  const { grants } = member.getState().credentials[gate.id];
+
+  system.clock.setTimeMs(START_TIME_MS + 23 * HOUR_MS);
+  await member.client.synchronizeState();
+  expect(member.getState().credentials[gate.id].grants).toBe(grants);
+
+  system.clock.setTimeMs(START_TIME_MS + 25 * HOUR_MS);
+  await member.client.synchronizeState();
+  expect(member.getState().credentials[gate.id].grants).not.toEqual(grants);
+});
+
+test('a withheld grant leaves the cached one, and after its expiry the internet opens', async () => {
+  const { controller, addMember, openGate } = await system.installGate({
+    hasWifi: true,
+  });
+  const { member } = await addMember();
+  member.network.interceptRequest = async (name, forwardRequest) => {
+    const response = await forwardRequest();
+    if (name !== 'refreshGrants') return response;
+    return {
+      ...response,
+      gates: response.gates.map((gate) => ({
+        ...gate,
+        grants: [],
+        isLimitReached: true,
+      })),
+    };
+  };
+  system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
+  await member.client.synchronizeState();
+  expect(await openGate(member)).toEqual({
+    status: 'opened',
+    transport: 'bluetooth',
+  });
+
+  controller.cutPower();
+  await member.waitForState(({ gates }) => !gates[0].online);
+  system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
+  controller.restorePower();
+  await member.waitForState(({ gates }) => gates[0].online);
+  await system.clock.waitUntil(
+    () => controller.getSnapshot().isServerConnected
+  );
+  expect(await openGate(member)).toEqual({
+    status: 'opened',
+    transport: 'internet',
+  });
+});
