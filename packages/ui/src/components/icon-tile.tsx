@@ -7,11 +7,11 @@ import { Icon, type IconComponent } from './icon.tsx';
 export interface IconTileProps {
   icon: IconComponent;
   tone?: Tone;
-  /** `regular` is a rounded square for rows; `large` is a 64-point circle. */
-  size?: 'regular' | 'large';
+  /** `regular` is a rounded square for rows; the others are circles. */
+  size?: 'regular' | 'large' | 'hero';
 }
 
-const ICON_SIZES = { regular: SIZES.icon, large: 30 };
+const ICON_SIZES = { regular: SIZES.icon, large: 30, hero: 64 };
 
 export function IconTile({
   icon,
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
   regular: { width: 40, height: 40, borderRadius: RADIUS.control },
   large: { width: 64, height: 64, borderRadius: RADIUS.full },
+  hero: { width: 112, height: 112, borderRadius: RADIUS.full },
 });
