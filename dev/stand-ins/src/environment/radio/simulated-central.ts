@@ -46,7 +46,7 @@ const DEFAULT_RSSI_DBM = -60;
 export function createSimulatedCentral(medium: RadioMedium): SimulatedCentral {
   const { clock, advertisingIntervalMs, connectionIntervalMs, peripherals } =
     medium;
-  const conditions: LinkConditions = { maxMtu: MAX_MTU };
+  const conditions: LinkConditions = { maxMtu: MAX_MTU, connectionDelayMs: 0 };
   const counters = { connectionCount: 0, scanStartCount: 0, writeCount: 0 };
   const listeners = new Set<RadioListener>();
   const links = new Map<string, SimulatedLink>();
@@ -133,8 +133,14 @@ export function createSimulatedCentral(medium: RadioMedium): SimulatedCentral {
       cancelTimer?.();
       reject(new Error(`connection to ${address} was cancelled`));
     });
-    if (connectionIntervalMs === 0) attemptConnection();
-    else cancelTimer = scheduleAtNextAdvertisement(attemptConnection);
+    const { connectionDelayMs } = conditions;
+    if (connectionDelayMs > 0) {
+      cancelTimer = clock.setTimer(attemptConnection, connectionDelayMs);
+    } else if (connectionIntervalMs > 0) {
+      cancelTimer = scheduleAtNextAdvertisement(attemptConnection);
+    } else {
+      attemptConnection();
+    }
     return promise;
   }
 

@@ -24,6 +24,8 @@ export type LinkFault = 'lose_request' | 'lose_response' | 'stall';
 /** Mutable conditions of one phone's radio. */
 export interface LinkConditions {
   maxMtu: number;
+  /** Passes before each connection is established. */
+  connectionDelayMs: number;
   injectFault?: (operation: LinkOperation) => LinkFault | null;
   /** Replaces a characteristic value in transit. */
   transformValue?: (operation: LinkOperation, value: Uint8Array) => Uint8Array;
