@@ -1,9 +1,17 @@
-import { SHARE_ROLES } from '@gatepost/protocol';
+import {
+  DAY_MS,
+  isWithinAccessWindow,
+  MINUTE_MS,
+  SHARE_ROLES,
+  type AccessWindow,
+} from '@gatepost/protocol';
 import { z } from 'zod';
 import { FIELD_MESSAGES, shareLabelSchema } from './form-fields.ts';
 import { timestampSchema } from './wire-fields.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
+
+export const MAX_GATES_PER_LINK = 50;
 
 const shareRoleSchema = z.enum(SHARE_ROLES);
 export type ShareRole = z.infer<typeof shareRoleSchema>;
@@ -31,10 +39,38 @@ export const shareLimitsSchema = z.object({
     .max(MINUTES_PER_DAY)
     .nullable()
     .describe('Exclusive. A value below dayStart ends on the next day.'),
+  isBluetoothOnly: z
+    .boolean()
+    .default(false)
+    .describe("The server refuses the share's internet opens."),
 });
 export type ShareLimits = z.infer<typeof shareLimitsSchema>;
 
+/** Contains every hour of a weekly schedule, also one that a clock change skips. */
+export const SCHEDULE_HORIZON_MS = 15 * DAY_MS;
+
+/** Whether the weekly schedule of `window` allows any time of its validity period. */
+export function hasAllowedTime(window: AccessWindow): boolean {
+  const { notBeforeMs, notAfterMs } = window;
+  const endMs = Math.min(notAfterMs, notBeforeMs + SCHEDULE_HORIZON_MS);
+  for (
+    let timeMs = notBeforeMs;
+    timeMs < endMs;
+    timeMs += MINUTE_MS - (timeMs % MINUTE_MS)
+  ) {
+    if (isWithinAccessWindow(window, timeMs)) return true;
+  }
+  return false;
+}
+
 const { shape } = shareLimitsSchema;
+
+const additionalGateIdsSchema = z
+  .array(uuidSchema)
+  .max(
+    MAX_GATES_PER_LINK - 1,
+    `Choose at most ${MAX_GATES_PER_LINK} gates for one link`
+  );
 
 /** Strict, because a misspelled limit would otherwise give unlimited access. */
 export const newShareSchema = z
@@ -45,7 +81,8 @@ export const newShareSchema = z
       .max(64)
       .optional()
       .describe(
-        'A repeat replaces the pending share of the same gate and key.'
+        'A repeat replaces the pending shares of the same gate and key. ' +
+          'Defaults to the Idempotency-Key header.'
       ),
     label: shareLabelSchema,
     role: shape.role,
@@ -54,6 +91,10 @@ export const newShareSchema = z
     weekdays: shape.weekdays.default(null),
     dayStart: shape.dayStart.default(null),
     dayEnd: shape.dayEnd.default(null),
+    isBluetoothOnly: shape.isBluetoothOnly,
+    additionalGateIds: additionalGateIdsSchema
+      .default([])
+      .describe("The owner's other gates that the link also shares."),
   })
   .refine(
     ({ startsAt, endsAt }) =>
@@ -65,3 +106,16 @@ export const newShareSchema = z
     { path: ['dayEnd'], error: FIELD_MESSAGES.hoursEmpty }
   );
 export type NewShare = z.infer<typeof newShareSchema>;
+
+/** An omitted field keeps its value. The result must satisfy `newShareSchema`. */
+export const shareChangesSchema = z
+  .strictObject({
+    ...shape,
+    label: shareLabelSchema,
+    isBluetoothOnly: shape.isBluetoothOnly.unwrap(),
+    additionalGateIds: additionalGateIdsSchema.describe(
+      "Gates where the same person's share gets the same changes."
+    ),
+  })
+  .partial();
+export type ShareChanges = z.infer<typeof shareChangesSchema>;

@@ -1,7 +1,6 @@
 import { Stack, useRouter } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { OpenOverlay } from '../features/open/components/open-overlay.tsx';
-import { TapGuardProvider } from '../features/open/components/tap-guard.tsx';
 import { ForegroundRequestHandler } from '../features/voice-assistant/components/foreground-request-handler.tsx';
 import { useClientState } from '../hooks/use-client-state.ts';
 
@@ -14,10 +13,10 @@ export function SignedInLayout(): ReactElement {
   }, [heldShareToken, router]);
 
   return (
-    <TapGuardProvider>
+    <>
       <Stack screenOptions={{ headerShown: false }} />
       <OpenOverlay />
       <ForegroundRequestHandler />
-    </TapGuardProvider>
+    </>
   );
 }

@@ -25,6 +25,7 @@ export function serializeShareLimits(share: ShareRow): ShareLimits {
     weekdays: share.weekdays,
     dayStart: share.dayStart,
     dayEnd: share.dayEnd,
+    isBluetoothOnly: share.isBluetoothOnly,
   };
 }
 

@@ -48,7 +48,8 @@ export async function previewShare(
     .where(eq(shares.tokenHash, hashToken(body.token)));
   if (offer === undefined) throw createApiError('link_invalid');
   checkAcceptable(offer.share, session.userId, getCurrentDate(context));
-  return { preview: serializeSharePreview(offer) };
+  const preview = serializeSharePreview(offer);
+  return { preview, previews: [preview] };
 }
 
 export function acceptShare(

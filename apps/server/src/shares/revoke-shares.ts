@@ -1,3 +1,4 @@
+import type { RevocationCause } from '@gatepost/api-schema';
 import { isAnyOf, shares, type Transaction } from '@gatepost/db';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
@@ -14,12 +15,13 @@ import { getShareStatus } from '../share-state/share-status.ts';
 export async function markSharesRevoked(
   transaction: Transaction,
   condition: SQL,
-  now: Date
+  now: Date,
+  revocationCause: RevocationCause = 'revoked'
 ): Promise<void> {
   const { gateId, createdBy, recipientId } = shares;
   const rows = await transaction
     .update(shares)
-    .set({ status: 'revoked', revokedAt: now })
+    .set({ status: 'revoked', revokedAt: now, revocationCause })
     .where(and(condition, ne(shares.status, 'revoked')))
     .returning({ gateId, createdBy, recipientId });
   const ownerIdByGateId = new Map(
@@ -45,9 +47,15 @@ export async function markSharesRevoked(
 export async function revokeShares(
   transaction: Transaction,
   shareIds: string[],
-  now: Date
+  now: Date,
+  cause: RevocationCause = 'revoked'
 ): Promise<string[]> {
-  await markSharesRevoked(transaction, isAnyOf(shares.id, shareIds), now);
+  await markSharesRevoked(
+    transaction,
+    isAnyOf(shares.id, shareIds),
+    now,
+    cause
+  );
   return revokeGrants(transaction, 'shareId', shareIds, now);
 }
 

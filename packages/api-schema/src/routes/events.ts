@@ -39,12 +39,14 @@ const eventUploadResultSchema = z.object({
 export type EventUploadResult = z.infer<typeof eventUploadResultSchema>;
 
 const activityEventSchema = z.object({
-  id: uuidSchema,
+  id: uuidSchema.describe(
+    'The requestId. A timeout shares it with the result of its retry.'
+  ),
   gateId: uuidSchema,
   kind: z
     .enum(['attempt', 'gap'])
     .describe(
-      "A gap counts opens that the controller's full log overwrote. Its " +
+      "A gap stands for events that the controller's log lost. Its " +
         'userId, label and method are null.'
     ),
   userId: uuidSchema.nullable(),
@@ -53,22 +55,68 @@ const activityEventSchema = z.object({
     .string()
     .nullable()
     .describe("The share's label, or the owner's display name."),
+  personName: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe("The account's display name. Null once it is deleted."),
   method: methodSchema.nullable(),
   result: resultSchema,
   reason: z.string().nullable(),
   userVerified: z.boolean(),
   count: z.int().describe('Above 1 for repeated denials and for gaps.'),
   occurredAt: timestampSchema,
+  isTimeUncertain: z
+    .boolean()
+    .default(false)
+    .describe("The gate's clock was unset, so occurredAt is a lower bound."),
   source: z.enum(['phone', 'controller']),
+  isConfirmed: z
+    .boolean()
+    .default(true)
+    .describe('False while only a phone has reported it.'),
+  didNotMove: z.boolean().default(false),
 });
 export type ActivityEvent = z.infer<typeof activityEventSchema>;
 
 const activityPersonSchema = z.object({
   userId: uuidSchema,
   label: z.string(),
+  name: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe("The account's display name. Null once it is deleted."),
+  sharedAt: timestampSchema
+    .nullable()
+    .default(null)
+    .describe('When the newest share was created. Null for the owner.'),
   isOwner: z.boolean(),
 });
 export type ActivityPerson = z.infer<typeof activityPersonSchema>;
+
+const activityFilterSchema = z.object({
+  userId: uuidSchema.optional(),
+  from: timestampSchema.optional().describe('Inclusive.'),
+  to: timestampSchema.optional().describe('Exclusive.'),
+  date: calendarDateSchema
+    .optional()
+    .describe("One calendar day in the gate's time zone."),
+  firstDate: calendarDateSchema
+    .optional()
+    .describe("The first calendar day of a range, in the gate's time zone."),
+  lastDate: calendarDateSchema.optional().describe('Inclusive.'),
+});
+export type ActivityFilter = z.infer<typeof activityFilterSchema>;
+
+export const activityPageSchema = z.object({
+  events: z.array(activityEventSchema),
+  nextCursor: z.string().nullable(),
+  collectedAt: timestampSchema
+    .nullable()
+    .describe("When the controller's log last reached the server."),
+});
+export type ActivityPage = z.infer<typeof activityPageSchema>;
 
 export const eventRoutes = {
   listEvents: {
@@ -77,14 +125,8 @@ export const eventRoutes = {
     path: '/gates/:id/events',
     auth: 'session',
     params: idParamsSchema,
-    query: z.object({
+    query: activityFilterSchema.extend({
       cursor: z.string().max(200).optional(),
-      userId: uuidSchema.optional(),
-      from: timestampSchema.optional().describe('Inclusive.'),
-      to: timestampSchema.optional().describe('Exclusive.'),
-      date: calendarDateSchema
-        .optional()
-        .describe("One calendar day in the gate's time zone."),
       limit: z.coerce
         .number<number | string>()
         .int()
@@ -93,13 +135,18 @@ export const eventRoutes = {
         .default(EVENT_PAGE_SIZE),
     }),
     status: 200,
-    response: z.object({
-      events: z.array(activityEventSchema),
-      nextCursor: z.string().nullable(),
-      collectedAt: timestampSchema
-        .nullable()
-        .describe("When the controller's log last reached the server."),
-    }),
+    response: activityPageSchema,
+  },
+  exportEvents: {
+    summary: "Stream a gate's Activity as CSV, newest first (owner)",
+    method: 'get',
+    path: '/gates/:id/events.csv',
+    auth: 'session',
+    params: idParamsSchema,
+    query: activityFilterSchema,
+    status: 200,
+    response: z.string(),
+    contentType: 'text/csv',
   },
   listPeople: {
     summary: 'List the owner and every past or present member (owner)',

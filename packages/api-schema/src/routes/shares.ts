@@ -1,14 +1,53 @@
 import { z } from 'zod';
 import type { RouteDefinition } from '../route-definition.ts';
-import { newShareSchema, shareLimitsSchema } from '../share-limits.ts';
+import {
+  newShareSchema,
+  shareChangesSchema,
+  shareLimitsSchema,
+} from '../share-limits.ts';
 import { idParamsSchema, timestampSchema, uuidSchema } from '../wire-fields.ts';
 import { gateResponseSchema, gateTypeSchema } from './gates.ts';
 
 const shareStatusSchema = z.enum(['pending', 'active', 'revoked', 'expired']);
 export type ShareStatus = z.infer<typeof shareStatusSchema>;
 
+const revocationCauseSchema = z.enum([
+  'revoked',
+  'left',
+  'account_deleted',
+  'gate_removed',
+]);
+export type RevocationCause = z.infer<typeof revocationCauseSchema>;
+
+/** How far a revocation or a narrowing has reached the gate's controller. */
+const deliverySchema = z.object({
+  isDelivered: z
+    .boolean()
+    .describe('True once no withdrawn grant can open the gate.'),
+  grantsExpireAt: timestampSchema
+    .nullable()
+    .describe('When the last withdrawn grant expires. Null after that.'),
+  seq: z
+    .int()
+    .nullable()
+    .default(null)
+    .describe(
+      'The first policy that withdraws the grants. Null if none is needed, ' +
+        'or if the controller needs an update to enforce it.'
+    ),
+});
+export type ShareDelivery = z.infer<typeof deliverySchema>;
+
+const relatedShareSchema = z.object({
+  id: uuidSchema,
+  gateId: uuidSchema,
+  isSameLink: z.boolean(),
+  grantsExpireAt: timestampSchema.nullable(),
+});
+export type RelatedShare = z.infer<typeof relatedShareSchema>;
+
 /** A share as its gate's owner sees it. */
-const shareSchema = shareLimitsSchema.extend({
+export const shareSchema = shareLimitsSchema.extend({
   id: uuidSchema,
   gateId: uuidSchema,
   label: z.string(),
@@ -19,17 +58,30 @@ const shareSchema = shareLimitsSchema.extend({
   canReplaceLink: z.boolean(),
   lastUsedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
-  revocation: z
-    .object({
+  grantsExpireAt: timestampSchema
+    .nullable()
+    .default(null)
+    .describe('When its last grant expires. Null if none is unexpired.'),
+  editableUntil: timestampSchema
+    .nullable()
+    .default(null)
+    .describe('From this time on, PATCH is refused. Null sets no limit.'),
+  revocation: deliverySchema
+    .extend({
       revokedAt: timestampSchema,
-      isDelivered: z
-        .boolean()
-        .describe('True once no grant of this share can open the gate.'),
-      grantsExpireAt: timestampSchema
-        .nullable()
-        .describe('When its last grant expires. Null if none is unexpired.'),
+      cause: revocationCauseSchema.catch('revoked'),
     })
     .nullable(),
+  narrowing: deliverySchema
+    .nullable()
+    .default(null)
+    .describe('Null once the grants with the wider limits have expired.'),
+  relatedShares: z
+    .array(relatedShareSchema)
+    .default([])
+    .describe(
+      "The same person's editable shares of the owner's other gates, newest first; at most 100."
+    ),
 });
 export type Share = z.infer<typeof shareSchema>;
 
@@ -39,13 +91,24 @@ const sharePreviewSchema = shareLimitsSchema.extend({
   ownerName: z.string(),
   timeZone: z.string(),
   requireBiometric: z.boolean(),
+  hasInternet: z
+    .boolean()
+    .default(true)
+    .describe('False if the controller has not connected since its claim.'),
   linkExpiresAt: timestampSchema,
 });
 export type SharePreview = z.infer<typeof sharePreviewSchema>;
 
-const shareWithLinkSchema = z.object({
+const changedSharesSchema = z.object({
   share: shareSchema,
-  link: z.string().describe('Returned once; only a hash is stored.'),
+  shares: z
+    .array(shareSchema)
+    .default([])
+    .describe('`share`, and the shares of the other gates that were changed.'),
+});
+
+const shareWithLinkSchema = changedSharesSchema.extend({
+  link: z.string().describe('Only a hash of its token is stored.'),
 });
 
 const tokenBodySchema = z.object({ token: z.string().trim().max(256) });
@@ -61,7 +124,7 @@ export const shareRoutes = {
     response: z.object({ shares: z.array(shareSchema) }),
   },
   createShare: {
-    summary: 'Create a share and its link (owner)',
+    summary: 'Create a share for each gate, and one link for all (owner)',
     method: 'post',
     path: '/gates/:id/shares',
     auth: 'session',
@@ -77,7 +140,10 @@ export const shareRoutes = {
     auth: 'session',
     body: tokenBodySchema,
     status: 200,
-    response: z.object({ preview: sharePreviewSchema }),
+    response: z.object({
+      preview: sharePreviewSchema.describe('The first of `previews`.'),
+      previews: z.array(sharePreviewSchema).describe('One per gate.'),
+    }),
   },
   acceptShare: {
     summary: 'Accept a link (idempotent for the account that accepted it)',
@@ -87,6 +153,16 @@ export const shareRoutes = {
     body: tokenBodySchema,
     status: 200,
     response: gateResponseSchema,
+  },
+  updateShare: {
+    summary: "Change a share's label or limits, with no new link (owner)",
+    method: 'patch',
+    path: '/shares/:id',
+    auth: 'session',
+    params: idParamsSchema,
+    body: shareChangesSchema,
+    status: 200,
+    response: changedSharesSchema,
   },
   replaceShareLink: {
     summary: 'Replace the link of a share that nobody has accepted (owner)',

@@ -1,6 +1,7 @@
 import { SHARE_ROLES } from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -9,6 +10,7 @@ import {
   primaryKey,
   smallint,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { devices, users } from './accounts.ts';
@@ -28,6 +30,13 @@ export const shareStatus = pgEnum('share_status', [
   'expired',
 ]);
 
+export const revocationCause = pgEnum('revocation_cause', [
+  'revoked',
+  'left',
+  'account_deleted',
+  'gate_removed',
+]);
+
 export const shares = pgTable(
   'shares',
   {
@@ -38,23 +47,32 @@ export const shares = pgTable(
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** The device that issued the link. Its row may have been deleted. */
+    createdByDeviceId: uuid(),
     recipientId: uuid().references(() => users.id),
     label: text().notNull(),
     role: shareRole().notNull(),
-    tokenHash: bytea().notNull().unique('shares_token_hash_unique'),
+    /** The same for all shares of one link. */
+    tokenHash: bytea().notNull(),
     /** The retention job writes `expired`, so readers also compare the times. */
     status: shareStatus().notNull(),
+    /** Null until the link is replaced. */
+    linkReplacedAt: createTimestampColumn(),
     linkExpiresAt: createTimestampColumn().notNull(),
     startsAt: createTimestampColumn(),
     endsAt: createTimestampColumn(),
     weekdays: smallint(),
     dayStart: smallint(),
     dayEnd: smallint(),
+    isBluetoothOnly: boolean().notNull().default(false),
     lastUsedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
     revokedAt: createTimestampColumn(),
+    /** Meaningful only with `revokedAt`. */
+    revocationCause: revocationCause().notNull().default('revoked'),
   },
   (table) => [
+    unique('shares_link_gate_unique').on(table.tokenHash, table.gateId),
     index('shares_gate_index').on(table.gateId),
     index('shares_recipient_index').on(table.recipientId, table.gateId),
     check('shares_label_length', hasNameLength(table.label, 40)),

@@ -1,0 +1,9 @@
+import type { RouteHandlers } from '../http/route-handler.ts';
+import { listEvents, listPeople } from './list-events.ts';
+import { uploadEvents } from './upload-events.ts';
+
+export const eventHandlers = {
+  listEvents,
+  listPeople,
+  uploadEvents,
+} satisfies Partial<RouteHandlers>;
