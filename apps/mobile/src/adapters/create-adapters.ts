@@ -114,7 +114,7 @@ export function createAdapters({
     primitives: noblePrimitives,
     reportError: (error) => console.error(error),
     openDatabase: () => libraries.sqlite.openDatabaseAsync(DATABASE_NAME),
-    secureStorage: createSecureStorageAdapter(libraries.secureStore),
+    secureStorage: createSecureStorageAdapter(libraries.secureStore, clock),
     network: createNetworkAdapter(libraries.netInfo, serverUrl),
     appState: createAppStateAdapter(libraries.appState),
     biometrics: createBiometricAdapter(libraries.localAuthentication, platform),

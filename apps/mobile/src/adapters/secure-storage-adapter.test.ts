@@ -1,3 +1,4 @@
+import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-clock';
 import { createFakeDevice } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import {
   createFakeSecureStore,
@@ -8,12 +9,14 @@ import { createSecureStorageAdapter } from './secure-storage-adapter.ts';
 
 async function createStorageWithItem(platform) {
   const device = createFakeDevice({ platform });
+  const clock = createVirtualClock(0);
   const items = new Map();
   const storage = createSecureStorageAdapter(
-    createFakeSecureStore(device, items)
+    createFakeSecureStore(device, items),
+    clock
   );
   await storage.writeItem('key', 'value');
-  return { device, items, storage };
+  return { clock, device, items, storage };
 }
 
 test('reads an item on a locked iPhone', async () => {
@@ -31,11 +34,28 @@ test('reports locked, not missing, before the first unlock', async () => {
   expect(await storage.readItem('key')).toEqual({ status: 'locked' });
 });
 
+test.each(['ios', 'android'])(
+  'after a restore, %s reports missing',
+  async (platform) => {
+    const { items, storage } = await createStorageWithItem(platform);
+    invalidateSecureItems(items);
+    expect(await storage.readItem('key')).toEqual({ status: 'missing' });
+  }
+);
+
 test.each([
-  ['ios', 'missing'],
-  ['android', 'unreadable'],
-])('after a restore, %s reports %s', async (platform, status) => {
-  const { items, storage } = await createStorageWithItem(platform);
-  invalidateSecureItems(items);
-  expect(await storage.readItem('key')).toEqual({ status });
-});
+  [2, 'found'],
+  [3, 'locked'],
+])(
+  'after %i Keystore errors, reports %s and keeps the item',
+  async (keystoreFailureCount, status) => {
+    const { clock, device, storage } = await createStorageWithItem('android');
+    device.settings.setState({ keystoreFailureCount });
+
+    const result = storage.readItem('key');
+    await clock.advanceTime(1000);
+
+    expect(await result).toMatchObject({ status });
+    expect(await storage.readItem('key')).toMatchObject({ value: 'value' });
+  }
+);

@@ -1,4 +1,5 @@
 import type { SecureStorage } from '@gatepost/client';
+import { waitForDelay, type Clock } from '@gatepost/protocol';
 import type * as SecureStore from 'expo-secure-store';
 
 export type SecureStoreLibrary = Pick<
@@ -9,15 +10,21 @@ export type SecureStoreLibrary = Pick<
   | 'deleteItemAsync'
 >;
 
-/** Android's `DecryptException`: the Keystore has lost the item's key. */
-function isDecryptionError(error: unknown): boolean {
+const RETRY_DELAYS_MS = [50, 250];
+
+/**
+ * Android's `DecryptException`, which wraps any Keystore failure, including a
+ * transient one. For an item whose key is lost, the library returns null.
+ */
+function isKeystoreError(error: unknown): boolean {
   return (
     error instanceof Error && 'code' in error && error.code === 'ERR_DECRYPT'
   );
 }
 
 export function createSecureStorageAdapter(
-  library: SecureStoreLibrary
+  library: SecureStoreLibrary,
+  clock: Clock
 ): SecureStorage {
   // Voice requests and the background task read items while the phone is locked.
   const options = {
@@ -25,13 +32,17 @@ export function createSecureStorageAdapter(
   };
   return {
     async readItem(key) {
-      try {
-        const value = await library.getItemAsync(key, options);
-        return value === null
-          ? { status: 'missing' }
-          : { status: 'found', value };
-      } catch (error) {
-        return { status: isDecryptionError(error) ? 'unreadable' : 'locked' };
+      for (let retryIndex = 0; ; retryIndex += 1) {
+        try {
+          const value = await library.getItemAsync(key, options);
+          return value === null
+            ? { status: 'missing' }
+            : { status: 'found', value };
+        } catch (error) {
+          const delayMs = RETRY_DELAYS_MS[retryIndex];
+          if (!isKeystoreError(error) || !delayMs) return { status: 'locked' };
+          await waitForDelay(clock, delayMs);
+        }
       }
     },
     writeItem: (key, value) => library.setItemAsync(key, value, options),

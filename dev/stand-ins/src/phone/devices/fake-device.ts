@@ -28,6 +28,8 @@ export interface DeviceSettings {
   isLocked: boolean;
   /** Restarted and not yet unlocked: the iOS keychain refuses every item. */
   isBeforeFirstUnlock: boolean;
+  /** The number of following reads that the Android Keystore fails. */
+  keystoreFailureCount: number;
   isAppInForeground: boolean;
   clipboardText: string;
 }
@@ -43,6 +45,7 @@ export type DeviceEvent =
   | { type: 'haptic'; pattern: string }
   | { type: 'biometric_prompt'; message: string }
   | { type: 'share_sheet'; message: string }
+  | { type: 'shared_file'; name: string; mimeType?: string; text: string }
   | { type: 'settings_opened'; page: string };
 
 /** The state that all library fakes of one phone share. */
@@ -69,6 +72,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   biometricResult: 'pass',
   isLocked: false,
   isBeforeFirstUnlock: false,
+  keystoreFailureCount: 0,
   isAppInForeground: true,
   clipboardText: '',
 };

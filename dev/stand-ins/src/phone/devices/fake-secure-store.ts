@@ -3,7 +3,7 @@ import type * as SecureStore from 'expo-secure-store';
 import type { FakeDevice } from './fake-device.ts';
 
 /** Values of the native `SecureStoreAccessible` enumeration. */
-const ACCESSIBILITY_CLASSES = {
+export const ACCESSIBILITY_CLASSES = {
   AFTER_FIRST_UNLOCK: 0,
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   WHEN_UNLOCKED: 5,
@@ -67,6 +67,19 @@ export function createFakeSecureStore(
     }
   }
 
+  // SecureStoreModule.kt wraps every unexpected exception in `DecryptException`.
+  function assertKeystoreAvailable(key: string): void {
+    const { keystoreFailureCount } = device.settings.getState();
+    if (device.platform !== 'android' || keystoreFailureCount === 0) return;
+    device.settings.setState({
+      keystoreFailureCount: keystoreFailureCount - 1,
+    });
+    throw createCodedError(
+      'ERR_DECRYPT',
+      `Could not decrypt the value for key '${key}' under keychain 'key_v1'. Caused by: Keystore operation failed`
+    );
+  }
+
   return {
     ...ACCESSIBILITY_CLASSES,
     async getItemAsync(key) {
@@ -74,13 +87,10 @@ export function createFakeSecureStore(
       const item = await items.get(key);
       if (!item) return null;
       assertAccessible(item.accessibilityClass);
-      if (!item.isUnreadable) return item.value;
-      // A THIS_DEVICE_ONLY keychain item is absent after a restore.
-      if (device.platform === 'ios') return null;
-      throw createCodedError(
-        'ERR_DECRYPT',
-        `Could not decrypt the value for key '${key}' under keychain 'key_v1'. Caused by: unknown`
-      );
+      assertKeystoreAvailable(key);
+      // A THIS_DEVICE_ONLY keychain item is absent after a restore, and
+      // SecureStoreModule.kt returns null for an item whose key is lost.
+      return item.isUnreadable ? null : item.value;
     },
     async setItemAsync(key, value, options) {
       assertValidKey(key);
