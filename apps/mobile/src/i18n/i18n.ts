@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { isolateText } from './isolate-text.ts';
 import { resources } from './resources.ts';
 
 declare module 'i18next' {
@@ -16,6 +17,6 @@ void i18n.init({
   fallbackLng: 'en',
   defaultNS: 'common',
   resources: { en: resources },
-  // Text is never rendered as HTML, so names must stay as typed.
-  interpolation: { escapeValue: false },
+  // Replaces the HTML escaping, since text is never rendered as HTML.
+  interpolation: { escape: isolateText },
 });
