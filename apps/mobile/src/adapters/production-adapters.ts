@@ -27,14 +27,21 @@ import { i18n } from '../i18n/i18n.ts';
 import type { Adapters } from '../ports/app-adapters.ts';
 import { VOICE_MODULE_NAME, type VoiceModule } from '../ports/voice-module.ts';
 import { createBluetoothAdapter } from './bluetooth/create-bluetooth-adapter.ts';
-// Without an extension, Metro selects camera-library.android.ts for Android.
-import { cameraLibrary } from './camera-library';
 import { createAdapters } from './create-adapters.ts';
+import type { CameraLibrary } from './qr-scanner-adapter.ts';
 
 const appConfigSchema = z.object({
   version: z.string(),
   extra: z.object({ serverUrl: z.string() }),
 });
+
+// On Android, expo-camera depends on ML Kit, which reports usage to Google, so
+// package.json excludes it from autolinking and evaluating it would throw.
+const camera =
+  Platform.OS === 'android'
+    ? null
+    : // eslint-disable-next-line @typescript-eslint/no-require-imports
+      (require('expo-camera') as CameraLibrary);
 
 export function createProductionAdapters(): Adapters {
   const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
@@ -58,7 +65,7 @@ export function createProductionAdapters(): Adapters {
     libraries: {
       appState: AppState,
       backgroundTask,
-      camera: cameraLibrary,
+      camera,
       clipboard,
       crypto: { getRandomValues },
       dateTimePicker,
