@@ -13,6 +13,8 @@ import { listEntitlements, type Entitlement } from './entitlements.ts';
 export interface AllowedAccess {
   status: 'allowed';
   needsBiometric: boolean;
+  /** True if every usable share has `isBluetoothOnly`. */
+  isBluetoothOnly: boolean;
   /** Null if no cached grant is valid: only the server can then decide. */
   grant: CachedGrant | null;
 }
@@ -95,13 +97,18 @@ export function getAccessStatus(
   const candidates: AllowedAccess[] = [];
   let revokedCount = 0;
 
-  for (const { role, grant } of current) {
+  for (const { role, grant, isBluetoothOnly } of current) {
     if (!grant || timeMs >= grant.accessWindow.notAfterMs) {
       const needsBiometric = isBiometricRequiredForRole(
         role,
         policy.guestBiometric
       );
-      candidates.push({ status: 'allowed', needsBiometric, grant: null });
+      candidates.push({
+        status: 'allowed',
+        needsBiometric,
+        isBluetoothOnly,
+        grant: null,
+      });
       continue;
     }
     // The grant of a started share begins before its issue. An earlier `timeMs`
@@ -116,14 +123,24 @@ export function getAccessStatus(
     });
     if (decision.isAllowed || decision.reason === 'biometric_required') {
       const needsBiometric = !decision.isAllowed;
-      candidates.push({ status: 'allowed', needsBiometric, grant });
+      candidates.push({
+        status: 'allowed',
+        needsBiometric,
+        isBluetoothOnly,
+        grant,
+      });
     } else if (decision.reason !== 'outside_window') {
       revokedCount += 1;
     }
   }
 
-  const [bestAccess] = candidates.sort((a, b) => rankAccess(a) - rankAccess(b));
-  if (bestAccess) return bestAccess;
+  const [preferredAccess] = candidates.sort(
+    (a, b) => rankAccess(a) - rankAccess(b)
+  );
+  if (preferredAccess) {
+    const isBluetoothOnly = candidates.every((item) => item.isBluetoothOnly);
+    return { ...preferredAccess, isBluetoothOnly };
+  }
   return {
     status: 'denied',
     denial:

@@ -6,6 +6,7 @@ import { decodeCredentials, type CachedGrant } from './decode-credentials.ts';
 /** Ownership or one share, with its cached grant. Absent dates are infinite. */
 export interface Entitlement {
   role: Role;
+  isBluetoothOnly: boolean;
   startsAtMs: number;
   endsAtMs: number;
   schedule: WeeklySchedule;
@@ -15,6 +16,7 @@ export interface Entitlement {
 const OWNERSHIP = {
   id: null,
   role: 'owner',
+  isBluetoothOnly: false,
   startsAt: null,
   endsAt: null,
   weekdays: null,
@@ -28,11 +30,14 @@ export function listEntitlements(
 ): Entitlement[] {
   const { grants } = decodeCredentials(credentials);
   const shares = gate.role === 'owner' ? [OWNERSHIP] : gate.shares;
-  return shares.map(({ id, role, startsAt, endsAt, ...schedule }) => ({
-    role,
-    startsAtMs: startsAt === null ? -Infinity : Date.parse(startsAt),
-    endsAtMs: endsAt === null ? Infinity : Date.parse(endsAt),
-    schedule,
-    grant: grants.find(({ shareId }) => shareId === id),
-  }));
+  return shares.map(
+    ({ id, role, isBluetoothOnly, startsAt, endsAt, ...schedule }) => ({
+      role,
+      isBluetoothOnly,
+      startsAtMs: startsAt === null ? -Infinity : Date.parse(startsAt),
+      endsAtMs: endsAt === null ? Infinity : Date.parse(endsAt),
+      schedule,
+      grant: grants.find(({ shareId }) => shareId === id),
+    })
+  );
 }

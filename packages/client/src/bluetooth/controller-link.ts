@@ -22,6 +22,11 @@ export class LinkError extends Error {
   override readonly name = 'LinkError';
 }
 
+export type LinkDependencies = Pick<
+  SessionContext,
+  'bluetooth' | 'clock' | 'getDeviceSigner' | 'primitives' | 'random'
+>;
+
 export interface ControllerIdentity {
   controllerId: string;
   /** The X25519 key, in base64url. */
@@ -35,49 +40,63 @@ export interface ReceivedChallenge extends Challenge {
 
 /** One connection from set-up to disconnect. A failure closes it for good. */
 export interface ControllerLink {
+  /** Resolves with true before service discovery, or with false on failure. */
+  waitForConnection: () => Promise<boolean>;
   /** Returns the unused challenge if it is recent, and otherwise reads one. */
   getChallenge: () => Promise<ReceivedChallenge>;
   /** Runs the next request's key agreement while the radio is working. */
   prepareRequest: (controller: ControllerIdentity) => void;
   /** Consumes `challenge`. Resolves only with an authenticated response. */
-  sendRequest: (
+  exchangeMessages: (
     controller: ControllerIdentity,
     challenge: Challenge,
     request: BluetoothRequest
   ) => Promise<BluetoothResponse>;
+  /** Settles when no request is in progress; never rejects. */
+  waitUntilIdle: () => Promise<unknown>;
   /** Whether it is connected or connecting, with no request in progress. */
   isReusable: () => boolean;
   closeLink: () => Promise<void>;
 }
 
 export function openControllerLink(
-  context: SessionContext,
+  context: LinkDependencies,
   peripheralId: string,
   previousLinkClosure: Promise<void>
 ): ControllerLink {
   const { bluetooth, clock, primitives, random } = context;
-  let isClosed = false;
+  const closure = new AbortController();
   let isSending = false;
+  let lastExchange: Promise<unknown> = Promise.resolve();
   let connection: BluetoothConnection | undefined;
   let challengeRead: Promise<ReceivedChallenge> | null = null;
   let prepared: { key: string; envelope: PreparedEnvelope } | null = null;
   let cancelPreparation: (() => void) | undefined;
 
+  let reportConnection: (isConnected: boolean) => void;
+  const connectionResult = new Promise<boolean>((resolve) => {
+    reportConnection = resolve;
+  });
   const connectionSetup = previousLinkClosure.then(async () => {
     assertOpen();
     connection = await bluetooth.openConnection(peripheralId, {
       timeoutMs: CONNECT_TIMEOUT_MS,
+      signal: closure.signal,
+      onConnected: () => reportConnection(true),
     });
     return connection;
   });
   connectionSetup.catch(closeLink);
 
   function assertOpen(): void {
-    if (isClosed) throw new Error('the link is closed');
+    if (closure.signal.aborted) {
+      throw new Error(`link to peripheral ${peripheralId} is closed`);
+    }
   }
 
   async function closeLink(): Promise<void> {
-    isClosed = true;
+    closure.abort();
+    reportConnection(false);
     cancelPreparation?.();
     await Promise.allSettled([connectionSetup]);
     await connection?.disconnect();
@@ -100,8 +119,13 @@ export function openControllerLink(
 
   function readChallenge(): Promise<ReceivedChallenge> {
     challengeRead = runOperation(async (openConnection) => {
-      const challenge = decodeChallenge(await openConnection.readChallenge());
-      if (!challenge) throw new Error('the challenge is malformed');
+      const message = await openConnection.readChallenge();
+      const challenge = decodeChallenge(message);
+      if (!challenge) {
+        throw new Error(
+          `challenge from peripheral ${peripheralId} failed to decode (${message.length} bytes)`
+        );
+      }
       return { ...challenge, receivedAtMs: clock.getMonotonicMs() };
     });
     return challengeRead;
@@ -121,6 +145,7 @@ export function openControllerLink(
   }
 
   return {
+    waitForConnection: () => connectionResult,
     async getChallenge() {
       const challenge = await (challengeRead ?? readChallenge());
       const ageMs = clock.getMonotonicMs() - challenge.receivedAtMs;
@@ -134,11 +159,11 @@ export function openControllerLink(
         cancelPreparation = clock.setTimer(() => getEnvelope(controller), 0);
       }, 0);
     },
-    sendRequest(controller, challenge, request) {
+    exchangeMessages(controller, challenge, request) {
       isSending = true;
       challengeRead = null;
       cancelPreparation?.();
-      return runOperation(async (openConnection) => {
+      const exchange = runOperation(async (openConnection) => {
         const encrypted = getEnvelope(controller).encryptRequest(
           challenge,
           request
@@ -148,13 +173,22 @@ export function openControllerLink(
         const response = encrypted.decryptResponse(
           await openConnection.readResponse()
         );
-        if (!response) throw new Error('the response is not authentic');
+        if (!response) {
+          throw new Error(
+            `response from peripheral ${peripheralId} failed authentication`
+          );
+        }
         isSending = false;
         return response;
       });
+      lastExchange = Promise.allSettled([exchange]);
+      return exchange;
     },
+    waitUntilIdle: () => lastExchange,
     isReusable: () =>
-      !isClosed && !isSending && (connection?.isConnected() ?? true),
+      !closure.signal.aborted &&
+      !isSending &&
+      (connection?.isConnected() ?? true),
     closeLink,
   };
 }

@@ -12,6 +12,8 @@ import {
 } from './controller-link.ts';
 import type { LinkLease } from './link-pool.ts';
 
+export type ExchangeDependencies = Pick<SessionContext, 'getDeviceSigner'>;
+
 /** The controller that is expected behind a leased peripheral. */
 export interface Peer {
   lease: LinkLease;
@@ -28,9 +30,10 @@ export interface Exchange {
 
 /** Both steps reject with `LinkError`. */
 export async function beginExchange(
-  context: SessionContext,
+  context: ExchangeDependencies,
   { lease, controller, grant }: Peer
 ): Promise<Exchange> {
+  await lease.waitUntilIdle();
   const link = lease.getLink();
   link.prepareRequest(controller);
   const challenge = await link.getChallenge();
@@ -54,13 +57,13 @@ export async function beginExchange(
             deviceSigner: context.getDeviceSigner(),
           })
         : { command, authentication: null };
-      return link.sendRequest(controller, challenge, request);
+      return link.exchangeMessages(controller, challenge, request);
     },
   };
 }
 
 export async function sendCommand(
-  context: SessionContext,
+  context: ExchangeDependencies,
   peer: Peer,
   command: BluetoothCommand
 ): Promise<BluetoothResponse> {

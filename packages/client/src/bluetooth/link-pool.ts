@@ -1,10 +1,15 @@
+import { applyTimeout } from '@gatepost/protocol';
 import type { SessionContext } from '../session/session-context.ts';
 import {
   LinkError,
   openControllerLink,
   type ControllerIdentity,
   type ControllerLink,
+  type LinkDependencies,
 } from './controller-link.ts';
+
+/** Longer than a short exchange, and shorter than a new connection. */
+const HANDOVER_TIMEOUT_MS = 300;
 
 const PRIORITIES = { maintenance: 0, setup: 1, open: 2 };
 export type LinkPurpose = keyof typeof PRIORITIES;
@@ -12,6 +17,8 @@ export type LinkPurpose = keyof typeof PRIORITIES;
 /** The exclusive use of one peripheral, until released or preempted. */
 export interface LinkLease {
   peripheralId: string;
+  /** Briefly awaits a preempted lease's request, so that its link is reusable. */
+  waitUntilIdle: () => Promise<void>;
   /** Connects or reconnects as needed. @throws `LinkError` once the lease ends. */
   getLink: () => ControllerLink;
   /** @throws `LinkError` if the lease was released or preempted. */
@@ -27,7 +34,7 @@ export interface Preconnection {
 /**
  * Keeps one link per peripheral, and none without a lease or pre-connection.
  * Nothing waits for a lease: a higher purpose takes over the link, or replaces
- * it if a request is in progress, and stops maintenance on every peripheral.
+ * it if a request stays in progress, and stops maintenance on every peripheral.
  */
 export interface LinkPool {
   acquireLease: (peripheralId: string, purpose: LinkPurpose) => LinkLease;
@@ -47,7 +54,9 @@ function areInConflict(first: LeaseRecord, second: LeaseRecord): boolean {
   );
 }
 
-export function createLinkPool(context: SessionContext): LinkPool {
+export function createLinkPool(
+  context: LinkDependencies & Pick<SessionContext, 'addCleanup' | 'isActive'>
+): LinkPool {
   const links = new Map<string, ControllerLink>();
   const leases = new Set<LeaseRecord>();
   let preconnection: Preconnection | null = null;
@@ -59,6 +68,19 @@ export function createLinkPool(context: SessionContext): LinkPool {
     const link = openControllerLink(context, peripheralId, closure);
     links.set(peripheralId, link);
     return link;
+  }
+
+  async function waitUntilIdle(peripheralId: string): Promise<void> {
+    const link = links.get(peripheralId);
+    if (!link || link.isReusable()) return;
+    await Promise.allSettled([
+      applyTimeout(
+        context.clock,
+        link.waitUntilIdle(),
+        HANDOVER_TIMEOUT_MS,
+        'waitUntilIdle'
+      ),
+    ]);
   }
 
   function updateIdleLink(peripheralId: string): void {
@@ -115,6 +137,7 @@ export function createLinkPool(context: SessionContext): LinkPool {
 
     return {
       peripheralId,
+      waitUntilIdle: () => waitUntilIdle(peripheralId),
       getLink() {
         assertHeld();
         return getLink(peripheralId);

@@ -1,32 +1,54 @@
 import { getShortId } from '@gatepost/protocol';
 import type { DiscoveredController } from '../outcomes/setup-result.ts';
 import type { SessionContext } from '../session/session-context.ts';
-import { createSightings, type Sighting } from './sightings.ts';
+import {
+  createScanResultCache,
+  type RecentScanResult,
+} from './scan-results.ts';
 
 export interface NearbyTracker {
   /**
    * The Nearby peripherals that advertise the controller's short id, strongest
    * first. Any device can advertise it, so there can be several.
    */
-  listPeripherals: (controllerId: string) => Sighting[];
+  listPeripherals: (controllerId: string) => RecentScanResult[];
+  /** Scans, also in the background, until the returned function is called. */
+  retainScan: () => () => void;
   /** Scans, also in the background. Resolves with null after `timeoutMs`. */
   waitForPeripheralId: (
     controllerId: string,
     timeoutMs: number
   ) => Promise<string | null>;
   /** Reports that a result of `listPeripherals` may have changed. */
+  subscribeToPeripherals: (listener: () => void) => () => void;
   subscribeToSightings: (listener: () => void) => () => void;
   startDiscovery: () => () => void;
 }
 
+type NearbyTrackerDependencies = Pick<
+  SessionContext,
+  | 'addCleanup'
+  | 'appState'
+  | 'bluetooth'
+  | 'clock'
+  | 'createSessionTimer'
+  | 'getState'
+  | 'isActive'
+  | 'saveState'
+  | 'setState'
+  | 'subscribeToState'
+>;
+
 /** Scans while the app is in the foreground and publishes what is in range. */
-export function startNearbyTracker(context: SessionContext): NearbyTracker {
+export function startNearbyTracker(
+  context: NearbyTrackerDependencies
+): NearbyTracker {
   const { appState, bluetooth, clock, getState, setState } = context;
-  const sightings = createSightings(context, publishSightings);
+  const scanResults = createScanResultCache(context, publishResults);
   const listeners = new Set<() => void>();
   const shortIdByControllerId = new Map<string, string>();
   let stopScan: (() => void) | undefined;
-  let waiterCount = 0;
+  let retainCount = 0;
   let discoveryCount = 0;
 
   function getCachedShortId(controllerId: string): string {
@@ -36,10 +58,10 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
     return shortId;
   }
 
-  function listPeripherals(controllerId: string): Sighting[] {
+  function listPeripherals(controllerId: string): RecentScanResult[] {
     const expectedShortId = getCachedShortId(controllerId);
-    return sightings
-      .listSightings()
+    return scanResults
+      .listResults()
       .filter(
         ({ shortId, lastNearbyAtMs }) =>
           shortId === expectedShortId && lastNearbyAtMs !== null
@@ -52,8 +74,8 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
     const ownedShortIds = getState()
       .gates.filter(({ role }) => role === 'owner')
       .map(({ controllerId }) => getCachedShortId(controllerId));
-    return sightings
-      .listSightings()
+    return scanResults
+      .listResults()
       .filter(
         ({ isClaimed, shortId }) =>
           !isClaimed || !ownedShortIds.includes(shortId)
@@ -70,7 +92,7 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
       );
   }
 
-  function publishSightings(): void {
+  function publishResults(): void {
     const nearbyGateIds: string[] = [];
     const peripheralIds = { ...getState().peripheralIds };
     for (const gate of getState().gates) {
@@ -92,18 +114,27 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
   }
 
   function updateScan(): void {
-    if (context.isActive() && (appState.isInForeground() || waiterCount > 0)) {
-      stopScan ??= bluetooth.subscribeToScan(sightings.recordScanResult);
+    if (context.isActive() && (appState.isInForeground() || retainCount > 0)) {
+      stopScan ??= bluetooth.subscribeToScan(scanResults.recordScanResult);
     } else if (stopScan) {
       stopScan();
       stopScan = undefined;
-      sightings.clearSightings();
+      scanResults.clearResults();
     }
   }
 
-  function subscribeToSightings(listener: () => void): () => void {
+  function subscribeToPeripherals(listener: () => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
+  }
+
+  function retainScan(): () => void {
+    retainCount += 1;
+    updateScan();
+    return () => {
+      retainCount -= 1;
+      updateScan();
+    };
   }
 
   function waitForPeripheralId(
@@ -118,28 +149,26 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
 
     return new Promise((resolve) => {
       const cancelTimer = clock.setTimer(finishWait, timeoutMs);
-      const unsubscribe = subscribeToSightings(() => {
+      const unsubscribe = subscribeToPeripherals(() => {
         if (findPeripheralId()) finishWait();
       });
       function finishWait(): void {
         resolve(findPeripheralId());
         cancelTimer();
         unsubscribe();
-        waiterCount -= 1;
-        updateScan();
+        releaseScan();
       }
-      waiterCount += 1;
-      updateScan();
+      const releaseScan = retainScan();
     });
   }
 
   context.subscribeToState((state, previousState) => {
-    if (state.gates !== previousState.gates) publishSightings();
+    if (state.gates !== previousState.gates) publishResults();
   });
   context.addCleanup(
     bluetooth.subscribeToState((bluetoothState) => {
       setState({ bluetoothState });
-      if (bluetoothState !== 'on') sightings.clearSightings();
+      if (bluetoothState !== 'on') scanResults.clearResults();
     })
   );
   context.addCleanup(
@@ -159,14 +188,16 @@ export function startNearbyTracker(context: SessionContext): NearbyTracker {
 
   return {
     listPeripherals,
+    retainScan,
     waitForPeripheralId,
-    subscribeToSightings,
+    subscribeToPeripherals,
+    subscribeToSightings: subscribeToPeripherals,
     startDiscovery() {
       discoveryCount += 1;
-      publishSightings();
+      publishResults();
       return () => {
         discoveryCount -= 1;
-        publishSightings();
+        publishResults();
       };
     },
   };

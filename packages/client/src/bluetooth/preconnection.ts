@@ -1,36 +1,49 @@
 import type { Gate } from '@gatepost/api-schema';
 import { getAccessStatus } from '../access/access-status.ts';
-import type { ServiceContext } from '../maintenance/service-context.ts';
+import type { SessionContext } from '../session/session-context.ts';
 import { MAX_CHALLENGE_AGE_MS } from './controller-link.ts';
+import type { LinkPool } from './link-pool.ts';
+import type { NearbyTracker } from './nearby-tracker.ts';
 
 /** Lets every gate in range advertise once before the strongest is chosen. */
 const SELECTION_DELAY_MS = 150;
 
-function canOpenWithoutPrompt(context: ServiceContext, gate: Gate): boolean {
+interface PreconnectionDependencies extends Pick<
+  SessionContext,
+  | 'appState'
+  | 'createSessionTimer'
+  | 'getState'
+  | 'serverClock'
+  | 'subscribeToState'
+> {
+  links: LinkPool;
+  nearby: NearbyTracker;
+}
+
+function isAccessAllowed(
+  context: PreconnectionDependencies,
+  gate: Gate
+): boolean {
   const access = getAccessStatus(
     gate,
     context.getState().credentials[gate.id],
     context.serverClock.estimateTimeMs()
   );
-  return (
-    access.status === 'allowed' &&
-    access.grant !== null &&
-    !access.needsBiometric
-  );
+  return access.status === 'allowed';
 }
 
 function findStrongestGate(
-  context: ServiceContext
+  context: PreconnectionDependencies
 ): { controller: Gate; peripheralId: string } | undefined {
   return context
     .getState()
     .gates.flatMap((gate) =>
       context.nearby
         .listPeripherals(gate.controllerId)
-        .map((sighting) => ({ ...sighting, controller: gate }))
+        .map((scanResult) => ({ ...scanResult, controller: gate }))
     )
     .sort((a, b) => b.rssiDbm - a.rssiDbm)
-    .find(({ controller }) => canOpenWithoutPrompt(context, controller));
+    .find(({ controller }) => isAccessAllowed(context, controller));
 }
 
 /**
@@ -38,7 +51,7 @@ function findStrongestGate(
  * return to the foreground. The link is held for the lifetime of one challenge,
  * because a controller has only a few connections for everyone at the gate.
  */
-export function startPreconnection(context: ServiceContext): void {
+export function startPreconnection(context: PreconnectionDependencies): void {
   const { appState, links } = context;
   const selectionTimer = context.createSessionTimer(selectGate);
   const expiryTimer = context.createSessionTimer(() =>

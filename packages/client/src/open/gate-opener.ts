@@ -33,9 +33,10 @@ function describeOutcome(
   { id, name }: Gate,
   outcome: OpenOutcome
 ): OpenAttempt | null {
-  const gate = { gateId: id, gateName: name };
+  const gate = { gateId: id, gateName: name, intent: {}, isMinimized: false };
   if (outcome.status === 'opened') return { ...gate, stage: 'opened', outcome };
-  if (outcome.status === 'failed') return { ...gate, stage: 'failed', outcome };
+  if (outcome.status === 'failed')
+    return { ...gate, stage: 'failed', outcome, isRetrySafe: true };
   return null;
 }
 
@@ -51,6 +52,8 @@ function createAttempt(
       publishAttempt(context, gate.id, {
         gateId: gate.id,
         gateName: gate.name,
+        intent: {},
+        isMinimized: false,
         stage,
         transport: transport ?? null,
       }),

@@ -26,8 +26,16 @@ export interface BluetoothConnection {
   /** Reads the response to the last request, polling until it is available. */
   readResponse(): Promise<Uint8Array>;
   isConnected(): boolean;
-  /** Idempotent; never rejects. A pending operation rejects. */
+  /** Idempotent; never rejects. A pending GATT operation may settle first. */
   disconnect(): Promise<void>;
+}
+
+export interface ConnectionOptions {
+  timeoutMs: number;
+  /** Cancels a connection that is not yet established. */
+  signal?: AbortSignal;
+  /** Runs once the peripheral has answered, before service discovery. */
+  onConnected?: () => void;
 }
 
 /** The phone's Bluetooth radio. */
@@ -59,6 +67,6 @@ export interface BluetoothCentral {
    */
   openConnection(
     peripheralId: string,
-    options: { timeoutMs: number }
+    options: ConnectionOptions
   ): Promise<BluetoothConnection>;
 }

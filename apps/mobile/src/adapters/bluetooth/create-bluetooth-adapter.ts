@@ -15,13 +15,13 @@ export function createBluetoothAdapter(
   return {
     ...monitor,
     ...createSharedScan(monitor, clock, library.androidApiLevel !== null),
-    async openConnection(peripheralId, { timeoutMs }) {
+    async openConnection(peripheralId, options) {
       const manager = monitor.getManager();
       const link = await openGattLink({
         manager,
         clock,
         peripheralId,
-        timeoutMs,
+        ...options,
       });
       return createMessageConnection(link, clock);
     },

@@ -1,3 +1,4 @@
+import type { ConnectionOptions } from '@gatepost/client';
 import {
   applyTimeout,
   decodeBase64,
@@ -23,11 +24,10 @@ export interface GattLink {
   disconnect: () => Promise<void>;
 }
 
-export interface GattLinkOptions {
+export interface GattLinkOptions extends ConnectionOptions {
   manager: BleManager;
   clock: Clock;
   peripheralId: string;
-  timeoutMs: number;
 }
 
 const STAGE_TIMEOUTS_MS = {
@@ -35,6 +35,7 @@ const STAGE_TIMEOUTS_MS = {
   mtuRequest: 2000,
   read: 3000,
   write: 3000,
+  settlement: 1000,
   disconnect: 1000,
 };
 const GATT_ERROR_CODE = 133;
@@ -56,8 +57,13 @@ async function cancelConnection({
 }
 
 async function connectPeripheral(options: GattLinkOptions): Promise<void> {
-  const { manager, clock, peripheralId } = options;
+  const { manager, clock, peripheralId, signal } = options;
+  if (signal?.aborted) {
+    throw new Error(`connection to ${peripheralId} was cancelled`);
+  }
   const timeout = Math.max(1, Math.ceil(options.timeoutMs));
+  const handleAbort = (): void => void cancelConnection(options);
+  signal?.addEventListener('abort', handleAbort);
   try {
     const connection = manager.connectToDevice(peripheralId, { timeout });
     await applyTimeout(clock, connection, timeout, 'connect');
@@ -65,6 +71,8 @@ async function connectPeripheral(options: GattLinkOptions): Promise<void> {
     // iOS keeps a connection attempt pending until it is cancelled.
     await cancelConnection(options);
     throw error;
+  } finally {
+    signal?.removeEventListener('abort', handleAbort);
   }
 }
 
@@ -90,16 +98,31 @@ export async function openGattLink(
 ): Promise<GattLink> {
   const { manager, clock, peripheralId } = options;
   await connectWithRetry(options);
+  options.onConnected?.();
 
+  let lastOperation: Promise<unknown> = Promise.resolve();
   let disconnection: Promise<void> | null = null;
   const subscription = manager.onDeviceDisconnected(peripheralId, () => {
     subscription.remove();
     disconnection ??= Promise.resolve();
   });
 
+  /** BlueZ 5.88 and older can crash if a link closes during a read or write. */
+  async function settleAndDisconnect(): Promise<void> {
+    await Promise.allSettled([
+      applyTimeout(
+        clock,
+        lastOperation,
+        STAGE_TIMEOUTS_MS.settlement,
+        'settlement'
+      ),
+    ]);
+    await cancelConnection(options);
+  }
+
   function disconnectLink(): Promise<void> {
     subscription.remove();
-    return (disconnection ??= cancelConnection(options));
+    return (disconnection ??= settleAndDisconnect());
   }
 
   async function runStage<T>(
@@ -112,12 +135,14 @@ export async function openGattLink(
       if (disconnection !== null) {
         throw new Error(`${stage} failed: ${peripheralId} is disconnected`);
       }
-      return await applyTimeout(
+      const operation = applyTimeout(
         clock,
         startOperation(),
         STAGE_TIMEOUTS_MS[stage],
         stage
       );
+      lastOperation = operation;
+      return await operation;
     } catch (error) {
       await disconnectLink();
       throw error;

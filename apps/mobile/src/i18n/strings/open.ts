@@ -17,10 +17,23 @@ const failures = {
     title: 'Your access was removed',
     message: 'Ask the owner if you still need to get in.',
   },
+  gate_removed: {
+    title: 'This gate was removed',
+    message: 'Its owner removed it from Gatepost.',
+  },
   grant_expired: {
     title: 'Offline access has expired',
     message:
       'It lasts up to 7 days without the internet. Go online once to renew it.',
+  },
+  grant_outdated: {
+    title: 'Your access has changed',
+    message: 'Go online once to get the new details.',
+  },
+  grant_withheld: {
+    title: 'No Bluetooth access on this phone',
+    message:
+      'This gate has reached its limit of phones. Sign out a phone that you no longer use, or ask the owner.',
   },
   grant_rejected: {
     title: "The gate doesn't recognise this phone",
@@ -28,17 +41,17 @@ const failures = {
   },
   controller_reset: {
     title: 'The controller was reset',
-    message: 'Its owner must add it again.',
+    message: 'Its owner has removed the gate, or must add it again.',
   },
   controller_clock_unset: {
     title: "The gate's clock isn't set",
     message:
-      'Go online and try again, or ask the owner to open Gatepost beside the gate.',
+      'Try again beside the gate while this phone has internet, or ask the owner to open Gatepost there.',
   },
   controller_clock_wrong: {
-    title: 'The gate has a different time',
+    title: "The gate's clock looks wrong",
     message:
-      "Check your phone's date and time. If they're right, go online and try again.",
+      "Check your phone's date and time. If they're right, try again beside the gate while this phone has internet. That sets the gate's clock.",
   },
 
   biometric_cancelled: {
@@ -76,7 +89,15 @@ const failures = {
     title: "Face recognition didn't work",
     message: 'Try again. If it keeps happening, restart your phone.',
   },
+  request_expired: {
+    title: 'The request expired',
+    message: "Confirm it's you within a minute of asking.",
+  },
 
+  out_of_range: {
+    title: 'Out of range',
+    message: 'Move closer to the gate.',
+  },
   out_of_range_and_offline: {
     title: 'Out of range and offline',
     message: 'Move closer to the gate, or connect to the internet.',
@@ -103,6 +124,19 @@ const failures = {
     title: 'The controller has a fault',
     message: 'Try again. If it keeps happening, turn it off and on.',
   },
+  controller_outdated: {
+    title: 'The controller needs an update',
+    message: "It can't do this until its software is updated.",
+  },
+  storage_failure: {
+    title: "The controller's memory card has a fault",
+    message: 'Try again. If it keeps happening, the card must be replaced.',
+  },
+  did_not_move: {
+    title: 'It did not move',
+    message:
+      "The controller sent the signal, but its sensor still reads closed. Check the motor's power.",
+  },
   server_unreachable: {
     title: '$t(common:errors.serverUnreachable)',
     message: 'Check your connection, or move closer to use Bluetooth.',
@@ -123,6 +157,10 @@ const failures = {
   signed_out: {
     title: "You're signed out",
     message: 'Open Gatepost and sign in.',
+  },
+  device_revoked: {
+    title: 'This phone was signed out',
+    message: 'Go online, open Gatepost and sign in again.',
   },
   unknown_gate: {
     title: '$t(common:gateUnavailable.title)',
@@ -146,10 +184,88 @@ export const openStrings = {
     biometric: "Confirm it's you",
     connecting: 'Connecting',
     sent: 'Request sent',
-    opened: 'Opened',
   },
+  effects: {
+    opened: 'Opened',
+    toggled: 'Signal sent',
+    stopped: 'Stopped',
+    closing: 'Closing',
+  },
+  earlierEffects: {
+    opened: 'Opened {{age}}',
+    toggled: 'Signal sent {{age}}',
+    stopped: 'Stopped {{age}}',
+    closing: 'Started closing {{age}}',
+  },
+  ages: {
+    moment: 'a moment ago',
+    seconds: '{{seconds}} seconds ago',
+    minutes: '{{minutes}} minutes ago',
+  },
+  earlierEffectMessage: 'Your first try worked, so it was not repeated.',
+  unchanged: {
+    already_open: {
+      title: 'Already open',
+      message: "Its sensor says that it isn't closed.",
+    },
+    already_moving: {
+      title: 'Already moving',
+      message: 'Another signal would stop it half-way.',
+    },
+    already_closed: {
+      title: 'Already closed',
+      message: 'Its sensor says that it is closed.',
+    },
+    not_moving: {
+      title: 'Already stopped',
+      message: 'Another signal would start it again.',
+    },
+  },
+  confirmations: {
+    not_nearby: {
+      title: 'Open from a distance?',
+      message: "It isn't nearby, so it would open over the internet.",
+      action: 'Open',
+    },
+    unknown_direction: {
+      title: 'Open or close from a distance?',
+      message:
+        "It isn't nearby, and this could close it. Make sure that nobody and nothing is in the way.",
+      action: 'Open / close',
+    },
+  },
+  restrictions: {
+    no_wifi: 'This gate has no Wi-Fi, so it opens only over Bluetooth.',
+    share: 'Your access works only when nearby, over Bluetooth.',
+    unknown_direction:
+      'This could close it, so a phrase works only nearby, over Bluetooth.',
+    action: 'Closing and stopping work only nearby, over Bluetooth.',
+  },
+  restrictionRemedies: {
+    out_of_range: 'Move closer.',
+    out_of_range_and_offline: 'Move closer.',
+    bluetooth_off: 'Turn Bluetooth on.',
+    bluetooth_denied: 'Allow Gatepost to use Bluetooth.',
+  },
+  inRange: 'Now nearby',
+  actions: {
+    open: 'Open',
+    toggle: 'Open / close',
+    stop: 'Stop',
+    close: 'Close it',
+  },
+  repeatedActions: {
+    open: 'Open again',
+    toggle: 'Open / close again',
+    stop: 'Stop',
+    close: 'Close it',
+  },
+  actionOnGate: '{{action}} {{gateName}}',
+  dismissals: { hide: 'Hide', done: 'Done', dismiss: 'Dismiss' },
+  storageDelay: 'Try again in {{minutes}} min. The card must be replaced.',
   transports: { bluetooth: 'Over Bluetooth', internet: 'Over the internet' },
   scheduleSeparator: ' and ',
   mayHaveOpened: 'The gate may have opened. Check before you try again.',
+  mayHaveMoved: 'It may have moved. Check before you try again.',
   failures,
 } as const;

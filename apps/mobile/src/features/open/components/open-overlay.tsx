@@ -32,7 +32,7 @@ export function OpenOverlay(): ReactElement | null {
         key={gateId}
         {...commonProps}
         status="success"
-        title={t('stages.opened')}
+        title={t('effects.opened')}
         message={t(`transports.${attempt.outcome.transport}`)}
       />
     );

@@ -8,28 +8,28 @@ const SIGNAL_LEVEL_THRESHOLDS_DBM = [-85, -75, -65];
 const SIGNAL_LEVEL_HYSTERESIS_DB = 2;
 
 /** A peripheral that advertised in the last 3 s. `rssiDbm` is smoothed. */
-export interface Sighting extends ScanResult {
+export interface RecentScanResult extends ScanResult {
   signalLevel: number;
   lastSeenAtMs: number;
   /** Null unless a reading in the last 3 s was above `MIN_RSSI_DBM`. */
   lastNearbyAtMs: number | null;
 }
 
-export interface Sightings {
+export interface ScanResultCache {
   recordScanResult: (result: ScanResult) => void;
-  listSightings: () => Sighting[];
-  clearSightings: () => void;
+  listResults: () => RecentScanResult[];
+  clearResults: () => void;
 }
 
 function computeSignalLevel(rssiDbm: number): number {
   return 1 + SIGNAL_LEVEL_THRESHOLDS_DBM.filter((dbm) => rssiDbm > dbm).length;
 }
 
-function updateSighting(
-  previous: Sighting | undefined,
+function mergeResult(
+  previous: RecentScanResult | undefined,
   result: ScanResult,
   monotonicMs: number
-): Sighting {
+): RecentScanResult {
   const previousRssiDbm = previous?.rssiDbm ?? result.rssiDbm;
   const rssiDbm =
     previousRssiDbm +
@@ -55,36 +55,36 @@ function updateSighting(
 }
 
 /** Calls `onChange` for a visible change, not for each advertisement. */
-export function createSightings(
+export function createScanResultCache(
   context: Pick<SessionContext, 'clock' | 'createSessionTimer'>,
   onChange: () => void
-): Sightings {
+): ScanResultCache {
   const { clock } = context;
-  const sightings = new Map<string, Sighting>();
-  const expiryTimer = context.createSessionTimer(expireSightings);
+  const recentResults = new Map<string, RecentScanResult>();
+  const expiryTimer = context.createSessionTimer(expireResults);
 
-  function expireSightings(): void {
+  function expireResults(): void {
     const cutoffMs = clock.getMonotonicMs() - NEARBY_WINDOW_MS;
     let oldestMs = Infinity;
     let isChanged = false;
-    for (const sighting of sightings.values()) {
-      if (sighting.lastSeenAtMs <= cutoffMs) {
-        isChanged = sightings.delete(sighting.peripheralId);
+    for (const recentResult of recentResults.values()) {
+      if (recentResult.lastSeenAtMs <= cutoffMs) {
+        isChanged = recentResults.delete(recentResult.peripheralId);
         continue;
       }
       if (
-        sighting.lastNearbyAtMs !== null &&
-        sighting.lastNearbyAtMs <= cutoffMs
+        recentResult.lastNearbyAtMs !== null &&
+        recentResult.lastNearbyAtMs <= cutoffMs
       ) {
-        sighting.lastNearbyAtMs = null;
+        recentResult.lastNearbyAtMs = null;
         isChanged = true;
       }
       oldestMs = Math.min(
         oldestMs,
-        sighting.lastNearbyAtMs ?? sighting.lastSeenAtMs
+        recentResult.lastNearbyAtMs ?? recentResult.lastSeenAtMs
       );
     }
-    if (sightings.size > 0) {
+    if (recentResults.size > 0) {
       expiryTimer.restartTimer(Math.ceil(oldestMs - cutoffMs));
     }
     if (isChanged) onChange();
@@ -92,23 +92,28 @@ export function createSightings(
 
   return {
     recordScanResult(result) {
-      if (sightings.size === 0) expiryTimer.restartTimer(NEARBY_WINDOW_MS);
-      const previous = sightings.get(result.peripheralId);
-      const sighting = updateSighting(previous, result, clock.getMonotonicMs());
-      sightings.set(result.peripheralId, sighting);
+      if (recentResults.size === 0) expiryTimer.restartTimer(NEARBY_WINDOW_MS);
+      const previous = recentResults.get(result.peripheralId);
+      const recentResult = mergeResult(
+        previous,
+        result,
+        clock.getMonotonicMs()
+      );
+      recentResults.set(result.peripheralId, recentResult);
       if (
-        previous?.shortId !== sighting.shortId ||
-        previous.isClaimed !== sighting.isClaimed ||
-        previous.signalLevel !== sighting.signalLevel ||
-        (previous.lastNearbyAtMs === null && sighting.lastNearbyAtMs !== null)
+        previous?.shortId !== recentResult.shortId ||
+        previous.isClaimed !== recentResult.isClaimed ||
+        previous.signalLevel !== recentResult.signalLevel ||
+        (previous.lastNearbyAtMs === null &&
+          recentResult.lastNearbyAtMs !== null)
       ) {
         onChange();
       }
     },
-    listSightings: () => [...sightings.values()],
-    clearSightings() {
+    listResults: () => [...recentResults.values()],
+    clearResults() {
       expiryTimer.cancelTimer();
-      sightings.clear();
+      recentResults.clear();
       onChange();
     },
   };
