@@ -1,7 +1,13 @@
 import type { Clock, CryptoPrimitives, RandomSource } from '@gatepost/protocol';
 import type { BluetoothPeripheral } from './bluetooth-peripheral.ts';
 import type { FileStorage } from './file-storage.ts';
-import type { Display, RealTimeClock, Relay, ResetButton } from './hardware.ts';
+import type {
+  Display,
+  PositionSensor,
+  RealTimeClock,
+  Relay,
+  ResetButton,
+} from './hardware.ts';
 import type { Logger } from './logger.ts';
 import type { OpenServerSocket } from './server-socket.ts';
 import type { WifiInterface } from './wifi-interface.ts';
@@ -19,7 +25,9 @@ export interface ControllerAdapters {
   wifi: WifiInterface;
   openServerSocket: OpenServerSocket;
   relay: Relay;
-  display: Display;
+  /** Null on a board whose setup code is on a label. */
+  display: Display | null;
+  positionSensor: PositionSensor | null;
   rtc: RealTimeClock;
   resetButton: ResetButton;
   logger: Logger;

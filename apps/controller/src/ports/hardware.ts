@@ -1,6 +1,6 @@
 export interface Relay {
   /**
-   * Energises the relay and releases it after `durationMs`, even if this
+   * Energizes the relay and releases it after `durationMs`, even if this
    * process dies meanwhile. A call during a pulse restarts the timer. It throws
    * when the relay cannot be driven. `requestId` is for diagnostics.
    */
@@ -24,4 +24,14 @@ export interface RealTimeClock {
 export interface ResetButton {
   /** Calls `listener` once per long press. Returns the unsubscribe function. */
   subscribeToLongPress(listener: () => void): () => void;
+  /** Monotonic time at which the button was last down; null if it never was. */
+  getLastPressedAtMs(): number | null;
+}
+
+/** A reed switch whose contact shows that the gate is closed. */
+export interface PositionSensor {
+  /** The contact, not debounced. Returns null while it is unreadable. */
+  readIsClosed(): boolean | null;
+  /** Returns the unsubscribe function. */
+  subscribeToChanges(listener: () => void): () => void;
 }

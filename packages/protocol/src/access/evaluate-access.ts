@@ -5,6 +5,7 @@ import { isWithinAccessWindow, type AccessWindow } from './access-window.ts';
 export const ACCESS_DENIAL_REASONS = [
   'gate_removed',
   'revoked',
+  'superseded',
   'clock_unset',
   'not_started',
   'expired',
@@ -31,6 +32,7 @@ export interface AccessPolicy {
   guestBiometric: boolean;
   isRemoved: boolean;
   revocations: readonly { id: string }[];
+  narrowings?: readonly { shareId: string; minSeq: number }[];
 }
 
 export interface AccessRequest {
@@ -87,6 +89,11 @@ function findDenial(request: AccessRequest): AccessDenialReason | null {
     ({ id }) => id === credential.shareId || id === credential.deviceId
   );
   if (isRevoked) return 'revoked';
+  const isSuperseded = policy?.narrowings?.some(
+    ({ shareId, minSeq }) =>
+      shareId === credential.shareId && credential.seq < minSeq
+  );
+  if (isSuperseded) return 'superseded';
   const timeDenial = findTimeDenial(request);
   if (timeDenial !== null) return timeDenial;
   return !userVerified && isBiometricRequired(credential, policy)

@@ -1,12 +1,12 @@
 import {
   BOOLEAN,
   decodeOrNull,
-  defineStruct,
   defineVersioned,
   NONCE,
   TEXT,
   UINT32,
 } from '../encoding/codec.ts';
+import { defineExtensible } from '../encoding/extensions.ts';
 
 /** Readable by anyone and unauthenticated, so every field is only a hint. */
 export interface Challenge {
@@ -19,7 +19,7 @@ export interface Challenge {
 }
 
 const CHALLENGE = defineVersioned(
-  defineStruct<Challenge>({
+  defineExtensible<Challenge>({
     controllerId: TEXT,
     nonce: NONCE,
     policySeq: UINT32,

@@ -1,26 +1,23 @@
 import {
   OPEN_PARAMETER_FIELDS,
+  REQUEST_AGE_EXTENSION,
   type OpenParameters,
+  type RequestAge,
 } from '../documents/open-request.ts';
 import {
-  BOOLEAN,
   BYTES,
   defineEnum,
   defineList,
   defineNullable,
   defineStruct,
-  defineUnion,
   TEXT,
   TIME_MS,
   UINT16,
   UINT32,
+  UUID,
 } from '../encoding/codec.ts';
-import {
-  REFUSAL_REASONS,
-  WIFI_STATES,
-  type RefusalReason,
-  type WifiState,
-} from '../enums.ts';
+import { defineUnion } from '../encoding/union.ts';
+import { REQUESTED_ACTIONS, type RequestedAction } from '../enums.ts';
 
 /** Sent as UTF-8, byte for byte. An empty password means an open network. */
 export interface WifiCredentials {
@@ -28,10 +25,12 @@ export interface WifiCredentials {
   password: string;
 }
 
-export interface BluetoothOpenCommand extends OpenParameters {
+export interface BluetoothOpenCommand extends OpenParameters, RequestAge {
   type: 'open';
   /** Integer milliseconds after the nonce's issue, up to 65,535. */
   deadlineOffsetMs: number;
+  /** Absent for an open. */
+  action?: RequestedAction;
 }
 
 /** Each `Uint8Array` is a signed document. Comments name the success response. */
@@ -63,43 +62,30 @@ export type BluetoothCommand =
       type: 'collect_events';
       acknowledgements: Uint8Array[];
       afterSequence: number;
-    };
-
-export interface OpenedResponse {
-  type: 'opened';
-  /** The log entry's time; a repeated `requestId` returns the first one. */
-  occurredAtMs: number;
-}
-
-export interface RefusedResponse {
-  type: 'refused';
-  reason: RefusalReason;
-  /** The remaining delay for `setup_locked`; otherwise zero. */
-  retryAfterMs: number;
-}
-
-/** A controller's answer to an open on either transport. */
-export type OpenResponse = OpenedResponse | RefusedResponse;
-
-export type BluetoothResponse =
-  | OpenResponse
-  | { type: 'accepted' }
-  | { type: 'claimed'; receipt: Uint8Array }
-  | { type: 'policy_acknowledged'; acknowledgement: Uint8Array }
-  | { type: 'status'; acknowledgement: Uint8Array; wifiState: WifiState }
-  | { type: 'events'; batch: Uint8Array; hasMore: boolean };
+    }
+  // capabilities. It needs no grant and no claim.
+  | { type: 'get_capabilities' }
+  // renewed. `request` is a `RenewalRequest`.
+  | { type: 'renew_grant'; request: Uint8Array }
+  // policy_acknowledged, once the controller durably refuses every share
+  | { type: 'revoke_shares'; shareIds: string[] }
+  // gate_state. It needs a grant that allows an open now.
+  | { type: 'get_gate_state' }
+  // policy
+  | { type: 'get_policy' }
+  // wifi_networks. It needs `setupCode` before the claim, and the owner after it.
+  | { type: 'scan_wifi'; setupCode: string | null };
 
 const OPTIONAL_WIFI = defineNullable(
   defineStruct<WifiCredentials>({ ssid: TEXT, password: TEXT })
 );
-const OPENED_FIELDS = { occurredAtMs: TIME_MS };
-const REFUSED_FIELDS = {
-  reason: defineEnum(REFUSAL_REASONS),
-  retryAfterMs: UINT32,
-};
 
 export const BLUETOOTH_COMMAND = defineUnion<BluetoothCommand>({
-  open: [1, { ...OPEN_PARAMETER_FIELDS, deadlineOffsetMs: UINT16 }],
+  open: [
+    1,
+    { ...OPEN_PARAMETER_FIELDS, deadlineOffsetMs: UINT16 },
+    { ...REQUEST_AGE_EXTENSION, action: [0x81, defineEnum(REQUESTED_ACTIONS)] },
+  ],
   check_setup_code: [2, { setupCode: TEXT }],
   claim: [
     3,
@@ -114,26 +100,10 @@ export const BLUETOOTH_COMMAND = defineUnion<BluetoothCommand>({
     9,
     { acknowledgements: defineList(BYTES), afterSequence: UINT32 },
   ],
+  get_capabilities: [10, {}],
+  renew_grant: [11, { request: BYTES }],
+  revoke_shares: [12, { shareIds: defineList(UUID) }],
+  get_gate_state: [13, {}],
+  get_policy: [14, {}],
+  scan_wifi: [15, { setupCode: defineNullable(TEXT) }],
 });
-
-export const OPEN_RESPONSE = defineUnion<OpenResponse>({
-  opened: [1, OPENED_FIELDS],
-  refused: [2, REFUSED_FIELDS],
-});
-
-export const BLUETOOTH_RESPONSE = defineUnion<BluetoothResponse>({
-  opened: [1, OPENED_FIELDS],
-  refused: [2, REFUSED_FIELDS],
-  accepted: [3, {}],
-  claimed: [4, { receipt: BYTES }],
-  policy_acknowledged: [5, { acknowledgement: BYTES }],
-  status: [6, { acknowledgement: BYTES, wifiState: defineEnum(WIFI_STATES) }],
-  events: [7, { batch: BYTES, hasMore: BOOLEAN }],
-});
-
-export function createRefusal(
-  reason: RefusalReason,
-  retryAfterMs = 0
-): RefusedResponse {
-  return { type: 'refused', reason, retryAfterMs };
-}

@@ -16,12 +16,13 @@ import {
   KEY,
   REMAINING_BYTES,
 } from '../encoding/codec.ts';
-import { BLUETOOTH_RESPONSE, type BluetoothResponse } from './commands.ts';
+import { decodeIfSupported } from '../encoding/extensions.ts';
 import {
   BLUETOOTH_REQUEST,
   type BluetoothRequest,
   type ChallengeBinding,
 } from './request.ts';
+import { BLUETOOTH_RESPONSE, type BluetoothResponse } from './responses.ts';
 
 /** The phone's side of one exchange, with key agreement already done. */
 export interface PreparedEnvelope {
@@ -40,7 +41,8 @@ export interface EncryptedRequest {
 
 /** The controller's side of one exchange. */
 export interface DecryptedRequest {
-  request: BluetoothRequest;
+  /** `unsupported`: the command or one of its critical extensions is unknown. */
+  request: BluetoothRequest | 'unsupported';
   /** @throws On a second call. */
   encryptResponse(response: BluetoothResponse): Uint8Array;
 }
@@ -125,7 +127,10 @@ export function decryptRequest(
     const context = createExchangeContext(sharedSecret, challenge);
     let responseCipher: Cipher | undefined;
     return {
-      request: BLUETOOTH_REQUEST.decode(context.decryptMessage(ciphertext)),
+      request: decodeIfSupported(
+        BLUETOOTH_REQUEST,
+        context.decryptMessage(ciphertext)
+      ),
       encryptResponse(response) {
         // The cipher object refuses a second encryption.
         responseCipher ??= createResponseCipher(context);

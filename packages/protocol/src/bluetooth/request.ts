@@ -1,3 +1,4 @@
+import * as packed from 'micro-packed';
 import type {
   CryptoPrimitives,
   Signer,
@@ -14,8 +15,10 @@ import {
   defineNullable,
   defineStruct,
   NONCE,
+  REMAINING_BYTES,
   SIGNATURE,
   TEXT,
+  type Codec,
 } from '../encoding/codec.ts';
 import type { Challenge } from './challenge.ts';
 import { BLUETOOTH_COMMAND, type BluetoothCommand } from './commands.ts';
@@ -32,8 +35,13 @@ export interface RequestAuthentication {
 
 export interface BluetoothRequest {
   command: BluetoothCommand;
-  /** Needed only for `open` and the owner's commands. */
+  /** Null for a command that needs no grant. */
   authentication: RequestAuthentication | null;
+  /**
+   * Set by the decoder to the command's extensions, because the signature also
+   * covers those that it skipped.
+   */
+  receivedExtensions?: Uint8Array;
 }
 
 export type AuthenticationResult =
@@ -43,20 +51,54 @@ export type AuthenticationResult =
       reason: 'invalid_grant' | 'wrong_gate' | 'invalid_signature';
     };
 
-export const BLUETOOTH_REQUEST = defineStruct<BluetoothRequest>({
-  command: BLUETOOTH_COMMAND,
-  authentication: defineNullable(
-    defineStruct<RequestAuthentication>({ grant: BYTES, signature: SIGNATURE })
-  ),
+const AUTHENTICATION = defineNullable(
+  defineStruct<RequestAuthentication>({ grant: BYTES, signature: SIGNATURE })
+);
+
+/** The command's tag and fields, the authentication, then the command's extensions. */
+export const BLUETOOTH_REQUEST: Codec<BluetoothRequest> = packed.wrap({
+  encodeStream(writer, { command, authentication }: BluetoothRequest) {
+    BLUETOOTH_COMMAND.withoutExtensions.encodeStream(writer, command);
+    AUTHENTICATION.encodeStream(writer, authentication);
+    writer.bytes(BLUETOOTH_COMMAND.getExtensionCodec(command).encode(command));
+  },
+  decodeStream(reader) {
+    const command = BLUETOOTH_COMMAND.withoutExtensions.decodeStream(reader);
+    const authentication = AUTHENTICATION.decodeStream(reader);
+    if (reader.isEnd()) return { command, authentication };
+    const receivedExtensions = REMAINING_BYTES.decodeStream(reader);
+    const extensions =
+      BLUETOOTH_COMMAND.getExtensionCodec(command).decode(receivedExtensions);
+    return {
+      command: Object.assign(command, extensions),
+      authentication,
+      receivedExtensions,
+    };
+  },
 });
 
 const SIGNED_REQUEST_FORMAT = defineDocument<
-  ChallengeBinding & { command: BluetoothCommand }
+  ChallengeBinding & { command: BluetoothCommand; extensions: Uint8Array }
 >('bluetooth_request', {
   controllerId: TEXT,
   nonce: NONCE,
-  command: BLUETOOTH_COMMAND,
+  command: BLUETOOTH_COMMAND.withoutExtensions,
+  extensions: REMAINING_BYTES,
 });
+
+function encodeSignedRequest(
+  challenge: ChallengeBinding,
+  command: BluetoothCommand,
+  extensions: Uint8Array = BLUETOOTH_COMMAND.getExtensionCodec(command).encode(
+    command
+  )
+): Uint8Array {
+  return encodePayload(SIGNED_REQUEST_FORMAT, {
+    ...challenge,
+    command,
+    extensions,
+  });
+}
 
 export function signBluetoothRequest(options: {
   challenge: ChallengeBinding;
@@ -65,10 +107,7 @@ export function signBluetoothRequest(options: {
   deviceSigner: Signer;
 }): BluetoothRequest {
   const { challenge, command, grant, deviceSigner } = options;
-  const payload = encodePayload(SIGNED_REQUEST_FORMAT, {
-    ...challenge,
-    command,
-  });
+  const payload = encodeSignedRequest(challenge, command);
   const signature = deviceSigner.signMessage(payload);
   return { command, authentication: { grant, signature } };
 }
@@ -82,7 +121,7 @@ export function authenticateBluetoothRequest(options: {
   primitives: CryptoPrimitives;
 }): AuthenticationResult {
   const { request, challenge, gateId, serverVerifier, primitives } = options;
-  const { command, authentication } = request;
+  const { command, authentication, receivedExtensions } = request;
   const grant =
     authentication &&
     verifyDocument(GRANT_FORMAT, authentication.grant, serverVerifier);
@@ -93,10 +132,7 @@ export function authenticateBluetoothRequest(options: {
   ) {
     return { isAuthenticated: false, reason: 'wrong_gate' };
   }
-  const payload = encodePayload(SIGNED_REQUEST_FORMAT, {
-    ...challenge,
-    command,
-  });
+  const payload = encodeSignedRequest(challenge, command, receivedExtensions);
   const deviceVerifier = primitives.createVerifier(grant.devicePublicKey);
   return deviceVerifier.verifySignature(payload, authentication.signature)
     ? { isAuthenticated: true, grant }

@@ -1,4 +1,6 @@
 import { KEY, TEXT, UINT32, UUID } from '../encoding/codec.ts';
+import type { Capability } from '../enums.ts';
+import { CAPABILITY_SET } from './acknowledgement.ts';
 import { defineDocument } from './signed-document.ts';
 
 /** A hardware serial. It is short because every grant carries it. */
@@ -25,6 +27,7 @@ export interface ClaimReceipt extends Claim {
   /** Incremented by every reset. */
   claimEpoch: number;
   firmware: string;
+  capabilities?: Capability[];
 }
 
 const CLAIM_FIELDS = {
@@ -41,5 +44,6 @@ export const CLAIM_TICKET_FORMAT = defineDocument<ClaimTicket>('claim_ticket', {
 
 export const CLAIM_RECEIPT_FORMAT = defineDocument<ClaimReceipt>(
   'claim_receipt',
-  { ...CLAIM_FIELDS, claimEpoch: UINT32, firmware: TEXT }
+  { ...CLAIM_FIELDS, claimEpoch: UINT32, firmware: TEXT },
+  { capabilities: [0x01, CAPABILITY_SET] }
 );

@@ -2,19 +2,21 @@ import {
   defineEnum,
   defineList,
   defineNullable,
-  defineUnion,
   TEXT,
   TIME_MS,
   UINT32,
   UUID,
 } from '../encoding/codec.ts';
+import { FLAG, type ExtensionCodecs } from '../encoding/extensions.ts';
+import { defineListItem, defineUnion } from '../encoding/union.ts';
 import {
   OPEN_RESULTS,
-  REFUSAL_REASONS,
   type OpenResult,
+  type PulseAction,
   type RefusalReason,
 } from '../enums.ts';
 import { OPEN_PARAMETER_FIELDS, type OpenParameters } from './open-request.ts';
+import { PULSE_ACTION, REFUSAL_REASON } from './open-response.ts';
 import { defineDocument } from './signed-document.ts';
 
 interface LogEntryHeader {
@@ -23,9 +25,17 @@ interface LogEntryHeader {
    * entry that changes takes a new one, so an older acknowledgement keeps it.
    */
   sequence: number;
+  /** The controller's time at the event. It never changes. */
   occurredAtMs: number;
-  /** Repeated denials, or the overwritten opens of a gap. It only grows. */
+  /**
+   * Repeated denials, or the opens of a gap. It only grows, and is zero for a
+   * gap of unknown size.
+   */
   count: number;
+  /** The clock was unset, so `occurredAtMs` is only a lower bound. */
+  isTimeUncertain?: boolean;
+  /** The true time of the event, computed when the clock was later corrected. */
+  correctedAtMs?: number;
 }
 
 export interface AttemptLogEntry extends LogEntryHeader, OpenParameters {
@@ -34,9 +44,13 @@ export interface AttemptLogEntry extends LogEntryHeader, OpenParameters {
   shareId: string | null;
   result: OpenResult;
   reason: RefusalReason | null;
+  /** What the pulse did, or what a refused request asked for. Absent: an open. */
+  action?: PulseAction;
+  /** The sensor still read closed `MOVEMENT_TIMEOUT_MS` after the pulse. */
+  didNotMove?: boolean;
 }
 
-/** Stands for opens that a full log overwrote. */
+/** Stands for opens that a full log overwrote, or that storage lost. */
 export interface GapLogEntry extends LogEntryHeader {
   type: 'gap';
   gapId: string;
@@ -69,6 +83,10 @@ const HEADER_FIELDS = {
   occurredAtMs: TIME_MS,
   count: UINT32,
 };
+const HEADER_EXTENSIONS: ExtensionCodecs<LogEntryHeader> = {
+  isTimeUncertain: [0x01, FLAG],
+  correctedAtMs: [0x02, TIME_MS],
+};
 const RANGE_FIELDS = {
   controllerId: TEXT,
   gateId: UUID,
@@ -84,17 +102,22 @@ const LOG_ENTRY = defineUnion<LogEntry>({
       ...OPEN_PARAMETER_FIELDS,
       userId: UUID,
       shareId: defineNullable(UUID),
-      result: defineEnum(OPEN_RESULTS),
-      reason: defineNullable(defineEnum(REFUSAL_REASONS)),
+      result: defineEnum(OPEN_RESULTS, 'error'),
+      reason: defineNullable(REFUSAL_REASON),
+    },
+    {
+      ...HEADER_EXTENSIONS,
+      action: [0x03, PULSE_ACTION],
+      didNotMove: [0x04, FLAG],
     },
   ],
-  gap: [2, { ...HEADER_FIELDS, gapId: UUID }],
+  gap: [2, { ...HEADER_FIELDS, gapId: UUID }, HEADER_EXTENSIONS],
 });
 
 export const EVENT_BATCH_FORMAT = defineDocument<EventBatch>('event_batch', {
   ...RANGE_FIELDS,
   issuedAtMs: TIME_MS,
-  entries: defineList(LOG_ENTRY),
+  entries: defineList(defineListItem(LOG_ENTRY)),
 });
 
 export const EVENT_ACKNOWLEDGEMENT_FORMAT =

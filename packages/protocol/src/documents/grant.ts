@@ -44,6 +44,12 @@ export const CREDENTIAL_FIELDS = {
   seq: UINT32,
 };
 
+export const SCHEDULE_FIELDS = {
+  weekdays: defineNullable(UINT8),
+  dayStart: defineNullable(UINT16),
+  dayEnd: defineNullable(UINT16),
+};
+
 export const GRANT_FORMAT = defineDocument<Grant>('grant', {
   ...CREDENTIAL_FIELDS,
   devicePublicKey: KEY,
@@ -51,9 +57,7 @@ export const GRANT_FORMAT = defineDocument<Grant>('grant', {
   accessWindow: defineStruct<AccessWindow>({
     notBeforeMs: TIME_MS,
     notAfterMs: TIME_MS,
-    weekdays: defineNullable(UINT8),
-    dayStart: defineNullable(UINT16),
-    dayEnd: defineNullable(UINT16),
+    ...SCHEDULE_FIELDS,
     utcOffsetMinutes: INT16,
     transitions: defineList(
       defineStruct<OffsetTransition>({

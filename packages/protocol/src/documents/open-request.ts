@@ -5,10 +5,12 @@ import {
   defineEnum,
   NONCE,
   TIME_MS,
+  UINT32,
   UUID,
   type FieldCodecs,
 } from '../encoding/codec.ts';
-import { OPEN_METHODS, type OpenMethod } from '../enums.ts';
+import { FLAG, type ExtensionCodecs } from '../encoding/extensions.ts';
+import { OPEN_METHODS, type Capability, type OpenMethod } from '../enums.ts';
 import { CREDENTIAL_FIELDS } from './grant.ts';
 import { defineDocument, encodePayload } from './signed-document.ts';
 
@@ -19,11 +21,23 @@ export interface OpenParameters {
   userVerified: boolean;
 }
 
+export interface RequestAge {
+  /**
+   * Integer milliseconds since the phone first sent this `requestId` on either
+   * transport; zero the first time. A controller that has lost its stored
+   * requests needs it to tell a new open from a retry. Over Bluetooth, its
+   * presence also states that the phone decodes the response's extensions.
+   */
+  requestAgeMs?: number;
+}
+
 /** Signed by the phone; the HTTP body carries the fields and the signature. */
-export interface InternetRequest extends OpenParameters {
+export interface InternetRequest extends OpenParameters, RequestAge {
   gateId: string;
   /** In server time. */
   expiresAtMs: number;
+  /** The user has confirmed that the pulse may close a toggle motor's door. */
+  allowsToggle?: boolean;
 }
 
 /** Signed by the server instance that holds the controller's connection. */
@@ -41,17 +55,45 @@ export const OPEN_PARAMETER_FIELDS: FieldCodecs<OpenParameters> = {
   userVerified: BOOLEAN,
 };
 
+export const REQUEST_AGE_EXTENSION: ExtensionCodecs<RequestAge> = {
+  requestAgeMs: [0x01, UINT32],
+};
+
+const INTERNET_EXTENSIONS: ExtensionCodecs<InternetRequest> = {
+  ...REQUEST_AGE_EXTENSION,
+  allowsToggle: [0x02, FLAG],
+};
+
 export const INTERNET_REQUEST_FORMAT = defineDocument<InternetRequest>(
   'internet_request',
-  { gateId: UUID, ...OPEN_PARAMETER_FIELDS, expiresAtMs: TIME_MS }
+  { gateId: UUID, ...OPEN_PARAMETER_FIELDS, expiresAtMs: TIME_MS },
+  INTERNET_EXTENSIONS
 );
 
-export const OPEN_COMMAND_FORMAT = defineDocument<OpenCommand>('open_command', {
-  ...CREDENTIAL_FIELDS,
-  ...OPEN_PARAMETER_FIELDS,
-  expiresAtMs: TIME_MS,
-  connectionNonce: NONCE,
-});
+export const OPEN_COMMAND_FORMAT = defineDocument<OpenCommand>(
+  'open_command',
+  {
+    ...CREDENTIAL_FIELDS,
+    ...OPEN_PARAMETER_FIELDS,
+    expiresAtMs: TIME_MS,
+    connectionNonce: NONCE,
+  },
+  INTERNET_EXTENSIONS
+);
+
+/** Omits the optional extensions of an open that `capabilities` does not cover. */
+export function restrictOpen<
+  Open extends OpenParameters & Partial<InternetRequest>,
+>(open: Open, capabilities: readonly Capability[]): Open {
+  const restrictedOpen = { ...open };
+  if (!capabilities.includes('open_details')) {
+    delete restrictedOpen.requestAgeMs;
+  }
+  if (!capabilities.includes('toggle_motor')) {
+    delete restrictedOpen.allowsToggle;
+  }
+  return restrictedOpen;
+}
 
 /** Returns the 64-byte detached signature. */
 export function signInternetRequest(

@@ -1,17 +1,25 @@
 import { sha256 } from '@noble/hashes/sha2.js';
+import type { WeeklySchedule } from '../access/access-window.ts';
 import {
   BOOLEAN,
   defineEnum,
   defineList,
+  defineNullable,
   defineStruct,
-  SHA256,
   TEXT,
   TIME_MS,
   UINT16,
   UINT32,
   UUID,
 } from '../encoding/codec.ts';
-import { GATE_TYPES, type GateType } from '../enums.ts';
+import {
+  GATE_TYPES,
+  SHARE_ROLES,
+  type Capability,
+  type GateType,
+  type ShareRole,
+} from '../enums.ts';
+import { SCHEDULE_FIELDS } from './grant.ts';
 import { defineDocument, getPayload } from './signed-document.ts';
 
 export interface Revocation {
@@ -19,6 +27,33 @@ export interface Revocation {
   id: string;
   /** When the last grant issued for `id` expires. */
   expiresAtMs: number;
+}
+
+/** Refuses the share's grants whose `seq` is below `minSeq`. */
+export interface Narrowing {
+  shareId: string;
+  minSeq: number;
+  /** When the last of those grants expires. */
+  expiresAtMs: number;
+}
+
+/** A controller ignores the new limits; a restored server applies them again. */
+export interface PolicyNarrowing extends Narrowing, WeeklySchedule {
+  role: ShareRole;
+  startsAtMs: number | null;
+  endsAtMs: number | null;
+  isBluetoothOnly: boolean;
+}
+
+/** Identifies a revocation that an owner's phone gave directly to a controller. */
+export interface OwnerRevocationKey {
+  shareId: string;
+  /** The owner's phone. */
+  deviceId: string;
+}
+
+export interface ToggleMotor {
+  travelTimeMs: number;
 }
 
 /** Signed by the server. A controller accepts only a higher `seq`. */
@@ -31,43 +66,65 @@ export interface ControllerPolicy {
   guestBiometric: boolean;
   isRemoved: boolean;
   revocations: Revocation[];
+  /**
+   * Owner revocations that the controller deletes although `revocations` does
+   * not list their share.
+   */
+  settledRevocations?: OwnerRevocationKey[];
+  narrowings?: PolicyNarrowing[];
+  /** Absent for a motor with an open-only input. */
+  toggleMotor?: ToggleMotor;
 }
 
-/** Signed by the controller: the policy that it enforces. */
-export interface PolicyAcknowledgement {
-  controllerId: string;
-  gateId: string;
-  claimEpoch: number;
-  seq: number;
-  policyHash: Uint8Array;
-  firmware: string;
-  /** The controller's time, so that a replay cannot advance `lastSeenAt`. */
-  issuedAtMs: number;
-}
+export const OWNER_REVOCATION_KEY_FIELDS = { shareId: UUID, deviceId: UUID };
 
-export const POLICY_FORMAT = defineDocument<ControllerPolicy>('policy', {
-  controllerId: TEXT,
-  gateId: UUID,
-  seq: UINT32,
-  gateType: defineEnum(GATE_TYPES),
-  relayMs: UINT16,
-  guestBiometric: BOOLEAN,
-  isRemoved: BOOLEAN,
-  revocations: defineList(
-    defineStruct<Revocation>({ id: UUID, expiresAtMs: TIME_MS })
-  ),
+const NARROWING = defineStruct<PolicyNarrowing>({
+  shareId: UUID,
+  minSeq: UINT32,
+  expiresAtMs: TIME_MS,
+  role: defineEnum(SHARE_ROLES),
+  startsAtMs: defineNullable(TIME_MS),
+  endsAtMs: defineNullable(TIME_MS),
+  ...SCHEDULE_FIELDS,
+  isBluetoothOnly: BOOLEAN,
 });
 
-export const POLICY_ACKNOWLEDGEMENT_FORMAT =
-  defineDocument<PolicyAcknowledgement>('policy_acknowledgement', {
+export const POLICY_FORMAT = defineDocument<ControllerPolicy>(
+  'policy',
+  {
     controllerId: TEXT,
     gateId: UUID,
-    claimEpoch: UINT32,
     seq: UINT32,
-    policyHash: SHA256,
-    firmware: TEXT,
-    issuedAtMs: TIME_MS,
-  });
+    gateType: defineEnum(GATE_TYPES),
+    relayMs: UINT16,
+    guestBiometric: BOOLEAN,
+    isRemoved: BOOLEAN,
+    revocations: defineList(
+      defineStruct<Revocation>({ id: UUID, expiresAtMs: TIME_MS })
+    ),
+  },
+  {
+    settledRevocations: [
+      0x01,
+      defineList(defineStruct<OwnerRevocationKey>(OWNER_REVOCATION_KEY_FIELDS)),
+    ],
+    narrowings: [0x81, defineList(NARROWING)],
+    toggleMotor: [0x82, defineStruct<ToggleMotor>({ travelTimeMs: UINT16 })],
+  }
+);
+
+/** Omits the extensions that `capabilities` does not cover. */
+export function restrictPolicy(
+  { settledRevocations, narrowings, toggleMotor, ...fields }: ControllerPolicy,
+  capabilities: readonly Capability[]
+): ControllerPolicy {
+  return {
+    ...fields,
+    ...(capabilities.includes('owner_revocation') && { settledRevocations }),
+    ...(capabilities.includes('narrowing') && { narrowings }),
+    ...(capabilities.includes('toggle_motor') && { toggleMotor }),
+  };
+}
 
 /** SHA-256 of a signed policy's payload. */
 export function hashPolicy(signedPolicy: Uint8Array): Uint8Array {

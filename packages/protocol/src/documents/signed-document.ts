@@ -2,11 +2,14 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import type { Signer, Verifier } from '../crypto/primitives.ts';
 import {
   decodeOrNull,
-  defineStruct,
   SIGNATURE_BYTES,
   type Codec,
   type FieldCodecs,
 } from '../encoding/codec.ts';
+import {
+  defineExtensible,
+  type ExtensionCodecs,
+} from '../encoding/extensions.ts';
 import { PROTOCOL_VERSION } from '../limits.ts';
 
 /** The tag is signed, so a signature for one type is invalid for any other. */
@@ -24,6 +27,7 @@ const DOCUMENT_TYPE_TAGS = {
   policy_acknowledgement: 11,
   event_batch: 12,
   controller_proof: 13,
+  renewal_request: 14,
 } as const;
 
 export interface DocumentFormat<T> {
@@ -33,9 +37,13 @@ export interface DocumentFormat<T> {
 
 export function defineDocument<T>(
   type: keyof typeof DOCUMENT_TYPE_TAGS,
-  fields: FieldCodecs<T>
+  fields: FieldCodecs<T>,
+  extensions?: ExtensionCodecs<T>
 ): DocumentFormat<T> {
-  return { typeTag: DOCUMENT_TYPE_TAGS[type], codec: defineStruct(fields) };
+  return {
+    typeTag: DOCUMENT_TYPE_TAGS[type],
+    codec: defineExtensible(fields, extensions),
+  };
 }
 
 /** The bytes that a signature covers: version, type tag and fields. */

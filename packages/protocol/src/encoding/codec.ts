@@ -4,13 +4,10 @@ import { formatUuid, parseUuid, UUID_BYTES } from './bytes.ts';
 
 /** A canonical binary encoding: each value has exactly one byte sequence. */
 export type Codec<T> = packed.CoderType<T>;
-export type FieldCodecs<T> = { [Key in keyof T]-?: Codec<T[Key]> };
 
-type VariantCodecs<T extends { type: string }> = {
-  [Type in T['type']]: [
-    tag: number,
-    fields: FieldCodecs<Omit<Extract<T, { type: Type }>, 'type'>>,
-  ];
+/** One codec per required property. An optional property is an extension. */
+export type FieldCodecs<T> = {
+  [Key in keyof T as undefined extends T[Key] ? never : Key]: Codec<T[Key]>;
 };
 
 export const KEY_BYTES = 32;
@@ -39,10 +36,37 @@ export function defineStruct<T>(fields: FieldCodecs<T>): Codec<T> {
   return packed.struct(fields as never) as unknown as Codec<T>;
 }
 
-/** The wire value is the index in `values`, so append and never reorder. */
-export function defineEnum<T extends string>(values: readonly T[]): Codec<T> {
-  const indexes = values.map((value, index) => [value, index] as const);
-  return packed.map(UINT8, Object.fromEntries(indexes)) as unknown as Codec<T>;
+/**
+ * The wire value is the index in `values`, so append and never reorder. An
+ * index past the end decodes as `fallback`, or is refused if there is none.
+ */
+export function defineEnum<T extends string>(
+  values: readonly T[],
+  fallback?: NoInfer<T>
+): Codec<T> {
+  return packed.apply(UINT8, {
+    encode(index) {
+      const value = values[index] ?? fallback;
+      if (value !== undefined) return value;
+      throw new RangeError(
+        `index must be below ${values.length}, received ${index}`
+      );
+    },
+    decode: (value: T) => values.indexOf(value),
+  });
+}
+
+/** A `u32` in which bit `i` stands for `values[i]`. Other bits are ignored. */
+export function defineSet<T extends string>(values: readonly T[]): Codec<T[]> {
+  return packed.apply(UINT32, {
+    encode: (bits) => values.filter((_, index) => (bits >>> index) & 1),
+    decode: (members: T[]) =>
+      values.reduce(
+        (bits, value, index) =>
+          members.includes(value) ? bits + 2 ** index : bits,
+        0
+      ),
+  });
 }
 
 export function defineList<T>(item: Codec<T>): Codec<T[]> {
@@ -53,22 +77,6 @@ export function defineNullable<T>(inner: Codec<T>): Codec<T | null> {
   return packed.apply(packed.optional(BOOLEAN, inner), {
     encode: (value) => value ?? null,
     decode: (value: T | null) => value ?? undefined,
-  });
-}
-
-/** A discriminated union: one tag byte, then the variant's fields. */
-export function defineUnion<T extends { type: string }>(
-  variants: VariantCodecs<T>
-): Codec<T> {
-  const structs = Object.entries<[number, FieldCodecs<object>]>(variants).map(
-    ([type, [tag, fields]]): [string, [number, Codec<object>]] => [
-      type,
-      [tag, defineStruct(fields)],
-    ]
-  );
-  return packed.apply(packed.mappedTag(UINT8, Object.fromEntries(structs)), {
-    encode: ({ TAG, data }) => ({ type: TAG, ...data }) as T,
-    decode: (value: T) => ({ TAG: value.type, data: value }),
   });
 }
 
