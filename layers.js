@@ -71,6 +71,7 @@ export const LAYERS = {
     'api',
     'push',
     'access',
+    'cache',
     'session',
     'bluetooth',
     'sync',

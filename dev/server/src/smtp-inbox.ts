@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { listenOnLoopback } from './listen-on-loopback.ts';
 
 export interface InboxMessage {
@@ -9,6 +9,7 @@ export interface InboxMessage {
   text: string;
   /** The 6-digit code in the text, if there is one. */
   code: string | null;
+  longCode: string | null;
 }
 
 export interface SmtpInbox {
@@ -23,7 +24,10 @@ export interface SmtpInbox {
 }
 
 /** An SMTP server on loopback that keeps messages in memory. It refuses `*.invalid`. */
-export async function startSmtpInbox(port?: number): Promise<SmtpInbox> {
+export async function startSmtpInbox(
+  port?: number,
+  serverOptions?: SMTPServerOptions
+): Promise<SmtpInbox> {
   const messages: InboxMessage[] = [];
   const readMessages = new Set<InboxMessage>();
   const listeners = new Set<(message: InboxMessage) => void>();
@@ -34,8 +38,9 @@ export async function startSmtpInbox(port?: number): Promise<SmtpInbox> {
   ): Promise<void> {
     const { subject = '', text = '' } = await PostalMime.parse(source);
     const code = /\b\d{6}\b/.exec(text)?.[0] ?? null;
+    const longCode = /^\w{5}(-\w{5}){3}$/m.exec(text)?.[0] ?? null;
     for (const to of addresses) {
-      const message = { to, subject, text, code };
+      const message = { to, subject, text, code, longCode };
       messages.push(message);
       for (const listener of listeners) listener(message);
     }
@@ -56,6 +61,7 @@ export async function startSmtpInbox(port?: number): Promise<SmtpInbox> {
         .then((source) => storeMessage(source, addresses))
         .then(() => callback(), callback);
     },
+    ...serverOptions,
   });
   // A sender that drops its connection must not end the process.
   smtpServer.on('error', () => undefined);

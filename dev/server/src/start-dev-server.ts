@@ -1,9 +1,11 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { createServer as createHttpServer } from 'node:http';
 import { KEY_BYTES, type Clock } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
-import { storeSignInCode } from '@gatepost/server/auth/sign-in-codes';
-import { generateCode } from '@gatepost/server/core/tokens';
+import {
+  generateShortCode,
+  storeCodes,
+} from '@gatepost/server/auth/mailed-codes';
 import { readConfiguration } from '@gatepost/server/core/configuration';
 import { createServer } from '@gatepost/server/create-server';
 import { createLogger } from '@gatepost/server/core/logger';
@@ -100,8 +102,12 @@ export async function startDevServer({
       context,
       inbox,
       async createSignInCode(email) {
-        const code = generateCode();
-        await storeSignInCode(context, { email, code });
+        const code = generateShortCode();
+        await storeCodes(
+          context,
+          { purpose: 'sign_in', email },
+          { mailId: randomUUID(), codes: [code] }
+        );
         return code;
       },
       registerController: (registration) =>

@@ -24,7 +24,12 @@ export const API_ERRORS = {
   },
   code_attempts_exceeded: {
     status: 400,
-    message: 'Too many wrong tries. Ask for a new code.',
+    message:
+      'Too many wrong tries. Use the long code from the same e-mail, or ask for a new code.',
+  },
+  code_already_sent: {
+    status: 429,
+    message: "We've already sent codes to this address. Use the newest e-mail.",
   },
   session_ended: {
     status: 401,

@@ -6,12 +6,17 @@ import {
   MAX_NAME_LENGTH,
   MAX_PLACE_NAME_LENGTH,
 } from './limits.ts';
-import { normalizeDigits, removeInvisibleCharacters } from './text-input.ts';
+import {
+  normalizeApostrophes,
+  normalizeDigits,
+  removeInvisibleCharacters,
+} from './text-input.ts';
 
 /** The text that a form shows beside a field that fails validation. */
 export const FIELD_MESSAGES = {
   emailInvalid: 'Enter an e-mail address, such as name@example.com',
   codeInvalid: 'Enter the 6-digit code',
+  longCodeInvalid: 'Enter all 20 characters of the long code',
   nameEmpty: 'Enter a name',
   nameUnprintable: 'Use one line of ordinary text',
   nameTooLong: `Use at most ${MAX_NAME_LENGTH} characters`,
@@ -77,6 +82,7 @@ export const emailSchema = z
     error: FIELD_MESSAGES.emailInvalid,
     abort: true,
   })
+  .overwrite(normalizeApostrophes)
   .normalize('NFKC')
   .overwrite(removeInvisibleCharacters)
   .toLowerCase()

@@ -1,6 +1,7 @@
 export * from './errors.ts';
 export * from './form-fields.ts';
 export * from './limits.ts';
+export * from './mailed-codes.ts';
 export * from './push-messages.ts';
 export * from './route-definition.ts';
 export * from './route-table.ts';

@@ -17,3 +17,8 @@ export function normalizeDigits(text: string): string {
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(/[\s\p{Cf}]/gu, '');
 }
+
+/** Replaces the typographic apostrophes that phone keyboards insert. */
+export function normalizeApostrophes(text: string): string {
+  return text.replace(/[‘’‛ʼ´′]/g, "'");
+}

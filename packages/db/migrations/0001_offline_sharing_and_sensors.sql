@@ -1,7 +1,44 @@
+ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
 CREATE TYPE "public"."revocation_cause" AS ENUM('revoked', 'left', 'account_deleted', 'gate_removed');--> statement-breakpoint
+CREATE TABLE "deleted_account_sessions" (
+	"session_token_hash" "bytea" PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "alert_episodes" (
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alert_episodes_kind_subject_id_pk" PRIMARY KEY("kind","subject_id")
+);
+--> statement-breakpoint
+CREATE TABLE "queued_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_uptime" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "shares" DROP CONSTRAINT "shares_token_hash_unique";--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ALTER COLUMN "attempt_count" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_email_hash_code_hash_pk" PRIMARY KEY("email_hash","code_hash");--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "mail_id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "device_id" uuid;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "wants_expiry_reminder" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "created_by_device_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "link_replaced_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_bluetooth_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "revocation_cause" "revocation_cause" DEFAULT 'revoked' NOT NULL;--> statement-breakpoint
+ALTER TABLE "queued_mails" ADD CONSTRAINT "queued_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "queued_mails_due_index" ON "queued_mails" USING btree ("next_attempt_at");--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_link_gate_unique" UNIQUE("token_hash","gate_id");

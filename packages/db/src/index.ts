@@ -5,6 +5,7 @@ export * from './schema/cluster.ts';
 export * from './schema/controllers.ts';
 export * from './schema/events.ts';
 export * from './schema/gates.ts';
+export * from './schema/mail.ts';
 export * from './schema/policies.ts';
 export * from './schema/restore-marker.ts';
 export * from './schema/shares.ts';

@@ -15,6 +15,7 @@ export function serializeUser(user: UserRow): User {
     email: user.email,
     displayName: user.displayName,
     needsDisplayName: user.needsDisplayName,
+    wantsExpiryReminder: user.wantsExpiryReminder,
     createdAt: user.createdAt.toISOString(),
   };
 }
@@ -38,7 +39,7 @@ export function updateAccount(
   return runAccountTransaction(context, session, async (transaction) => {
     const user = await transaction
       .update(users)
-      .set({ displayName: body.displayName, needsDisplayName: false })
+      .set({ ...body, ...(body.displayName && { needsDisplayName: false }) })
       .where(eq(users.id, session.userId))
       .returning()
       .then(getOnlyRow);

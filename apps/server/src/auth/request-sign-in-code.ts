@@ -1,78 +1,74 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
-import { createApiError } from '../core/errors.ts';
+import { DAY_MS, MINUTE_MS } from '@gatepost/protocol';
+import { deriveUuid } from '../core/derive-uuid.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import {
-  consumeRateLimits,
-  refundRateLimits,
-  type RateLimit,
-} from '../limits/rate-limits.ts';
-import type { ServerContext } from '../core/server-context.ts';
-import { isRecipientRejection, type Mail } from '../core/mailer.ts';
-import { CODE_LIFETIME_MS, storeSignInCode } from './sign-in-codes.ts';
-import { generateCode, hashWithServerKey } from '../core/tokens.ts';
+  formatLongCode,
+  generateLongCode,
+  generateShortCode,
+  LONG_CODE_LIFETIME_MS,
+  SHORT_CODE_LIFETIME_MS,
+} from './mailed-codes.ts';
+import {
+  sendCodeMail,
+  type CodeMail,
+  type CodeMailContext,
+} from './send-code-mail.ts';
 
-function getRateLimits(
-  { configuration }: ServerContext,
-  email: string,
-  clientAddress: string
-): RateLimit[] {
-  const emailHash = hashWithServerKey(configuration, email).toString('hex');
+const BURST_LIMIT = { key: 'code', maxCount: 5, windowMs: 10 * MINUTE_MS };
+/** With 5 tries per 6-digit code, this bounds guessing at 1 in 10,000 a day. */
+const SHORT_CODE_LIMIT = { key: 'code-day', maxCount: 20, windowMs: DAY_MS };
+/**
+ * The window equals the code's lifetime. So whenever a request is refused, the
+ * mailbox holds a valid long code, whoever asked for it.
+ */
+const LONG_CODE_LIMIT = {
+  key: 'code-long',
+  maxCount: 1,
+  windowMs: LONG_CODE_LIFETIME_MS,
+};
+
+const WARNING_TEXT =
+  "Don't give a code to anyone: it lets them open your gates. If you didn't ask for it, you can ignore this e-mail.";
+
+function createCandidateMails(): CodeMail[] {
+  const shortCode = generateShortCode();
+  const longCode = generateLongCode();
+  const longCodeText = `paste this long code into the app within ${LONG_CODE_LIFETIME_MS / MINUTE_MS} minutes:\n\n${formatLongCode(longCode)}`;
   return [
-    { key: `code:${emailHash}`, maxCount: 5, windowMs: 10 * MINUTE_MS },
-    // With 5 tries per code, this bounds guessing at 1 in 10,000 a day.
-    { key: `code-day:${emailHash}`, maxCount: 20, windowMs: DAY_MS },
     {
-      key: `code-client:${clientAddress}`,
-      maxCount: configuration.signInCodesPerClientPerHour,
-      windowMs: HOUR_MS,
+      limits: [BURST_LIMIT, SHORT_CODE_LIMIT],
+      codes: [shortCode, longCode],
+      subject: `${shortCode} is your Gatepost sign-in code`,
+      text: [
+        `Your Gatepost sign-in code is ${shortCode}.`,
+        `Enter it in the app within ${SHORT_CODE_LIFETIME_MS / MINUTE_MS} minutes. If it is refused, ${longCodeText}`,
+        WARNING_TEXT,
+      ].join('\n\n'),
+    },
+    {
+      limits: [BURST_LIMIT, LONG_CODE_LIMIT],
+      codes: [longCode],
+      subject: 'Your Gatepost sign-in code',
+      text: [
+        `Many codes were requested for this address today, so 6-digit codes are paused. To sign in, ${longCodeText}`,
+        WARNING_TEXT,
+      ].join('\n\n'),
     },
   ];
 }
 
-function formatDelay(delayMs: number): string {
-  const format = new Intl.RelativeTimeFormat('en');
-  return delayMs > HOUR_MS
-    ? format.format(Math.ceil(delayMs / HOUR_MS), 'hour')
-    : format.format(Math.ceil(delayMs / MINUTE_MS), 'minute');
-}
-
-function createCodeMail(address: string, code: string): Mail {
-  return {
-    address,
-    subject: `${code} is your Gatepost sign-in code`,
-    text: [
-      `Your Gatepost sign-in code is ${code}.`,
-      `Enter it in the app within ${CODE_LIFETIME_MS / MINUTE_MS} minutes. Don't give it to anyone: it lets them open your gates.`,
-      "If you didn't ask for it, you can ignore this e-mail.",
-    ].join('\n\n'),
-  };
-}
-
-/** Never reads the users table, so it cannot reveal whether an account exists. */
 export async function requestSignInCode(
-  context: ServerContext,
-  { body: { email }, clientAddress }: HandlerRequest<'requestSignInCode'>
+  context: CodeMailContext,
+  {
+    body: { email },
+    clientAddress,
+    idempotencyKey,
+  }: HandlerRequest<'requestSignInCode'>
 ): HandlerResult<'requestSignInCode'> {
-  const limits = getRateLimits(context, email, clientAddress);
-  const retryAfterMs = await consumeRateLimits(context, limits);
-  if (retryAfterMs > 0) {
-    throw createApiError('too_many_requests', {
-      message: `Too many codes were requested. Try again ${formatDelay(retryAfterMs)}.`,
-      retryAfterMs,
-    });
-  }
-
-  const code = generateCode();
-  try {
-    await context.mailer.sendMail(createCodeMail(email, code));
-  } catch (err) {
-    context.logger.error({ err }, 'sign-in code could not be sent');
-    if (isRecipientRejection(err)) throw createApiError('email_undeliverable');
-    // Retries during an outage must not lock the user out afterwards.
-    await refundRateLimits(context.database, limits);
-    throw createApiError('mail_unavailable');
-  }
-  // Stored last, so an unsent code neither replaces a delivered one nor gives
-  // guesses that no limit has counted.
-  await storeSignInCode(context, { email, code });
+  await sendCodeMail(context, {
+    scope: { purpose: 'sign_in', email },
+    mailId: deriveUuid(email, idempotencyKey),
+    clientAddress,
+    candidates: createCandidateMails(),
+  });
 }

@@ -8,6 +8,8 @@ export interface Mail {
   address: string;
   subject: string;
   text: string;
+  /** Lets a mailbox discard a second delivery of the same mail. */
+  messageId?: string;
 }
 
 export interface Mailer {
@@ -28,13 +30,13 @@ export function createMailer({ smtpUrl, mailFrom }: Configuration): Mailer {
     url: smtpUrl,
     dnsTimeout: CONNECT_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
-    greetingTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: REPLY_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,
   });
   return {
-    async sendMail({ address, subject, text }) {
+    async sendMail({ address, ...content }) {
       const to = { name: '', address };
-      await transport.sendMail({ from: mailFrom, to, subject, text });
+      await transport.sendMail({ from: mailFrom, to, ...content });
     },
   };
 }

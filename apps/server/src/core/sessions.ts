@@ -1,5 +1,10 @@
 import type { IncomingMessage } from 'node:http';
-import { devices, users, type Transaction } from '@gatepost/db';
+import {
+  deletedAccountSessions,
+  devices,
+  users,
+  type Transaction,
+} from '@gatepost/db';
 import { and, eq, isNull } from 'drizzle-orm';
 import { createApiError } from './errors.ts';
 import type { ServerContext } from './server-context.ts';
@@ -19,7 +24,7 @@ export function readBearerToken({ headers }: IncomingMessage): string {
 
 /** Returns null for a token that is unknown or whose device is revoked. */
 export async function authenticateSession(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   token: string
 ): Promise<Session | null> {
   const [session] = await database
@@ -31,6 +36,22 @@ export async function authenticateSession(
     .from(devices)
     .where(eq(devices.sessionTokenHash, hashToken(token)));
   return session ?? null;
+}
+
+/** Throws the refusal that says why `token` has no session. */
+export async function requireSession(
+  context: Pick<ServerContext, 'database'>,
+  token: string
+): Promise<Session> {
+  const session = await authenticateSession(context, token);
+  if (session) return session;
+  const deletedSessionCount = await context.database.$count(
+    deletedAccountSessions,
+    eq(deletedAccountSessions.sessionTokenHash, hashToken(token))
+  );
+  throw createApiError(
+    deletedSessionCount > 0 ? 'account_deleted' : 'session_ended'
+  );
 }
 
 /** Transactions lock the account first, then controllers, then any other row. */
@@ -50,7 +71,7 @@ export async function lockAccount(
  * under the lock, so nothing is created after a sign-out or account deletion.
  */
 export function runAccountTransaction<T>(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   session: Session,
   runStatements: (transaction: Transaction) => Promise<T>
 ): Promise<T> {

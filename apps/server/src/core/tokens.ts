@@ -1,10 +1,4 @@
-import {
-  createHmac,
-  hash,
-  hkdfSync,
-  randomBytes,
-  randomInt,
-} from 'node:crypto';
+import { createHmac, hash, hkdfSync, randomBytes } from 'node:crypto';
 import type { Configuration } from './configuration.ts';
 
 const TOKEN_BYTES = 32;
@@ -12,10 +6,6 @@ const TOKEN_BYTES = 32;
 /** Creates a session token or a share token. */
 export function createToken(): string {
   return randomBytes(TOKEN_BYTES).toString('base64url');
-}
-
-export function generateCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
 }
 
 export function hashToken(token: string): Uint8Array {

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { decodeBase64Url } from '@gatepost/protocol';
 import { serializeUser } from '@gatepost/server/account/account';
 import { serializeDevice } from '@gatepost/server/account/devices';
-import { createToken, generateCode } from '@gatepost/server/core/tokens';
+import { generateShortCode } from '@gatepost/server/auth/mailed-codes';
+import { createToken } from '@gatepost/server/core/tokens';
 import { deriveDisplayName } from '@gatepost/server/auth/verify-sign-in-code';
 import { createApiError } from '@gatepost/server/core/errors';
 import { getCurrentDate } from '@gatepost/server/core/server-context';
 import type { MemoryHandlers, MemoryStore } from './memory-store.ts';
 
 export function createMemoryCode(store: MemoryStore, email: string): string {
-  const code = generateCode();
+  const code = generateShortCode();
   store.codeByEmail.set(email, code);
   return code;
 }
@@ -34,6 +35,7 @@ export const accountHandlers: MemoryHandlers = {
       email,
       displayName: deriveDisplayName(email),
       needsDisplayName: true,
+      wantsExpiryReminder: true,
       createdAt,
       deletedAt: null,
     };

@@ -75,6 +75,7 @@ function createRouteHandlers(
     email: '',
     displayName: account.role,
     needsDisplayName: false,
+    wantsExpiryReminder: true,
     createdAt,
   };
   let publicKey = '';

@@ -3,8 +3,8 @@ import {
   deviceNameSchema,
   displayNameSchema,
   emailSchema,
-  sixDigitCodeSchema,
 } from '../form-fields.ts';
+import { signInCodeSchema } from '../mailed-codes.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import {
   idParamsSchema,
@@ -20,6 +20,10 @@ export const userSchema = z.object({
   needsDisplayName: z
     .boolean()
     .describe('True until the user has chosen a display name.'),
+  wantsExpiryReminder: z
+    .boolean()
+    .default(true)
+    .describe('Whether an e-mail warns a day before offline access expires.'),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -35,7 +39,7 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export const accountRoutes = {
   requestSignInCode: {
-    summary: 'Send a 6-digit sign-in code by e-mail',
+    summary: 'Send a 6-digit and a long sign-in code by e-mail',
     method: 'post',
     path: '/auth/code',
     auth: 'none',
@@ -49,7 +53,7 @@ export const accountRoutes = {
     auth: 'none',
     body: z.object({
       email: emailSchema,
-      code: sixDigitCodeSchema,
+      code: signInCodeSchema.describe('The 6-digit code or the long code.'),
       devicePublicKey: publicKeySchema,
       deviceName: deviceNameSchema,
     }),
@@ -76,11 +80,20 @@ export const accountRoutes = {
     response: z.object({ user: userSchema }),
   },
   updateAccount: {
-    summary: 'Set the display name',
+    summary: 'Set the display name or the expiry reminder',
     method: 'patch',
     path: '/account',
     auth: 'session',
-    body: z.object({ displayName: displayNameSchema }),
+    body: z
+      .object({
+        displayName: displayNameSchema,
+        wantsExpiryReminder: z.boolean(),
+      })
+      .partial()
+      .refine(
+        (body) => Object.keys(body).length > 0,
+        'must have displayName or wantsExpiryReminder'
+      ),
     status: 200,
     response: z.object({ user: userSchema }),
   },

@@ -5,6 +5,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -23,6 +24,7 @@ export const users = pgTable(
     email: text().unique(),
     displayName: text().notNull(),
     needsDisplayName: boolean().notNull().default(true),
+    wantsExpiryReminder: boolean().notNull().default(true),
     createdAt: createTimestampColumn().notNull(),
     deletedAt: createTimestampColumn(),
   },
@@ -60,13 +62,28 @@ export const devices = pgTable(
   ]
 );
 
-/** Both hashes are HMACs, since a plain hash of 6 digits is reversible. */
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHash: bytea().primaryKey(),
-  codeHash: bytea().notNull(),
-  attemptCount: integer().notNull(),
+/** Lets the other phones of a deleted account learn why their sessions ended. */
+export const deletedAccountSessions = pgTable('deleted_account_sessions', {
+  sessionTokenHash: bytea().primaryKey(),
   expiresAt: createTimestampColumn().notNull(),
 });
+
+/** Both hashes are HMACs, since a plain hash of 6 digits is reversible. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    codeHash: bytea().notNull(),
+    emailHash: bytea().notNull(),
+    /** The codes of one mail share it, and are used up together. */
+    mailId: uuid().notNull().defaultRandom(),
+    /** Null for a long code, which cannot be guessed. */
+    attemptCount: integer(),
+    /** The device that the code signed in. */
+    deviceId: uuid().references(() => devices.id, { onDelete: 'cascade' }),
+    expiresAt: createTimestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.emailHash, table.codeHash] })]
+);
 
 /** Fixed-window counters that all server instances share. */
 export const rateLimits = pgTable('rate_limits', {
