@@ -4,8 +4,10 @@ export * from './components/button.tsx';
 export * from './components/card.tsx';
 export * from './components/chip.tsx';
 export * from './components/confirm-sheet.tsx';
+export * from './components/double-tap-boundary.tsx';
 export * from './components/drawer-row.tsx';
 export * from './components/empty-state.tsx';
+export { Fieldset, type FieldsetProps } from './components/fieldset.tsx';
 export * from './components/form-field.tsx';
 export * from './components/icon-button.tsx';
 export * from './components/icon-label.tsx';
@@ -38,7 +40,11 @@ export * from './components/swipeable-row.tsx';
 export * from './components/switch-row.tsx';
 export * from './components/text-field.tsx';
 export * from './components/text.tsx';
-export * from './components/toast.tsx';
+export {
+  showToast,
+  ToastProvider,
+  type ToastType,
+} from './components/toast.tsx';
 export * from './components/touchable.tsx';
 export * from './hooks/use-announcement.ts';
 export * from './hooks/use-wrapping-style.ts';

@@ -1,5 +1,5 @@
 import { Screen, type ScreenProps } from '@gatepost/ui';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import type { DrawerNavigationProp } from 'expo-router/drawer';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ export function DrawerScreen(screenProps: DrawerScreenProps): ReactElement {
   return (
     <Screen
       {...screenProps}
+      isFocused={useIsFocused()}
       navigationButton={{
         icon: Menu,
         label: t('menu'),

@@ -3,6 +3,7 @@ import {
   announceMessage,
   FormField,
   IconButton,
+  TapArea,
   Text,
   useInputStyles,
 } from '@gatepost/ui';
@@ -10,7 +11,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export interface RelayDurationFieldProps {
   /** In milliseconds. */
@@ -40,7 +41,8 @@ export function RelayDurationField({
 
   return (
     <FormField label={t('relay.label')} hint={t('relay.hint')}>
-      <View
+      <TapArea
+        isRepeatable
         role="group"
         aria-label={t('relay.label')}
         style={inputStyles.outline}
@@ -60,7 +62,7 @@ export function RelayDurationField({
           isDisabled={value >= MAX_RELAY_MS}
           onPress={() => changeDuration(SECOND_MS)}
         />
-      </View>
+      </TapArea>
     </FormField>
   );
 }

@@ -1,5 +1,5 @@
 import { Screen, type ScreenProps } from '@gatepost/ui';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,7 @@ export function StackScreen({
   return (
     <Screen
       {...screenProps}
+      isFocused={useIsFocused()}
       navigationButton={{ icon: ArrowLeft, label: t('back'), onPress: onBack }}
     />
   );

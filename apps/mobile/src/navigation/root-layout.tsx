@@ -1,7 +1,8 @@
 import {
+  DoubleTapProvider,
   FONT_ASSETS,
   KeyboardAvoidance,
-  ToastHost,
+  ToastProvider,
   useTheme,
 } from '@gatepost/ui';
 import { useFonts } from 'expo-font';
@@ -28,17 +29,18 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <>
+    <DoubleTapProvider>
       <StatusBar />
-      {status === 'locked' || status === 'update_required' ? (
-        <StorageErrorScreen status={status} />
-      ) : (
-        <KeyboardAvoidance scope="app">
-          <RootNavigator />
-        </KeyboardAvoidance>
-      )}
-      <ToastHost />
-    </>
+      <KeyboardAvoidance scope="app">
+        <ToastProvider>
+          {status === 'locked' || status === 'update_required' ? (
+            <StorageErrorScreen status={status} />
+          ) : (
+            <RootNavigator />
+          )}
+        </ToastProvider>
+      </KeyboardAvoidance>
+    </DoubleTapProvider>
   );
 }
 

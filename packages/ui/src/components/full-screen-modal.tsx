@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { DoubleTapBoundary } from './double-tap-boundary.tsx';
 
 export interface FullScreenModalProps {
   /** The accessible name. */
@@ -25,7 +26,7 @@ export function FullScreenModal({
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      {children}
+      <DoubleTapBoundary>{children}</DoubleTapBoundary>
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { SIZES, SPACING, type Tone } from '../tokens/index.ts';
 import { Card } from './card.tsx';
+import { IsReadOnlyContext } from './fieldset.tsx';
 import { IconTile } from './icon-tile.tsx';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Text } from './text.tsx';
@@ -37,6 +38,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isReadOnly = use(IsReadOnlyContext);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -71,7 +73,7 @@ export function ListRow({
     <Pressable
       role="button"
       {...accessibilityProps}
-      disabled={isDisabled}
+      disabled={isDisabled || isReadOnly}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
     >

@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/use-theme.ts';
@@ -11,6 +17,7 @@ import {
   type RefreshProps,
 } from './screen-content.tsx';
 import { Text } from './text.tsx';
+import { SetFooterHeightContext } from './toast.tsx';
 
 export interface ScreenProps extends RefreshProps {
   /** The header is omitted when there is no title and no navigation button. */
@@ -24,6 +31,8 @@ export interface ScreenProps extends RefreshProps {
   footer?: ReactNode;
   /** Pass `false` when the child is a `ScreenList`, which scrolls by itself. */
   isScrollable?: boolean;
+  /** Pass `false` while the navigator keeps it mounted below another screen. */
+  isFocused?: boolean;
   children: ReactNode;
 }
 
@@ -37,6 +46,7 @@ export function Screen({
   headerActions,
   footer,
   isScrollable = true,
+  isFocused = true,
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
@@ -46,6 +56,13 @@ export function Screen({
     paddingTop: insets.top,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const setFooterHeight = use(SetFooterHeightContext);
+
+  useEffect(() => {
+    if (isFocused) setFooterHeight?.(footerHeight);
+  }, [footerHeight, isFocused, setFooterHeight]);
 
   return (
     <KeyboardAvoidance scope="screen" style={[styles.screen, safeAreaStyle]}>
@@ -96,6 +113,9 @@ export function Screen({
             alwaysBounceVertical={false}
             scrollsToTop={false}
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) =>
+              setMeasuredFooterHeight(nativeEvent.layout.height)
+            }
             style={styles.footer}
             contentContainerStyle={[
               styles.footerContent,

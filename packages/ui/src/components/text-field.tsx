@@ -8,9 +8,11 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/use-theme.ts';
 import { SPACING, TEXT_VARIANTS } from '../tokens/index.ts';
+import { TapArea } from './double-tap-boundary.tsx';
+import { IsReadOnlyContext } from './fieldset.tsx';
 import { FormField, type FieldText } from './form-field.tsx';
 import { useInputStyles } from './input-styles.ts';
 import { IsInSheetContext } from './sheet.tsx';
@@ -47,11 +49,14 @@ export function TextField({
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(error);
+  const isReadOnly = use(IsReadOnlyContext);
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
   return (
     <FormField label={label} hint={hint} error={error} messageId={messageId}>
-      <View
+      <TapArea
+        // A double tap selects a word, once the keyboard has moved the layout.
+        isRepeatable={isFocused}
         style={[
           inputStyles.outline,
           isFocused && inputStyles.focused,
@@ -64,6 +69,7 @@ export function TextField({
           aria-invalid={isInvalid}
           aria-describedby={(error ?? hint) ? messageId : undefined}
           accessibilityHint={error ?? hint}
+          readOnly={isReadOnly}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.textSecondary}
           // Android takes a translucent selection colour from its theme.
@@ -80,7 +86,7 @@ export function TextField({
           style={[styles.input, styles[variant]]}
         />
         {trailing}
-      </View>
+      </TapArea>
     </FormField>
   );
 }

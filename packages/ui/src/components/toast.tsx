@@ -1,7 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Easing, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,8 +43,7 @@ interface ToastCardProps {
 
 function ToastCard({ iconProps, message }: ToastCardProps): ReactElement {
   const styles = useStyles();
-  // Leaves the buttons at both ends of the header uncovered.
-  const maxWidth = useWindowDimensions().width - 2 * SPACING[12];
+  const maxWidth = useWindowDimensions().width - 2 * SPACING[4];
   return (
     <View role="alert" style={[styles.toast, { maxWidth }]}>
       <Icon {...iconProps} />
@@ -58,24 +62,43 @@ const TOAST_CONFIG: ToastConfig = Object.fromEntries(
   ])
 );
 
-/** Displays the messages of `showToast`. Mount it once, after the navigator. */
-export function ToastHost(): ReactElement {
+/** Receives the height of the visible screen's footer, with its bottom inset. */
+export const SetFooterHeightContext = createContext<
+  ((height: number) => void) | null
+>(null);
+
+/**
+ * Displays the messages of `showToast` above the footer, where they cover
+ * neither a title nor the main action. Mount it once, around the navigator.
+ */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomOffset = Math.max(footerHeight, insets.bottom) + SPACING[4];
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING[2]}
-      animationConfig={{
-        type: 'timing',
-        duration: isMotionReduced ? 0 : MOTION.mediumMs,
-        easing: Easing.bezier(...MOTION.bezierPoints),
-      }}
-    />
+    <SetFooterHeightContext value={setFooterHeight}>
+      <View style={useStyles().container}>
+        {' '}
+        {children}
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={bottomOffset}
+          keyboardOffset={bottomOffset - insets.bottom}
+          animationConfig={{
+            type: 'timing',
+            duration: isMotionReduced ? 0 : MOTION.mediumMs,
+            easing: Easing.bezier(...MOTION.bezierPoints),
+          }}
+        />
+      </View>
+    </SetFooterHeightContext>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  container: { flex: 1, overflow: 'hidden' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MOTION, OPACITY } from '../tokens/index.ts';
+import { IsReadOnlyContext } from './fieldset.tsx';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -29,11 +30,12 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const isReadOnly = use(IsReadOnlyContext);
   return (
     <Pressable
       role="button"
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || isReadOnly}
       onPress={() => onPress()}
       {...pressableProps}
       style={({ pressed }) => [

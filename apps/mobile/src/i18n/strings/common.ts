@@ -102,6 +102,7 @@ export const commonStrings = {
   time: {
     range: '{{start}}–{{end}}',
     schedule: '{{days}} {{hours}}',
+    overnight: '{{hours}} the next day',
     inZone: '{{time}} ({{zoneName}} time)',
     yesterday: 'yesterday, {{time}}',
     today: 'today, {{time}}',

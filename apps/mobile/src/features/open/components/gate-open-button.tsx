@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { useOpenGate } from '../hooks/use-open-gate.ts';
-import { TapGuard } from './tap-guard.tsx';
 
 export type GateOpenButtonProps = GateProps & Pick<OpenButtonProps, 'size'>;
 
@@ -15,13 +14,11 @@ export function GateOpenButton({
   const { t } = useTranslation('open');
   const openGate = useOpenGate();
   return (
-    <TapGuard>
-      <OpenButton
-        label={t('open')}
-        accessibilityLabel={t('openGate', { gateName: gate.name })}
-        size={size}
-        onPress={() => openGate(gate.id)}
-      />
-    </TapGuard>
+    <OpenButton
+      label={t('open')}
+      accessibilityLabel={t('openGate', { gateName: gate.name })}
+      size={size}
+      onPress={() => openGate(gate.id)}
+    />
   );
 }
