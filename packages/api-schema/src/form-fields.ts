@@ -28,6 +28,7 @@ export const FIELD_MESSAGES = {
   hoursEmpty: 'Choose different start and end times',
   endBeforeStart: 'Choose an end after the start',
   endInPast: 'Choose an end in the future',
+  neverOpens: 'These days and hours never fall between the start and the end',
 } as const;
 
 // Accepts any script, and no character that separates addresses in a header.
@@ -106,10 +107,34 @@ export const relayMsSchema = z
   .min(MIN_RELAY_MS, FIELD_MESSAGES.relayOutOfRange)
   .max(MAX_RELAY_MS, FIELD_MESSAGES.relayOutOfRange);
 
+const UTC_OFFSET_PATTERN = /^([+-])([01]\d):([0-5]\d)$/;
+const ZONE_NAME_PATTERN = /^[A-Za-z][\w+/-]{0,63}$/;
+
+/** Returns the minutes east of UTC for `+05:30`, and null for a zone's name. */
+export function parseUtcOffsetMinutes(timeZone: string): number | null {
+  const match = UTC_OFFSET_PATTERN.exec(timeZone);
+  if (!match) return null;
+  const [, sign, hours, minutes] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Rewrites `GMT+5:30`, `UTC+0530` and the like as `+05:30`. */
+function normalizeUtcOffset(timeZone: string): string {
+  const match = /^(?:GMT|UTC)?([+-])(\d\d?)(?::?(\d\d))?$/i.exec(timeZone);
+  if (!match) return timeZone;
+  const [, sign, hours = '', minutes = '00'] = match;
+  return `${sign}${hours.padStart(2, '0')}:${minutes}`;
+}
+
 /**
- * Checks only the syntax of an IANA name. The server checks that the zone
- * exists, because a phone's zone data can lack valid names.
+ * An IANA name or a fixed offset. It checks only the syntax of a name: the
+ * server checks that it exists, because a phone's zone data can lack valid names.
  */
 export const timeZoneSchema = z
   .string()
-  .regex(/^[A-Za-z][\w+/-]{0,63}$/, FIELD_MESSAGES.timeZoneInvalid);
+  .overwrite(normalizeUtcOffset)
+  .refine(
+    (timeZone) =>
+      ZONE_NAME_PATTERN.test(timeZone) || UTC_OFFSET_PATTERN.test(timeZone),
+    FIELD_MESSAGES.timeZoneInvalid
+  );
