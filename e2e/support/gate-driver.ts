@@ -12,13 +12,13 @@ import { expect } from '@playwright/test';
 
 import type { PhoneDriver } from './phone-driver.ts';
 
-export interface ControllerDriver
-  extends
-    ReturnType<ControlClient['getController']>,
-    Pick<InstalledController, 'id' | 'board'> {
+interface ControllerProbes extends Pick<InstalledController, 'id' | 'board'> {
   getPulseCount: () => number;
   waitForSetupCode: () => Promise<string>;
 }
+
+export type ControllerDriver = ReturnType<ControlClient['getController']> &
+  ControllerProbes;
 
 export interface CreatedShare {
   share: Share;
@@ -49,14 +49,9 @@ export function createControllerDriver(
   { id, board }: InstalledController,
   client: ControlClient
 ): ControllerDriver {
-  const { setPower, setWifiAvailable, pressResetButton } =
-    client.getController(id);
-  return {
+  const probes: ControllerProbes = {
     id,
     board,
-    setPower,
-    setWifiAvailable,
-    pressResetButton,
     getPulseCount: () => board.pulses.length,
     async waitForSetupCode() {
       await expect
@@ -65,6 +60,11 @@ export function createControllerDriver(
       return board.getSnapshot().displayText;
     },
   };
+  // The controls are a Proxy, which a spread cannot copy.
+  return Object.setPrototypeOf(
+    probes,
+    client.getController(id)
+  ) as ControllerDriver;
 }
 
 export function createGateDriver(

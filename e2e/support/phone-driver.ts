@@ -1,4 +1,4 @@
-import { ROUTES, type RouteName } from '@gatepost/api-schema';
+import type { RouteName } from '@gatepost/api-schema';
 import type { ClientState } from '@gatepost/client';
 import type { SimulatedCentral } from '@gatepost/dev-stand-ins/environment/radio/simulated-central';
 import type {
@@ -11,6 +11,7 @@ import {
   type ApiCaller,
 } from '@gatepost/dev-server/api-caller';
 import type { ControlClient } from '@gatepost/dev-simulator/controls/control-client';
+import { matchesRoute } from '@gatepost/dev-simulator/phone/phone-network';
 import type { SimulatedPhone } from '@gatepost/dev-simulator/phone/simulated-phone';
 import type { Page } from '@playwright/test';
 
@@ -44,17 +45,6 @@ interface PhoneProbes extends ApiCaller, Pick<SimulatedPhone, 'runClient'> {
 
 /** `sendRequest` and `tryRequest` call the server as the phone's session, bypassing the app. */
 export type PhoneDriver = RemotePhone & PhoneProbes;
-
-function matchesRoute(
-  request: { method: string; path: string },
-  routeName: RouteName
-): boolean {
-  const { method, path } = ROUTES[routeName];
-  const pathPattern = new RegExp(`^${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`);
-  return (
-    request.method.toLowerCase() === method && pathPattern.test(request.path)
-  );
-}
 
 export function createPhoneDriver(
   phone: SimulatedPhone,

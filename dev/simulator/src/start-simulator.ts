@@ -142,11 +142,12 @@ export async function startSimulator(
       activity,
       mail: server.inbox
         .listMessages()
-        .map(({ to, text, code }, index) => ({
+        .map(({ to, subject, text, code, longCode }, index) => ({
           index,
           recipient: to,
+          subject,
           text,
-          code: code ?? '',
+          code: code ?? longCode,
         }))
         .reverse(),
       clockOffsetMs: clock.getShift().wallMs,

@@ -7,7 +7,7 @@ import {
 } from '@gatepost/protocol';
 import { z } from 'zod';
 import { FIELD_MESSAGES, shareLabelSchema } from './form-fields.ts';
-import { timestampSchema } from './wire-fields.ts';
+import { timestampSchema, uuidSchema } from './wire-fields.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@gatepost/api-schema';
+import type { PushMessage, RouteName } from '@gatepost/api-schema';
 import type {
   AppStatus,
   AssistantFunctions,
@@ -17,7 +17,22 @@ import type { GateType } from '@gatepost/protocol';
 export const CONTROL_SOCKET_PATH = '/control';
 
 /** With a fault, NetInfo still reports a connection. */
-export type NetworkFault = 'none' | 'server_unreachable' | 'push_unreachable';
+export type NetworkFault =
+  | 'none'
+  | 'server_unreachable'
+  | 'push_unreachable'
+  /** Requests neither arrive nor fail. */
+  | 'connection_hangs';
+
+/** Applies to requests other than GET, which the server still executes. */
+export interface ResponseFault {
+  /** Default: any route. */
+  routeName?: RouteName;
+  /** Whether the app receives the response. Default: false. */
+  isDelivered?: boolean;
+  /** The fault that starts straight afterwards. Default: none. */
+  nextFault?: NetworkFault;
+}
 
 /** What the operating system shows above the app. */
 export type SystemDialog =
@@ -34,7 +49,9 @@ export interface PhoneSnapshot {
   settings: DeviceSettings;
   /** Null is out of range. */
   rssiDbm: number | null;
+  connectionDelayMs: number;
   networkFault: NetworkFault;
+  hasResponseFault: boolean;
   appStatus: AppStatus;
   isAppLaunching: boolean;
   isSignedIn: boolean;
@@ -57,8 +74,9 @@ export interface ControllerSnapshot {
 export interface MailSnapshot {
   index: number;
   recipient: string;
+  subject: string;
   text: string;
-  code: string;
+  code: string | null;
 }
 
 export interface SimulatorSnapshot {
@@ -76,7 +94,11 @@ export interface PhoneControls extends AssistantFunctions {
   updateSettings: (changes: Partial<DeviceSettings>) => Promise<void>;
   /** Without `controllerId`, it applies to every controller, later ones too. */
   setRssi: (rssiDbm: number | null, controllerId?: string) => void;
+  /** Delays each Bluetooth connection. */
+  setConnectionDelay: (delayMs: number) => void;
   setNetworkFault: (fault: NetworkFault) => void;
+  /** Loses the response to the next matching request. Null cancels that. */
+  setResponseFault: (fault: ResponseFault | null) => void;
   /** Starts the app, or brings its running process to the foreground. */
   launchApp: () => Promise<void>;
   /** Kills the app's process. */

@@ -59,6 +59,11 @@ export function createPhoneControls(
       if (controllerId === undefined) state.setState({ rssiDbm });
     },
     setNetworkFault: (networkFault) => state.setState({ networkFault }),
+    setResponseFault: (responseFault) => state.setState({ responseFault }),
+    setConnectionDelay(connectionDelayMs) {
+      central.conditions.connectionDelayMs = connectionDelayMs;
+      state.setState({ connectionDelayMs });
+    },
     launchApp: () => callPage((page) => page.launchApp()),
     reinstallApp() {
       storage.eraseAppData(device.platform);

@@ -1,6 +1,7 @@
 import type { IncomingMessage, RequestListener } from 'node:http';
 import type { Socket } from 'node:net';
 
+import { ROUTES, type RouteName } from '@gatepost/api-schema';
 import { API_PATH_PREFIX } from '@gatepost/dev-mobile/rpc/phone-contract';
 import { createProxyServer } from 'httpxy';
 
@@ -17,6 +18,17 @@ export interface PhoneNetwork {
   readonly requests: ApiRequest[];
   forwardRequest: RequestListener;
   forwardUpgrade: UpgradeHandler;
+}
+
+export function matchesRoute(
+  request: ApiRequest,
+  routeName: RouteName
+): boolean {
+  const { method, path } = ROUTES[routeName];
+  const pathPattern = new RegExp(`^${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`);
+  return (
+    request.method.toLowerCase() === method && pathPattern.test(request.path)
+  );
 }
 
 /**
@@ -38,7 +50,7 @@ export function createPhoneNetwork(
       device.settings.getState().isAirplaneMode ||
       fault === 'server_unreachable';
     if (isServerBlocked) requestSockets.forEach((socket) => socket.destroy());
-    if (isServerBlocked || fault === 'push_unreachable') {
+    if (isServerBlocked || fault !== 'none') {
       pushSockets.forEach((socket) => socket.destroy());
     }
   }
@@ -49,8 +61,24 @@ export function createPhoneNetwork(
     // A native app sends no Origin header.
     delete request.headers.origin;
     destroyBlockedSockets();
-    return !request.socket.destroyed;
+    return (
+      !request.socket.destroyed &&
+      state.getState().networkFault !== 'connection_hangs'
+    );
   }
+
+  proxy.on('proxyRes', (_serverResponse, request, response) => {
+    const { responseFault } = state.getState();
+    const { method = '', url: path = '' } = request;
+    if (!responseFault || method === 'GET' || method === 'HEAD') return;
+    const { routeName, isDelivered, nextFault = 'none' } = responseFault;
+    if (routeName && !matchesRoute({ method, path }, routeName)) return;
+    requestSockets.delete(request.socket);
+    // Chromium itself repeats a request whose connection closes with no bytes.
+    if (!isDelivered)
+      request.socket.end('HTTP/1.1 200 OK\r\nContent-Length: 1\r\n\r\n');
+    state.setState({ responseFault: null, networkFault: nextFault });
+  });
 
   device.settings.subscribe(destroyBlockedSockets);
   state.subscribe(destroyBlockedSockets);

@@ -14,7 +14,7 @@
   }
 }
 
-.further-controls {
+.advanced-controls {
   margin-top: auto;
 
   summary {

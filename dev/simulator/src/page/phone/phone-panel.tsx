@@ -14,7 +14,7 @@ import { Panel } from '../components/panel.tsx';
 import { SelectField } from '../components/select-field.tsx';
 import { Toggle } from '../components/toggle.tsx';
 import { DistanceSlider } from './distance-slider.tsx';
-import { FurtherControls } from './further-controls.tsx';
+import { AdvancedControls } from './advanced-controls.tsx';
 import { findLink, openLinkInText, runPhoneControl } from './phone-actions.ts';
 import { VoiceControls } from './voice-controls.tsx';
 
@@ -118,7 +118,7 @@ export function PhonePanel({ phone }: PhonePanelProps): ReactElement {
         onSubmit={(text) => openLinkInText(phone, text)}
       />
       <VoiceControls phone={phone} />
-      <FurtherControls phone={phone} />
+      <AdvancedControls phone={phone} />
     </Panel>
   );
 }

@@ -15,13 +15,15 @@ export function InboxPanel({ mail }: InboxPanelProps): ReactElement {
   return (
     <Panel title="Inbox" icon={Inbox} className="inbox">
       {mail.length === 0 && (
-        <p className="hint">Sign-in codes for every address arrive here.</p>
+        <p className="hint">
+          Sign-in codes and alerts for every address arrive here.
+        </p>
       )}
       <ul aria-live="polite">
-        {mail.map(({ index, recipient, text, code }) => (
+        {mail.map(({ index, recipient, subject, text, code }) => (
           <li key={index}>
             <span>{recipient}</span>
-            <CopyButton text={code} />
+            {code ? <CopyButton text={code} /> : <strong>{subject}</strong>}
             {index === mail.length - 1 && <p className="hint">{text}</p>}
           </li>
         ))}

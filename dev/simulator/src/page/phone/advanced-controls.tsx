@@ -5,12 +5,20 @@ import type { PhoneSnapshot } from '../../controls/control-types.ts';
 import { Button } from '../components/button.tsx';
 import { InlineForm } from '../components/inline-form.tsx';
 import { SelectField } from '../components/select-field.tsx';
+import { Toggle } from '../components/toggle.tsx';
 import { runPhoneControl } from './phone-actions.ts';
 
 const NETWORK_FAULT_LABELS = {
   none: 'Working',
   server_unreachable: 'Server unreachable',
   push_unreachable: 'Push unreachable',
+  connection_hangs: 'Connection hangs',
+};
+
+const CONNECTION_DELAY_LABELS: Record<string, string> = {
+  0: 'None',
+  500: '0.5 seconds',
+  2000: '2 seconds',
 };
 
 const SYSTEM_ACTIONS = [
@@ -19,13 +27,15 @@ const SYSTEM_ACTIONS = [
   { label: 'Restore from backup', controlName: 'restoreFromBackup' },
 ] as const;
 
-interface FurtherControlsProps {
+interface AdvancedControlsProps {
   phone: PhoneSnapshot;
 }
 
-export function FurtherControls({ phone }: FurtherControlsProps): ReactElement {
+export function AdvancedControls({
+  phone,
+}: AdvancedControlsProps): ReactElement {
   return (
-    <details className="further-controls">
+    <details className="advanced-controls">
       <summary className="hint">More controls</summary>
       <SelectField
         label="Connection"
@@ -34,6 +44,25 @@ export function FurtherControls({ phone }: FurtherControlsProps): ReactElement {
         onChange={(fault) =>
           runPhoneControl(phone, ({ setNetworkFault }) =>
             setNetworkFault(fault)
+          )
+        }
+      />
+      <SelectField
+        label="Bluetooth delay"
+        value={String(phone.connectionDelayMs)}
+        optionLabels={CONNECTION_DELAY_LABELS}
+        onChange={(delayMs) =>
+          runPhoneControl(phone, ({ setConnectionDelay }) =>
+            setConnectionDelay(Number(delayMs))
+          )
+        }
+      />
+      <Toggle
+        label="Lose the next response"
+        isOn={phone.hasResponseFault}
+        onChange={(isOn) =>
+          runPhoneControl(phone, ({ setResponseFault }) =>
+            setResponseFault(isOn ? {} : null)
           )
         }
       />
