@@ -3,20 +3,26 @@ import { THEMES } from '@gatepost/ui/tokens';
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.gatepost.app';
-/** A reserved domain, for checks that bundle the app without installing it. */
-const PLACEHOLDER_SERVER_URL = 'https://gatepost.example';
 const FACE_ID_PERMISSION =
   "A gate's owner can ask you to confirm it's you before the gate opens.";
 
+/** What the server stores about a user; docs/building.md gives the fields. */
+const COLLECTED_DATA_TYPES = [
+  'EmailAddress',
+  'Name',
+  'UserID',
+  'DeviceID',
+  'OtherUserContent',
+  'ProductInteraction',
+];
+
+// Xcode and Gradle evaluate this file again, so a default would reach a release.
 function readServerUrl(): URL {
-  const isInstallable = process.env.EAS_BUILD !== undefined;
-  const value =
-    process.env.EXPO_PUBLIC_SERVER_URL ??
-    (isInstallable ? '' : PLACEHOLDER_SERVER_URL);
+  const value = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
   const url = URL.parse(value);
   if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
     throw new Error(
-      `EXPO_PUBLIC_SERVER_URL must be the server's PUBLIC_URL, an https origin; received "${value}"`
+      `EXPO_PUBLIC_SERVER_URL must be the server's PUBLIC_URL, an https origin; received "${value}". Set it in apps/mobile/.env`
     );
   }
   return url;
@@ -41,7 +47,24 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',
     associatedDomains: [`applinks:${serverUrl.host}`],
-    privacyManifests: { NSPrivacyTracking: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((name) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: [
+          'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+        ],
+      })),
+      // app-intents/GateCatalog.swift stores data that only this app reads.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -57,11 +80,15 @@ const config: ExpoConfig = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: {
+        // A messenger can encode the "#", and Android matches the decoded path.
+        data: [
+          { path: SHARE_LINK_PATH },
+          { pathPrefix: `${SHARE_LINK_PATH}#` },
+        ].map((match) => ({
           scheme: 'https',
           host: serverUrl.hostname,
-          path: SHARE_LINK_PATH,
-        },
+          ...match,
+        })),
       },
     ],
     blockedPermissions: [
@@ -112,6 +139,7 @@ const config: ExpoConfig = {
       './plugins/with-accent-color.ts',
       { light: light.colors.accentText, dark: dark.colors.accentText },
     ],
+    './plugins/with-background-launch.ts',
     './plugins/with-launch-link-guard.ts',
     ['./plugins/with-voice-assistant.ts', { isAppFunctionEnabled: false }],
   ],

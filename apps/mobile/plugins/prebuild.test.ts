@@ -22,7 +22,7 @@ const PREBUILD_TIMEOUT_MS = 300_000;
 
 const projectDirectory = fs.mkdtempSync(join(tmpdir(), 'gatepost-prebuild-'));
 
-function runExpoProgram(programName, programArguments) {
+function runExpoProgram(programName, programArguments, variables) {
   return execFileSync(
     process.execPath,
     [requireModule.resolve(`expo/bin/${programName}`), ...programArguments],
@@ -33,6 +33,8 @@ function runExpoProgram(programName, programArguments) {
         CI: '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_SERVER_URL: 'https://gatepost.example',
+        ...variables,
       },
       encoding: 'utf8',
       stdio: 'pipe',
@@ -99,6 +101,15 @@ beforeAll(() => {
 
 afterAll(() => fs.rmSync(projectDirectory, { recursive: true }));
 
+test.each([undefined, '', 'http://gatepost.example'])(
+  'the app config refuses the server URL %j',
+  (EXPO_PUBLIC_SERVER_URL) => {
+    expect(() =>
+      runExpoProgram('cli', ['config'], { EXPO_PUBLIC_SERVER_URL })
+    ).toThrow('EXPO_PUBLIC_SERVER_URL must be');
+  }
+);
+
 describe('the iOS project', () => {
   test('compiles app-intents in the app target', () => {
     const { objects } =
@@ -131,6 +142,32 @@ describe('the iOS project', () => {
     );
   });
 
+  test('starts JavaScript in a launch for the background task', () => {
+    expect(readProjectFile('ios/Gatepost/AppDelegate.swift')).toMatch(
+      /reactNativeFactory = factory[^}]*ReactHostLauncher\.startHostUnlessSceneConnects\(\)[^}]*return super/
+    );
+    expect(readProjectFile('app-intents/ReactHostLauncher.swift')).toContain(
+      'static func startHostUnlessSceneConnects()'
+    );
+  });
+
+  test('declares the collected data in its privacy manifest', () => {
+    const manifest = readProjectFile('ios/Gatepost/PrivacyInfo.xcprivacy');
+
+    expect(
+      manifest.match(/(?<=<string>NSPrivacyCollectedDataType)(?!Purpose)\w+/g)
+    ).toEqual([
+      'EmailAddress',
+      'Name',
+      'UserID',
+      'DeviceID',
+      'OtherUserContent',
+      'ProductInteraction',
+    ]);
+    expect(manifest).toContain('CA92.1');
+    expect(manifest).not.toMatch(/Tracking<\/key>\s*<true/);
+  });
+
   test('has background modes only for Bluetooth and grant refresh', () => {
     const [modesXml] = readProjectFile('ios/Gatepost/Info.plist').match(
       /<key>UIBackgroundModes<.*?<\/array>/s
@@ -138,7 +175,6 @@ describe('the iOS project', () => {
 
     expect(modesXml.match(/(?<=<string>)[^<]+/g).sort()).toEqual([
       'bluetooth-central',
-      'fetch',
       'processing',
     ]);
   });
@@ -209,6 +245,25 @@ describe('the Android project', () => {
 
     expect(moduleNames).toContain('gatepost-voice');
     expect(moduleNames).not.toContain('expo-camera');
+  });
+
+  test("replaces Expo's app loader, which destroys the React host", async () => {
+    const { $: metadata } = (await readApplication())['meta-data'].find(
+      ({ $ }) => $['android:name'].includes('AppLoader')
+    );
+    const classPath = metadata['android:value'].replaceAll('.', '/');
+
+    expect(metadata['tools:replace']).toBe('android:value');
+    expect(
+      readProjectFile(
+        'node_modules/expo-modules-core/android/src/main/AndroidManifest.xml'
+      )
+    ).toContain(`android:name="${metadata['android:name']}"`);
+    expect(
+      readProjectFile(
+        `modules/gatepost-voice/android/src/main/java/${classPath}.kt`
+      )
+    ).toMatch(/@DoNotStrip\nclass \w+\s+@DoNotStrip\s+constructor\(\)/);
   });
 
   test('keeps the catalog and its secret out of backups', async () => {

@@ -126,7 +126,7 @@ export function createAdapters({
       libraries.dateTimePicker,
       platform
     ),
-    linking: createLinkingAdapter(libraries.linking, platform),
+    linking: createLinkingAdapter(libraries.linking, platform, serverUrl),
     deviceInfo: {
       appVersion,
       getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,

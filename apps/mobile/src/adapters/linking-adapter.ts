@@ -3,7 +3,11 @@ import type { Linking, Platform, SettingsPage } from '../ports/app-adapters.ts';
 
 export type LinkingLibrary = Pick<
   typeof ExpoLinking,
-  'getLinkingURL' | 'clearInitialURL' | 'openSettings' | 'sendIntent'
+  | 'getLinkingURL'
+  | 'clearInitialURL'
+  | 'openSettings'
+  | 'openURL'
+  | 'sendIntent'
 > & {
   addEventListener(
     type: 'url',
@@ -20,7 +24,8 @@ const ANDROID_SETTINGS_ACTIONS = {
 
 export function createLinkingAdapter(
   library: LinkingLibrary,
-  platform: Platform
+  platform: Platform,
+  serverUrl: string
 ): Linking {
   return {
     subscribeToUrls(listener) {
@@ -41,5 +46,8 @@ export function createLinkingAdapter(
       platform === 'android' && page !== 'app'
         ? library.sendIntent(ANDROID_SETTINGS_ACTIONS[page])
         : library.openSettings(),
+    async openSitePage(path) {
+      await library.openURL(serverUrl + path);
+    },
   };
 }

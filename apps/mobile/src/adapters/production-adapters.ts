@@ -7,10 +7,12 @@ import * as clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { File, Paths } from 'expo-file-system';
 import * as haptics from 'expo-haptics';
 import * as linking from 'expo-linking';
 import * as localAuthentication from 'expo-local-authentication';
 import * as secureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import * as sqlite from 'expo-sqlite';
 import keyValueStore from 'expo-sqlite/kv-store';
 import * as taskManager from 'expo-task-manager';
@@ -74,7 +76,12 @@ export function createProductionAdapters(): Adapters {
       localAuthentication,
       netInfo,
       secureStore,
-      share: Share,
+      share: {
+        share: (content) => Share.share(content),
+        shareAsync,
+        File,
+        Paths,
+      },
       sqlite,
       taskManager,
     },

@@ -45,6 +45,11 @@ export interface Clipboard {
 
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
+  shareFile(file: {
+    name: string;
+    mimeType: 'text/csv';
+    text: string;
+  }): Promise<void>;
 }
 
 export type CameraPermission = 'granted' | 'undetermined' | 'denied';
@@ -74,6 +79,8 @@ export interface Linking {
   /** Reports the URL that launched the app, if any, then each later one. */
   subscribeToUrls(listener: (url: string) => void): () => void;
   openSettings(page: SettingsPage): Promise<void>;
+  /** Opens `path` of the server's site in the browser. */
+  openSitePage(path: string): Promise<void>;
 }
 
 export interface DeviceInfo {

@@ -44,7 +44,8 @@ export async function runNodeClient<Result>(
 
   const api = createHttpApiClient({ serverUrl, clock });
   const secureStorage = createSecureStorageAdapter(
-    createFakeSecureStore(device, storage.secureItems)
+    createFakeSecureStore(device, storage.secureItems),
+    clock
   );
   const phone = createTestPhone({
     serverUrl,

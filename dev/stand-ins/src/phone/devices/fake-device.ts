@@ -46,6 +46,7 @@ export type DeviceEvent =
   | { type: 'biometric_prompt'; message: string }
   | { type: 'share_sheet'; message: string }
   | { type: 'shared_file'; name: string; mimeType?: string; text: string }
+  | { type: 'url_opened'; url: string }
   | { type: 'settings_opened'; page: string };
 
 /** The state that all library fakes of one phone share. */

@@ -25,6 +25,10 @@ export function createFakeLinking(device: FakeDevice): LinkingLibrary {
       }),
     }),
     openSettings: () => openSettingsPage('app'),
+    openURL(url) {
+      device.recordEvent({ type: 'url_opened', url });
+      return Promise.resolve(true);
+    },
     sendIntent: (action) =>
       device.platform === 'android'
         ? openSettingsPage(action)
