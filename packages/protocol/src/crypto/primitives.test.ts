@@ -3,6 +3,7 @@ import { ed25519, ED25519_TORSION_SUBGROUP } from '@noble/curves/ed25519.js';
 import { bytesToNumberLE, numberToBytesLE } from '@noble/curves/utils.js';
 import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import * as fc from 'fast-check';
+import rfcVectors from '../../test/rfc-vectors.json' with { type: 'json' };
 import {
   createHpkeContext,
   decapsulateSecret,
@@ -12,53 +13,10 @@ import { noblePrimitives } from './noble-primitives.ts';
 import { nodePrimitives } from './node-primitives.ts';
 import { isAcceptablePublicKey } from './public-key.ts';
 
-// RFC 8032, section 7.1, tests 1 and 2.
-const ED25519_VECTORS = [
-  {
-    seed: '9d61b19deffd5a60ba844af492ec2cc44449c5697b326919703bac031cae7f60',
-    publicKey:
-      'd75a980182b10ab7d54bfed3c964073a0ee172f3daa62325af021a68f707511a',
-    message: '',
-    signature:
-      'e5564300c360ac729086e2cc806e828a84877f1eb8e5d974d873e065224901555fb8821590a33bacc61e39701cf9b46bd25bf5f0595bbe24655141438e7a100b',
-  },
-  {
-    seed: '4ccd089b28ff96da9db6c346ec114e0f5b8a319f35aba624da8cf6ed4fb8a6fb',
-    publicKey:
-      '3d4017c3e843895a92b70aa74d1b7ebc9c982ccf2ec4968cc0cd55f12af4660c',
-    message: '72',
-    signature:
-      '92a009a9f0d4cab8720e820b5f642540a2b27b5416503f8fb3762223ebdb69da085ac1e43e15996e458f3613d0f11d8c387b2eaeb4302aeeb00d291612bb0c00',
-  },
-];
-
-// RFC 9180, appendix A.2.1.
-const HPKE_VECTOR = {
-  info: hexToBytes('4f6465206f6e2061204772656369616e2055726e'),
-  ephemeralKey: hexToBytes(
-    'f4ec9b33b792c372c1d2c2063507b684ef925b8c75a42dbcbf57d63ccd381600'
-  ),
-  recipientKey: hexToBytes(
-    '8057991eef8f1f1af18f4a9491d16a1ce333f695d4db8e38da75975c4478e0fb'
-  ),
-  encapsulatedKey: hexToBytes(
-    '1afa08d3dec047a643885163f1180476fa7ddb54c6a8029ea33f95796bf2ac4a'
-  ),
-  sharedSecret: hexToBytes(
-    '0bbe78490412b4bbea4812666f7916932b828bba79942424abb65244930d69a7'
-  ),
-  plaintext: hexToBytes(
-    '4265617574792069732074727574682c20747275746820626561757479'
-  ),
-  aad: hexToBytes('436f756e742d30'),
-  ciphertext: hexToBytes(
-    '1c5250d8034ec2b784ba2cfd69dbdb8af406cfe3ff938e131f0def8c8b60b4db21993c62ce81883d2dd1b51a28'
-  ),
-  exporterContext: hexToBytes('00'),
-  exportedValue: hexToBytes(
-    '8c1df14732580e5501b00f82b10a1647b40713191b7c1240ac80e2b68808ba69'
-  ),
-};
+const ED25519_VECTORS = rfcVectors.ed25519;
+const HPKE_VECTOR = Object.fromEntries(
+  Object.entries(rfcVectors.hpke).map(([name, hex]) => [name, hexToBytes(hex)])
+);
 
 const GROUP_ORDER = 2n ** 252n + 27742317777372353535851937790883648493n;
 const UNACCEPTABLE_KEYS = [
@@ -175,6 +133,9 @@ test("the phone's and the server's primitives interoperate", async () => {
             verifier.verifySignature(message, signer.signMessage(message))
           ).toBe(true);
         }
+        expect(
+          noblePrimitives.createSigner(firstKey).signMessage(message)
+        ).toEqual(nodePrimitives.createSigner(firstKey).signMessage(message));
         const phoneKey = noblePrimitives.createKeyAgreement(firstKey);
         const controllerKey = nodePrimitives.createKeyAgreement(secondKey);
         expect(phoneKey.deriveSharedSecret(controllerKey.publicKey)).toEqual(
@@ -182,6 +143,6 @@ test("the phone's and the server's primitives interoperate", async () => {
         );
       }
     ),
-    { seed: 8032, numRuns: 25 }
+    { seed: 8032, numRuns: 100 }
   );
 });
