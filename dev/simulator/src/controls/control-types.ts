@@ -5,6 +5,7 @@ import type {
 } from '@gatepost/dev-mobile/rpc/phone-contract';
 import type {
   BiometricResult,
+  DeviceEvent,
   DevicePlatform,
   DeviceSettings,
 } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
@@ -36,9 +37,7 @@ export interface ResponseFault {
 
 /** What the operating system shows above the app. */
 export type SystemDialog =
-  | { type: 'biometric_prompt'; message: string }
-  | { type: 'share_sheet'; message: string }
-  | { type: 'settings_opened' }
+  | Exclude<DeviceEvent, { type: 'haptic' }>
   | { type: 'assistant'; phrase: string | null; reply: AssistantReply | null };
 
 export interface PhoneSnapshot {

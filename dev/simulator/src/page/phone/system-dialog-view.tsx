@@ -1,6 +1,7 @@
 import type { BiometricResult } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import {
   AudioLines,
+  Globe,
   ScanFace,
   Settings,
   Share,
@@ -30,6 +31,12 @@ const BIOMETRIC_ANSWERS: [label: string, result: BiometricResult][] = [
   ['Show another face', 'not_recognized'],
   ['Cancel', 'cancel'],
 ];
+
+function showText(text: string): void {
+  window.open(
+    URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }))
+  );
+}
 
 function describeDialog(
   dialog: SystemDialog,
@@ -68,6 +75,23 @@ function describeDialog(
               dismissDialog();
             },
           ]),
+          closeAction,
+        ],
+      };
+    case 'shared_file':
+      return {
+        icon: Share,
+        title: 'Share',
+        message: dialog.name,
+        actions: [['Show the file', () => showText(dialog.text)], closeAction],
+      };
+    case 'url_opened':
+      return {
+        icon: Globe,
+        title: 'Browser',
+        message: dialog.url,
+        actions: [
+          ['Show the page', () => window.open(dialog.url)],
           closeAction,
         ],
       };
