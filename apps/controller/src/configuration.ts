@@ -13,12 +13,13 @@ const identitySchema = z.object({
       'must be 4 to 20 letters, digits or hyphens, and not start with a hyphen'
     ),
   STATE_DIRECTORY: requiredTextSchema.default('/var/lib/gatepost'),
+  DISPLAY_DIRECTORY: z.string().optional(),
 });
 
 const configurationSchema = identitySchema.extend({
   RELAY_DIRECTORY: requiredTextSchema,
   BUTTON_DEVICE: requiredTextSchema,
-  DISPLAY_DIRECTORY: requiredTextSchema,
+  SENSOR_DEVICE: z.string().optional(),
   RTC_DIRECTORY: requiredTextSchema,
   RTC_DEVICE: requiredTextSchema,
   HWCLOCK_PATH: requiredTextSchema.default('/usr/sbin/hwclock'),
@@ -27,6 +28,8 @@ const configurationSchema = identitySchema.extend({
     .regex(/^hci\d+$/, 'must be an adapter name such as hci0')
     .default('hci0'),
   WIFI_INTERFACE: requiredTextSchema.default('wlan0'),
+  // systemd sets it from `WatchdogSec`.
+  WATCHDOG_USEC: z.coerce.number().positive().optional(),
 });
 
 type Environment = Record<string, string | undefined>;

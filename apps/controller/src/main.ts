@@ -2,6 +2,7 @@
 import { systemBus } from 'dbus-native';
 import { pino } from 'pino';
 import { createLinuxAdapters } from './adapters/linux/create-linux-adapters.ts';
+import { startSystemdNotifications } from './adapters/linux/systemd-notifications.ts';
 import { readConfiguration } from './configuration.ts';
 import { createController } from './create-controller.ts';
 
@@ -33,6 +34,9 @@ async function runController(): Promise<void> {
   }
   await controller.startServices();
   logger.info(controller.getStatus(), 'controller started');
+  if (configuration.WATCHDOG_USEC) {
+    startSystemdNotifications(configuration.WATCHDOG_USEC / 1000, logger);
+  }
 }
 
 await runController().catch(exitWithError);

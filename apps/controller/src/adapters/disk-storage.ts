@@ -1,5 +1,6 @@
 import {
   closeSync,
+  constants,
   fdatasyncSync,
   fsyncSync,
   mkdirSync,
@@ -16,7 +17,7 @@ const OWNER_ONLY_FILE_MODE = 0o600;
 
 function runWithDescriptor(
   path: string,
-  flags: string,
+  flags: string | number,
   runOperation: (descriptor: number) => void
 ): void {
   const descriptor = openSync(path, flags, OWNER_ONLY_FILE_MODE);
@@ -55,8 +56,14 @@ export function createDiskStorage(directory: string): FileStorage {
         runWithDescriptor(directory, 'r', fsyncSync);
     },
 
+    renameFile(fileName, newFileName) {
+      renameSync(join(directory, fileName), join(directory, newFileName));
+    },
+
     appendToFile(fileName, content, { isDurable }) {
-      runWithDescriptor(join(directory, fileName), 'a', (descriptor) => {
+      // Without O_CREAT, so that a deleted file is not recreated without a header.
+      const flags = constants.O_WRONLY | constants.O_APPEND;
+      runWithDescriptor(join(directory, fileName), flags, (descriptor) => {
         writeFileSync(descriptor, content);
         if (isDurable) fdatasyncSync(descriptor);
       });

@@ -1,14 +1,18 @@
 import { MAX_MESSAGE_BYTES } from '@gatepost/protocol';
-import { WebSocket } from 'ws';
+import { WebSocket, type ClientOptions } from 'ws';
 import type { Logger } from '../ports/logger.ts';
 import type { OpenServerSocket } from '../ports/server-socket.ts';
 
-export function createWebSocketOpener(logger: Logger): OpenServerSocket {
+export function createWebSocketOpener(
+  logger: Logger,
+  createSocket = (url: string, options: ClientOptions): WebSocket =>
+    new WebSocket(url, options)
+): OpenServerSocket {
   // A controller without Wi-Fi fails in the same way for years.
   let loggedCause: string | null = null;
 
   return (url, handlers) => {
-    const socket = new WebSocket(url, {
+    const socket = createSocket(url, {
       maxPayload: MAX_MESSAGE_BYTES,
       perMessageDeflate: false,
     });

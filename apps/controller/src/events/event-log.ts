@@ -16,7 +16,8 @@ export const EVENT_LOG_CAPACITY = 10_000;
 /** Denials of one person for one reason share an entry for this long. */
 export const DENIAL_GROUPING_MS = HOUR_MS;
 
-export type Attempt = Omit<StoredAttempt, 'type' | 'sequence' | 'count'>;
+export type AttemptFields = Omit<StoredAttempt, 'type' | 'sequence' | 'count'>;
+export type Attempt = AttemptFields;
 
 export interface EntryInsertion {
   entry: StoredAttempt;
@@ -32,15 +33,18 @@ export interface LogPage {
 
 export interface EventLog {
   /** The caller commits the change, together with the request's record. */
-  prepareInsertion(attempt: Attempt): EntryInsertion;
-  /** @throws StorageError */
-  recordDenial(attempt: Attempt): void;
+  prepareInsertion(attempt: AttemptFields): EntryInsertion;
+  recordDenial(attempt: AttemptFields): void;
+  /** Logs `attempt` again under a new sequence, also if it was already deleted. */
+  updateAttempt(attempt: StoredAttempt, changes: Partial<StoredAttempt>): void;
   isEmpty(): boolean;
   listGateIds(): Set<string>;
-  /** @throws StorageError */
-  readPage(gateId: string, afterSequence: number): LogPage;
+  readPage(
+    gateId: string,
+    afterSequence: number,
+    maxEntryCount?: number
+  ): LogPage;
   deleteRange(range: LogRange): void;
-  /** @throws StorageError */
   deleteAllEntries(): void;
 }
 
@@ -60,7 +64,7 @@ export function createEventLog(
     if (denial) return { deletedSequences: [denial.sequence] };
     const open = entryTable.findOldestOpen();
     if (!open) return {};
-    const gap = entryTable.findGap(open.gateId);
+    const gap = entryTable.findEvictionGap(open.gateId);
     return {
       deletedSequences: gap ? [open.sequence, gap.sequence] : [open.sequence],
       gap: {
@@ -70,14 +74,21 @@ export function createEventLog(
         sequence: counters.lastSequence + 1,
         occurredAtMs: gap?.occurredAtMs ?? open.occurredAtMs,
         count: (gap?.count ?? 0) + 1,
+        isUnreported: true,
       },
     };
   }
 
-  function prepareInsertion(attempt: Attempt): EntryInsertion {
+  function prepareInsertion(attempt: AttemptFields): EntryInsertion {
     const { deletedSequences, gap } = prepareEviction();
     const sequence = (gap?.sequence ?? counters.lastSequence) + 1;
-    const entry = { ...attempt, type: 'attempt' as const, sequence, count: 1 };
+    const entry: StoredAttempt = {
+      ...attempt,
+      type: 'attempt',
+      sequence,
+      count: 1,
+      isUnreported: true,
+    };
     return {
       entry,
       change: { deletedSequences, entries: gap ? [gap, entry] : [entry] },
@@ -86,7 +97,7 @@ export function createEventLog(
 
   // The server merges reports by `requestId`, so a denial whose request later
   // opened would hide every denial counted in it.
-  function findGroupEntry(attempt: Attempt): StoredAttempt | undefined {
+  function findGroupEntry(attempt: AttemptFields): StoredAttempt | undefined {
     const entry = entryTable.findLatestDenial(attempt);
     return entry &&
       Math.abs(attempt.occurredAtMs - entry.occurredAtMs) <
@@ -107,8 +118,21 @@ export function createEventLog(
       );
   }
 
+  function updateAttempt(
+    attempt: StoredAttempt,
+    changes: Partial<StoredAttempt>
+  ): void {
+    const entry = entryTable.findAttempt(attempt) ?? attempt;
+    const sequence = counters.lastSequence + 1;
+    journal.commitChange({
+      deletedSequences: [entry.sequence],
+      entries: [{ ...entry, ...changes, sequence, isUnreported: true }],
+    });
+  }
+
   return {
     prepareInsertion,
+    updateAttempt,
 
     recordDenial(attempt) {
       const entry = findGroupEntry(attempt);
@@ -117,11 +141,7 @@ export function createEventLog(
         if (isLogFull() && !entryTable.findOldestDenial()) return;
         journal.commitChange(prepareInsertion(attempt).change);
       } else if (entry.requestId !== attempt.requestId) {
-        const sequence = counters.lastSequence + 1;
-        journal.commitChange({
-          deletedSequences: [entry.sequence],
-          entries: [{ ...entry, sequence, count: entry.count + 1 }],
-        });
+        updateAttempt(entry, { count: entry.count + 1 });
       }
     },
 
@@ -130,13 +150,19 @@ export function createEventLog(
     listGateIds: () =>
       new Set(entryTable.listEntries().map(({ gateId }) => gateId)),
 
-    readPage(gateId, afterSequence) {
+    readPage(gateId, afterSequence, maxEntryCount = MAX_EVENTS_PER_BATCH) {
       // A power cut must not undo an entry once it has been reported.
       journal.flushChanges();
       const entries = listEntriesAfter(gateId, afterSequence)
-        .take(MAX_EVENTS_PER_BATCH + 1)
+        .take(maxEntryCount + 1)
         .toArray();
-      const [nextEntry] = entries.splice(MAX_EVENTS_PER_BATCH);
+      const [nextEntry] = entries.splice(maxEntryCount);
+      const reportedSequences = entries
+        .filter(({ isUnreported }) => isUnreported)
+        .map(({ sequence }) => sequence);
+      if (reportedSequences.length > 0) {
+        journal.appendChange({ reportedSequences });
+      }
       return {
         entries,
         lastSequence: nextEntry
@@ -148,9 +174,12 @@ export function createEventLog(
 
     // Not flushed: after a power cut the entries are reported a second time.
     deleteRange({ gateId, afterSequence, lastSequence }) {
+      // After lost writes, an older acknowledgement can name reused sequences.
       const deletedSequences = listEntriesAfter(gateId, afterSequence)
+        .filter(
+          (entry) => entry.sequence <= lastSequence && !entry.isUnreported
+        )
         .map(({ sequence }) => sequence)
-        .filter((sequence) => sequence <= lastSequence)
         .toArray();
       if (deletedSequences.length > 0) {
         journal.appendChange({ deletedSequences });

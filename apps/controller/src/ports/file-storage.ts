@@ -8,6 +8,8 @@ export interface FileStorage {
   readFile(fileName: string): Uint8Array | null;
   /** Durable and atomic: a power cut leaves the old or the new content. */
   replaceFile(fileName: string, content: Uint8Array): void;
+  /** Replaces any file named `newFileName`. */
+  renameFile(fileName: string, newFileName: string): void;
   /**
    * Appends to an existing file. With `isDurable`, this and all earlier appends
    * are on the medium when it returns. Until then a power cut may lose or

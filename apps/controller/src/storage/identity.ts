@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import {
   decodeBase64Url,
   encodeBase64Url,
@@ -7,7 +8,11 @@ import {
   type Signer,
 } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
-import { openRecordFile } from './record-file.ts';
+import { openMirroredFile } from './mirrored-file.ts';
+import {
+  createStorageMonitor,
+  type StorageMonitor,
+} from './storage-monitor.ts';
 
 /** What an operator registers with the server. */
 export interface ControllerRegistration {
@@ -22,6 +27,8 @@ export interface Identity {
   signer: Signer;
   keyAgreement: KeyAgreement;
   registration: ControllerRegistration;
+  /** Determines the setup code of a board without a display. */
+  setupCodeSeed: Uint8Array;
 }
 
 interface StoredKeys {
@@ -47,6 +54,9 @@ function importKeys(
   return {
     signer,
     keyAgreement,
+    setupCodeSeed: createHmac('sha256', keys.signingSeed)
+      .update('gatepost v1 setup code')
+      .digest(),
     registration: {
       id: controllerId,
       publicKey: signer.publicKey,
@@ -55,22 +65,34 @@ function importKeys(
   };
 }
 
-/** Returns null before the first start. */
+/** Writes nothing. Returns null before the first start. */
 export function readIdentity(adapters: IdentityAdapters): Identity | null {
-  const file = openRecordFile<StoredKeys>(adapters.storage, FILE_NAME);
-  const keys = file.readRecords()?.[0];
-  return keys ? importKeys(adapters, keys) : null;
+  const file = openMirroredFile<StoredKeys>(adapters.storage, FILE_NAME);
+  return file.initialRecord && importKeys(adapters, file.initialRecord);
 }
 
-/** Creates the controller's permanent keys. A reset keeps them. */
-export function createIdentity(
-  adapters: IdentityAdapters,
-  getRandomBytes: RandomSource
-): Identity {
-  const keys: StoredKeys = {
+/** Creates the keys if neither file holds them. A reset keeps them. */
+export function openIdentity(
+  adapters: IdentityAdapters & Pick<ControllerAdapters, 'getRandomBytes'>,
+  monitor: StorageMonitor
+): { identity: Identity; isFirstStart: boolean } {
+  const { storage, getRandomBytes } = adapters;
+  const file = openMirroredFile<StoredKeys>(storage, FILE_NAME);
+  const keys = file.initialRecord ?? {
     signingSeed: encodeBase64Url(getRandomBytes(KEY_BYTES)),
     encryptionSecretKey: encodeBase64Url(getRandomBytes(KEY_BYTES)),
   };
-  openRecordFile(adapters.storage, FILE_NAME).replaceRecords([keys]);
-  return importKeys(adapters, keys);
+  if (file.wasDamaged) monitor.reportDamage(FILE_NAME);
+  monitor.attemptWrite(FILE_NAME, () => file.writeRecord(keys));
+  return {
+    identity: importKeys(adapters, keys),
+    isFirstStart: file.initialRecord === null && !file.wasDamaged,
+  };
+}
+
+export function createIdentity(
+  adapters: ControllerAdapters,
+  _getRandomBytes: RandomSource
+): Identity {
+  return openIdentity(adapters, createStorageMonitor(adapters)).identity;
 }

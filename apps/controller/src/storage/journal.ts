@@ -1,10 +1,15 @@
-import { createTimer, SECOND_MS } from '@gatepost/protocol';
+import {
+  createTimer,
+  REQUEST_ID_REUSE_MS,
+  SECOND_MS,
+} from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import {
   createEntryTable,
   type EntryTable,
   type StoredEntry,
 } from './entry-table.ts';
+import { createLossGap } from './journal-loss.ts';
 import { openRecordFile } from './record-file.ts';
 import {
   createRequestTable,
@@ -12,6 +17,10 @@ import {
   type RequestTable,
   type StoredRequest,
 } from './request-table.ts';
+import {
+  createStorageMonitor,
+  type StorageMonitor,
+} from './storage-monitor.ts';
 
 export interface JournalCounters {
   /** The highest log sequence number ever assigned. */
@@ -20,31 +29,50 @@ export interface JournalCounters {
   timeBoundMs: number;
   /** Wall time of the latest confirmed pulse; zero before the first. */
   lastPulseAtMs: number;
+  /** Wall time at which a toggle motor's travel ends. */
+  travelEndsAtMs: number;
+  /** Whether a pulse moved nothing, and the sensor has not changed since. */
+  isSensorSuspect: boolean;
+  /** Whether a phone may still repeat a request that the file does not hold. */
+  hasLostRequests: boolean;
 }
 
 /** One record of the journal. It is applied completely or not at all. */
 export interface JournalChange {
   deletedSequences?: number[];
   entries?: StoredEntry[];
+  reportedSequences?: number[];
   deletedRequest?: RequestKey;
   request?: StoredRequest;
   counters?: Partial<JournalCounters>;
 }
 
-/** The state that an open changes, held in memory and in an append-only file. */
+/**
+ * The state that an open changes, held in memory and in an append-only file.
+ * No method throws: while writes fail, changes apply in memory only.
+ */
 export interface Journal {
-  readonly entryTable: Omit<EntryTable, 'putEntry' | 'deleteEntry'>;
+  readonly entryTable: Omit<
+    EntryTable,
+    'putEntry' | 'markReported' | 'deleteEntry'
+  >;
   readonly requestTable: Omit<RequestTable, 'putRequest' | 'deleteRequest'>;
   readonly counters: Readonly<JournalCounters>;
-  /** One durable append. On `StorageError` the change is not applied. */
+  /**
+   * The period before now for which `requestTable` is known to be complete:
+   * `Infinity`, or the uptime if the previous run's requests may be lost.
+   */
+  getRequestHistoryMs(): number;
+  /** One durable append. */
   commitChange(change: JournalChange): void;
-  /** Never throws. A power cut before the next flush may undo the change. */
+  /** A power cut before the next flush may undo the change. */
   appendChange(change: JournalChange): void;
-  /** Makes every applied change durable, or throws `StorageError`. */
+  /** Makes every applied change durable. */
   flushChanges(): void;
   scheduleFlush(): void;
 }
 
+const FILE_NAME = 'journal';
 /** Long enough for a phone to read its result before the fsync starts. */
 const FLUSH_DELAY_MS = 200;
 // Compaction rewrites the whole file, so it waits for a period without changes.
@@ -52,20 +80,45 @@ export const COMPACTION_IDLE_MS = 10 * SECOND_MS;
 const MIN_OBSOLETE_RECORD_COUNT = 1000;
 const MAX_OBSOLETE_RECORD_COUNT = 50_000;
 
-export function openJournal({
-  storage,
-  clock,
-  logger,
-}: Pick<ControllerAdapters, 'storage' | 'clock' | 'logger'>): Journal {
-  const file = openRecordFile<JournalChange>(storage, 'journal');
+/**
+ * @param gateId The claimed gate, whose log receives a gap if records are lost.
+ * @throws StorageError If the file has another format version.
+ */
+export function openJournal(
+  adapters: Pick<
+    ControllerAdapters,
+    'storage' | 'clock' | 'rtc' | 'getRandomBytes' | 'logger'
+  >,
+  monitor: StorageMonitor = createStorageMonitor(adapters),
+  gateId: string | null = null
+): Journal {
+  const { storage, clock } = adapters;
+  const file = openRecordFile<JournalChange>(storage, FILE_NAME);
   const entryTable = createEntryTable();
   const requestTable = createRequestTable();
-  const counters = { lastSequence: 0, timeBoundMs: 0, lastPulseAtMs: 0 };
-  const flushTimer = createTimer(clock, () => attemptWrite(flushChanges));
-  const compactionTimer = createTimer(clock, () => attemptWrite(rewriteFile));
+  const counters: JournalCounters = {
+    lastSequence: 0,
+    timeBoundMs: 0,
+    lastPulseAtMs: 0,
+    travelEndsAtMs: 0,
+    isSensorSuspect: false,
+    hasLostRequests: false,
+  };
+  const startedAtMs = clock.getMonotonicMs();
+  const flushTimer = createTimer(clock, flushChanges);
+  const compactionTimer = createTimer(clock, () =>
+    monitor.attemptWrite('compaction', rewriteFile)
+  );
+  const lostRequestsTimer = createTimer(clock, () =>
+    storeChange({ counters: { hasLostRequests: false } }, true)
+  );
   let recordCount = 0;
   /** After a failed append the file's content is unknown until a rewrite. */
   let fileState: 'flushed' | 'unflushed' | 'unknown' = 'flushed';
+
+  function getUptimeMs(): number {
+    return clock.getMonotonicMs() - startedAtMs;
+  }
 
   function applyChange(change: JournalChange): void {
     Object.assign(counters, change.counters);
@@ -76,10 +129,20 @@ export function openJournal({
       entryTable.putEntry(entry);
       counters.lastSequence = Math.max(counters.lastSequence, entry.sequence);
     }
+    for (const sequence of change.reportedSequences ?? []) {
+      entryTable.markReported(sequence);
+    }
     if (change.deletedRequest)
       requestTable.deleteRequest(change.deletedRequest);
     if (change.request) requestTable.putRequest(change.request);
     recordCount += 1;
+  }
+
+  function markRequestsLost(): void {
+    const remainingMs = REQUEST_ID_REUSE_MS - getUptimeMs();
+    if (remainingMs <= 0) return;
+    counters.hasLostRequests = true;
+    lostRequestsTimer.startTimer(remainingMs);
   }
 
   function rewriteFile(): void {
@@ -93,24 +156,25 @@ export function openJournal({
     fileState = 'flushed';
   }
 
-  function appendToFile(changes: JournalChange[], isDurable: boolean): void {
-    const wasUnknown = fileState === 'unknown';
-    fileState = 'unknown';
-    file.appendRecords(changes, { isDurable });
-    if (!wasUnknown) fileState = isDurable ? 'flushed' : 'unflushed';
+  /** `changes` must already be applied, because a retry writes a snapshot. */
+  function writeChanges(changes: JournalChange[], isDurable: boolean): boolean {
+    const isWritten = monitor.attemptWrite(FILE_NAME, () => {
+      if (fileState === 'unknown') return rewriteFile();
+      fileState = 'unknown';
+      file.appendRecords(changes, { isDurable });
+      fileState = isDurable ? 'flushed' : 'unflushed';
+    });
+    // A medium that fails now may also have failed before the restart.
+    if (!isWritten) markRequestsLost();
+    return isWritten;
   }
 
   function flushChanges(): void {
-    if (fileState === 'unknown') rewriteFile();
-    else if (fileState === 'unflushed') appendToFile([], true);
+    if (fileState !== 'flushed') writeChanges([], true);
   }
 
-  function attemptWrite(runWrite: () => void): void {
-    try {
-      runWrite();
-    } catch (error) {
-      logger.error({ err: error }, 'journal write failed');
-    }
+  function scheduleFlush(): void {
+    flushTimer.startTimer(FLUSH_DELAY_MS);
   }
 
   function scheduleCompaction(): void {
@@ -121,27 +185,52 @@ export function openJournal({
     compactionTimer.restartTimer(isOverdue ? 0 : COMPACTION_IDLE_MS);
   }
 
-  const storedChanges = file.readRecords();
-  if (storedChanges === null) rewriteFile();
-  else storedChanges.forEach(applyChange);
+  function storeChange(change: JournalChange, isDurable: boolean): void {
+    applyChange(change);
+    // An open must not wait for a medium that is known to fail.
+    if (fileState === 'unknown') scheduleFlush();
+    else if (writeChanges([change], isDurable)) scheduleCompaction();
+  }
+
+  /** Returns false if a skipped sequence shows that a durable record is lost. */
+  function replayChanges(changes: JournalChange[]): boolean {
+    let isContiguous = true;
+    for (const change of changes) {
+      const sequence = change.entries?.[0]?.sequence ?? 0;
+      if (sequence > counters.lastSequence + 1) isContiguous = false;
+      applyChange(change);
+    }
+    return isContiguous;
+  }
+
+  function loadFile(): void {
+    const { status, records } = file.readContent();
+    const isIntact = replayChanges(records) && status === 'intact';
+    if (!isIntact && (status !== 'missing' || gateId !== null)) {
+      monitor.reportDamage(FILE_NAME);
+    }
+    if (counters.hasLostRequests) markRequestsLost();
+    // The empty record tests the medium: if it fails, the previous run's did too.
+    if (isIntact && writeChanges([{}], true)) return;
+    if (gateId !== null) {
+      applyChange({ entries: [createLossGap(adapters, gateId, counters)] });
+      markRequestsLost();
+    }
+    fileState = 'unknown';
+    flushChanges();
+  }
+
+  loadFile();
 
   return {
     entryTable,
     requestTable,
     counters,
     flushChanges,
-    scheduleFlush: () => flushTimer.startTimer(FLUSH_DELAY_MS),
-
-    commitChange(change) {
-      appendToFile([change], true);
-      applyChange(change);
-      scheduleCompaction();
-    },
-
-    appendChange(change) {
-      attemptWrite(() => appendToFile([change], false));
-      applyChange(change);
-      scheduleCompaction();
-    },
+    scheduleFlush,
+    commitChange: (change) => storeChange(change, true),
+    appendChange: (change) => storeChange(change, false),
+    getRequestHistoryMs: () =>
+      counters.hasLostRequests ? getUptimeMs() : Infinity,
   };
 }

@@ -3,23 +3,32 @@
 import { crc32 } from 'node:zlib';
 import type { FileStorage } from '../ports/file-storage.ts';
 
-/** Raise it with any change to a record, and migrate in `readRecords`. */
+/** Increment it when older firmware would misread a record, and migrate in `readContent`. */
 const STORAGE_FORMAT_VERSION = 1;
 
 const CHECKSUM_LENGTH = 8;
 
 interface Header {
   formatVersion: number;
+  /** The records that were written atomically with this header. */
+  recordCount: number;
 }
 
 export class StorageError extends Error {
   override name = 'StorageError';
 }
 
-/** Every method throws `StorageError` on failure. */
+export interface FileContent<T> {
+  /** `damaged` includes an unreadable file, but not a torn append. */
+  status: 'intact' | 'missing' | 'damaged';
+  /** Every record with a valid checksum. */
+  records: T[];
+}
+
 export interface RecordFile<T> {
-  /** Returns null for a missing file. Skips the lines of a torn append. */
-  readRecords(): T[] | null;
+  /** @throws StorageError If the file has another format version. */
+  readContent(): FileContent<T>;
+  /** First appends `.damaged` to the name of a file that was read as damaged. */
   replaceRecords(records: T[]): void;
   appendRecords(records: T[], options: { isDurable: boolean }): void;
 }
@@ -40,57 +49,74 @@ function encodeRecords(records: unknown[]): Uint8Array {
   return textEncoder.encode(lines.join(''));
 }
 
-function decodeRecords(content: Uint8Array): unknown[] {
+/** A line with an invalid checksum decodes to undefined. */
+function decodeLines(content: Uint8Array): unknown[] {
   return textDecoder
     .decode(content)
     .split('\n')
-    .flatMap((line): unknown[] => {
+    .filter((line) => line !== '')
+    .map((line): unknown => {
       const json = line.slice(CHECKSUM_LENGTH + 1);
       const isIntact = json !== '' && line.startsWith(computeChecksum(json));
-      return isIntact ? [JSON.parse(json)] : [];
+      return isIntact ? JSON.parse(json) : undefined;
     });
+}
+
+function decodeFile<T>(fileName: string, content: Uint8Array): FileContent<T> {
+  const [header = {}, ...lines] = decodeLines(content);
+  const { formatVersion, recordCount = 1 } = header as Partial<Header>;
+  if (formatVersion !== undefined && formatVersion !== STORAGE_FORMAT_VERSION) {
+    throw new StorageError(
+      `file "${fileName}" has formatVersion ${formatVersion}, expected ${STORAGE_FORMAT_VERSION}`
+    );
+  }
+  const isDamaged =
+    formatVersion === undefined ||
+    lines.length < recordCount ||
+    lines.slice(0, recordCount).includes(undefined);
+  return {
+    status: isDamaged ? 'damaged' : 'intact',
+    records: lines.filter((line) => line !== undefined) as T[],
+  };
 }
 
 export function openRecordFile<T>(
   storage: FileStorage,
   fileName: string
 ): RecordFile<T> {
-  function runOperation<Result>(operation: () => Result): Result {
+  let isDamaged = false;
+
+  function readFile(): FileContent<T> {
+    let content: Uint8Array | null;
     try {
-      return operation();
-    } catch (cause) {
-      const message = `access to file "${fileName}" failed: ${String(cause)}`;
-      throw new StorageError(message);
+      content = storage.readFile(fileName);
+    } catch {
+      return { status: 'damaged', records: [] };
     }
+    return content
+      ? decodeFile(fileName, content)
+      : { status: 'missing', records: [] };
   }
 
   return {
-    readRecords() {
-      const content = runOperation(() => storage.readFile(fileName));
-      if (content === null) return null;
-      const [header, ...records] = decodeRecords(content);
-      const version = (header as Partial<Header> | undefined)?.formatVersion;
-      if (version !== undefined && version !== STORAGE_FORMAT_VERSION) {
-        throw new StorageError(
-          `file "${fileName}" has formatVersion ${version}, expected ${STORAGE_FORMAT_VERSION}`
-        );
-      }
-      // Every file is created atomically with a header and a record.
-      if (version === undefined || records.length === 0) {
-        throw new StorageError(`file "${fileName}" is corrupt`);
-      }
-      return records as T[];
+    readContent() {
+      const content = readFile();
+      isDamaged = content.status === 'damaged';
+      return content;
     },
 
     replaceRecords(records) {
-      const header: Header = { formatVersion: STORAGE_FORMAT_VERSION };
-      const content = encodeRecords([header, ...records]);
-      runOperation(() => storage.replaceFile(fileName, content));
+      if (isDamaged) storage.renameFile(fileName, `${fileName}.damaged`);
+      isDamaged = false;
+      const header: Header = {
+        formatVersion: STORAGE_FORMAT_VERSION,
+        recordCount: records.length,
+      };
+      storage.replaceFile(fileName, encodeRecords([header, ...records]));
     },
 
     appendRecords(records, options) {
-      const content = encodeRecords(records);
-      runOperation(() => storage.appendToFile(fileName, content, options));
+      storage.appendToFile(fileName, encodeRecords(records), options);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@gatepost/protocol';
+import { REQUEST_ID_REUSE_MS, type PulseAction } from '@gatepost/protocol';
 
 export interface RequestKey {
   gateId: string;
@@ -8,11 +8,12 @@ export interface RequestKey {
 
 export interface StoredRequest extends RequestKey {
   occurredAtMs: number;
-  /** False from before the relay is energised until after. */
+  /** False from before the relay is energized until after. */
   isComplete: boolean;
+  action?: PulseAction;
 }
 
-/** Recent authorised opens. They outlive their acknowledged log entries. */
+/** Recent authorised opens. They are retained after their log entries are deleted. */
 export interface RequestTable {
   /** Oldest first. */
   listRequests(): IteratorObject<StoredRequest>;
@@ -26,7 +27,7 @@ export interface RequestTable {
 // A request is dropped only when it is past both limits, so neither a burst of
 // opens nor a clock correction can drop one that a phone may still repeat.
 const MIN_RETAINED_REQUEST_COUNT = 256;
-const MIN_RETENTION_MS = 10 * MINUTE_MS;
+const MIN_RETENTION_MS = 2 * REQUEST_ID_REUSE_MS;
 
 function getUserKey({ gateId, userId }: RequestKey): string {
   return `${gateId}/${userId}`;

@@ -25,6 +25,8 @@ const SERVICE_PATH = `${APPLICATION_PATH}/service`;
 
 /** The kernel's default of 1.28 s would delay every connection. */
 const ADVERTISING_INTERVAL_MS = 100;
+/** Phones cache handles, and BlueZ otherwise assigns new ones at each registration. */
+const SERVICE_HANDLE = 0x0100;
 
 interface AccessOptions {
   /** The object path of the phone's org.bluez.Device1. */
@@ -112,6 +114,7 @@ export async function exportGattApplication(
     properties: {
       UUID: defineConstant('s', SERVICE_UUID),
       Primary: defineConstant('b', true),
+      Handle: defineConstant('q', SERVICE_HANDLE),
     },
   });
   const characteristics = {

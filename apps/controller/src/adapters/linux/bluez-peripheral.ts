@@ -1,5 +1,5 @@
 import { createTimer, SECOND_MS, type Clock } from '@gatepost/protocol';
-import { Variant, type ManagedObjects, type MessageBus } from 'dbus-native';
+import { Variant, type MessageBus } from 'dbus-native';
 import type {
   BluetoothPeripheral,
   GattHandlers,
@@ -16,6 +16,7 @@ import {
   ignoreError,
   type RemoteInterface,
 } from './dbus.ts';
+import { createServiceWatcher } from './service-watcher.ts';
 import { createTaskQueue } from './task-queue.ts';
 
 const BLUEZ = 'org.bluez';
@@ -45,21 +46,34 @@ export function createBluezPeripheral({
   const advertisingManager = getInterface(adapterPath, 'LEAdvertisingManager1');
   /** By device path. BlueZ takes two seconds to complete a disconnection. */
   const connections = new Map<string, 'open' | 'closing'>();
-  const retryTimer = createTimer(
-    clock,
-    () => void enqueueTask(registerObjects)
-  );
+  const retryTimer = createTimer(clock, startRegistration);
+  const bluez = createServiceWatcher({
+    bus,
+    serviceName: BLUEZ,
+    managerPath: '/',
+    handleObjectChange,
+    handleServiceStart: startRegistration,
+    handleServiceStop() {
+      logger.error({}, 'bluetoothd stopped');
+      for (const devicePath of connections.keys()) removeConnection(devicePath);
+      scheduleRegistration();
+    },
+  });
   const enqueueTask = createTaskQueue((error) => {
     logger.error({ cause: String(error) }, 'BlueZ call failed');
     scheduleRegistration();
   });
   let handlers: GattHandlers | null = null;
   let manufacturerData: Uint8Array = new Uint8Array();
-  let bluezObjects: ManagedObjects | null = null;
+  let isAdvertisementRegistered = false;
 
   function getInterface(path: string, name: string): RemoteInterface {
     const address = { destination: BLUEZ, path, interface: `${BLUEZ}.${name}` };
     return getRemoteInterface(bus, address);
+  }
+
+  function startRegistration(): void {
+    void enqueueTask(registerObjects);
   }
 
   function scheduleRegistration(): void {
@@ -76,38 +90,30 @@ export function createBluezPeripheral({
   }
 
   function removeConnection(devicePath: string): void {
-    if (connections.delete(devicePath)) handlers?.handleDisconnect(devicePath);
-  }
-
-  function handleObjectChange(path: string): void {
-    const interfaces = bluezObjects?.get(path);
-    if (path === adapterPath) {
-      if (!interfaces?.[`${BLUEZ}.Adapter1`]?.Powered) scheduleRegistration();
-    } else if (path.startsWith(`${adapterPath}/`)) {
-      if (interfaces?.[`${BLUEZ}.Device1`]?.Connected) addConnection(path);
-      else removeConnection(path);
-    }
-  }
-
-  function stopWatchingBluez(): void {
-    void bluezObjects?.close();
-    bluezObjects = null;
-    for (const devicePath of connections.keys()) removeConnection(devicePath);
-  }
-
-  async function watchBluez(): Promise<void> {
-    bluezObjects = await bus.objects(BLUEZ, '/');
-    for (const eventName of ['added', 'changed', 'removed']) {
-      bluezObjects.on(eventName, handleObjectChange);
-    }
-    bluezObjects.on('stale', () => {
-      stopWatchingBluez();
-      scheduleRegistration();
+    if (!connections.delete(devicePath)) return;
+    handlers?.handleDisconnect(devicePath);
+    // A radio at its connection limit has refused the latest registration.
+    void enqueueTask(async () => {
+      if (bluez.isLoaded() && !isAdvertisementRegistered)
+        await registerObjects();
     });
-    bluezObjects.paths().forEach(handleObjectChange);
+  }
+
+  function handleObjectChange(path: string, changedNames?: string[]): void {
+    if (path.startsWith(`${adapterPath}/`)) {
+      if (bluez.getProperties(path, 'Device1').Connected) addConnection(path);
+      else removeConnection(path);
+    } else if (
+      path === adapterPath &&
+      (changedNames?.includes('Powered') ?? true)
+    ) {
+      if (bluez.getProperties(path, 'Adapter1').Powered) startRegistration();
+      else scheduleRegistration();
+    }
   }
 
   async function unregisterAdvertisement(): Promise<void> {
+    isAdvertisementRegistered = false;
     await ignoreError(
       'org.bluez.Error.DoesNotExist',
       advertisingManager.callMethod(
@@ -127,11 +133,15 @@ export function createBluezPeripheral({
       ADVERTISEMENT_PATH,
       {}
     );
+    isAdvertisementRegistered = true;
   }
 
   async function registerObjects(): Promise<void> {
     if (handlers === null) return;
-    if (bluezObjects === null) await watchBluez();
+    if (!bluez.isLoaded()) {
+      await bluez.loadObjects();
+      for (const path of bluez.listPaths('Device1')) handleObjectChange(path);
+    }
     retryTimer.cancelTimer();
     await adapter.setProperty('Powered', new Variant('b', true));
     await adapter.setProperty('Pairable', new Variant('b', false));
@@ -148,7 +158,8 @@ export function createBluezPeripheral({
   }
 
   async function unregisterObjects(): Promise<void> {
-    stopWatchingBluez();
+    bluez.unloadObjects();
+    connections.clear();
     await unregisterAdvertisement();
     await gattManager.callMethod(
       'UnregisterApplication',

@@ -16,12 +16,14 @@ import { createInputButton } from './input-button.ts';
 import { createLedRelay } from './led-relay.ts';
 import { createLineDisplay } from './line-display.ts';
 import { createNetworkManagerWifi } from './network-manager-wifi.ts';
+import { createReedSwitch } from './reed-switch.ts';
 
 export function createLinuxAdapters(
   configuration: Configuration,
   bus: MessageBus,
   logger: Logger
 ): ControllerAdapters {
+  const { DISPLAY_DIRECTORY, SENSOR_DEVICE } = configuration;
   return {
     controllerId: configuration.CONTROLLER_ID,
     firmware: packageJson.version,
@@ -32,7 +34,12 @@ export function createLinuxAdapters(
     storage: createDiskStorage(configuration.STATE_DIRECTORY),
     openServerSocket: createWebSocketOpener(logger),
     relay: createLedRelay(configuration.RELAY_DIRECTORY, logger),
-    display: createLineDisplay(configuration.DISPLAY_DIRECTORY, logger),
+    display: DISPLAY_DIRECTORY
+      ? createLineDisplay(DISPLAY_DIRECTORY, clock, logger)
+      : null,
+    positionSensor: SENSOR_DEVICE
+      ? createReedSwitch(SENSOR_DEVICE, clock, logger)
+      : null,
     resetButton: createInputButton(configuration.BUTTON_DEVICE, clock, logger),
     rtc: createHardwareClock({
       rtcDirectory: configuration.RTC_DIRECTORY,

@@ -9,6 +9,7 @@ import { createTaskQueue } from './task-queue.ts';
 
 /** Between samples, monotonic time supplies the milliseconds. */
 const SAMPLE_INTERVAL_MS = 10 * 60_000;
+const READ_RETRY_INTERVAL_MS = 1000;
 /** `since_epoch` has a resolution of one second. */
 const READ_TOLERANCE_MS = 2000;
 /** Well above the combined error of two crystal oscillators. */
@@ -33,6 +34,7 @@ export function createHardwareClock({
   clock,
   logger,
 }: HardwareClockOptions): RealTimeClock {
+  let readErrorCode: string | undefined;
   let sampleTimeMs = readDeviceTimeMs();
   let sampledAtMs = clock.getMonotonicMs();
   let checkedAtMs = sampledAtMs;
@@ -44,10 +46,13 @@ export function createHardwareClock({
   function readDeviceTimeMs(): number | null {
     try {
       const text = readFileSync(join(rtcDirectory, 'since_epoch'), 'utf8');
+      readErrorCode = undefined;
       return Number(text) * 1000;
     } catch (error) {
-      // Drivers return EINVAL after the oscillator has stopped.
-      logger.warn({ err: error }, 'RTC read failed');
+      const { code } = error as NodeJS.ErrnoException;
+      if (code !== readErrorCode)
+        logger.warn({ err: error }, 'RTC read failed');
+      readErrorCode = code;
       return null;
     }
   }
@@ -60,6 +65,14 @@ export function createHardwareClock({
   function setSample(timeMs: number): void {
     sampleTimeMs = timeMs;
     sampledAtMs = checkedAtMs = clock.getMonotonicMs();
+  }
+
+  // A driver can load late, and a bus error can pass. EINVAL means that the
+  // oscillator stopped, so a later valid time could come from unauthenticated NTP.
+  function retryFirstSample(): void {
+    checkedAtMs = clock.getMonotonicMs();
+    const deviceMs = readErrorCode === 'EINVAL' ? null : readDeviceTimeMs();
+    if (deviceMs !== null) setSample(deviceMs);
   }
 
   // A difference that drift cannot explain comes from a bus error or another
@@ -96,7 +109,10 @@ export function createHardwareClock({
 
   return {
     readTimeMs() {
-      if (clock.getMonotonicMs() - checkedAtMs >= SAMPLE_INTERVAL_MS) {
+      const elapsedMs = clock.getMonotonicMs() - checkedAtMs;
+      if (sampleTimeMs === null) {
+        if (elapsedMs >= READ_RETRY_INTERVAL_MS) retryFirstSample();
+      } else if (elapsedMs >= SAMPLE_INTERVAL_MS) {
         correctDrift();
       }
       return extrapolateTimeMs();

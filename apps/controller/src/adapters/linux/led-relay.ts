@@ -25,7 +25,7 @@ export function createLedRelay(ledDirectory: string, logger: Logger): Relay {
       logger.info({ requestId, durationMs }, 'relay pulse started');
     },
 
-    isEnergised: () =>
+    isEnergized: () =>
       Number(readFileSync(join(ledDirectory, 'activate'), 'utf8')) === 1,
   };
 }

@@ -1,14 +1,23 @@
 import type { WifiCredentials } from '@gatepost/protocol';
 import { Variant } from 'dbus-native';
 
-/** Identifies the one connection profile that the controller manages. */
-export const PROFILE_UUID = '6f0c7a52-3b1e-4d89-a7c4-91e25d0b8f36';
+// The controller's profiles share a UUID prefix. The remainder is a counter, so
+// that their order is known after a restart.
+export const PROFILE_UUID_PREFIX = '6f0c7a52-3b1e-4d89-a7c4-';
+const FIRST_PROFILE_NUMBER = 0x91e25d0b8f36;
+
+export function createProfileUuid(latestUuid: string | undefined): string {
+  const profileNumber = latestUuid
+    ? parseInt(latestUuid.slice(PROFILE_UUID_PREFIX.length), 16) + 1
+    : FIRST_PROFILE_NUMBER;
+  return PROFILE_UUID_PREFIX + profileNumber.toString(16);
+}
 
 /** Returns the `a{sa{sv}}` settings that nm-settings-dbus(5) describes. */
-export function createProfileSettings({
-  ssid,
-  password,
-}: WifiCredentials): Record<string, Record<string, Variant>> {
+export function createProfileSettings(
+  uuid: string,
+  { ssid, password }: WifiCredentials
+): Record<string, Record<string, Variant>> {
   const security = {
     // Covers WPA2 and WPA3 Personal.
     'key-mgmt': new Variant('s', 'wpa-psk'),
@@ -17,7 +26,7 @@ export function createProfileSettings({
   return {
     connection: {
       id: new Variant('s', 'Gatepost'),
-      uuid: new Variant('s', PROFILE_UUID),
+      uuid: new Variant('s', uuid),
       type: new Variant('s', '802-11-wireless'),
     },
     '802-11-wireless': {

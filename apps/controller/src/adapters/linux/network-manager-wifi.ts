@@ -1,39 +1,36 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
+  DAY_MS,
   MINUTE_MS,
   type Clock,
-  type WifiCredentials,
+  type WifiNetworkStatus,
+  type WifiReport,
   type WifiState,
 } from '@gatepost/protocol';
 import type { MessageBus } from 'dbus-native';
 import type { Logger } from '../../ports/logger.ts';
 import type { WifiInterface } from '../../ports/wifi-interface.ts';
 import {
-  getRemoteInterface,
-  ignoreError,
-  type RemoteInterface,
-} from './dbus.ts';
-import {
-  createProfileSettings,
-  PROFILE_UUID,
-} from './network-manager-profile.ts';
+  createNetworkManagerClient,
+  type Profile,
+} from './network-manager-client.ts';
+import { createProfileUuid } from './network-manager-profile.ts';
 import { createTaskQueue } from './task-queue.ts';
 
-const SERVICE = 'org.freedesktop.NetworkManager';
-const ROOT_PATH = '/org/freedesktop/NetworkManager';
-const NULL_PATH = '/';
+// Values of NMDeviceStateReason.
+const REASON_NO_SECRETS = 7;
+const REASON_SSID_NOT_FOUND = 53;
 
-// Values of NMDeviceState.
-const DEVICE_PREPARE = 40;
-const DEVICE_ACTIVATED = 100;
-const DEVICE_FAILED = 120;
+const CHECK_INTERVAL_MS = MINUTE_MS;
+/** A failed update is discarded after this, if the older network works. */
+const UPDATE_LIFETIME_MS = DAY_MS;
 
-/** By NMDeviceStateReason. */
-const FAILURE_STATES: Partial<Record<number, WifiState>> = {
-  7: 'wrong_password', // NO_SECRETS
-  53: 'network_not_found', // SSID_NOT_FOUND
-};
-
-export const WIFI_CHECK_INTERVAL_MS = MINUTE_MS;
+interface Network extends WifiNetworkStatus {
+  /** Null until NetworkManager has the profile. */
+  uuid: string | null;
+  /** Present until NetworkManager has accepted or refused the profile. */
+  password?: string;
+}
 
 interface NetworkManagerWifiOptions {
   bus: MessageBus;
@@ -50,157 +47,192 @@ export function createNetworkManagerWifi({
   clock,
   logger,
 }: NetworkManagerWifiOptions): WifiInterface {
-  const manager = getInterface(ROOT_PATH, '');
-  const settings = getInterface(`${ROOT_PATH}/Settings`, '.Settings');
+  const client = createNetworkManagerClient({
+    bus,
+    interfaceName,
+    handleStateChange: startReconciliation,
+    handleFailure,
+  });
   const listeners = new Set<(state: WifiState) => void>();
   const enqueueTask = createTaskQueue((error) => {
+    logError(error);
+    for (const network of networks) {
+      if (network.state === 'connecting') network.state = 'failed';
+    }
+    publishReport();
+  });
+  /** The current network, then any update. */
+  let networks: Network[] = [];
+  /** False until `networks` accounts for the profiles of earlier runs. */
+  let isLoaded = false;
+  let updatedAtMs = clock.getMonotonicMs();
+  /** The networks to try next, in order. */
+  let activationQueue: Network[] = [];
+  let isActivationDue = false;
+  let report: WifiReport = { network: null, update: null };
+
+  function logError(error: unknown): void {
     // The message of a marshalling error can quote the password.
     const { name, dbusName = name } = error as Error & { dbusName?: string };
     logger.error({ cause: dbusName }, 'NetworkManager call failed');
-    setState('failed');
-  });
-  let state: WifiState = 'connecting';
-  let devicePath: string | null = null;
-  /** A requested change that has not reached NetworkManager yet. */
-  let pendingChange: { credentials: WifiCredentials | null } | null = null;
-
-  function getInterface(path: string, suffix: string): RemoteInterface {
-    const address = { destination: SERVICE, path, interface: SERVICE + suffix };
-    return getRemoteInterface(bus, address);
   }
 
-  function setState(nextState: WifiState): void {
-    if (nextState === state) return;
-    state = nextState;
-    logger.info({ state }, 'Wi-Fi state changed');
-    for (const listener of listeners) listener(state);
+  function getState(): WifiState {
+    return (report.update ?? report.network)?.state ?? 'unconfigured';
   }
 
-  /** While a change is pending, an observation is about the previous network. */
-  function observeState(observedState: WifiState): void {
-    if (pendingChange === null) setState(observedState);
-  }
-
-  function findProfilePath(): Promise<string | null> {
-    return ignoreError(
-      `${SERVICE}.Settings.InvalidConnection`,
-      settings.callMethod<string>('GetConnectionByUuid', 's', PROFILE_UUID)
+  function publishReport(): void {
+    const [network = null, update = null] = networks.map(({ ssid, state }) => ({
+      ssid,
+      state,
+    }));
+    if (isDeepStrictEqual(report, { network, update })) return;
+    report = { network, update };
+    logger.info(
+      { state: network?.state, updateState: update?.state },
+      'Wi-Fi state changed'
     );
+    for (const listener of listeners) listener(getState());
   }
 
-  async function findDevicePath(): Promise<string> {
-    return (devicePath = await manager.callMethod<string>(
-      'GetDeviceByIpIface',
-      's',
-      interfaceName
-    ));
+  // A wrong WPA3 password, or none for a secured network, also ends in
+  // SSID_NOT_FOUND.
+  function getFailureState({ ssid }: Network, reason: number): WifiState {
+    if (reason === REASON_NO_SECRETS) return 'wrong_password';
+    if (reason !== REASON_SSID_NOT_FOUND) return 'failed';
+    const isVisible = client
+      .listNetworks()
+      .some((network) => network.ssid === ssid);
+    return isVisible ? 'wrong_password' : 'network_not_found';
   }
 
-  /** Another profile, such as an installer's, says nothing about this one. */
-  async function observeActiveProfile(path: string): Promise<void> {
-    const device = getInterface(path, '.Device');
-    const activePath = await device.getProperty<string>('ActiveConnection');
-    if (activePath === NULL_PATH) return;
-    const activeConnection = getInterface(activePath, '.Connection.Active');
-    if ((await activeConnection.getProperty('Uuid')) === PROFILE_UUID) {
-      observeState('connected');
-    }
+  function handleFailure(uuid: string | undefined, reason: number): void {
+    const network = networks.find((candidate) => candidate.uuid === uuid);
+    if (!network) return;
+    // The loss of an established link says nothing about the credentials.
+    network.state =
+      network.state === 'connected'
+        ? 'connecting'
+        : getFailureState(network, reason);
+    isActivationDue = true;
   }
 
-  function handleDeviceState(path: string, body: unknown[]): void {
-    const [deviceState, , reason] = body as [number, number, number];
-    if (deviceState === DEVICE_ACTIVATED) {
-      if (pendingChange === null) {
-        void enqueueTask(() => observeActiveProfile(path));
-      }
-    } else if (deviceState === DEVICE_FAILED && state !== 'unconfigured') {
-      observeState(FAILURE_STATES[reason] ?? 'failed');
-    } else if (state === 'connected') {
-      observeState('connecting');
-    }
-  }
-
-  async function addProfile(credentials: WifiCredentials): Promise<void> {
-    const call = manager.callMethod<string[]>(
-      'AddAndActivateConnection',
-      'a{sa{sv}}oo',
-      createProfileSettings(credentials),
-      await findDevicePath(),
-      NULL_PATH
+  function loadNetworks(profiles: Profile[]): void {
+    const [current, update] = profiles.map(
+      ({ ssid, uuid }, index): Network => ({
+        ssid,
+        uuid,
+        state: index === 0 ? 'connecting' : 'failed',
+      })
     );
-    // NetworkManager refuses a password whose length WPA does not allow.
-    const errorName = `${SERVICE}.Settings.Connection.InvalidProperty`;
-    if (!(await ignoreError(errorName, call))) observeState('wrong_password');
-  }
-
-  async function applyPendingChange(): Promise<void> {
-    const change = pendingChange;
-    if (change === null) return;
-    const profilePath = await findProfilePath();
-    if (profilePath !== null) {
-      const profile = getInterface(profilePath, '.Settings.Connection');
-      await profile.callMethod('Delete');
-    }
-    if (pendingChange !== change) return;
-    // The new profile's signals can arrive together with the reply.
-    pendingChange = null;
-    try {
-      if (change.credentials !== null) await addProfile(change.credentials);
-    } catch (error) {
-      pendingChange ??= change;
-      throw error;
-    }
+    networks = [current, networks[0] ?? update].filter(
+      (network) => network !== undefined
+    );
+    isLoaded = true;
+    queueActivations();
   }
 
   // NetworkManager stops reconnecting after an authentication failure, which a
   // weak signal can also cause.
-  async function activateProfile(): Promise<void> {
-    const profilePath = await findProfilePath();
-    if (profilePath === null) return observeState('unconfigured');
-    const path = await findDevicePath();
-    const device = getInterface(path, '.Device');
-    const deviceState = await device.getProperty<number>('State');
-    if (deviceState === DEVICE_ACTIVATED) return observeActiveProfile(path);
-    if (deviceState >= DEVICE_PREPARE) return;
-    await manager.callMethod(
-      'ActivateConnection',
-      'ooo',
-      profilePath,
-      path,
-      NULL_PATH
-    );
+  function queueActivations(): void {
+    if (!client.isDeviceIdle()) return;
+    if (activationQueue.length === 0) activationQueue = [...networks];
+    isActivationDue = true;
+  }
+
+  /** Another profile, such as an installer's, counts as no connection. */
+  function observeConnection(): void {
+    const connectedUuid = client.getConnectedUuid();
+    for (const network of networks) {
+      if (network.uuid === connectedUuid) network.state = 'connected';
+      else if (network.state === 'connected') network.state = 'connecting';
+    }
+    if (networks[1]?.state === 'connected') networks.shift();
+  }
+
+  async function activateNetwork(
+    network: Network,
+    profiles: Profile[]
+  ): Promise<void> {
+    const profile = profiles.find(({ uuid }) => uuid === network.uuid);
+    if (profile) return client.activateProfile(profile);
+    const { ssid, password } = network;
+    if (password === undefined) return;
+    // The profile's signals can precede the reply.
+    network.uuid = createProfileUuid(profiles.at(-1)?.uuid);
+    const isAccepted = await client.addProfile(network.uuid, {
+      ssid,
+      password,
+    });
+    delete network.password;
+    if (isAccepted) return;
+    network.uuid = null;
+    network.state = 'wrong_password';
+  }
+
+  async function reconcileProfiles(): Promise<void> {
+    const profiles = await client.listProfiles();
+    if (!isLoaded) loadNetworks(profiles);
+    observeConnection();
+    for (const profile of profiles) {
+      if (networks.some(({ uuid }) => uuid === profile.uuid)) continue;
+      await client.deleteProfile(profile);
+    }
+    const network = isActivationDue ? activationQueue.shift() : undefined;
+    isActivationDue = false;
+    if (network && networks.includes(network)) {
+      await activateNetwork(network, profiles);
+    }
+    publishReport();
+  }
+
+  function startReconciliation(): void {
+    void enqueueTask(reconcileProfiles);
   }
 
   function checkConnection(): void {
-    void enqueueTask(() =>
-      pendingChange ? applyPendingChange() : activateProfile()
-    );
-    clock.setTimer(checkConnection, WIFI_CHECK_INTERVAL_MS);
+    const isUpdateExpired =
+      clock.getMonotonicMs() - updatedAtMs >= UPDATE_LIFETIME_MS;
+    if (isUpdateExpired && networks[0]?.state === 'connected')
+      networks.splice(1);
+    queueActivations();
+    startReconciliation();
+    clock.setTimer(checkConnection, CHECK_INTERVAL_MS);
   }
 
-  function requestChange(credentials: WifiCredentials | null): void {
-    pendingChange = { credentials };
-    setState(credentials ? 'connecting' : 'unconfigured');
-    void enqueueTask(applyPendingChange);
-  }
-
-  bus.connection.on('message', ({ path, member, body = [], ...message }) => {
-    const isDeviceSignal = message.interface === `${SERVICE}.Device`;
-    if (isDeviceSignal && member === 'StateChanged' && path === devicePath) {
-      handleDeviceState(path, body);
-    }
-  });
-  void enqueueTask(async () =>
-    bus.addMatch(
-      `type='signal',sender='${SERVICE}',interface='${SERVICE}.Device',member='StateChanged'`
-    )
-  );
   checkConnection();
 
   return {
-    getState: () => state,
-    joinNetwork: requestChange,
-    forgetNetwork: () => requestChange(null),
+    getState,
+    getReport: () => report,
+
+    scanNetworks() {
+      client.requestScan().catch(logError);
+      return client.listNetworks();
+    },
+
+    joinNetwork(credentials) {
+      const update: Network = {
+        ...credentials,
+        uuid: null,
+        state: 'connecting',
+      };
+      const current = networks.filter(({ uuid }) => uuid !== null).slice(0, 1);
+      networks = [...current, update];
+      activationQueue = [update, ...current];
+      isActivationDue = true;
+      updatedAtMs = clock.getMonotonicMs();
+      publishReport();
+      startReconciliation();
+    },
+
+    forgetNetwork() {
+      networks = [];
+      isLoaded = true;
+      publishReport();
+      startReconciliation();
+    },
+
     subscribeToState(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 /** Resolves when the task has finished. It never rejects. */
 export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
 
@@ -5,6 +7,6 @@ export type EnqueueTask = (task: () => Promise<void>) => Promise<void>;
 export function createTaskQueue(
   handleError: (error: unknown) => void
 ): EnqueueTask {
-  let lastTask = Promise.resolve();
-  return (task) => (lastTask = lastTask.then(task).catch(handleError));
+  const runSerially = pLimit(1);
+  return (task) => runSerially(() => task().catch(handleError));
 }

@@ -4,6 +4,12 @@ import type { FileStorage } from '@gatepost/controller/ports/file-storage';
 export function createMemoryStorage(): FileStorage {
   const chunksByFileName = new Map<string, Uint8Array[]>();
 
+  function getChunks(fileName: string): Uint8Array[] {
+    const chunks = chunksByFileName.get(fileName);
+    if (!chunks) throw new Error(`file "${fileName}" does not exist`);
+    return chunks;
+  }
+
   return {
     readFile(fileName) {
       const chunks = chunksByFileName.get(fileName);
@@ -12,10 +18,12 @@ export function createMemoryStorage(): FileStorage {
     replaceFile(fileName, content) {
       chunksByFileName.set(fileName, [content]);
     },
+    renameFile(fileName, newFileName) {
+      chunksByFileName.set(newFileName, getChunks(fileName));
+      chunksByFileName.delete(fileName);
+    },
     appendToFile(fileName, content) {
-      const chunks = chunksByFileName.get(fileName);
-      if (!chunks) throw new Error(`file "${fileName}" does not exist`);
-      chunks.push(content);
+      getChunks(fileName).push(content);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FileStorage } from '@gatepost/controller/ports/file-storage';
 import type {
   OpenServerSocket,
@@ -9,16 +10,21 @@ import {
   createTimer,
   type Clock,
   type WifiCredentials,
+  type WifiReport,
   type WifiState,
 } from '@gatepost/protocol';
 
 export const WIFI_JOIN_DURATION_MS = 200;
+const STRONGEST_SIGNAL_PERCENT = 90;
 
 export interface NetworkControls {
   /** False takes the site's network down: every access point, and Ethernet. */
   setAvailable(isAvailable: boolean): void;
   isAvailable(): boolean;
   setVisibleNetworks(networks: WifiCredentials[]): void;
+  /** Applies to later joins. The default is `WIFI_JOIN_DURATION_MS`. */
+  setJoinDuration(durationMs: number): void;
+  /** The current network's, not those of an update that has not connected. */
   getStoredCredentials(): WifiCredentials | null;
   /** Cuts the server socket. The controller reconnects with its own backoff. */
   dropServerSocket(): void;
@@ -48,38 +54,61 @@ export function createSimulatedNetwork(options: {
   const listeners = new Set<(state: WifiState) => void>();
   const joinTimer = createTimer(clock, updateState);
   let { visibleNetworks } = options;
-  let credentials = file.readRecords()?.[0] ?? null;
+  let [credentials = null, update = null] = file.readContent().records;
+  let joinDurationMs = WIFI_JOIN_DURATION_MS;
   let isAvailable = true;
-  let state = computeState();
+  let report = computeReport();
   let socket: ServerSocket | null = null;
 
-  function computeState(): WifiState {
-    if (credentials === null) return 'unconfigured';
+  function computeState({ ssid, password }: WifiCredentials): WifiState {
+    // The one radio leaves the current network while it tries an update.
     if (joinTimer.isPending()) return 'connecting';
-    const { ssid, password } = credentials;
     const network = visibleNetworks.find((visible) => visible.ssid === ssid);
     if (!isAvailable || !network) return 'network_not_found';
     return network.password === password ? 'connected' : 'wrong_password';
   }
 
+  function computeReport(): WifiReport {
+    return {
+      network: credentials && {
+        ssid: credentials.ssid,
+        state: computeState(credentials),
+      },
+      update: update && { ssid: update.ssid, state: computeState(update) },
+    };
+  }
+
+  function getState(): WifiState {
+    return (report.update ?? report.network)?.state ?? 'unconfigured';
+  }
+
   function isOnline(): boolean {
-    return isAvailable && (hasEthernet || state === 'connected');
+    return (
+      isAvailable && (hasEthernet || report.network?.state === 'connected')
+    );
   }
 
   function updateState(): void {
-    const previousState = state;
-    state = computeState();
+    if (update && computeState(update) === 'connected') {
+      return storeCredentials(update, null);
+    }
+    const previousReport = report;
+    report = computeReport();
     if (!isOnline()) socket?.closeSocket();
-    if (state !== previousState) {
-      for (const listener of listeners) listener(state);
+    if (!isDeepStrictEqual(report, previousReport)) {
+      for (const listener of listeners) listener(getState());
     }
     handleChange();
   }
 
-  function storeCredentials(nextCredentials: WifiCredentials | null): void {
-    if (nextCredentials === credentials) return;
+  function storeCredentials(
+    nextCredentials: WifiCredentials | null,
+    nextUpdate: WifiCredentials | null
+  ): void {
+    if (nextCredentials === credentials && nextUpdate === update) return;
     credentials = nextCredentials;
-    file.replaceRecords([credentials]);
+    update = nextUpdate;
+    file.replaceRecords([credentials, update]);
     updateState();
   }
 
@@ -90,6 +119,9 @@ export function createSimulatedNetwork(options: {
     setAvailable(isNowAvailable) {
       isAvailable = isNowAvailable;
       updateState();
+    },
+    setJoinDuration(durationMs) {
+      joinDurationMs = durationMs;
     },
     setVisibleNetworks(networks) {
       visibleNetworks = networks;
@@ -103,18 +135,30 @@ export function createSimulatedNetwork(options: {
     },
 
     wifi: {
-      getState: () => state,
+      getState,
+      getReport: () => report,
+      scanNetworks: () =>
+        (isAvailable ? visibleNetworks : []).map(
+          ({ ssid, password }, index) => ({
+            ssid,
+            signalPercent: Math.round(
+              STRONGEST_SIGNAL_PERCENT / (1 + index / 2)
+            ),
+            isSecured: password !== '',
+          })
+        ),
       subscribeToState(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);
       },
       joinNetwork(nextCredentials) {
-        joinTimer.restartTimer(WIFI_JOIN_DURATION_MS);
-        storeCredentials({ ...nextCredentials });
+        joinTimer.restartTimer(joinDurationMs);
+        if (credentials) storeCredentials(credentials, { ...nextCredentials });
+        else storeCredentials({ ...nextCredentials }, null);
       },
       forgetNetwork() {
         joinTimer.cancelTimer();
-        storeCredentials(null);
+        storeCredentials(null, null);
       },
     },
   };

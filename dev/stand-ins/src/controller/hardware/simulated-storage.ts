@@ -13,7 +13,7 @@ export const POWER_CUT_OUTCOMES = [
 export type PowerCutOutcome = (typeof POWER_CUT_OUTCOMES)[number];
 
 export interface StorageWrite {
-  operation: 'replace' | 'append';
+  operation: 'replace' | 'rename' | 'append';
   fileName: string;
   byteCount: number;
   isDurable: boolean;
@@ -101,6 +101,18 @@ export function mountStorage(
         cachedAppends.delete(fileName);
         medium.replaceFile(fileName, content);
       }
+      if (fault !== null) failWrite(fault);
+    },
+
+    renameFile(fileName, newFileName) {
+      const fault = selectFault({
+        operation: 'rename',
+        fileName,
+        byteCount: 0,
+        isDurable: false,
+      });
+      if (fault === null || fault === 'complete')
+        medium.renameFile(fileName, newFileName);
       if (fault !== null) failWrite(fault);
     },
 
