@@ -35,6 +35,7 @@ export const API_ERRORS = {
     status: 401,
     message: "You've been signed out. Sign in again.",
   },
+  account_deleted: { status: 401, message: 'This account was deleted.' },
   forbidden: { status: 403, message: "You don't have access to this." },
   not_found: { status: 404, message: 'This no longer exists.' },
   controller_unregistered: {
@@ -64,6 +65,11 @@ export const API_ERRORS = {
   link_not_replaceable: {
     status: 409,
     message: 'This share was accepted or has ended. Create a new share.',
+  },
+  share_not_editable: {
+    status: 409,
+    message:
+      'This share was revoked, or ended more than 7 days ago. Create a new share.',
   },
   limit_reached: { status: 409, message: "You've reached the limit." },
   link_invalid: { status: 410, message: 'This link is no longer valid' },

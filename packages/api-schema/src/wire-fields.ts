@@ -58,3 +58,23 @@ export const signedDocumentSchema = createBase64UrlSchema()
 
 export const idParamsSchema = z.object({ id: uuidSchema });
 export const controllerParamsSchema = z.object({ id: controllerIdSchema });
+
+/**
+ * A list in a response. It omits each item that has an unknown enum value, so
+ * that an installed app can read the other items from a newer server.
+ */
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item
+): z.ZodType<z.output<Item>[]> {
+  const isSupported = (item: unknown): boolean =>
+    !itemSchema
+      .safeParse(item, { reportInput: true })
+      .error?.issues.every(
+        ({ code, input }) =>
+          code === 'invalid_value' && typeof input === 'string'
+      );
+  return z.preprocess(
+    (items) => (Array.isArray(items) ? items.filter(isSupported) : items),
+    z.array(itemSchema)
+  );
+}

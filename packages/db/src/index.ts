@@ -9,4 +9,3 @@ export * from './schema/mail.ts';
 export * from './schema/policies.ts';
 export * from './schema/restore-marker.ts';
 export * from './schema/shares.ts';
-export * from './select-as-json.ts';

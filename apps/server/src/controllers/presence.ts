@@ -21,6 +21,8 @@ import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import type { ControllerConnection } from './controller-connection.ts';
 import { sanitizeFirmware } from './controller-documents.ts';
 
+type PresenceDependencies = Pick<ServerContext, 'clock' | 'database'>;
+
 type PresenceUpdate = {
   id: string;
   online: boolean;
@@ -29,7 +31,7 @@ type PresenceUpdate = {
 };
 
 async function publishPresence(
-  context: ServerContext,
+  context: PresenceDependencies,
   transaction: Transaction,
   changes: { id: string; online: boolean }[]
 ): Promise<void> {
@@ -56,7 +58,7 @@ async function publishPresence(
 }
 
 async function updateControllers(
-  context: ServerContext,
+  context: PresenceDependencies,
   transaction: Transaction,
   instanceId: string,
   connections: ControllerConnection[]
@@ -65,8 +67,10 @@ async function updateControllers(
     id: connection.controllerId,
     seq: connection.connectionSeq,
     is_open: isSocketOpen(connection.socket),
+    claim_epoch: connection.acknowledgement.claimEpoch,
     firmware: sanitizeFirmware(connection.acknowledgement.firmware),
   }));
+  const now = getCurrentDate(context);
   const controllerIds = reports.map(({ id }) => id);
   // The subquery on server_instances writes no owner while this instance counts
   // as dead, since nothing would clear it if the instance then died.
@@ -74,7 +78,8 @@ async function updateControllers(
     with report as (
       select distinct on (id) *
       from json_to_recordset(${JSON.stringify(reports)})
-        as (id text, seq bigint, is_open boolean, firmware text)
+        as (id text, seq bigint, is_open boolean, claim_epoch bigint,
+          firmware text)
       order by id, seq desc, is_open desc
     ), previous as (
       select id, instance_id from controllers
@@ -86,7 +91,10 @@ async function updateControllers(
         (select id from server_instances where id = ${instanceId}) end,
       connection_seq = report.seq,
       firmware = report.firmware,
-      last_seen_at = ${getCurrentDate(context)}
+      connected_claim_epoch = report.claim_epoch,
+      status_reported_at = ${now},
+      last_seen_at = ${now},
+      disconnected_at = case when report.is_open then disconnected_at else ${now} end
     from report join previous using (id)
     where controllers.id = report.id and controllers.connection_seq <= report.seq
     returning controllers.id, controllers.online,
@@ -101,7 +109,7 @@ async function updateControllers(
  * the ids of the controllers that it updated.
  */
 export function storePresence(
-  context: ServerContext,
+  context: PresenceDependencies,
   instanceId: string,
   connections: ControllerConnection[]
 ): Promise<Set<string>> {
@@ -141,7 +149,7 @@ export function storePresence(
 
 /** Deletes the instances that match `condition`; their controllers go offline. */
 export function removeInstances(
-  context: ServerContext,
+  context: PresenceDependencies,
   condition: SQL
 ): Promise<void> {
   return context.database.transaction(async (transaction) => {
@@ -160,9 +168,10 @@ export function removeInstances(
       )
       .orderBy(controllers.id)
       .for('no key update');
+    const now = getCurrentDate(context);
     const changes = await transaction
       .update(controllers)
-      .set({ instanceId: null, lastSeenAt: getCurrentDate(context) })
+      .set({ instanceId: null, lastSeenAt: now, disconnectedAt: now })
       .where(inArray(controllers.id, orphanedControllerIds))
       .returning({ id: controllers.id, online: controllers.online });
     await publishPresence(context, transaction, changes);

@@ -11,7 +11,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { runAccountTransaction } from '../core/sessions.ts';
 import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
 import { findGatePolicies } from '../policies/gate-policies.ts';
-import { createApiError } from '../core/errors.ts';
+import { requireOwnership } from '../access/gate-access.ts';
+import { issueAccess } from '../grants/issue-access.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
@@ -55,23 +56,22 @@ export async function retireGates(
 }
 
 export function removeGate(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database' | 'signer'>,
   { session, params }: HandlerRequest<'removeGate'>
 ): HandlerResult<'removeGate'> {
-  const isOwnedGate = and(
-    eq(gates.id, params.id),
-    eq(gates.ownerId, session.userId)
-  );
+  const gateIds = [params.id];
   return runAccountTransaction(context, session, async (transaction) => {
     // A gate that is already removed passes, so a repeated request succeeds.
-    if ((await transaction.$count(gates, isOwnedGate)) === 0) {
-      throw createApiError('forbidden');
-    }
-    await lockControllers(transaction, [params.id]);
+    await requireOwnership(transaction, session.userId, gateIds);
+    await lockControllers(transaction, gateIds);
     const now = getCurrentDate(context);
-    const retiredIds = await retireGates(transaction, [params.id], now);
+    const retiredIds = await retireGates(transaction, gateIds, now);
     await issuePolicies(context, transaction, retiredIds);
-    const policies = await findGatePolicies(transaction, isOwnedGate);
-    return { removedGate: getOnlyRow(policies) };
+    return {
+      removedGate: getOnlyRow(
+        await findGatePolicies(transaction, eq(gates.id, params.id))
+      ),
+      access: await issueAccess(context, transaction, session, gateIds),
+    };
   });
 }

@@ -1,4 +1,10 @@
-import { gates, shares, type GateRow, type Transaction } from '@gatepost/db';
+import {
+  gates,
+  pendingClaims,
+  shares,
+  type GateRow,
+  type Transaction,
+} from '@gatepost/db';
 import { and, eq } from 'drizzle-orm';
 import { runAccountTransaction } from '../core/sessions.ts';
 import { issuePolicies } from '../policies/issue-policies.ts';
@@ -8,12 +14,28 @@ import { publishPushMessages } from '../push/publish-push-message.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { isShareActiveAt } from '../share-state/share-status.ts';
 import { lockOwnedGate } from '../access/gate-access.ts';
-import { getGateResponse } from '../access/list-gates.ts';
+import { issueGateResponse } from '../grants/issue-access.ts';
 import { checkTimeZone } from './time-zone.ts';
 
+const OPEN_SETTINGS = [
+  'type',
+  'relayMs',
+  'motorInput',
+  'travelTimeMs',
+  'guestBiometric',
+] as const;
 // `timeZone` is not in the policy, but a higher seq makes phones replace the
-// grants that carry the old zone's offsets.
-const SIGNED_SETTINGS = ['relayMs', 'guestBiometric', 'timeZone'] as const;
+// grants that contain the old zone's offsets.
+const SIGNED_SETTINGS = [...OPEN_SETTINGS, 'timeZone'] as const;
+const CLAIM_SETTINGS = [
+  'name',
+  'placeId',
+  'type',
+  'timeZone',
+  'relayMs',
+  'motorInput',
+  'travelTimeMs',
+] as const;
 
 /** Tells the owner's and the members' phones to fetch their gates again. */
 export async function publishGateChange(
@@ -36,7 +58,7 @@ export async function publishGateChange(
 }
 
 export function updateGate(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database' | 'signer'>,
   { session, params, body }: HandlerRequest<'updateGate'>
 ): HandlerResult<'updateGate'> {
   const { userId } = session;
@@ -45,23 +67,34 @@ export function updateGate(
     if (body.timeZone) checkTimeZone(body.timeZone);
     if (body.placeId) await getOwnedPlace(transaction, userId, body.placeId);
 
-    const now = getCurrentDate(context);
     const isThisGate = eq(gates.id, gate.id);
     const hasChanged = (key: keyof typeof body): boolean =>
       body[key] !== undefined && body[key] !== gate[key];
     if (Object.keys(body).length > 0) {
       await transaction.update(gates).set(body).where(isThisGate);
-      await publishGateChange(transaction, gate, now);
+      await publishGateChange(transaction, gate, getCurrentDate(context));
+    }
+    if (CLAIM_SETTINGS.some((key) => key in body)) {
+      // The receipt of an interrupted claim must not overwrite these settings.
+      await transaction
+        .delete(pendingClaims)
+        .where(eq(pendingClaims.gateId, gate.id));
     }
     if (SIGNED_SETTINGS.some(hasChanged)) {
       const seqByGateId = await issuePolicies(context, transaction, [gate.id]);
-      if (hasChanged('guestBiometric')) {
-        await transaction
-          .update(gates)
-          .set({ guestBiometricSeq: seqByGateId.get(gate.id) })
-          .where(isThisGate);
-      }
+      const seq = seqByGateId.get(gate.id);
+      await transaction
+        .update(gates)
+        .set({
+          openSettingsSeq: OPEN_SETTINGS.some(hasChanged)
+            ? seq
+            : gate.openSettingsSeq,
+          guestBiometricSeq: hasChanged('guestBiometric')
+            ? seq
+            : gate.guestBiometricSeq,
+        })
+        .where(isThisGate);
     }
-    return getGateResponse(transaction, userId, gate.id, now);
+    return issueGateResponse(context, transaction, session, gate.id);
   });
 }

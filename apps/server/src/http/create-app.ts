@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import {
   MAX_BODY_BYTES,
   ROUTE_NAMES,
@@ -34,6 +36,10 @@ export function createApp({
     inflate: false,
     strict: false,
   });
+  const parseForm = express.urlencoded({
+    limit: MAX_BODY_BYTES,
+    inflate: false,
+  });
   app.use(helmet(), ...middleware);
 
   for (const name of ROUTE_NAMES) {
@@ -42,11 +48,18 @@ export function createApp({
       response.setHeader('Cache-Control', 'no-store');
       const body = await dispatchRequest(name, request);
       response.status(route.status);
-      if (route.response === undefined) response.end();
-      else if (route.contentType) response.type(route.contentType).send(body);
+      if (route.contentType) response.type(route.contentType);
+      if (body instanceof Readable) {
+        // A failure destroys the response, so the client sees it as incomplete.
+        await pipeline(body, response).catch((err: unknown) => {
+          logger.warn({ err }, 'response stream ended early');
+        });
+      } else if (route.response === undefined) response.end();
+      else if (route.contentType) response.send(body);
       else response.json(body);
     };
-    app[route.method](route.path, route.body ? [parseJson] : [], handleRequest);
+    const parseBody = route.bodyType === 'form' ? parseForm : parseJson;
+    app[route.method](route.path, route.body ? [parseBody] : [], handleRequest);
   }
 
   app.use(() => {

@@ -1,25 +1,19 @@
 import { ROUTES, type RouteName } from '@gatepost/api-schema';
 import type { Request } from 'express';
-import { authenticateSession, readBearerToken } from '../core/sessions.ts';
-import { hashToken } from '../core/tokens.ts';
+import { readBearerToken, requireSession } from '../core/sessions.ts';
 import type { ServerContext } from '../core/server-context.ts';
-import { createApiError } from '../core/errors.ts';
 import { parseRequest } from './parse-request.ts';
 import type { RouteHandlers } from './route-handler.ts';
 
 async function identifyCaller(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database' | 'getClientAddress'>,
   name: RouteName,
   request: Request
 ): Promise<object> {
   if (ROUTES[name].auth === 'none') {
     return { clientAddress: context.getClientAddress(request) };
   }
-  const token = readBearerToken(request);
-  if (name === 'openGate') return { sessionTokenHash: hashToken(token) };
-  const session = await authenticateSession(context, token);
-  if (session === null) throw createApiError('session_ended');
-  return { session };
+  return { session: await requireSession(context, readBearerToken(request)) };
 }
 
 /** Authenticates and validates each request, then calls its handler. */

@@ -1,12 +1,20 @@
 import {
   errorResponseSchema,
+  IDEMPOTENCY_KEY_HEADER,
+  idempotencyKeySchema,
   ROUTE_NAMES,
   ROUTES,
   type RouteDefinition,
 } from '@gatepost/api-schema';
 import { z } from 'zod';
 
-const API_VERSION = '1.0.0';
+const API_VERSION = '1.1.0';
+
+const mutationHeadersSchema = z.object({
+  [IDEMPOTENCY_KEY_HEADER]: idempotencyKeySchema
+    .optional()
+    .describe('Repeat it with a request whose response was lost.'),
+});
 
 function convertSchema(
   schema: z.ZodType,
@@ -25,7 +33,7 @@ function describeContent(
 }
 
 function describeParameters(
-  location: 'path' | 'query',
+  location: 'path' | 'query' | 'header',
   objectSchema: z.ZodObject | undefined
 ): object[] {
   if (objectSchema === undefined) return [];
@@ -53,6 +61,9 @@ function describeOperation(
     parameters: [
       ...describeParameters('path', route.params),
       ...describeParameters('query', route.query),
+      ...(route.method === 'get'
+        ? []
+        : describeParameters('header', mutationHeadersSchema)),
     ],
     requestBody: body && {
       required: true,

@@ -1,4 +1,8 @@
-import type { RouteDefinition } from '@gatepost/api-schema';
+import {
+  IDEMPOTENCY_KEY_HEADER,
+  idempotencyKeySchema,
+  type RouteDefinition,
+} from '@gatepost/api-schema';
 import type { Request } from 'express';
 import type { z } from 'zod';
 import { createApiError } from '../core/errors.ts';
@@ -11,24 +15,34 @@ export function describeIssue(error: z.ZodError, rootName: string): string {
   return `${field}: ${issue?.message.slice(0, 200)}`;
 }
 
-/** Returns the validated `params`, `query` and `body` that `route` declares. */
+function parsePart(name: string, schema: z.ZodType, value: unknown): unknown {
+  const { data, error } = schema.safeParse(value);
+  if (error === undefined) return data;
+  throw createApiError('invalid_request', {
+    message: describeIssue(error, name),
+  });
+}
+
+/** Returns `idempotencyKey`, and the validated parts that `route` declares. */
 export function parseRequest(route: RouteDefinition, request: Request): object {
+  const mediaType = route.bodyType === 'form' ? 'urlencoded' : 'json';
   const isBodyUnparsed =
     route.body &&
     request.body === undefined &&
-    request.is('json') === false &&
+    request.is(mediaType) === false &&
     request.get('Content-Length') !== '0';
   if (isBodyUnparsed) throw createApiError('unsupported_media_type');
 
-  const parts: Record<string, unknown> = {};
+  const parts: Record<string, unknown> = {
+    idempotencyKey: parsePart(
+      IDEMPOTENCY_KEY_HEADER,
+      idempotencyKeySchema,
+      request.get(IDEMPOTENCY_KEY_HEADER) ?? crypto.randomUUID()
+    ),
+  };
   for (const part of ['params', 'query', 'body'] as const) {
-    const result = route[part]?.safeParse(request[part] ?? {});
-    if (result?.error) {
-      throw createApiError('invalid_request', {
-        message: describeIssue(result.error, part),
-      });
-    }
-    parts[part] = result?.data;
+    const schema = route[part];
+    if (schema) parts[part] = parsePart(part, schema, request[part] ?? {});
   }
   return parts;
 }

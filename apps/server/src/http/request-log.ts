@@ -5,7 +5,7 @@ import type { ServerContext } from '../core/server-context.ts';
 export function createRequestLog({
   clock,
   logger,
-}: ServerContext): RequestHandler {
+}: Pick<ServerContext, 'clock' | 'logger'>): RequestHandler {
   return (request, response, next) => {
     const startMs = clock.getMonotonicMs();
     response.on('close', () => {

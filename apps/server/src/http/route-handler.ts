@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type {
   RouteName,
   RouteOutput,
@@ -7,24 +8,29 @@ import type {
 import type { Session } from '../core/sessions.ts';
 import type { ServerContext } from '../core/server-context.ts';
 
-/**
- * `openGate` authenticates within its own query, which saves a database round
- * trip between the tap and the relay.
- */
-type Caller<Name extends RouteName> = Name extends 'openGate'
-  ? { sessionTokenHash: Uint8Array }
-  : (typeof ROUTES)[Name]['auth'] extends 'session'
-    ? { session: Session }
-    : { clientAddress: string };
+type Route<Name extends RouteName> = (typeof ROUTES)[Name];
+
+type Caller<Name extends RouteName> = Route<Name>['auth'] extends 'session'
+  ? { session: Session }
+  : { clientAddress: string };
+
+type ResponseBody<Name extends RouteName> =
+  Route<Name> extends { contentType: 'text/csv' }
+    ? Readable
+    : RouteOutput<Name>;
 
 export type HandlerRequest<Name extends RouteName> = RouteRequest<Name> &
-  Caller<Name>;
+  Caller<Name> & {
+    /** The same for each repeat of one user action. Random without the header. */
+    idempotencyKey: string;
+  };
 
-export type HandlerResult<Name extends RouteName> = Promise<RouteOutput<Name>>;
+export type HandlerResult<Name extends RouteName> = Promise<ResponseBody<Name>>;
 
+/** A handler declares the subset of `ServerContext` that it uses. */
 export type RouteHandler<Name extends RouteName> = (
   context: ServerContext,
   request: HandlerRequest<Name>
-) => HandlerResult<Name> | RouteOutput<Name>;
+) => HandlerResult<Name> | ResponseBody<Name>;
 
 export type RouteHandlers = { [Name in RouteName]: RouteHandler<Name> };

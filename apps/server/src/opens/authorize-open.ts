@@ -1,92 +1,86 @@
+import type { GateRow, ShareRow } from '@gatepost/db';
 import {
-  ACCESS_DENIAL_REASONS,
   evaluateAccess,
   type AccessDenialReason,
   type InternetRequest,
-  type WeeklySchedule,
 } from '@gatepost/protocol';
+import {
+  createCredentials,
+  type Credential,
+  type CredentialShare,
+  type CredentialSource,
+} from '../access/create-credential.ts';
 import type { UnboundCommand } from '../cluster/open-commands.ts';
-import { createCredential } from '../grants/create-credential.ts';
-import type { OpenState } from './open-state.ts';
 
-/** The state of a gate that the user owns, or holds or held a share of. */
-type KnownGateState = OpenState & { gate: object; controller: object };
+type HeldShare = CredentialShare & Pick<ShareRow, 'status' | 'isBluetoothOnly'>;
 
-interface AccessState extends Pick<
-  KnownGateState,
-  'device' | 'gate' | 'shares'
-> {
-  controller: { id: string; revocationSeq: number };
-}
+/** `shares` includes revoked and expired ones, oldest first. */
+export type AccessState = CredentialSource<HeldShare> & {
+  gate: Pick<GateRow, 'removedAt'>;
+};
 
-interface Authorization {
+export type InternetDenialReason = AccessDenialReason | 'bluetooth_only';
+
+export interface Authorization {
   command: UnboundCommand;
   /** Null if `command` may be sent. */
-  denialReason: AccessDenialReason | null;
+  denialReason: InternetDenialReason | null;
 }
 
-export function isGateKnownToUser(state: OpenState): state is KnownGateState {
-  const { gate, controller, device, shares } = state;
-  return (
-    gate !== null &&
-    controller !== null &&
-    (gate.ownerId === device.userId || shares.length > 0)
-  );
-}
+/** The outcomes of a share that has not ended, from least to most permissive. */
+const OUTCOME_RANKING: (InternetDenialReason | null)[] = [
+  'not_started',
+  'outside_window',
+  'bluetooth_only',
+  'biometric_required',
+  null,
+];
 
-function hasWeeklySchedule(share: WeeklySchedule | null): boolean {
-  return (
-    share !== null &&
-    (share.weekdays ?? share.dayStart ?? share.dayEnd) !== null
-  );
-}
-
-/** `evaluateAccess` checks in this order, so a later reason is closer to access. */
 function rankAuthorization({ denialReason }: Authorization): number {
-  return denialReason ? ACCESS_DENIAL_REASONS.indexOf(denialReason) : Infinity;
+  return OUTCOME_RANKING.indexOf(denialReason);
 }
 
-/** Evaluates each of the user's shares, and returns the most permissive result. */
-export function authorizeOpen(
-  { device, gate, controller, shares }: AccessState,
-  request: InternetRequest,
+function findDenialReason(
+  { gate, shares, seq }: AccessState,
+  credential: Credential,
+  { userVerified }: InternetRequest,
   timeMs: number
-): Authorization {
-  const { id: controllerId, revocationSeq: seq } = controller;
-  const { id: deviceId, userId } = device;
+): InternetDenialReason | null {
   const policy = {
     seq,
     guestBiometric: gate.guestBiometric,
     isRemoved: gate.removedAt !== null,
     revocations: shares.filter(({ status }) => status === 'revoked'),
   };
+  const decision = evaluateAccess({
+    credential,
+    policy,
+    timeMs,
+    isClockSet: true,
+    userVerified,
+  });
+  const reason = decision.isAllowed ? null : decision.reason;
+  if (reason !== null && reason !== 'biometric_required') return reason;
+  const share = shares.find(({ id }) => id === credential.shareId);
+  return share?.isBluetoothOnly ? 'bluetooth_only' : reason;
+}
 
-  return (gate.ownerId === userId ? [null] : shares)
-    .map((share): Authorization => {
-      const credential = createCredential({
-        // A time zone lookup is slow, and only a weekly schedule depends on it.
-        gate: hasWeeklySchedule(share) ? gate : { ...gate, timeZone: 'UTC' },
-        share,
-        deviceId,
-        seq,
-        timeMs,
-        // Only this instant is evaluated.
-        maxLifetimeMs: 1,
-      });
-      const decision = evaluateAccess({
-        credential,
-        policy,
-        timeMs,
-        isClockSet: true,
-        userVerified: request.userVerified,
-      });
-      const { accessWindow, ...identity } = credential;
-      return {
-        command: { ...request, ...identity, controllerId, userId },
-        denialReason: decision.isAllowed ? null : decision.reason,
-      };
-    })
-    .reduce((best, candidate) =>
-      rankAuthorization(candidate) > rankAuthorization(best) ? candidate : best
-    );
+/**
+ * Evaluates each of the user's shares, and returns the most permissive result;
+ * among equal ones, the newest share's. Returns null for a user with no role.
+ */
+export function authorizeOpen(
+  state: AccessState,
+  request: InternetRequest,
+  timeMs: number
+): Authorization | null {
+  const authorizations = createCredentials(state, timeMs).map((credential) => {
+    const { accessWindow, ...identity } = credential;
+    return {
+      command: { ...request, ...identity },
+      denialReason: findDenialReason(state, credential, request, timeMs),
+    };
+  });
+  authorizations.sort((a, b) => rankAuthorization(a) - rankAuthorization(b));
+  return authorizations.at(-1) ?? null;
 }

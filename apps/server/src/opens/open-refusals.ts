@@ -9,18 +9,30 @@ import type { UnboundCommand } from '../cluster/open-commands.ts';
 import { storePhoneReports } from '../events/store-phone-reports.ts';
 import { createApiError, HttpError } from '../core/errors.ts';
 import type { ServerContext } from '../core/server-context.ts';
+import type { InternetDenialReason } from './authorize-open.ts';
+
+type FailureDependencies = Pick<ServerContext, 'clock' | 'database' | 'logger'>;
+type FailureReason = RefusalReason | InternetDenialReason;
+
+/** A toggle motor's state made a pulse unnecessary or unsafe. Nothing failed. */
+const MOTOR_STATE_REASONS: readonly FailureReason[] = [
+  'already_open',
+  'already_moving',
+  'confirmation_required',
+];
 
 /** Users see these. Any other refusal is a fault, not a denial of access. */
-export const DENIAL_MESSAGES: Partial<Record<RefusalReason, string>> = {
+export const DENIAL_MESSAGES: Partial<Record<FailureReason, string>> = {
   gate_removed: 'This gate has been removed.',
   revoked: 'Your access to this gate has been removed.',
   not_started: "Your access to this gate hasn't started yet.",
   expired: 'Your access to this gate has ended.',
   outside_window: "You can't open this gate at this time.",
   biometric_required: 'Confirm with face recognition to open this gate.',
+  bluetooth_only: 'You can open this gate only when you are nearby.',
 };
 
-interface Attempt {
+interface ReceivedOpen {
   command: UnboundCommand;
   timeMs: number;
 }
@@ -37,8 +49,8 @@ export function checkDeadline(expiresAtMs: number, timeMs: number): void {
  * Never rejects: a database fault must not hide the open's result.
  */
 async function recordFailure(
-  context: ServerContext,
-  { command, timeMs }: Attempt,
+  context: FailureDependencies,
+  { command, timeMs }: ReceivedOpen,
   result: OpenResult,
   reason: string
 ): Promise<void> {
@@ -54,29 +66,32 @@ async function recordFailure(
 
 /** Throws for a denial of access and for the rate limit. */
 export async function answerRefusal(
-  context: ServerContext,
-  attempt: Attempt,
-  reason: RefusalReason
+  context: FailureDependencies,
+  open: ReceivedOpen,
+  reason: FailureReason
 ): Promise<OpenResponse> {
   if (reason === 'rate_limited') {
     throw createApiError(reason, { retryAfterMs: OPEN_RATE_LIMIT_MS });
   }
   if (reason === 'deadline_exceeded') {
-    return answerTimeout(context, attempt, { mayHaveOpened: false });
+    return answerTimeout(context, open, { mayHaveOpened: false });
+  }
+  if (MOTOR_STATE_REASONS.includes(reason)) {
+    return { result: 'error', reason, mayHaveOpened: false };
   }
   const message = DENIAL_MESSAGES[reason];
-  await recordFailure(context, attempt, message ? 'denied' : 'error', reason);
+  await recordFailure(context, open, message ? 'denied' : 'error', reason);
   if (message) throw new HttpError(403, { code: reason, message });
   const mayHaveOpened = reason === 'outcome_unknown';
   return { result: 'error', reason, mayHaveOpened };
 }
 
 export async function answerTimeout(
-  context: ServerContext,
-  attempt: Attempt,
+  context: FailureDependencies,
+  open: ReceivedOpen,
   { mayHaveOpened }: { mayHaveOpened: boolean }
 ): Promise<OpenResponse> {
   const reason = 'controller_not_responding';
-  await recordFailure(context, attempt, 'timeout', reason);
+  await recordFailure(context, open, 'timeout', reason);
   return { result: 'timeout', reason, mayHaveOpened };
 }

@@ -1,174 +1,93 @@
 import {
   controllers,
-  devices,
   eventReports,
   gates,
-  selectAsJson,
   shares,
+  type ControllerRow,
   type Database,
-  type GateRow,
-  type ShareRow,
 } from '@gatepost/db';
-import DataLoader from 'dataloader';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { CredentialShare } from '../grants/create-credential.ts';
-import type { ConnectionRoute } from './command-relay.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import type { AccessState } from './authorize-open.ts';
 
-/**
- * Any LIMIT keeps a lateral subquery an index lookup per request. Without one,
- * PostgreSQL may hash a whole table for a batch of a single request.
- */
-const UNREACHABLE_LIMIT = Number.MAX_SAFE_INTEGER;
-
-export interface OpenStateKey {
-  sessionTokenHash: Uint8Array;
+export type OpenStateKey = {
   gateId: string;
+  userId: string;
   requestId: string;
-}
+};
 
 /** Everything that decides one open, read in one snapshot. */
-export interface OpenState {
-  device: { id: string; userId: string; publicKey: Uint8Array };
-  gate: Pick<
-    GateRow,
-    'ownerId' | 'timeZone' | 'guestBiometric' | 'removedAt'
-  > | null;
-  controller:
-    | (ConnectionRoute & {
-        id: string;
-        revocationSeq: number;
-        lastSeenAt: Date | null;
-      })
-    | null;
-  /** The user's shares of the gate, including revoked and expired ones. */
-  shares: (CredentialShare & Pick<ShareRow, 'status'>)[];
-  /** Whether the controller has reported that this request opened the gate. */
-  isOpened: boolean;
+export interface OpenState extends Omit<AccessState, 'session'> {
+  controller: Pick<
+    ControllerRow,
+    | 'instanceId'
+    | 'connectionSeq'
+    | 'disconnectedAt'
+    | 'claimEpoch'
+    | 'connectedClaimEpoch'
+  >;
+  /** The controller's report that this request has already caused a pulse. */
+  openedReport: { occurredAt: Date } | null;
 }
 
-/**
- * The subquery hides the array's length from the planner, which would otherwise
- * plan the prepared statement again at every execution.
- */
-function createArrayParameter(name: string, elementType: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(elementType)}[])`;
-}
-
-/**
- * The returned function resolves with null for an unknown session. Calls in one
- * iteration of the event loop share one statement; no result is cached.
- */
+/** The returned function resolves with null for an unknown gate. */
 export function createOpenStateLoader(
   database: Database
 ): (key: OpenStateKey) => Promise<OpenState | null> {
-  const requests = sql`unnest(
-    ${createArrayParameter('sessionTokenHashes', 'bytea')},
-    ${createArrayParameter('gateIds', 'uuid')},
-    ${createArrayParameter('requestIds', 'uuid')}
-  ) with ordinality as request (session_token_hash, gate_id, id, position)`;
-  const gateId = sql`request.gate_id`;
-
-  const device = database
-    .select()
-    .from(devices)
-    .where(eq(devices.sessionTokenHash, sql`request.session_token_hash`))
-    .limit(1)
-    .as('device');
-  const gate = database
-    .select()
+  const userId = sql.placeholder('userId');
+  const statement = database
+    .select({
+      gate: {
+        ownerId: gates.ownerId,
+        controllerId: gates.controllerId,
+        timeZone: gates.timeZone,
+        guestBiometric: gates.guestBiometric,
+        removedAt: gates.removedAt,
+      },
+      seq: controllers.revocationSeq,
+      controller: {
+        instanceId: controllers.instanceId,
+        connectionSeq: controllers.connectionSeq,
+        disconnectedAt: controllers.disconnectedAt,
+        claimEpoch: controllers.claimEpoch,
+        connectedClaimEpoch: controllers.connectedClaimEpoch,
+      },
+      share: {
+        id: shares.id,
+        role: shares.role,
+        status: shares.status,
+        startsAt: shares.startsAt,
+        endsAt: shares.endsAt,
+        weekdays: shares.weekdays,
+        dayStart: shares.dayStart,
+        dayEnd: shares.dayEnd,
+        isBluetoothOnly: shares.isBluetoothOnly,
+      },
+      openedReport: { occurredAt: eventReports.occurredAt },
+    })
     .from(gates)
-    .where(eq(gates.id, gateId))
-    .limit(1)
-    .as('gate');
-  const controller = database
-    .select()
-    .from(controllers)
-    .where(eq(controllers.id, gate.controllerId))
-    .limit(1)
-    .as('controller');
-  const share = database
-    .select()
-    .from(shares)
-    .where(
-      and(eq(shares.gateId, gateId), eq(shares.recipientId, device.userId))
+    .innerJoin(controllers, eq(controllers.id, gates.controllerId))
+    .leftJoin(
+      shares,
+      and(eq(shares.gateId, gates.id), eq(shares.recipientId, userId))
     )
-    .limit(UNREACHABLE_LIMIT)
-    .as('share');
-  const openedReport = database
-    .select({ id: eventReports.id })
-    .from(eventReports)
-    .where(
+    .leftJoin(
+      eventReports,
       and(
-        eq(eventReports.gateId, gateId),
-        eq(eventReports.userId, device.userId),
-        eq(eventReports.id, sql`request.id`),
+        eq(eventReports.gateId, gates.id),
+        eq(eventReports.userId, userId),
+        eq(eventReports.id, sql.placeholder('requestId')),
         eq(eventReports.source, 'controller'),
         eq(eventReports.result, 'opened')
       )
     )
-    .limit(1)
-    .as('opened_report');
+    .where(eq(gates.id, sql.placeholder('gateId')))
+    .orderBy(shares.createdAt)
+    .prepare('select_open_state');
 
-  const statement = database
-    .select({
-      keyIndex: sql<number>`request.position::integer - 1`,
-      device: {
-        id: device.id,
-        userId: device.userId,
-        publicKey: device.publicKey,
-      },
-      gate: selectAsJson({
-        ownerId: gate.ownerId,
-        timeZone: gate.timeZone,
-        guestBiometric: gate.guestBiometric,
-        removedAt: gate.removedAt,
-      }),
-      controller: selectAsJson({
-        id: controller.id,
-        revocationSeq: controller.revocationSeq,
-        instanceId: controller.instanceId,
-        connectionSeq: controller.connectionSeq,
-        lastSeenAt: controller.lastSeenAt,
-      }),
-      share: selectAsJson({
-        id: share.id,
-        role: share.role,
-        status: share.status,
-        startsAt: share.startsAt,
-        endsAt: share.endsAt,
-        weekdays: share.weekdays,
-        dayStart: share.dayStart,
-        dayEnd: share.dayEnd,
-      }),
-      isOpened: sql<boolean>`${openedReport.id} is not null`,
-    })
-    .from(requests)
-    .crossJoinLateral(device)
-    .leftJoinLateral(gate, sql`true`)
-    .leftJoinLateral(controller, sql`true`)
-    .leftJoinLateral(share, sql`true`)
-    .leftJoinLateral(openedReport, sql`true`)
-    .prepare('select_open_states');
-
-  async function loadStates(
-    keys: readonly OpenStateKey[]
-  ): Promise<(OpenState | null)[]> {
-    const rows = await statement.execute({
-      sessionTokenHashes: keys.map((key) => key.sessionTokenHash),
-      gateIds: keys.map((key) => key.gateId),
-      requestIds: keys.map((key) => key.requestId),
-    });
-    const rowsByIndex = Map.groupBy(rows, ({ keyIndex }) => keyIndex);
-    return keys.map((_key, index) => {
-      const keyRows = rowsByIndex.get(index) ?? [];
-      const userShares = keyRows.flatMap((row) => row.share ?? []);
-      return keyRows[0] ? { ...keyRows[0], shares: userShares } : null;
-    });
-  }
-
-  const loader = new DataLoader(loadStates, {
-    cache: false,
-    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
-  });
-  return (key) => loader.load(key);
+  return async (key) => {
+    // One row per share, or a single row whose `share` is null.
+    const rows = await statement.execute(key);
+    const heldShares = rows.flatMap(({ share }) => share ?? []);
+    return rows[0] ? { ...rows[0], shares: heldShares } : null;
+  };
 }

@@ -6,27 +6,25 @@ const REPORT_POLL_INTERVAL_MS = SECOND_MS;
 /** Lets "nothing was sent" reach the phone before its own timeout does. */
 const RESPONSE_MARGIN_MS = 300;
 
-type OpenOutcome = CommandOutcome | { type: 'reported_opened' };
-
 /**
  * Without a result, waits for the deadline. Meanwhile the controller's log can
  * still show that this request opened the gate, over Bluetooth or over a
  * connection that lost the result.
  */
 export function waitForOutcome(
-  { clock, logger }: ServerContext,
+  { clock, logger }: Pick<ServerContext, 'clock' | 'logger'>,
   relayedOutcome: Promise<CommandOutcome>,
   expiresAtMs: number,
-  hasOpenedReport: () => Promise<boolean>
-): Promise<OpenOutcome> {
-  const { promise, resolve, reject } = Promise.withResolvers<OpenOutcome>();
+  findReportedOutcome: () => Promise<CommandOutcome | null>
+): Promise<CommandOutcome> {
+  const { promise, resolve, reject } = Promise.withResolvers<CommandOutcome>();
   let cancelPoll = clock.setTimer(pollReports, REPORT_POLL_INTERVAL_MS);
   let cancelTimeout: (() => void) | undefined;
 
   function pollReports(): void {
     cancelPoll = clock.setTimer(pollReports, REPORT_POLL_INTERVAL_MS);
-    hasOpenedReport().then(
-      (isOpened) => isOpened && resolve({ type: 'reported_opened' }),
+    findReportedOutcome().then(
+      (outcome) => outcome && resolve(outcome),
       (err: unknown) => logger.debug({ err }, 'reports could not be read')
     );
   }

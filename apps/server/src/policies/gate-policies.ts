@@ -1,4 +1,4 @@
-import type { GatePolicy } from '@gatepost/api-schema';
+import type { RemovedGate } from '@gatepost/api-schema';
 import { controllers, gatePolicies, gates, type Executor } from '@gatepost/db';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { eq, sql, type SQL } from 'drizzle-orm';
@@ -14,10 +14,12 @@ export const IS_AWAITING_RESET = sql`(${gates.removedAt} is not null
 export async function findGatePolicies(
   executor: Executor,
   condition: SQL | undefined
-): Promise<GatePolicy[]> {
+): Promise<RemovedGate[]> {
   const rows = await executor
     .select({
       gateId: gates.id,
+      gateName: gates.name,
+      gateType: gates.type,
       controllerId: controllers.id,
       encryptionPublicKey: controllers.encryptionPublicKey,
       seq: gatePolicies.seq,

@@ -2,6 +2,7 @@ import {
   controllers,
   gatePolicies,
   gates,
+  getOnlyRow,
   isAnyOf,
   policyHashes,
   revocations,
@@ -9,17 +10,22 @@ import {
   type Transaction,
 } from '@gatepost/db';
 import {
+  areBytesEqual,
   hashPolicy,
   POLICY_FORMAT,
   signDocument,
-  type ControllerPolicy,
 } from '@gatepost/protocol';
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { publishNotifications } from '../cluster/notifications.ts';
-import { publishGateMessages } from '../push/publish-push-message.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { publishPolicyChanges } from '../push/publish-push-message.ts';
+import {
+  createPolicyComposer,
+  type ComposedPolicy,
+  type PolicySettings,
+} from './compose-policy.ts';
 
-type PolicySettings = Omit<ControllerPolicy, 'revocations'>;
+export type SigningDependencies = Pick<ServerContext, 'clock' | 'signer'>;
 
 /**
  * Serialises grant issue, revocation and policy changes for these gates, and
@@ -43,97 +49,41 @@ export async function lockControllers(
   return rows.map(({ id }) => id);
 }
 
-/** Returns a function that signs a policy with its gate's unexpired revocations. */
-async function createPolicySigner(
-  context: ServerContext,
+function findPolicySettings(
   executor: Executor,
-  gateIds: string[]
-): Promise<(settings: PolicySettings) => Uint8Array> {
-  const rows = await executor
-    .select()
-    .from(revocations)
-    .where(
-      and(
-        isAnyOf(revocations.gateId, gateIds),
-        gt(revocations.expiresAt, getCurrentDate(context))
-      )
-    )
-    .orderBy(revocations.subjectId);
-  const rowsByGate = Map.groupBy(rows, ({ gateId }) => gateId);
-
-  return (settings) => {
-    const policy = {
-      ...settings,
-      revocations: (rowsByGate.get(settings.gateId) ?? []).map((row) => ({
-        id: row.subjectId,
-        expiresAtMs: row.expiresAt.getTime(),
-      })),
-    };
-    return signDocument(POLICY_FORMAT, policy, context.signer);
-  };
-}
-
-/**
- * Signs the policy of a claim ticket. It stores nothing, because anyone can ask
- * for a ticket; completing the claim issues the gate's first stored policy.
- */
-export async function signClaimPolicy(
-  context: ServerContext,
-  executor: Executor,
-  settings: Omit<PolicySettings, 'isRemoved'>
-): Promise<Uint8Array> {
-  const signPolicy = await createPolicySigner(context, executor, [
-    settings.gateId,
-  ]);
-  return signPolicy({ ...settings, isRemoved: false });
-}
-
-async function incrementSeqs(
-  transaction: Transaction,
   gateIds: string[]
 ): Promise<PolicySettings[]> {
-  const controllerIds = await lockControllers(transaction, gateIds);
-  await transaction
-    .update(controllers)
-    .set({ revocationSeq: sql`${controllers.revocationSeq} + 1` })
-    .where(isAnyOf(controllers.id, controllerIds));
-  return transaction
+  return executor
     .select({
       controllerId: gates.controllerId,
       gateId: gates.id,
       seq: controllers.revocationSeq,
       gateType: gates.type,
       relayMs: gates.relayMs,
+      motorInput: gates.motorInput,
+      travelTimeMs: gates.travelTimeMs,
       guestBiometric: gates.guestBiometric,
       isRemoved: sql<boolean>`${gates.removedAt} is not null`,
+      capabilities: controllers.capabilities,
     })
     .from(gates)
     .innerJoin(controllers, eq(controllers.id, gates.controllerId))
     .where(isAnyOf(gates.id, gateIds));
 }
 
-/**
- * Signs and stores a new policy for each gate, and returns its `seq` by gate
- * id. Call it in the transaction that changed the gates or their revocations,
- * after those changes. Controllers and phones are notified on commit.
- */
-export async function issuePolicies(
-  context: ServerContext,
+async function storePolicies(
+  { signer }: SigningDependencies,
   transaction: Transaction,
-  gateIds: string[]
-): Promise<Map<string, number>> {
-  if (gateIds.length === 0) return new Map();
-  const settingsList = await incrementSeqs(transaction, gateIds);
-  const signPolicy = await createPolicySigner(context, transaction, gateIds);
-  const policies = settingsList.map((settings) => ({
-    gateId: settings.gateId,
-    seq: settings.seq,
-    signedPolicy: signPolicy(settings),
+  composedPolicies: ComposedPolicy[]
+): Promise<void> {
+  const rows = composedPolicies.map(({ policy }) => ({
+    gateId: policy.gateId,
+    seq: policy.seq,
+    signedPolicy: signDocument(POLICY_FORMAT, policy, signer),
   }));
-
   await transaction
     .insert(gatePolicies)
-    .values(policies)
+    .values(rows)
     .onConflictDoUpdate({
       target: gatePolicies.gateId,
       set: {
@@ -142,38 +92,78 @@ export async function issuePolicies(
       },
     });
   await transaction.insert(policyHashes).values(
-    policies.map(({ gateId, seq, signedPolicy }) => ({
+    rows.map(({ gateId, seq, signedPolicy }) => ({
       gateId,
       seq,
       hash: hashPolicy(signedPolicy),
     }))
   );
+
+  const changes = composedPolicies.flatMap((item) => item.changedRevocations);
+  if (changes.length === 0) return;
+  await transaction.execute(sql`
+    update ${revocations} set seq = change.seq
+    from json_to_recordset(${JSON.stringify(changes)})
+      as change ("gateId" uuid, "subjectId" uuid, seq integer)
+    where gate_id = change."gateId" and subject_id = change."subjectId"`);
+}
+
+/**
+ * Signs and stores a new policy for each gate, and returns its `seq` by gate
+ * id. Call it in the transaction that changed the gates or their revocations,
+ * after those changes. Controllers and phones are notified on commit.
+ */
+export async function issuePolicies(
+  context: SigningDependencies,
+  transaction: Transaction,
+  gateIds: string[]
+): Promise<Map<string, number>> {
+  if (gateIds.length === 0) return new Map();
+  const now = getCurrentDate(context);
+  const controllerIds = await lockControllers(transaction, gateIds);
   await transaction
-    .update(revocations)
-    .set({ seq: gatePolicies.seq })
-    .from(gatePolicies)
-    .where(
-      and(
-        isAnyOf(revocations.gateId, gateIds),
-        isNull(revocations.seq),
-        eq(gatePolicies.gateId, revocations.gateId)
-      )
-    );
+    .update(controllers)
+    .set({ revocationSeq: sql`${controllers.revocationSeq} + 1` })
+    .where(isAnyOf(controllers.id, controllerIds));
+  const settingsList = await findPolicySettings(transaction, gateIds);
+  const composePolicy = await createPolicyComposer(transaction, gateIds, now);
+  await storePolicies(context, transaction, settingsList.map(composePolicy));
 
   await publishNotifications(
     transaction,
-    settingsList.map(({ controllerId }) => ({
+    controllerIds.map((controllerId) => ({
       message: { type: 'policy_issued', controllerId },
     }))
   );
-  await publishGateMessages(
-    transaction,
-    policies.map(({ gateId, seq }) => ({
-      type: 'policy_changed',
-      gateId,
-      seq,
-    })),
-    getCurrentDate(context)
-  );
-  return new Map(policies.map(({ gateId, seq }) => [gateId, seq]));
+  await publishPolicyChanges(transaction, settingsList, now);
+  return new Map(settingsList.map(({ gateId, seq }) => [gateId, seq]));
 }
+
+/** Whether a policy issued now would differ from the stored one in more than `seq`. */
+export async function isPolicyOutdated(
+  context: SigningDependencies,
+  executor: Executor,
+  { gateId, signedPolicy }: { gateId: string; signedPolicy: Uint8Array }
+): Promise<boolean> {
+  const now = getCurrentDate(context);
+  const settings = getOnlyRow(await findPolicySettings(executor, [gateId]));
+  const composePolicy = await createPolicyComposer(executor, [gateId], now);
+  const { policy } = composePolicy(settings);
+  return !areBytesEqual(
+    signDocument(POLICY_FORMAT, policy, context.signer),
+    signedPolicy
+  );
+}
+
+/** Makes the controller's next policy exceed `seq`. The caller has locked it. */
+export async function advancePolicySeq(
+  transaction: Transaction,
+  { controllerId, seq }: { controllerId: string; seq: number }
+): Promise<void> {
+  await transaction
+    .update(controllers)
+    .set({ revocationSeq: sql`greatest(${controllers.revocationSeq}, ${seq})` })
+    .where(eq(controllers.id, controllerId));
+}
+
+export { signClaimPolicy } from './claim-policies.ts';

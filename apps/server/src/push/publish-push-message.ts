@@ -1,6 +1,12 @@
 import type { PushMessage } from '@gatepost/api-schema';
-import { gates, isAnyOf, shares, type Executor } from '@gatepost/db';
-import { and, isNull, sql } from 'drizzle-orm';
+import {
+  controllers,
+  gates,
+  isAnyOf,
+  shares,
+  type Executor,
+} from '@gatepost/db';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 import { publishNotifications } from '../cluster/notifications.ts';
 import { isShareActiveAt } from '../share-state/share-status.ts';
 
@@ -22,14 +28,15 @@ export function publishPushMessages(
   );
 }
 
-/** Sends each message to the owner and the active members of its gate. */
+/**
+ * Sends each message to the owner and the active members of its gate.
+ * `memberCondition`, on the gate's controller, limits which gates' members get it.
+ */
 export async function publishGateMessages(
   executor: Executor,
-  messages: Extract<
-    PushMessage,
-    { type: 'gate_presence' | 'policy_changed' }
-  >[],
-  now: Date
+  messages: Extract<PushMessage, { gateId: string }>[],
+  now: Date,
+  memberCondition?: SQL
 ): Promise<void> {
   if (messages.length === 0) return;
   const gateIds = messages.map(({ gateId }) => gateId);
@@ -44,7 +51,11 @@ export async function publishGateMessages(
           userId: sql<string>`${shares.recipientId}`,
         })
         .from(shares)
-        .where(and(isAnyOf(shares.gateId, gateIds), isShareActiveAt(now)))
+        .innerJoin(gates, eq(gates.id, shares.gateId))
+        .innerJoin(controllers, eq(controllers.id, gates.controllerId))
+        .where(
+          and(isAnyOf(gates.id, gateIds), isShareActiveAt(now), memberCondition)
+        )
     );
   const recipientsByGate = Map.groupBy(recipients, ({ gateId }) => gateId);
   await publishPushMessages(
@@ -55,6 +66,24 @@ export async function publishGateMessages(
         message,
       }))
     )
+  );
+}
+
+/** A member's phone needs a new policy only to deliver it to an offline controller. */
+export function publishPolicyChanges(
+  executor: Executor,
+  policies: { gateId: string; seq: number }[],
+  now: Date
+): Promise<void> {
+  return publishGateMessages(
+    executor,
+    policies.map(({ gateId, seq }) => ({
+      type: 'policy_changed',
+      gateId,
+      seq,
+    })),
+    now,
+    not(controllers.online)
   );
 }
 

@@ -1,11 +1,17 @@
 import { MIN_RELAY_MS, NONCE_BYTES } from '@gatepost/protocol';
 import { z } from 'zod';
+import { gateResponseSchema } from '../access.ts';
 import {
   gateNameSchema,
   placeNameSchema,
   relayMsSchema,
   timeZoneSchema,
 } from '../form-fields.ts';
+import {
+  gateTypeSchema,
+  motorInputSchema,
+  travelTimeMsSchema,
+} from '../gate.ts';
 import { MAX_EVENT_BATCHES_PER_UPLOAD } from '../limits.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import {
@@ -16,7 +22,6 @@ import {
   signedDocumentSchema,
   uuidSchema,
 } from '../wire-fields.ts';
-import { gateResponseSchema, gateTypeSchema } from './gates.ts';
 
 const newGateSchema = z.object({
   name: gateNameSchema,
@@ -26,6 +31,12 @@ const newGateSchema = z.object({
   type: gateTypeSchema,
   relayMs: relayMsSchema.default(MIN_RELAY_MS),
   timeZone: timeZoneSchema,
+  motorInput: motorInputSchema.optional(),
+  travelTimeMs: travelTimeMsSchema.optional(),
+  shouldKeepShares: z
+    .boolean()
+    .optional()
+    .describe('For a gate that is added again. Defaults to true.'),
 });
 export type NewGate = z.infer<typeof newGateSchema>;
 
@@ -46,9 +57,20 @@ export const controllerRoutes = {
       gateId: uuidSchema
         .nullable()
         .describe("The caller's own gate on this controller."),
+      shareCount: z
+        .int()
+        .default(0)
+        .describe("That gate's pending and active shares."),
       hasPendingClaim: z
         .boolean()
         .describe('Whether the caller has a claim that can be resumed.'),
+      pendingClaim: z
+        .object({ ticket: signedDocumentSchema, policy: signedDocumentSchema })
+        .nullable()
+        .default(null)
+        .describe(
+          'Lets the phone ask a claimed controller whether it holds this claim.'
+        ),
     }),
   },
   createClaimTicket: {
@@ -86,7 +108,7 @@ export const controllerRoutes = {
     response: z.object({ timeToken: signedDocumentSchema }),
   },
   uploadControllerReports: {
-    summary: 'Upload signed documents that a phone carried from a controller',
+    summary: 'Upload signed documents that a phone read from a controller',
     method: 'post',
     path: '/controllers/:id/reports',
     auth: 'session',

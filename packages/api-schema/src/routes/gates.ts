@@ -1,61 +1,50 @@
-import { GATE_TYPES, ROLES, SIGNATURE_BYTES } from '@gatepost/protocol';
+import { PULSE_ACTIONS, SIGNATURE_BYTES } from '@gatepost/protocol';
 import { z } from 'zod';
+import {
+  accessSchema,
+  endedAccessSchema,
+  gateResponseSchema,
+  removedGateSchema,
+} from '../access.ts';
 import {
   gateNameSchema,
   relayMsSchema,
   timeZoneSchema,
 } from '../form-fields.ts';
-import type { RouteDefinition } from '../route-definition.ts';
-import { shareLimitsSchema } from '../share-limits.ts';
 import {
-  controllerIdSchema,
+  gateSchema,
+  gateTypeSchema,
+  leftOpenAlertMsSchema,
+  motorInputSchema,
+  travelTimeMsSchema,
+} from '../gate.ts';
+import type { RouteDefinition } from '../route-definition.ts';
+import {
   createBytesSchema,
+  createListSchema,
   idParamsSchema,
-  publicKeySchema,
   timestampSchema,
   uuidSchema,
 } from '../wire-fields.ts';
-import { gatePolicySchema } from './grants.ts';
 import { placeSchema } from './places.ts';
 
-export const gateTypeSchema = z.enum(GATE_TYPES);
-
-export const gateSchema = z.object({
-  id: uuidSchema,
-  name: z.string(),
-  type: gateTypeSchema,
-  timeZone: z.string(),
-  relayMs: z.int(),
-  guestBiometric: z.boolean(),
-  isGuestBiometricDelivered: z
-    .boolean()
-    .describe('Whether the controller has acknowledged guestBiometric.'),
-  createdAt: timestampSchema,
-  role: z
-    .enum(ROLES)
-    .describe('For a member, the role of the first entry of shares.'),
-  ownerName: z.string(),
-  placeId: uuidSchema.nullable().describe('Null for a member.'),
-  placeName: z.string().nullable().describe('Null for a member.'),
-  shares: z
-    .array(shareLimitsSchema.extend({ id: uuidSchema }))
-    .describe("The caller's own active shares, started ones first."),
-  controllerId: controllerIdSchema,
-  encryptionPublicKey: publicKeySchema.describe("The controller's X25519 key."),
-  online: z.boolean(),
-  firmware: z.string().nullable().describe('Null for a member.'),
-  lastSeenAt: timestampSchema.nullable().describe('Null for a member.'),
-  seq: z.int().describe("The seq of the gate's current policy."),
-  isPolicyDelivered: z
-    .boolean()
-    .describe('Whether the controller has acknowledged the current policy.'),
-});
-export type Gate = z.infer<typeof gateSchema>;
-
-export const gateResponseSchema = z.object({ gate: gateSchema });
+export { gateResponseSchema, gateTypeSchema };
 
 export const openResponseSchema = z.discriminatedUnion('result', [
-  z.object({ result: z.literal('opened') }),
+  z.object({
+    result: z.literal('opened'),
+    ageMs: z
+      .int()
+      .nullish()
+      .describe(
+        'For a repeated requestId: the time since its pulse, or null if unknown.'
+      ),
+    action: z
+      .enum(PULSE_ACTIONS)
+      .optional()
+      .catch('toggle')
+      .describe('What the pulse did. Absent if it opened.'),
+  }),
   z.object({
     result: z.enum(['timeout', 'error']),
     reason: z.string(),
@@ -72,7 +61,8 @@ export const gateRoutes = {
     auth: 'session',
     status: 200,
     response: z.object({
-      gates: z.array(gateSchema),
+      gates: createListSchema(gateSchema),
+      endedAccess: createListSchema(endedAccessSchema),
       places: z.array(placeSchema),
       serverTime: timestampSchema,
     }),
@@ -90,6 +80,11 @@ export const gateRoutes = {
         timeZone: timeZoneSchema,
         relayMs: relayMsSchema,
         guestBiometric: z.boolean(),
+        type: gateTypeSchema,
+        motorInput: motorInputSchema,
+        travelTimeMs: travelTimeMsSchema,
+        leftOpenAlertMs: leftOpenAlertMsSchema,
+        hasOfflineAlert: z.boolean(),
       })
       .partial(),
     status: 200,
@@ -102,7 +97,10 @@ export const gateRoutes = {
     auth: 'session',
     params: idParamsSchema,
     status: 200,
-    response: z.object({ removedGate: gatePolicySchema }),
+    response: z.object({
+      removedGate: removedGateSchema,
+      access: accessSchema,
+    }),
   },
   openGate: {
     summary: 'Open a gate over the internet',
@@ -115,6 +113,14 @@ export const gateRoutes = {
       method: z.enum(['internet', 'voice']),
       userVerified: z.boolean(),
       expiresAt: timestampSchema.describe('In server time, at most 8 s ahead.'),
+      requestAgeMs: z
+        .uint32()
+        .optional()
+        .describe('The time since the phone first sent this requestId.'),
+      allowsToggle: z
+        .boolean()
+        .optional()
+        .describe('The user has confirmed that the pulse may close the door.'),
       signature: createBytesSchema(SIGNATURE_BYTES),
     }),
     status: 200,

@@ -1,4 +1,12 @@
-import { GATE_TYPES, MAX_RELAY_MS, MIN_RELAY_MS } from '@gatepost/protocol';
+import {
+  DEFAULT_TRAVEL_TIME_MS,
+  GATE_TYPES,
+  MAX_RELAY_MS,
+  MAX_TRAVEL_TIME_MS,
+  MIN_RELAY_MS,
+  MIN_TRAVEL_TIME_MS,
+  MOTOR_INPUTS,
+} from '@gatepost/protocol';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -20,6 +28,7 @@ import { createTimestampColumn, hasNameLength, isBetween } from './columns.ts';
 import { controllers } from './controllers.ts';
 
 export const gateType = pgEnum('gate_type', GATE_TYPES);
+export const motorInput = pgEnum('motor_input', MOTOR_INPUTS);
 
 export const places = pgTable(
   'places',
@@ -57,9 +66,16 @@ export const gates = pgTable(
     type: gateType().notNull(),
     relayMs: integer().notNull(),
     timeZone: text().notNull(),
+    motorInput: motorInput().notNull().default('open_only'),
+    travelTimeMs: integer().notNull().default(DEFAULT_TRAVEL_TIME_MS),
+    /** Null if the alert is off. */
+    leftOpenAlertMs: integer(),
+    hasOfflineAlert: boolean().notNull().default(false),
     guestBiometric: boolean().notNull().default(false),
     /** The seq of the first policy with the current `guestBiometric`. */
     guestBiometricSeq: integer().notNull().default(0),
+    /** The seq of the first policy with all current settings that affect an open. */
+    openSettingsSeq: integer().notNull().default(0),
     /** Incremented by each transaction that stores event reports. */
     eventRevision: bigint({ mode: 'number' }).notNull().default(0),
     eventsCollectedAt: createTimestampColumn(),
@@ -81,6 +97,10 @@ export const gates = pgTable(
     check(
       'gates_relay_ms_range',
       isBetween(table.relayMs, MIN_RELAY_MS, MAX_RELAY_MS)
+    ),
+    check(
+      'gates_travel_time_ms_range',
+      isBetween(table.travelTimeMs, MIN_TRAVEL_TIME_MS, MAX_TRAVEL_TIME_MS)
     ),
     check(
       'gates_place_until_removed',
@@ -107,6 +127,10 @@ export const pendingClaims = pgTable(
     type: gateType().notNull(),
     relayMs: integer().notNull(),
     timeZone: text().notNull(),
+    motorInput: motorInput().notNull().default('open_only'),
+    travelTimeMs: integer().notNull().default(DEFAULT_TRAVEL_TIME_MS),
+    /** Set if the owner chose not to keep the shares created until then. */
+    shareCutoffAt: createTimestampColumn(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.controllerId] })]
 );
