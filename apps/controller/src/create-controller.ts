@@ -10,7 +10,9 @@ import { createGattServer } from './bluetooth/gatt-server.ts';
 import { createRequestHandler } from './bluetooth/request-handler.ts';
 import { createClaimManager, type ClaimChange } from './claim/claim-manager.ts';
 import { loadControllerContext } from './context/controller-context.ts';
+import { createMotor } from './opens/motor.ts';
 import { createOpenHandler } from './opens/open-handler.ts';
+import { createPositionTracker } from './opens/position-tracker.ts';
 import type { ControllerAdapters } from './ports/controller-adapters.ts';
 import { createServerClient } from './server/server-client.ts';
 import type { CommandHandlers } from './server/server-session.ts';
@@ -48,9 +50,9 @@ export interface Controller {
 
 /**
  * Loads the stored state, creating the keys at the first start. It never
- * energises the relay.
+ * energizes the relay.
  *
- * @throws StorageError If a file is unreadable or has a newer format version.
+ * @throws StorageError If a file has a newer format version.
  */
 export function createController(adapters: ControllerAdapters): Controller {
   const { controllerId, bluetooth, wifi, resetButton, logger } = adapters;
@@ -60,8 +62,15 @@ export function createController(adapters: ControllerAdapters): Controller {
   const statusListeners: ((status: ControllerStatus) => void)[] = [];
   const unsubscribeFunctions: (() => void)[] = [];
 
-  const executeOpen = createOpenHandler(context);
+  const positionTracker = createPositionTracker(context);
+  const motor = createMotor({ ...context, positionTracker }, (attempt) => {
+    const session = serverClient.getSession();
+    session?.sendMessage({ ...attempt, type: 'did_not_move' });
+    session?.scheduleEventUpload();
+  });
+  const executeOpen = createOpenHandler({ ...context, motor });
   const handlers: CommandHandlers = {
+    positionTracker,
     claimManager: createClaimManager(context, handleClaimChange),
     handleOpen(claim, open) {
       const response = executeOpen(claim, open);
@@ -94,6 +103,10 @@ export function createController(adapters: ControllerAdapters): Controller {
     for (const listener of statusListeners) listener(status);
   }
 
+  function reportChanges(): void {
+    serverClient.getSession()?.reportChanges();
+  }
+
   function updateAdvertisement(): Promise<void> {
     const shortId = getShortId(controllerId);
     const isClaimed = claimStore.getClaim() !== null;
@@ -114,11 +127,11 @@ export function createController(adapters: ControllerAdapters): Controller {
       case 'claimed':
         if (lingerTimer.isPending()) leaveNetwork();
         return serverClient.connectToServer();
-      case 'policy_changed':
-        return session?.sendPolicyAcknowledgement(change.acknowledgement);
+      case 'updated':
+        return reportChanges();
       case 'removed':
         if (session === null) return leaveNetwork();
-        session.sendPolicyAcknowledgement(change.acknowledgement);
+        session.sendMessage({ ...change, type: 'policy_acknowledged' });
         return lingerTimer.startTimer(REMOVAL_LINGER_MS);
       case 'reset':
         return leaveNetwork();
@@ -127,7 +140,7 @@ export function createController(adapters: ControllerAdapters): Controller {
 
   function handleClaimChange(change: ClaimChange): void {
     updateServerConnection(change);
-    if (change.type !== 'policy_changed') {
+    if (change.type !== 'updated') {
       updateAdvertisement().catch((error: unknown) => {
         logger.error({ err: error }, 'advertisement update failed');
       });
@@ -135,13 +148,15 @@ export function createController(adapters: ControllerAdapters): Controller {
     publishStatus();
   }
 
-  function handleLongPress(): void {
-    try {
-      handlers.claimManager.resetClaim();
-    } catch (error) {
-      logger.error({ err: error }, 'reset failed');
-    }
+  function handleWifiChange(): void {
+    const isConnected = wifi.getReport().network?.state === 'connected';
+    if (isConnected) serverClient.connectToServer();
+    reportChanges();
   }
+
+  positionTracker.subscribeToChanges(reportChanges);
+  context.wallClock.subscribeToChanges(reportChanges);
+  context.storageMonitor.subscribeToFault(reportChanges);
 
   return {
     registration: context.identity.registration,
@@ -151,15 +166,21 @@ export function createController(adapters: ControllerAdapters): Controller {
 
     async startServices() {
       unsubscribeFunctions.push(
-        resetButton.subscribeToLongPress(handleLongPress),
-        wifi.subscribeToState((state) => {
-          if (state === 'connected') serverClient.connectToServer();
-        })
+        resetButton.subscribeToLongPress(() =>
+          handlers.claimManager.resetClaim()
+        ),
+        wifi.subscribeToState(handleWifiChange),
+        positionTracker.startTracking()
       );
       // Completes a reset that a power cut interrupted.
       if (claimStore.getClaim() === null) wifi.forgetNetwork();
       serverClient.connectToServer();
-      const handleRequest = createRequestHandler(context, handlers);
+      const handleRequest = createRequestHandler({
+        ...context,
+        ...handlers,
+        motor,
+        getServerSession: () => serverClient.getSession(),
+      });
       await bluetooth.startService(createGattServer(context, handleRequest));
       await updateAdvertisement();
     },

@@ -6,6 +6,7 @@ import {
   encodeChallenge,
   getMaxValueBytes,
   MAX_MTU,
+  MIN_MTU,
   splitMessage,
   UNDECRYPTABLE_RESPONSE,
   type Reassembler,
@@ -13,7 +14,11 @@ import {
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../context/controller-context.ts';
 import type { GattHandlers } from '../ports/bluetooth-peripheral.ts';
-import { issueNonce, type IssuedNonce } from '../context/time-token.ts';
+import {
+  issueNonce,
+  type IssuedNonce,
+  type TimeContext,
+} from '../context/time-token.ts';
 import type { HandleRequest } from './request-handler.ts';
 
 export const MAX_BLUETOOTH_CONNECTIONS = 4;
@@ -26,7 +31,11 @@ interface Connection {
   idleTimer: Timer;
   reassembler: Reassembler;
   issuedNonce: IssuedNonce | null;
+  /** The MTU at the latest challenge read. */
+  mtu: number;
   challengeFragments: Uint8Array[];
+  /** The response being computed. A later write supersedes it. */
+  pendingResponse: Promise<Uint8Array> | null;
   /** Split at the first read, which supplies the MTU. */
   response: Uint8Array | null;
   responseFragments: Uint8Array[];
@@ -34,7 +43,8 @@ interface Connection {
 
 /** Tracks connections and nonces, and turns fragments into requests. */
 export function createGattServer(
-  context: ControllerContext,
+  context: TimeContext &
+    Pick<ControllerContext, 'identity' | 'claimStore' | 'bluetooth' | 'logger'>,
   handleRequest: HandleRequest
 ): GattHandlers {
   const { controllerId, identity, claimStore, wallClock } = context;
@@ -62,6 +72,7 @@ export function createGattServer(
     connection: Connection,
     response: Uint8Array | null
   ): void {
+    connection.pendingResponse = null;
     connection.response = response;
     connection.responseFragments = [];
   }
@@ -73,6 +84,7 @@ export function createGattServer(
     if (connection.challengeFragments.length === 0) {
       const claim = claimStore.getClaim();
       connection.issuedNonce = issueNonce(context);
+      connection.mtu = mtu;
       const challenge = encodeChallenge({
         controllerId,
         nonce: connection.issuedNonce.nonce,
@@ -99,22 +111,26 @@ export function createGattServer(
   function answerMessage(
     connection: Connection,
     message: Uint8Array
-  ): Uint8Array {
-    const { issuedNonce } = connection;
+  ): Uint8Array | Promise<Uint8Array> {
+    const { issuedNonce, mtu } = connection;
     connection.issuedNonce = null;
     if (issuedNonce === null) return UNDECRYPTABLE_RESPONSE;
     const binding = { controllerId, nonce: issuedNonce.nonce };
     const exchange = decryptRequest(identity.keyAgreement, binding, message);
-    return exchange
-      ? exchange.encryptResponse(handleRequest(exchange.request, issuedNonce))
-      : UNDECRYPTABLE_RESPONSE;
+    if (exchange === null) return UNDECRYPTABLE_RESPONSE;
+    const { request, encryptResponse } = exchange;
+    if (request === 'unsupported') return encryptResponse({ type: request });
+    const response = handleRequest(request, { issuedNonce, mtu });
+    return response instanceof Promise
+      ? response.then(encryptResponse)
+      : encryptResponse(response);
   }
 
   /** Returns the response, or null while the message is incomplete. */
   function receiveFragment(
     connection: Connection,
     fragment: Uint8Array
-  ): Uint8Array | null {
+  ): Uint8Array | Promise<Uint8Array> | null {
     if (fragment.length > MAX_FRAGMENT_BYTES) return UNDECRYPTABLE_RESPONSE;
     const result = connection.reassembler.addFragment(fragment);
     if (result.status === 'invalid') return UNDECRYPTABLE_RESPONSE;
@@ -138,7 +154,9 @@ export function createGattServer(
         idleTimer: createTimer(clock, () => dropConnection(connectionId)),
         reassembler: createReassembler(),
         issuedNonce: null,
+        mtu: MIN_MTU,
         challengeFragments: [],
+        pendingResponse: null,
         response: null,
         responseFragments: [],
       });
@@ -151,22 +169,28 @@ export function createGattServer(
         characteristic === 'challenge'
           ? readChallengeFragment(connection, mtu)
           : readResponseFragment(connection, mtu);
-      // An event batch at the smallest MTU takes longer than the idle timeout.
+      // A policy at the smallest MTU takes longer than the idle timeout.
       if (fragment) markActive(connection);
       return fragment ?? EMPTY_VALUE;
     },
 
-    handleWrite(connectionId, fragment) {
+    async handleWrite(connectionId, fragment) {
       const connection = connections.get(connectionId);
+      if (!connection) return;
       try {
-        if (connection) {
-          setResponse(connection, receiveFragment(connection, fragment));
+        const result = receiveFragment(connection, fragment);
+        if (!(result instanceof Promise))
+          return setResponse(connection, result);
+        setResponse(connection, null);
+        connection.pendingResponse = result;
+        const response = await result;
+        if (connection.pendingResponse === result) {
+          setResponse(connection, response);
         }
       } catch (error) {
         logger.error({ err: error }, 'Bluetooth request failed');
         dropConnection(connectionId);
       }
-      return Promise.resolve();
     },
   };
 }

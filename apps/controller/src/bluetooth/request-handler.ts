@@ -1,35 +1,43 @@
 import {
   authenticateBluetoothRequest,
   createRefusal,
-  NONCE_LIFETIME_MS,
   type BluetoothRequest,
   type BluetoothResponse,
 } from '@gatepost/protocol';
 import type { ClaimManager } from '../claim/claim-manager.ts';
 import type { ControllerContext } from '../context/controller-context.ts';
-import type { HandleOpen } from '../opens/open-handler.ts';
-import type { Claim } from '../storage/claim-store.ts';
-import { StorageError } from '../storage/record-file.ts';
+import { listCapabilities } from '../context/signed-reports.ts';
 import {
   applyServerTime,
-  getNonceAgeMs,
   verifyTimeToken,
   type IssuedNonce,
 } from '../context/time-token.ts';
-import { runOwnerCommand } from './owner-commands.ts';
+import type { Claim } from '../storage/claim-store.ts';
+import {
+  runOpenCommand,
+  runQueryCommand,
+  type MemberContext,
+} from './member-commands.ts';
+import { listWifiNetworks, runOwnerCommand } from './owner-commands.ts';
+import {
+  createRenewalHandler,
+  type RenewalContext,
+} from './renewal-handler.ts';
 
+/** Only a renewal is asynchronous. */
 export type HandleRequest = (
   request: BluetoothRequest,
-  issuedNonce: IssuedNonce
-) => BluetoothResponse;
+  link: { issuedNonce: IssuedNonce; mtu: number }
+) => BluetoothResponse | Promise<BluetoothResponse>;
 
 /** Authenticates each decrypted request as its command needs, and runs it. */
 export function createRequestHandler(
-  context: ControllerContext,
-  handlers: { claimManager: ClaimManager; handleOpen: HandleOpen }
+  context: ControllerContext &
+    MemberContext &
+    RenewalContext & { claimManager: ClaimManager }
 ): HandleRequest {
-  const { controllerId, claimStore, primitives, logger } = context;
-  const { claimManager, handleOpen } = handlers;
+  const { controllerId, claimStore, primitives, claimManager } = context;
+  const handleRenewal = createRenewalHandler(context);
 
   function acceptTimeToken(
     { serverVerifier }: Claim,
@@ -47,32 +55,27 @@ export function createRequestHandler(
       : createRefusal('nonce_expired');
   }
 
-  function acceptPolicy(claim: Claim, policy: Uint8Array): BluetoothResponse {
-    const { status, acknowledgement } = claimManager.acceptPolicy(
-      claim,
-      policy
-    );
-    return status === 'applied' || status === 'not_newer'
-      ? { type: 'policy_acknowledged', acknowledgement }
-      : createRefusal(status);
-  }
-
-  function dispatchRequest(
-    request: BluetoothRequest,
-    issuedNonce: IssuedNonce
-  ): BluetoothResponse {
+  return (request, { issuedNonce, mtu }) => {
     const { command } = request;
+    const { nonce } = issuedNonce;
+    if (command.type === 'get_capabilities') {
+      return { type: 'capabilities', capabilities: listCapabilities(context) };
+    }
     if (command.type === 'claim') return claimManager.acceptClaim(command);
     if (command.type === 'check_setup_code') {
       const refusal = claimManager.checkSetupCode(command.setupCode);
       return refusal ?? { type: 'accepted' };
     }
+    if (command.type === 'scan_wifi' && command.setupCode !== null) {
+      const refusal = claimManager.checkSetupCode(command.setupCode);
+      return refusal ?? listWifiNetworks(context);
+    }
 
     const claim = claimStore.getClaim();
     if (claim === null) return createRefusal('not_claimed');
-    // These two carry the server's signature, so any phone may deliver them.
+    // These two have the server's signature, so any phone may deliver them.
     if (command.type === 'deliver_policy') {
-      return acceptPolicy(claim, command.policy);
+      return claimManager.acceptPolicy(claim, command.policy);
     }
     if (command.type === 'deliver_time') {
       return acceptTimeToken(claim, command.timeToken, issuedNonce);
@@ -80,34 +83,26 @@ export function createRequestHandler(
 
     const sender = authenticateBluetoothRequest({
       request,
-      challenge: { controllerId, nonce: issuedNonce.nonce },
+      challenge: { controllerId, nonce },
       gateId: claim.ticket.gateId,
       serverVerifier: claim.serverVerifier,
       primitives,
     });
+    if (command.type === 'renew_grant') {
+      const grant = sender.isAuthenticated ? sender.grant : null;
+      return handleRenewal(command.request, { claim, nonce, grant });
+    }
     if (!sender.isAuthenticated) return createRefusal(sender.reason);
 
-    if (command.type !== 'open') {
-      return runOwnerCommand(context, claim, sender.grant, command);
-    }
-    if (getNonceAgeMs(context, issuedNonce) >= NONCE_LIFETIME_MS) {
-      return createRefusal('nonce_expired');
-    }
-    return handleOpen(claim, {
-      ...command,
-      credential: sender.grant,
-      deadlineMs: issuedNonce.issuedAtMs + command.deadlineOffsetMs,
-    });
-  }
-
-  return (request, issuedNonce) => {
-    try {
-      return dispatchRequest(request, issuedNonce);
-    } catch (error) {
-      if (!(error instanceof StorageError)) throw error;
-      const command = request.command.type;
-      logger.error({ err: error, command }, 'command could not be stored');
-      return createRefusal('storage_failure');
+    const exchange = { claim, grant: sender.grant, issuedNonce, mtu };
+    switch (command.type) {
+      case 'open':
+        return runOpenCommand(context, command, exchange);
+      case 'get_gate_state':
+      case 'get_policy':
+        return runQueryCommand(context, command.type, exchange);
+      default:
+        return runOwnerCommand(context, command, exchange);
     }
   };
 }

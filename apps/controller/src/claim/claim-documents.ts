@@ -2,7 +2,9 @@ import {
   CLAIM_TICKET_FORMAT,
   decodeDocument,
   MAX_RELAY_MS,
+  MAX_TRAVEL_TIME_MS,
   MIN_RELAY_MS,
+  MIN_TRAVEL_TIME_MS,
   POLICY_FORMAT,
   verifyDocument,
   type ControllerPolicy,
@@ -10,23 +12,27 @@ import {
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import type { Claim } from '../storage/claim-store.ts';
 
-/** These stay even when expired, in case the clock is wrongly ahead. */
-const MIN_RETAINED_REVOCATION_COUNT = 200;
-
 export type DocumentFault = 'invalid_document' | 'wrong_gate';
+
+function hasValidDurations({
+  relayMs,
+  toggleMotor,
+}: ControllerPolicy): boolean {
+  const travelTimeMs = toggleMotor?.travelTimeMs ?? MIN_TRAVEL_TIME_MS;
+  return (
+    relayMs >= MIN_RELAY_MS &&
+    relayMs <= MAX_RELAY_MS &&
+    travelTimeMs >= MIN_TRAVEL_TIME_MS &&
+    travelTimeMs <= MAX_TRAVEL_TIME_MS
+  );
+}
 
 export function verifyPolicy(
   { ticket, serverVerifier }: Pick<Claim, 'ticket' | 'serverVerifier'>,
   signedPolicy: Uint8Array
 ): ControllerPolicy | DocumentFault {
   const policy = verifyDocument(POLICY_FORMAT, signedPolicy, serverVerifier);
-  if (
-    policy === null ||
-    policy.relayMs < MIN_RELAY_MS ||
-    policy.relayMs > MAX_RELAY_MS
-  ) {
-    return 'invalid_document';
-  }
+  if (policy === null || !hasValidDurations(policy)) return 'invalid_document';
   return policy.controllerId === ticket.controllerId &&
     policy.gateId === ticket.gateId
     ? policy
@@ -62,28 +68,7 @@ export function verifyClaim(
     signedPolicy,
     policy,
     retainedRevocations: [],
+    retainedNarrowings: [],
+    ownerRevocations: [],
   };
-}
-
-/**
- * Keeps each revocation that the new policy omits or shortens, as a policy
- * issued after a database restore can.
- */
-export function replacePolicy(
-  claim: Claim,
-  { policy, signedPolicy }: Pick<Claim, 'policy' | 'signedPolicy'>,
-  timeMs: number
-): Claim {
-  const expiryById = new Map(
-    policy.revocations.map(({ id, expiresAtMs }) => [id, expiresAtMs])
-  );
-  const retainedRevocations = claim.retainedRevocations
-    .concat(claim.policy.revocations)
-    .filter(({ id, expiresAtMs }) => expiresAtMs > (expiryById.get(id) ?? 0))
-    .sort((first, second) => second.expiresAtMs - first.expiresAtMs)
-    .filter(
-      ({ expiresAtMs }, index) =>
-        expiresAtMs > timeMs || index < MIN_RETAINED_REVOCATION_COUNT
-    );
-  return { ...claim, policy, signedPolicy, retainedRevocations };
 }

@@ -1,41 +1,41 @@
 import {
   areBytesEqual,
   createRefusal,
+  MAX_OWNER_REVOCATION_COUNT,
   type BluetoothCommand,
   type BluetoothResponse,
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../context/controller-context.ts';
 import {
+  describeClaim,
+  signAcknowledgement,
   signClaimReceipt,
-  signPolicyAcknowledgement,
 } from '../context/signed-reports.ts';
 import type { Claim } from '../storage/claim-store.ts';
-import {
-  replacePolicy,
-  verifyClaim,
-  verifyPolicy,
-  type DocumentFault,
-} from './claim-documents.ts';
+import { StorageError } from '../storage/record-file.ts';
+import { verifyClaim, verifyPolicy } from './claim-documents.ts';
+import { addOwnerRevocations, replacePolicy } from './restrictions.ts';
 import { showSetupCode, type CheckSetupCode } from './setup-code.ts';
 
 type ClaimCommand = Extract<BluetoothCommand, { type: 'claim' }>;
 
-/** Reported after the change is stored. */
 export type ClaimChange =
-  | { type: 'claimed' | 'reset' }
-  | { type: 'policy_changed' | 'removed'; acknowledgement: Uint8Array };
+  | { type: 'claimed' | 'updated' | 'reset' }
+  | { type: 'removed'; acknowledgement: Uint8Array };
 
-export interface PolicyResult {
-  status: 'applied' | 'not_newer' | DocumentFault;
-  /** Acknowledges the newest policy that the controller has received. */
-  acknowledgement: Uint8Array;
-}
-
-/** A method that changes the claim throws `StorageError` if the write fails. */
+/**
+ * A policy, revocation or reset applies even if its write fails, but is then
+ * refused with `storage_failure` instead of acknowledged.
+ */
 export interface ClaimManager {
   checkSetupCode: CheckSetupCode;
   acceptClaim(command: ClaimCommand): BluetoothResponse;
-  acceptPolicy(claim: Claim, signedPolicy: Uint8Array): PolicyResult;
+  /** Acknowledges the newest policy that the controller has received. */
+  acceptPolicy(claim: Claim, signedPolicy: Uint8Array): BluetoothResponse;
+  revokeShares(
+    claim: Claim,
+    revocation: { shareIds: string[]; deviceId: string }
+  ): BluetoothResponse;
   resetClaim(): void;
 }
 
@@ -56,34 +56,52 @@ export function createClaimManager(
 
   function restartSetup(): CheckSetupCode {
     if (claimStore.getClaim() === null) return showSetupCode(context);
-    display.showText('');
+    display?.showText('');
     return () => createRefusal('already_claimed');
   }
 
-  function eraseClaim(change: ClaimChange): void {
+  function eraseClaim(): void {
     claimStore.eraseClaim();
     checkSetupCode = restartSetup();
-    reportChange(change);
   }
 
-  function acceptPolicy(claim: Claim, signedPolicy: Uint8Array): PolicyResult {
-    const policy = verifyPolicy(claim, signedPolicy);
-    if (typeof policy === 'string' || policy.seq <= claim.policy.seq) {
-      return {
-        status: typeof policy === 'string' ? policy : 'not_newer',
-        acknowledgement: signPolicyAcknowledgement(context, claim),
-      };
+  function acknowledgeClaim(claim: Claim): BluetoothResponse {
+    if (!claimStore.flushClaim()) return createRefusal('storage_failure');
+    const content = describeClaim(context, claim);
+    const acknowledgement = signAcknowledgement(context, content);
+    return { type: 'policy_acknowledged', acknowledgement };
+  }
+
+  function updateClaim(claim: Claim): BluetoothResponse {
+    claimStore.updateClaim(claim);
+    const response = acknowledgeClaim(claim);
+    reportChange({ type: 'updated' });
+    return response;
+  }
+
+  function removeClaim(claim: Claim): BluetoothResponse {
+    // The acknowledgement names the `claimEpoch` from before the erasure.
+    const content = describeClaim(context, claim);
+    eraseClaim();
+    if (!claimStore.flushClaim()) {
+      reportChange({ type: 'reset' });
+      return createRefusal('storage_failure');
     }
+    const acknowledgement = signAcknowledgement(context, content);
+    reportChange({ type: 'removed', acknowledgement });
+    return { type: 'policy_acknowledged', acknowledgement };
+  }
+
+  function acceptPolicy(
+    claim: Claim,
+    signedPolicy: Uint8Array
+  ): BluetoothResponse {
+    const policy = verifyPolicy(claim, signedPolicy);
+    if (typeof policy === 'string') return createRefusal(policy);
+    if (policy.seq <= claim.policy.seq) return acknowledgeClaim(claim);
     const { timeMs } = wallClock.readTime();
     const nextClaim = replacePolicy(claim, { policy, signedPolicy }, timeMs);
-    const acknowledgement = signPolicyAcknowledgement(context, nextClaim);
-    if (policy.isRemoved) {
-      eraseClaim({ type: 'removed', acknowledgement });
-    } else {
-      claimStore.saveClaim(nextClaim);
-      reportChange({ type: 'policy_changed', acknowledgement });
-    }
-    return { status: 'applied', acknowledgement };
+    return policy.isRemoved ? removeClaim(nextClaim) : updateClaim(nextClaim);
   }
 
   function startClaim(command: ClaimCommand): BluetoothResponse {
@@ -96,7 +114,12 @@ export function createClaimManager(
     if (claimStore.isDifferentServer(claim.ticket.serverPublicKey)) {
       eventLog.deleteAllEntries();
     }
-    claimStore.saveClaim(claim);
+    try {
+      claimStore.saveClaim(claim);
+    } catch (error) {
+      if (!(error instanceof StorageError)) throw error;
+      return createRefusal('storage_failure');
+    }
     checkSetupCode = restartSetup();
     reportChange({ type: 'claimed' });
     if (command.wifi) wifi.joinNetwork(command.wifi);
@@ -114,7 +137,7 @@ export function createClaimManager(
     }
     acceptPolicy(claim, command.policy);
     // A ticket cannot be revoked, so it must not replace a working network.
-    if (command.wifi && wifi.getState() !== 'connected') {
+    if (command.wifi && wifi.getReport().network?.state !== 'connected') {
       wifi.joinNetwork(command.wifi);
     }
     return { type: 'claimed', receipt: signClaimReceipt(context, claim) };
@@ -123,7 +146,19 @@ export function createClaimManager(
   return {
     checkSetupCode: (setupCode) => checkSetupCode(setupCode),
     acceptPolicy,
-    resetClaim: () => eraseClaim({ type: 'reset' }),
+
+    resetClaim() {
+      eraseClaim();
+      reportChange({ type: 'reset' });
+    },
+
+    revokeShares(claim, revocation) {
+      const { timeMs } = wallClock.readTime();
+      const nextClaim = addOwnerRevocations(claim, revocation, timeMs);
+      return nextClaim.ownerRevocations.length > MAX_OWNER_REVOCATION_COUNT
+        ? createRefusal('limit_reached')
+        : updateClaim(nextClaim);
+    },
 
     acceptClaim(command) {
       const claim = claimStore.getClaim();

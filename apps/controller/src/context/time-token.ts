@@ -8,13 +8,18 @@ import {
 } from '@gatepost/protocol';
 import type { ControllerContext } from './controller-context.ts';
 
+export type TimeContext = Pick<
+  ControllerContext,
+  'controllerId' | 'clock' | 'wallClock' | 'getRandomBytes'
+>;
+
 export interface IssuedNonce {
   nonce: Uint8Array;
   /** Monotonic time. */
   issuedAtMs: number;
 }
 
-export function issueNonce(context: ControllerContext): IssuedNonce {
+export function issueNonce(context: TimeContext): IssuedNonce {
   return {
     nonce: context.getRandomBytes(NONCE_BYTES),
     issuedAtMs: context.clock.getMonotonicMs(),
@@ -22,7 +27,7 @@ export function issueNonce(context: ControllerContext): IssuedNonce {
 }
 
 export function getNonceAgeMs(
-  context: ControllerContext,
+  context: TimeContext,
   { issuedAtMs }: IssuedNonce
 ): number {
   return context.clock.getMonotonicMs() - issuedAtMs;
@@ -30,7 +35,7 @@ export function getNonceAgeMs(
 
 /** Returns the token's time, or null unless it answers `nonce`. */
 export function verifyTimeToken(
-  context: ControllerContext,
+  context: TimeContext,
   options: {
     timeToken: Uint8Array;
     nonce: Uint8Array;
@@ -47,7 +52,7 @@ export function verifyTimeToken(
 
 /** Sets the clock to a verified server time, unless its nonce has expired. */
 export function applyServerTime(
-  context: ControllerContext,
+  context: TimeContext,
   timeMs: number,
   issuedNonce: IssuedNonce
 ): boolean {

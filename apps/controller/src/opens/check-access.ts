@@ -2,23 +2,38 @@ import {
   evaluateAccess,
   type AccessCredential,
   type AccessDecision,
+  type AccessPolicy,
 } from '@gatepost/protocol';
 import type { Claim } from '../storage/claim-store.ts';
 import type { WallTime } from '../time/wall-clock.ts';
 
-/** Applies the claim's policy and its unexpired retained revocations. */
+/** The claim's policy, plus its owner revocations and unexpired retained items. */
+export function getEffectivePolicy(claim: Claim, timeMs: number): AccessPolicy {
+  const { policy, retainedRevocations, retainedNarrowings } = claim;
+  const isUnexpired = ({ expiresAtMs }: { expiresAtMs: number }): boolean =>
+    expiresAtMs > timeMs;
+  return {
+    ...policy,
+    revocations: [
+      ...policy.revocations,
+      ...retainedRevocations.filter(isUnexpired),
+      ...claim.ownerRevocations.map(({ shareId }) => ({ id: shareId })),
+    ],
+    narrowings: retainedNarrowings
+      .filter(isUnexpired)
+      .concat(policy.narrowings ?? []),
+  };
+}
+
 export function checkAccess(
-  { policy, retainedRevocations }: Claim,
+  claim: Claim,
   request: { credential: AccessCredential; userVerified: boolean },
   time: WallTime
 ): AccessDecision {
-  const revocations = policy.revocations.concat(
-    retainedRevocations.filter(({ expiresAtMs }) => expiresAtMs > time.timeMs)
-  );
   return evaluateAccess({
     ...time,
     credential: request.credential,
     userVerified: request.userVerified,
-    policy: { ...policy, revocations },
+    policy: getEffectivePolicy(claim, time.timeMs),
   });
 }

@@ -1,24 +1,33 @@
 import {
   createRefusal,
   isOpenRateLimited,
-  PULSE_COALESCING_MS,
+  MINUTE_MS,
   type AccessCredential,
   type ControllerPolicy,
+  type OpenedResponse,
   type OpenParameters,
   type OpenResponse,
   type RefusalReason,
+  type RefusedResponse,
+  type RequestAge,
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../context/controller-context.ts';
-import type { Attempt } from '../events/event-log.ts';
+import type { AttemptFields } from '../events/event-log.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import type { StoredAttempt } from '../storage/entry-table.ts';
 import type { StoredRequest } from '../storage/request-table.ts';
+import { trackAttemptTimes } from './attempt-times.ts';
 import { checkAccess } from './check-access.ts';
+import type { Motor } from './motor.ts';
+import type { MotorRequest } from './toggle-rules.ts';
 
 /** An open whose sender is authenticated, from either transport. */
-export interface AuthenticatedOpen extends OpenParameters {
+export interface AuthenticatedOpen
+  extends OpenParameters, RequestAge, Omit<MotorRequest, 'userId'> {
   credential: AccessCredential & { userId: string };
-  /** Monotonic time from which the relay must not be energised. */
+  /** Monotonic time before which the phone cannot have sent this message. */
+  earliestSentAtMs: number;
+  /** Monotonic time from which the relay must not be energized. */
   deadlineMs: number;
 }
 
@@ -27,141 +36,186 @@ export type HandleOpen = (
   open: AuthenticatedOpen
 ) => OpenResponse;
 
-type PendingAttempt = Omit<Attempt, 'result' | 'reason'>;
+type PendingAttempt = Omit<AttemptFields, 'result' | 'reason'>;
 
 const OPENED = { result: 'opened', reason: null } as const;
 const UNCONFIRMED = { result: 'error', reason: 'outcome_unknown' } as const;
 
-function createStoredRequest(attempt: Attempt): StoredRequest {
-  const { gateId, userId, requestId, occurredAtMs, result } = attempt;
+/** A phone that sends no `requestAgeMs` repeats a request for less than this. */
+export const DEFAULT_REQUEST_AGE_MS = MINUTE_MS;
+
+/** The phone ignores these refusals, or repeats the request after a question. */
+const UNLOGGED_REASONS: readonly RefusalReason[] = [
+  'rate_limited',
+  'not_moving',
+  'confirmation_required',
+];
+
+function createStoredRequest(attempt: AttemptFields): StoredRequest {
+  const { gateId, userId, requestId, occurredAtMs, action, result } = attempt;
   const isComplete = result === 'opened';
-  return { gateId, userId, requestId, occurredAtMs, isComplete };
+  return { gateId, userId, requestId, occurredAtMs, action, isComplete };
+}
+
+function createOpenedResponse({
+  occurredAtMs,
+  action,
+}: Pick<StoredRequest, 'occurredAtMs' | 'action'>): OpenedResponse {
+  return { type: 'opened', occurredAtMs, action };
 }
 
 /**
- * The only code that energises the relay. It is synchronous, so opens from all
+ * The only code that starts a pulse. It is synchronous, so opens from all
  * connections are serialised.
  */
-export function createOpenHandler(context: ControllerContext): HandleOpen {
-  const { clock, wallClock, journal, eventLog, relay, logger } = context;
+export function createOpenHandler(
+  context: Pick<
+    ControllerContext,
+    'clock' | 'wallClock' | 'journal' | 'eventLog' | 'logger'
+  > & { motor: Motor }
+): HandleOpen {
+  const { clock, wallClock, journal, eventLog, motor, logger } = context;
   const { requestTable, counters } = journal;
-  // Monotonic, so that a clock correction cannot permit a second pulse.
-  let pulseStartedAtMs =
-    clock.getMonotonicMs() - estimateTimeSinceStoredPulseMs();
-
-  function estimateTimeSinceStoredPulseMs(): number {
-    const { timeMs, isClockSet } = wallClock.readTime();
-    return isClockSet ? Math.abs(timeMs - counters.lastPulseAtMs) : Infinity;
-  }
+  const attemptTimes = trackAttemptTimes(context);
 
   function refuseAttempt(
     attempt: PendingAttempt,
-    reason: RefusalReason
-  ): OpenResponse {
-    const result = reason === 'deadline_exceeded' ? 'timeout' : 'denied';
-    try {
+    reason: RefusalReason,
+    retryAfterMs?: number
+  ): RefusedResponse {
+    if (!UNLOGGED_REASONS.includes(reason)) {
+      const result = reason === 'deadline_exceeded' ? 'timeout' : 'denied';
+      attemptTimes.recordAttempt(attempt);
       eventLog.recordDenial({ ...attempt, result, reason });
-    } catch (error) {
-      logger.error({ err: error, reason }, 'denial could not be stored');
     }
-    return createRefusal(reason);
+    return createRefusal(reason, retryAfterMs);
   }
 
-  /** The only durable write of an open. Returns null if it failed. */
-  function commitAttempt(attempt: Attempt): StoredAttempt | null {
+  function repeatResult(request: StoredRequest): OpenResponse {
+    const ageMs = attemptTimes.getAgeMs(request);
+    return request.isComplete
+      ? { ...createOpenedResponse(request), ageMs }
+      : createRefusal('outcome_unknown');
+  }
+
+  /** Refuses a request that may have pulsed during a period whose records are lost. */
+  function checkRequestHistory({
+    requestAgeMs,
+    earliestSentAtMs,
+  }: AuthenticatedOpen): RefusedResponse | null {
+    const transitMs = clock.getMonotonicMs() - earliestSentAtMs;
+    const maxAgeMs = (requestAgeMs ?? DEFAULT_REQUEST_AGE_MS) + transitMs;
+    const missingMs = maxAgeMs - journal.getRequestHistoryMs();
+    if (missingMs <= 0) return null;
+    return requestAgeMs
+      ? createRefusal('outcome_unknown')
+      : createRefusal('storage_failure', Math.ceil(missingMs));
+  }
+
+  /** The only durable write of an open. */
+  function commitAttempt(
+    attempt: AttemptFields,
+    travelEndsAtMs: number
+  ): StoredAttempt {
     const { entry, change } = eventLog.prepareInsertion(attempt);
     const timeBoundMs = Math.max(counters.timeBoundMs, attempt.occurredAtMs);
-    try {
-      journal.commitChange({
-        ...change,
-        request: createStoredRequest(attempt),
-        counters: { timeBoundMs },
-      });
-      return entry;
-    } catch (error) {
-      logger.error({ err: error }, 'open could not be stored');
-      return null;
-    }
-  }
-
-  // If a power cut loses this mark, a repeat answers `outcome_unknown`, which
-  // is safe. The result therefore does not wait for an fsync.
-  function markComplete(unconfirmedEntry: StoredAttempt): void {
-    const entry = { ...unconfirmedEntry, ...OPENED };
-    journal.appendChange({
-      entries: [entry],
-      request: createStoredRequest(entry),
-      counters: { lastPulseAtMs: entry.occurredAtMs },
+    attemptTimes.recordAttempt(attempt);
+    journal.commitChange({
+      ...change,
+      request: createStoredRequest(attempt),
+      counters: { timeBoundMs, travelEndsAtMs },
     });
-    journal.scheduleFlush();
+    return entry;
   }
 
-  function isCoveredByPulse({ gateType }: ControllerPolicy): boolean {
-    if (gateType === 'door') return false;
-    const elapsedMs = clock.getMonotonicMs() - pulseStartedAtMs;
-    return elapsedMs < PULSE_COALESCING_MS || relay.isEnergised();
-  }
-
-  function executeOpen(
+  function executePulse(
     attempt: PendingAttempt,
     policy: ControllerPolicy,
-    deadlineMs: number
+    open: AuthenticatedOpen
   ): OpenResponse {
-    const { requestId, occurredAtMs } = attempt;
-    const needsPulse = !isCoveredByPulse(policy);
-    const outcome = needsPulse ? UNCONFIRMED : OPENED;
-    const entry = commitAttempt({ ...attempt, ...outcome });
-    if (entry === null) return createRefusal('storage_failure');
-    if (!needsPulse) return { type: 'opened', occurredAtMs };
+    const { requestId, occurredAtMs, action } = attempt;
+    const { travelEndsAtMs } = counters;
+    const unconfirmedEntry = commitAttempt(
+      { ...attempt, ...UNCONFIRMED },
+      policy.toggleMotor && action !== 'stop'
+        ? occurredAtMs + policy.toggleMotor.travelTimeMs
+        : 0
+    );
+    const entry = { ...unconfirmedEntry, ...OPENED };
+    const request = createStoredRequest(entry);
 
-    // An fsync on flash storage can stall for seconds.
-    if (clock.getMonotonicMs() >= deadlineMs) {
+    // An fsync on flash storage can stall for seconds, and a failed one shows
+    // that the previous run's requests may not have been stored either.
+    const historyRefusal = checkRequestHistory(open);
+    if (historyRefusal || clock.getMonotonicMs() >= open.deadlineMs) {
       journal.appendChange({
         deletedSequences: [entry.sequence],
-        deletedRequest: createStoredRequest(entry),
+        deletedRequest: request,
+        counters: { travelEndsAtMs },
       });
-      return refuseAttempt(attempt, 'deadline_exceeded');
+      return historyRefusal ?? refuseAttempt(attempt, 'deadline_exceeded');
     }
     try {
-      relay.startPulse(policy.relayMs, requestId);
+      motor.startPulse(policy, entry);
     } catch (error) {
       logger.error({ err: error, requestId }, 'relay write failed');
       return createRefusal('outcome_unknown');
     }
-    pulseStartedAtMs = clock.getMonotonicMs();
-    markComplete(entry);
-    return { type: 'opened', occurredAtMs };
+    // If a power cut loses this mark, a repeat answers `outcome_unknown`, which
+    // is safe. The result therefore does not wait for an fsync.
+    journal.appendChange({ entries: [entry], request });
+    journal.scheduleFlush();
+    return createOpenedResponse(entry);
   }
 
   return (claim, open) => {
     const time = wallClock.readTime();
+    const { userId, shareId } = open.credential;
     const attempt: PendingAttempt = {
       gateId: claim.ticket.gateId,
-      userId: open.credential.userId,
-      shareId: open.credential.shareId,
+      userId,
+      shareId,
       requestId: open.requestId,
       method: open.method,
       userVerified: open.userVerified,
+      action: open.action,
       occurredAtMs: time.timeMs,
+      ...(!time.isClockSet && { isTimeUncertain: true }),
     };
 
     const storedRequest = requestTable.findRequest(attempt);
-    if (storedRequest) {
-      return storedRequest.isComplete
-        ? { type: 'opened', occurredAtMs: storedRequest.occurredAtMs }
-        : createRefusal('outcome_unknown');
-    }
+    if (storedRequest) return repeatResult(storedRequest);
     if (clock.getMonotonicMs() >= open.deadlineMs) {
       return refuseAttempt(attempt, 'deadline_exceeded');
     }
     const decision = checkAccess(claim, open, time);
     if (!decision.isAllowed) return refuseAttempt(attempt, decision.reason);
-
-    // A faster open is ignored, so it is not logged.
-    const latestOpen = requestTable.findLatestOfUser(attempt);
-    if (isOpenRateLimited(latestOpen?.occurredAtMs ?? null, time.timeMs)) {
-      return createRefusal('rate_limited');
+    if (open.action && open.method !== 'ble') {
+      return refuseAttempt(attempt, 'action_not_allowed');
     }
-    return executeOpen(attempt, claim.policy, open.deadlineMs);
+    const historyRefusal = checkRequestHistory(open);
+    if (historyRefusal) return historyRefusal;
+
+    const lastOpenMs = requestTable.findLatestOfUser(attempt)?.occurredAtMs;
+    const isTooFast = isOpenRateLimited(lastOpenMs ?? null, time.timeMs);
+    if (isTooFast && open.action !== 'stop') {
+      return refuseAttempt(attempt, 'rate_limited');
+    }
+
+    const plan = motor.planPulse(claim.policy, { ...open, userId });
+    switch (plan.type) {
+      case 'refused':
+        return refuseAttempt(attempt, plan.reason, plan.retryAfterMs);
+      case 'coalesced':
+        return createOpenedResponse(
+          commitAttempt({ ...attempt, ...OPENED }, 0)
+        );
+      case 'pulse':
+        return executePulse(
+          { ...attempt, action: plan.action },
+          claim.policy,
+          open
+        );
+    }
   };
 }

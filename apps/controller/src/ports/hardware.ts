@@ -5,7 +5,7 @@ export interface Relay {
    * when the relay cannot be driven. `requestId` is for diagnostics.
    */
   startPulse(durationMs: number, requestId: string): void;
-  isEnergised(): boolean;
+  isEnergized(): boolean;
 }
 
 export interface Display {

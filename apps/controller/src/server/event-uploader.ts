@@ -21,7 +21,7 @@ export interface EventUploader {
  * hold the gates of earlier claims, and none of them can block another.
  */
 export function createEventUploader(context: SessionContext): EventUploader {
-  const { controllerId, eventLog, clock, serverVerifier, logger } = context;
+  const { controllerId, eventLog, clock, serverVerifier } = context;
   const batchesInFlight = new Map<string, { hasMore: boolean }>();
   const uploadTimer = createTimer(clock, uploadBatches);
   const retryTimer = createTimer(clock, () => {
@@ -31,13 +31,9 @@ export function createEventUploader(context: SessionContext): EventUploader {
 
   function uploadBatch(gateId: string): void {
     retryTimer.startTimer(UPLOAD_RETRY_MS);
-    try {
-      const { batch, hasMore } = signEventBatch(context, gateId, 0);
-      batchesInFlight.set(gateId, { hasMore });
-      context.sendMessage({ type: 'events', batch });
-    } catch (error) {
-      logger.error({ err: error }, 'event batch could not be built');
-    }
+    const { batch, hasMore } = signEventBatch(context, gateId, 0);
+    batchesInFlight.set(gateId, { hasMore });
+    context.sendMessage({ type: 'events', batch });
   }
 
   function uploadBatches(): void {

@@ -7,8 +7,10 @@ import {
   type ServerProof,
 } from '@gatepost/protocol';
 import {
+  describeStatus,
+  signAcknowledgement,
   signClaimReceipt,
-  signPolicyAcknowledgement,
+  type AcknowledgementContent,
 } from '../context/signed-reports.ts';
 import type { Claim } from '../storage/claim-store.ts';
 import { issueNonce, type IssuedNonce } from '../context/time-token.ts';
@@ -17,6 +19,8 @@ import type { SessionContext } from './session-context.ts';
 export interface Handshake {
   serverNonce: Uint8Array;
   connectionNonce: IssuedNonce;
+  /** The content of the acknowledgement in `authenticate`. */
+  status: AcknowledgementContent;
 }
 
 export function answerChallenge(
@@ -35,13 +39,14 @@ export function answerChallenge(
     },
     context.identity.signer
   );
+  const status = describeStatus(context, claim);
   context.sendMessage({
     type: 'authenticate',
     proof,
     receipt: signClaimReceipt(context, claim),
-    acknowledgement: signPolicyAcknowledgement(context, claim),
+    acknowledgement: signAcknowledgement(context, status),
   });
-  return { serverNonce, connectionNonce };
+  return { serverNonce, connectionNonce, status };
 }
 
 /** Returns null unless the claimed server signed both nonces of `handshake`. */

@@ -99,10 +99,12 @@ export function openServerConnection(
     if (proof === null) throw new Error('server proof is invalid');
     cancelHandshakeTimeout();
     checkHeartbeat();
-    session = startServerSession(sessionContext, handlers, {
-      connectionNonce: handshake.connectionNonce,
-      serverTimeMs: proof.timeMs,
-    });
+    session = startServerSession(
+      sessionContext,
+      handlers,
+      handshake,
+      proof.timeMs
+    );
     handlers.handleSessionStart();
   }
 
@@ -114,8 +116,13 @@ export function openServerConnection(
       if (message === null) {
         throw new Error(`received an undecodable ${frame.length}-byte frame`);
       }
-      if (session) session.handleMessage(message);
-      else continueHandshake(message);
+      if (message.type === 'unknown') {
+        sessionContext.sendMessage({ ...message, type: 'unsupported' });
+      } else if (session) {
+        session.handleMessage(message);
+      } else {
+        continueHandshake(message);
+      }
     } catch (error) {
       // The next connection starts from the stored state on both sides.
       context.logger.error({ err: error }, 'server message failed');

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   areBytesEqual,
   createRefusal,
@@ -9,9 +10,17 @@ import {
   type ServerMessage,
 } from '@gatepost/protocol';
 import type { ClaimManager } from '../claim/claim-manager.ts';
+import {
+  describeStatus,
+  signAcknowledgement,
+  type AcknowledgementContent,
+} from '../context/signed-reports.ts';
 import type { HandleOpen } from '../opens/open-handler.ts';
-import type { IssuedNonce } from '../context/time-token.ts';
+import type { PositionTracker } from '../opens/position-tracker.ts';
 import { createEventUploader } from './event-uploader.ts';
+import type { Handshake } from './handshake.ts';
+import { createPositionReporter } from './position-reporter.ts';
+import { createRenewalRelay, type RelayRenewal } from './renewal-relay.ts';
 import { trackServerTime } from './server-time.ts';
 import type { SessionContext } from './session-context.ts';
 
@@ -20,25 +29,32 @@ const MAX_PLAUSIBLE_REMAINING_MS = INTERNET_OPEN_TIMEOUT_MS + SECOND_MS;
 export interface CommandHandlers {
   claimManager: ClaimManager;
   handleOpen: HandleOpen;
+  positionTracker: PositionTracker;
 }
 
 /** A connection on which both sides are authenticated. */
-export interface ServerSession {
+export interface ServerSession extends Pick<SessionContext, 'sendMessage'> {
   handleMessage(message: ServerMessage): void;
-  sendPolicyAcknowledgement(acknowledgement: Uint8Array): void;
+  /** Sends the acknowledgement, position and events that the server lacks. */
+  reportChanges(): void;
   scheduleEventUpload(): void;
+  relayRenewal: RelayRenewal;
   requestTime(): void;
 }
 
 export function startServerSession(
   context: SessionContext,
-  { claimManager, handleOpen }: CommandHandlers,
-  handshake: { connectionNonce: IssuedNonce; serverTimeMs: number }
+  { claimManager, handleOpen, positionTracker }: CommandHandlers,
+  { connectionNonce, status: initialStatus }: Handshake,
+  serverTimeMs: number
 ): ServerSession {
   const { controllerId, claimStore, serverVerifier, clock, logger } = context;
-  const { connectionNonce, serverTimeMs } = handshake;
+  const { sendMessage } = context;
   const serverTime = trackServerTime(context, serverTimeMs, connectionNonce);
   const eventUploader = createEventUploader(context);
+  const renewalRelay = createRenewalRelay(context);
+  const reportPosition = createPositionReporter(context, positionTracker);
+  let reportedStatus: AcknowledgementContent | null = initialStatus;
 
   function runOpenCommand(signedCommand: Uint8Array): OpenResponse {
     const claim = claimStore.getClaim();
@@ -64,47 +80,78 @@ export function startServerSession(
     if (remainingMs <= 0 || remainingMs > MAX_PLAUSIBLE_REMAINING_MS) {
       serverTime.requestTime();
     }
-    const credential = { ...command, accessWindow: null };
-    return handleOpen(claim, { ...command, credential, deadlineMs });
+    return handleOpen(claim, {
+      ...command,
+      credential: { ...command, accessWindow: null },
+      earliestSentAtMs: deadlineMs - INTERNET_OPEN_TIMEOUT_MS,
+      deadlineMs,
+    });
   }
 
-  function sendPolicyAcknowledgement(acknowledgement: Uint8Array): void {
-    context.sendMessage({ type: 'policy_acknowledged', acknowledgement });
+  function reportStatus(): void {
+    const claim = claimStore.getClaim();
+    const status = claim && describeStatus(context, claim);
+    if (!status || isDeepStrictEqual(status, reportedStatus)) return;
+    reportedStatus = status;
+    const acknowledgement = signAcknowledgement(context, status);
+    sendMessage({ type: 'policy_acknowledged', acknowledgement });
   }
 
   function acceptPolicy(policy: Uint8Array): void {
     const claim = claimStore.getClaim();
     if (claim === null) return;
-    const { status, acknowledgement } = claimManager.acceptPolicy(
-      claim,
-      policy
-    );
-    // An applied policy is acknowledged through the claim change, whichever
-    // transport delivered it.
-    if (status === 'applied') return;
-    if (status !== 'not_newer') logger.warn({ status }, 'policy refused');
-    sendPolicyAcknowledgement(acknowledgement);
+    // Every policy gets one answer, also if it changes nothing.
+    reportedStatus = null;
+    const response = claimManager.acceptPolicy(claim, policy);
+    if (response.type === 'refused') {
+      logger.warn({ reason: response.reason }, 'policy was not acknowledged');
+    }
+    reportStatus();
   }
 
+  function sendHeldPolicy(): void {
+    const policy = claimStore.getClaim()?.signedPolicy;
+    if (policy) sendMessage({ type: 'held_policy', policy });
+  }
+
+  reportStatus();
+  reportPosition();
+
   return {
-    sendPolicyAcknowledgement,
+    sendMessage,
+    relayRenewal: renewalRelay.relayRenewal,
     scheduleEventUpload: () => eventUploader.scheduleUpload(),
     requestTime: () => serverTime.requestTime(),
+
+    reportChanges() {
+      reportStatus();
+      reportPosition();
+      eventUploader.scheduleUpload();
+    },
 
     handleMessage(message) {
       switch (message.type) {
         case 'open':
-          return context.sendMessage({
+          return sendMessage({
             type: 'open_result',
             commandId: message.commandId,
             response: runOpenCommand(message.command),
           });
         case 'policy':
           return acceptPolicy(message.policy);
+        case 'policy_request':
+          return sendHeldPolicy();
         case 'time':
           return serverTime.acceptTimeToken(message.timeToken);
         case 'events_acknowledged':
           return eventUploader.acceptAcknowledgement(message.acknowledgement);
+        case 'renewal_result':
+          return renewalRelay.acceptResult(message.renewalId, message.response);
+        case 'unsupported':
+          return logger.warn(
+            { messageTag: message.messageTag },
+            'server does not support a message'
+          );
         default:
           throw new Error(`received "${message.type}" after the handshake`);
       }

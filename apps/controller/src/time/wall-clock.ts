@@ -16,6 +16,8 @@ export interface WallClock {
    * may move backwards.
    */
   setTime(timeMs: number, elapsedMs: number): void;
+  /** `listener` runs after each `setTime`. */
+  subscribeToChanges(listener: () => void): void;
 }
 
 const BOUND_INTERVAL_MS = HOUR_MS;
@@ -28,22 +30,27 @@ export function createWallClock(
   journal: Journal,
   { rtc, clock }: Pick<ControllerAdapters, 'rtc' | 'clock'>
 ): WallClock {
+  const listeners: (() => void)[] = [];
   let knownTimeMs = journal.counters.timeBoundMs;
   let knownAtMs = clock.getMonotonicMs();
-  let isClockSet =
-    (rtc.readTimeMs() ?? 0) >=
-    Math.max(MIN_PLAUSIBLE_TIME_MS, knownTimeMs - RTC_TOLERANCE_MS);
+  let isClockSet = false;
 
+  // An unset clock is checked at each read, because its driver can load late.
   function readTime(): WallTime {
-    const rtcTimeMs = isClockSet ? rtc.readTimeMs() : null;
     const monotonicMs = clock.getMonotonicMs();
-    isClockSet = rtcTimeMs !== null;
-    if (rtcTimeMs !== null) {
-      knownTimeMs = rtcTimeMs;
-      knownAtMs = monotonicMs;
+    const boundMs = Math.floor(knownTimeMs + (monotonicMs - knownAtMs));
+    const rtcTimeMs = rtc.readTimeMs();
+    const minTimeMs = isClockSet
+      ? 0
+      : Math.max(MIN_PLAUSIBLE_TIME_MS, boundMs - RTC_TOLERANCE_MS);
+    if (rtcTimeMs === null || rtcTimeMs < minTimeMs) {
+      isClockSet = false;
+      return { timeMs: boundMs, isClockSet };
     }
-    const timeMs = Math.floor(knownTimeMs + (monotonicMs - knownAtMs));
-    return { timeMs, isClockSet };
+    isClockSet = true;
+    knownTimeMs = rtcTimeMs;
+    knownAtMs = monotonicMs;
+    return { timeMs: Math.floor(rtcTimeMs), isClockSet };
   }
 
   function storeBound(timeBoundMs: number): void {
@@ -56,10 +63,12 @@ export function createWallClock(
     clock.setTimer(advanceBound, BOUND_INTERVAL_MS);
   }
 
+  readTime();
   clock.setTimer(advanceBound, BOUND_INTERVAL_MS);
 
   return {
     readTime,
+    subscribeToChanges: (listener) => void listeners.push(listener),
 
     setTime(timeMs, elapsedMs) {
       rtc.writeTimeMs(timeMs + Math.floor(elapsedMs));
@@ -70,6 +79,7 @@ export function createWallClock(
       storeBound(timeMs);
       // After a power cut, the previous bound would reject the corrected RTC.
       if (timeMs < previousBoundMs - RTC_TOLERANCE_MS) journal.flushChanges();
+      for (const listener of listeners) listener();
     },
   };
 }

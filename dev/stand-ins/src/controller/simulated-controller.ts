@@ -1,4 +1,3 @@
-import { createWebSocketOpener } from '@gatepost/controller/adapters/web-socket';
 import {
   createController,
   type Controller,
@@ -6,7 +5,6 @@ import {
 } from '@gatepost/controller/create-controller';
 import type { FileStorage } from '@gatepost/controller/ports/file-storage';
 import type { Logger } from '@gatepost/controller/ports/logger';
-import type { OpenServerSocket } from '@gatepost/controller/ports/server-socket';
 import type { ControllerRegistration } from '@gatepost/controller/storage/identity';
 import {
   createSimulatedPeripheral,
@@ -14,6 +12,7 @@ import {
 } from '../environment/radio/simulated-peripheral.ts';
 import type {
   Clock,
+  CryptoPrimitives,
   RandomSource,
   WifiCredentials,
   WifiState,
@@ -24,6 +23,11 @@ import {
 } from '@gatepost/protocol/node-primitives';
 import { systemClock } from '@gatepost/protocol/system-clock';
 import { createMemoryStorage } from './hardware/memory-storage.ts';
+import {
+  createSimulatedMotor,
+  type MotorControls,
+  type MotorOptions,
+} from './hardware/simulated-motor.ts';
 import {
   createSimulatedNetwork,
   type NetworkControls,
@@ -36,6 +40,11 @@ import {
   createSimulatedRtc,
   type SimulatedRtc,
 } from './hardware/simulated-rtc.ts';
+import {
+  createSilenceableOpener,
+  createSocketStack,
+  type OpenSilenceableSocket,
+} from './hardware/simulated-socket.ts';
 import {
   mountStorage,
   type MountedStorage,
@@ -50,6 +59,7 @@ export interface SimulatedControllerOptions {
   controllerId: string;
   clock?: Clock;
   getRandomBytes?: RandomSource;
+  primitives?: CryptoPrimitives;
   /** From `radio.createPeripheral`. By default no phone is in range. */
   bluetooth?: SimulatedPeripheral;
   /** In memory by default; `createDiskStorage` keeps the state across runs. */
@@ -59,7 +69,10 @@ export interface SimulatedControllerOptions {
   /** Reaches the server without Wi-Fi credentials. */
   hasEthernet?: boolean;
   /** A real WebSocket by default. It is called only while the network is up. */
-  openServerSocket?: OpenServerSocket;
+  openServerSocket?: OpenSilenceableSocket;
+  /** By default an open-only motor without a sensor. */
+  motor?: MotorOptions;
+  hasDisplay?: boolean;
   logger?: Logger;
   firmware?: string;
 }
@@ -67,7 +80,7 @@ export interface SimulatedControllerOptions {
 export interface ControllerSnapshot extends ControllerStatus {
   isPowered: boolean;
   displayText: string;
-  isRelayEnergised: boolean;
+  isRelayEnergized: boolean;
   pulseCount: number;
   isNetworkAvailable: boolean;
   wifiState: WifiState;
@@ -79,6 +92,7 @@ export interface SimulatedController {
   readonly bluetooth: SimulatedPeripheral;
   readonly rtc: SimulatedRtc;
   readonly network: NetworkControls;
+  readonly motor: MotorControls;
   readonly pulses: readonly RelayPulse[];
   /** Called before each storage write. A `PowerCutOutcome` cuts the power. */
   injectStorageFault: ((write: StorageWrite) => StorageFault | null) | null;
@@ -87,11 +101,18 @@ export interface SimulatedController {
   subscribeToPulses(listener: (pulse: RelayPulse) => void): () => void;
   /** A long press. */
   pressResetButton(): void;
+  /** A short press. */
+  tapButton(): void;
   /** Call it after the shared wall time jumps, to keep deadlines correct. */
   requestServerTime(): void;
   restorePower(): void;
   /** By default the unflushed writes happen to have reached the medium. */
   cutPower(outcome?: PowerCutOutcome): void;
+  /**
+   * As on a real board, the server's end of the socket stays open and receives
+   * nothing, until the next `restorePower` or `cutPower`.
+   */
+  cutPowerSilently(outcome?: PowerCutOutcome): void;
 }
 
 /**
@@ -102,21 +123,27 @@ export function createSimulatedController({
   controllerId,
   clock = systemClock,
   getRandomBytes = getNodeRandomBytes,
+  primitives = nodePrimitives,
   bluetooth = createSimulatedPeripheral(controllerId),
   storage: medium = createMemoryStorage(),
   visibleNetworks = [],
   hasEthernet = false,
   logger = SILENT_LOGGER,
-  openServerSocket = createWebSocketOpener(logger),
+  openServerSocket = createSilenceableOpener(logger),
+  motor: motorOptions,
+  hasDisplay = true,
   firmware = '1.0.0',
 }: SimulatedControllerOptions): SimulatedController {
   const changeListeners = new Set<() => void>();
   const pulseListeners = new Set<(pulse: RelayPulse) => void>();
   const buttonListeners = new Set<() => void>();
   const rtc = createSimulatedRtc(clock);
+  const motor = createSimulatedMotor(clock, reportChange, motorOptions);
+  const socketStack = createSocketStack(openServerSocket);
   const relay = createSimulatedRelay(clock, {
     handleRelease: reportChange,
     handlePulse(pulse) {
+      motor.pressWallButton();
       for (const listener of pulseListeners) listener(pulse);
       reportChange();
     },
@@ -126,13 +153,14 @@ export function createSimulatedController({
     medium,
     visibleNetworks,
     hasEthernet,
-    openServerSocket,
+    openServerSocket: socketStack.openServerSocket,
     handleChange: reportChange,
   });
   const faults: Pick<SimulatedController, 'injectStorageFault'> = {
     injectStorageFault: null,
   };
   let displayText = '';
+  let lastPressedAtMs: number | null = null;
   /** Null while the power is off. */
   let storage: MountedStorage | null = null;
   let controller = bootController();
@@ -146,45 +174,71 @@ export function createSimulatedController({
       injectFault: (write) => faults.injectStorageFault?.(write) ?? null,
       handlePowerCut: cutPower,
     });
+    // A handler keeps running after a power cut at one of its writes.
+    const isPowered = (): boolean => storage === mountedStorage;
+    const display = {
+      showText(text: string): void {
+        if (isPowered()) displayText = text;
+        reportChange();
+      },
+    };
+    storage = mountedStorage;
     const bootedController = createController({
       controllerId,
       firmware,
       clock,
-      primitives: nodePrimitives,
+      primitives,
       getRandomBytes,
       storage: mountedStorage,
       bluetooth,
       wifi: network.wifi,
       openServerSocket: network.openServerSocket,
-      relay,
       rtc,
       logger,
+      display: hasDisplay ? display : null,
+      positionSensor: motor.sensor,
+      relay: {
+        isEnergized: () => relay.isEnergized(),
+        startPulse(durationMs, requestId) {
+          if (!isPowered()) throw new Error('simulated relay has no power');
+          relay.startPulse(durationMs, requestId);
+        },
+      },
       resetButton: {
+        getLastPressedAtMs: () => lastPressedAtMs,
         subscribeToLongPress: (listener) =>
           addListener(buttonListeners, listener),
       },
-      display: {
-        showText(text) {
-          displayText = text;
-          reportChange();
-        },
-      },
     });
-    storage = mountedStorage;
     bootedController.subscribeToStatus(reportChange);
-    void bootedController.startServices();
+    if (isPowered()) {
+      socketStack.setPower('on');
+      void bootedController.startServices();
+    } else {
+      void bootedController.stopServices();
+    }
     return bootedController;
   }
 
-  function cutPower(outcome: PowerCutOutcome = 'complete'): void {
+  function cutPowerSilently(outcome: PowerCutOutcome = 'complete'): void {
     if (storage === null) return;
     storage.cutPower(outcome);
     storage = null;
     displayText = '';
+    lastPressedAtMs = null;
     relay.releaseRelay();
-    // The final flush fails, because the storage has already lost power.
-    controller.stopServices().catch(() => {});
+    socketStack.setPower('silent');
+    void controller.stopServices();
     reportChange();
+  }
+
+  function cutPower(outcome?: PowerCutOutcome): void {
+    cutPowerSilently(outcome);
+    socketStack.setPower('off');
+  }
+
+  function tapButton(): void {
+    lastPressedAtMs = clock.getMonotonicMs();
   }
 
   return Object.assign(faults, {
@@ -193,11 +247,17 @@ export function createSimulatedController({
     bluetooth,
     rtc,
     network,
+    motor,
     pulses: relay.pulses,
     cutPower,
+    cutPowerSilently,
+    tapButton,
     subscribeToChanges: (listener) => addListener(changeListeners, listener),
     subscribeToPulses: (listener) => addListener(pulseListeners, listener),
-    pressResetButton: () => buttonListeners.forEach((listener) => listener()),
+    pressResetButton() {
+      tapButton();
+      for (const listener of buttonListeners) listener();
+    },
     requestServerTime: () => controller.requestServerTime(),
     restorePower() {
       if (storage === null) controller = bootController();
@@ -207,7 +267,7 @@ export function createSimulatedController({
       ...controller.getStatus(),
       isPowered: storage !== null,
       displayText,
-      isRelayEnergised: relay.isEnergised(),
+      isRelayEnergized: relay.isEnergized(),
       pulseCount: relay.pulses.length,
       isNetworkAvailable: network.isAvailable(),
       wifiState: network.wifi.getState(),

@@ -44,7 +44,7 @@ export interface DecryptedRequest {
   /** `unsupported`: the command or one of its critical extensions is unknown. */
   request: BluetoothRequest | 'unsupported';
   /** @throws On a second call. */
-  encryptResponse(response: BluetoothResponse): Uint8Array;
+  encryptResponse: (response: BluetoothResponse) => Uint8Array;
 }
 
 /** The response to a request that cannot be decrypted. It proves nothing. */

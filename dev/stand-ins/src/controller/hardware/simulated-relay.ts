@@ -28,7 +28,7 @@ export function createSimulatedRelay(
 
   return {
     pulses,
-    isEnergised: () => releaseTimer.isPending(),
+    isEnergized: () => releaseTimer.isPending(),
     releaseRelay: () => releaseTimer.cancelTimer(),
 
     startPulse(durationMs, requestId) {
