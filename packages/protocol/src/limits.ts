@@ -39,11 +39,6 @@ export const BLUETOOTH_IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 
 export const SETUP_CODE_LENGTH = 6;
 
-/**
- * Share ids plus device ids with an unexpired grant, per gate. Each can become
- * one revocation, so this bounds the size of a policy.
- */
-export const MAX_REVOCABLE_IDS_PER_GATE = 1200;
 /** Owner revocations that a controller holds before a policy covers them. */
 export const MAX_OWNER_REVOCATION_COUNT = 200;
 export const MAX_EVENTS_PER_BATCH = 200;

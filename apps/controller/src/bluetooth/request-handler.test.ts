@@ -164,10 +164,8 @@ describe('Wi-Fi', () => {
       const { clock, controller, owner, sendCommand } = createClaimedFixture({
         visibleNetworks: [UNUSUAL_WIFI],
       });
-      sendCommand(
-        { type: 'update_wifi', wifi: { ssid: 'Previous', password: '' } },
-        owner
-      );
+      if (wifi === null)
+        sendCommand({ type: 'update_wifi', wifi: HOME_WIFI }, owner);
 
       expect(sendCommand({ type: 'update_wifi', wifi }, owner)).toEqual({
         type: 'accepted',

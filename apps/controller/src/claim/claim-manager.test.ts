@@ -63,6 +63,7 @@ describe('claim', () => {
       serverPublicKey: issuer.serverSigner.publicKey,
       claimEpoch: 1,
       firmware: '1.0.0',
+      capabilities: expect.arrayContaining(['renewal', 'toggle_motor']),
     });
     expect(controller.getSnapshot().displayText).toBe('');
     expect(isAdvertisedAsClaimed(fixture)).toBe(true);

@@ -7,7 +7,6 @@ import {
   createRefusal,
   DAY_MS,
   hashPolicy,
-  MAX_REVOCABLE_IDS_PER_GATE,
   POLICY_ACKNOWLEDGEMENT_FORMAT,
 } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
@@ -39,6 +38,8 @@ test.each([
   ['wrong_gate', { controllerId: 'GP-OTHER' }],
   ['invalid_document', { relayMs: 999 }],
   ['invalid_document', { relayMs: 30_001 }],
+  ['invalid_document', { toggleMotor: { travelTimeMs: 4999 } }],
+  ['invalid_document', { toggleMotor: { travelTimeMs: 60_001 } }],
 ])('a policy is refused with %s (case %#)', (reason, fields) => {
   const { sendPolicy, readChallenge } = createClaimedFixture();
 
@@ -59,14 +60,11 @@ test("a policy is refused with another server's signature", () => {
   );
 });
 
-test('the largest policy fits one Bluetooth message', () => {
-  const revocations = Array.from(
-    { length: MAX_REVOCABLE_IDS_PER_GATE },
-    () => ({
-      id: createRandomId(),
-      expiresAtMs: START_TIME_MS + DAY_MS,
-    })
-  );
+test('a policy of 30 KiB fits one Bluetooth message', () => {
+  const revocations = Array.from({ length: 1400 }, () => ({
+    id: createRandomId(),
+    expiresAtMs: START_TIME_MS + DAY_MS,
+  }));
 
   expect(createClaimedFixture().sendPolicy({ seq: 2, revocations }).type).toBe(
     'policy_acknowledged'

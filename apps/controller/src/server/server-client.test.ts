@@ -83,13 +83,31 @@ describe('handshake', () => {
     expect(server.sockets[0].isOpen).toBe(false);
   });
 
-  test('an undecodable frame closes the socket', () => {
+  test('a truncated frame closes the socket', () => {
     const socket = server.acceptConnection();
 
-    socket.handlers.handleMessage(Uint8Array.of(1, 99));
+    socket.handlers.handleMessage(Uint8Array.of(1, 4, 0));
 
     expect(socket.isOpen).toBe(false);
   });
+
+  test.each([
+    ['tag', [1, 99, 7, 7]],
+    ['critical extension', [1, 9, 0xf0, 0, 0]],
+  ])(
+    'an unknown %s is answered with unsupported on the same socket',
+    (_name, frame) => {
+      const socket = server.acceptConnection();
+
+      socket.handlers.handleMessage(Uint8Array.from(frame));
+      socket.sendMessage({ type: 'unsupported', messageTag: 9 });
+
+      expect(socket.messages.slice(1)).toEqual([
+        { type: 'unsupported', messageTag: frame[1] },
+      ]);
+      expect(socket.isOpen).toBe(true);
+    }
+  );
 });
 
 test('a silent connection is pinged, and closed if no pong follows', async () => {
