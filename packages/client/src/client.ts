@@ -11,25 +11,40 @@ import type {
   WifiUpdateResult,
 } from './outcomes/setup-result.ts';
 import type { OpenOptions, OpenOutcome } from './outcomes/open-outcome.ts';
-import type { PushChannelMessage } from './ports/client-dependencies.ts';
+import type { StaleKeyListener } from './cache/response-cache.ts';
+import type { SignInCredentials } from './session/register-device.ts';
 import type { ClientStore, VoiceSetting } from './state/client-state.ts';
+import type { LocalSettings } from './state/local-settings.ts';
+import type {
+  RevocationResult,
+  ShareReference,
+} from './sync/offline-revocations.ts';
 
 /** The phone's logic. Screens, voice and the background task share one. */
-export interface Client {
+export interface Client extends LocalSettings {
   store: ClientStore;
   /** Resolves when `session` has left `loading`. Needs no network or scan. */
   waitUntilLoaded: () => Promise<void>;
   /** The phone's time, corrected by its last known offset from the server. */
   getServerTimeMs: () => number;
 
+  /**
+   * Mails a code and sets `pendingSignIn`. Rejects with an `ApiError`, also for
+   * `code_already_sent`, which sets `pendingSignIn` too.
+   */
+  requestSignInCode: (email: string) => Promise<void>;
   /** Registers a new device key. Rejects with an `ApiError`. */
-  signIn: (credentials: { email: string; code: string }) => Promise<User>;
-  /** Erases the account's data from the phone, also when offline. */
+  signIn: (credentials: SignInCredentials) => Promise<User>;
+  /** Clears `pendingSignIn`. */
+  cancelSignIn: () => Promise<void>;
+  /** Erases the account's data from the phone, then tries to tell the server. */
   signOut: () => Promise<void>;
+  /** First resets the user's gates that are Nearby. Rejects with an `ApiError`. */
+  deleteAccount: () => Promise<void>;
 
   /**
-   * Calls a route. Before it resolves, `store` reflects the change to gates,
-   * places, grants, the held share link or the account.
+   * Calls a route, and stores its response before it resolves. After a lost
+   * response, a second call with the same input has no second effect.
    */
   sendRequest: SendRequest;
   /**
@@ -37,10 +52,12 @@ export interface Client {
    * Resolves with whether all of it succeeded; never rejects.
    */
   synchronizeState: () => Promise<boolean>;
-  /** Reports when data that `store` does not hold should be fetched again. */
-  subscribeToPush: (
-    listener: (message: PushChannelMessage) => void
-  ) => () => void;
+  /** Reports the responses that should be fetched again. */
+  subscribeToStaleKeys: (listener: StaleKeyListener) => () => void;
+  /** Works offline. Rejects only if the server refuses. */
+  revokeShares: (
+    shares: readonly ShareReference[]
+  ) => Promise<RevocationResult>;
 
   /**
    * Opens a gate at most once, or joins its attempt in flight. Resolves after
@@ -68,8 +85,7 @@ export interface Client {
 
   /** Holds the share link in `text`, if any, and resolves with whether it did. */
   holdShareLink: (text: string) => Promise<boolean>;
-  releaseShareLink: () => Promise<void>;
-  /** A null `setting` removes the gate from the voice assistant. */
+  releaseShareLink: (token: string) => Promise<void>;
   setVoiceSetting: (
     gateId: string,
     setting: VoiceSetting | null

@@ -1,6 +1,7 @@
 import { extractShareToken } from '@gatepost/api-schema';
+import { applyTimeout } from '@gatepost/protocol';
 import { estimateServerTimeMs } from './api/server-clock.ts';
-import { assertOnline } from './api/session-requests.ts';
+import type { StaleKeyListener } from './cache/response-cache.ts';
 import type { Client } from './client.ts';
 import { createOpenFailure } from './outcomes/open-outcome.ts';
 import type { ClientDependencies } from './ports/client-dependencies.ts';
@@ -11,16 +12,22 @@ import { createClientStore } from './state/state-container.ts';
 
 /** Starts loading the stored state at once. */
 export function createClient(dependencies: ClientDependencies): Client {
-  const { api, appState, bluetooth, clock, pushChannel } = dependencies;
-  const store = createClientStore();
-  const { state, loadSession, signIn, eraseSession, stopManager } =
-    createSessionManager(dependencies, store);
+  const { api, appState, bluetooth, clock, reportError } = dependencies;
+  const store = createClientStore(reportError);
+  const staleKeyListeners = new Set<StaleKeyListener>();
+  const manager = createSessionManager(dependencies, store, (key) => {
+    for (const notifyListener of staleKeyListeners) notifyListener(key);
+  });
+  const { state, loadSession, getServices, eraseSession } = manager;
 
   // The phone is unlocked by the time the app is in the foreground.
   const unsubscribeFromForeground = appState.subscribeToForeground(
     () => void loadSession()
   );
   void loadSession();
+  store.subscribe(({ heldShareTokens }) =>
+    state.setState({ heldShareToken: heldShareTokens[0] ?? null })
+  );
 
   async function requireSession(): Promise<SessionServices> {
     const services = await loadSession();
@@ -29,9 +36,13 @@ export function createClient(dependencies: ClientDependencies): Client {
     throw new Error(`session.status must be signed_in, received ${status}`);
   }
 
-  async function saveShareToken(heldShareToken: string | null): Promise<void> {
+  async function updateShareTokens(
+    updateTokens: (tokens: Set<string>) => void
+  ): Promise<void> {
     await loadSession();
-    await state.saveState({ heldShareToken });
+    const tokens = new Set(state.getState().heldShareTokens);
+    updateTokens(tokens);
+    await state.saveState({ heldShareTokens: [...tokens] });
   }
 
   return {
@@ -41,27 +52,64 @@ export function createClient(dependencies: ClientDependencies): Client {
     },
     getServerTimeMs: () => estimateServerTimeMs(clock, state.getState()),
 
-    signIn,
+    requestSignInCode: manager.requestSignInCode,
+    signIn: manager.signIn,
+    cancelSignIn: () => state.saveState({ pendingSignIn: null }),
     async signOut() {
-      await (await loadSession())?.notifySignOut();
+      const reportSignOut = await (await loadSession())?.prepareSignOutReport();
+      const sessionToken = api.getSessionToken();
+      await eraseSession(null);
+      if (sessionToken === null) return;
+      await reportSignOut?.((name, input, options) =>
+        api.sendRequest(name, input, { ...options, sessionToken })
+      );
+    },
+    async deleteAccount() {
+      const services = await requireSession();
+      try {
+        await services.resetNearbyGates();
+        await services.sendRequest('deleteAccount', {});
+      } catch (error) {
+        // After a lost response, any later request reports the deletion.
+        await loadSession();
+        if (state.getState().lastSignOut?.cause !== 'account_deleted') {
+          throw error;
+        }
+      }
       await eraseSession(null);
     },
 
     async sendRequest(name, input, options) {
       const services = await loadSession();
-      assertOnline(state);
-      const output = await (services ?? api).sendRequest(name, input, options);
-      if (name === 'deleteAccount') await eraseSession(null);
-      return output;
+      const sendRequest = services?.sendRequest ?? manager.sendSignedOutRequest;
+      return sendRequest(name, input, options);
     },
     synchronizeState: async () =>
       (await loadSession())?.synchronizeState() ?? false,
-    subscribeToPush: (listener) => pushChannel.onMessage(listener),
+    subscribeToStaleKeys(listener) {
+      staleKeyListeners.add(listener);
+      return () => staleKeyListeners.delete(listener);
+    },
+    revokeShares: async (shares) =>
+      (await requireSession()).revokeShares(shares),
 
-    async openGate(gateId, options) {
-      const services = await loadSession();
+    async openGate(gateId, options = {}) {
+      const { deadlineMs } = options;
+      const load = loadSession();
+      await Promise.allSettled([
+        deadlineMs === undefined
+          ? load
+          : applyTimeout(
+              clock,
+              load,
+              deadlineMs - clock.getTimeMs(),
+              'loadSession'
+            ),
+      ]);
+      const services = getServices();
       if (services) return services.openGate(gateId, options);
-      const isLocked = state.getState().session.status === 'locked';
+      const { status } = state.getState().session;
+      const isLocked = status === 'locked' || status === 'loading';
       return createOpenFailure(isLocked ? 'phone_locked' : 'signed_out');
     },
     dismissOpenAttempt(gateId) {
@@ -94,16 +142,24 @@ export function createClient(dependencies: ClientDependencies): Client {
 
     async holdShareLink(text) {
       const token = extractShareToken(text);
-      if (token !== null) await saveShareToken(token);
+      if (token !== null)
+        await updateShareTokens((tokens) => tokens.add(token));
       return token !== null;
     },
-    releaseShareLink: () => saveShareToken(null),
+    releaseShareLink: (token) =>
+      updateShareTokens((tokens) => tokens.delete(token)),
+    setPreferences: async (changes) =>
+      (await requireSession()).setPreferences(changes),
     setVoiceSetting: async (gateId, setting) =>
-      (await requireSession()).setVoiceSetting(gateId, setting),
+      (await requireSession()).setVoiceSettings({ [gateId]: setting }),
+    setVoiceSettings: async (changes) =>
+      (await requireSession()).setVoiceSettings(changes),
+    dismissEndedAccess: async (gateId) =>
+      (await requireSession()).dismissEndedAccess(gateId),
 
     stopClient() {
       unsubscribeFromForeground();
-      stopManager();
+      manager.stopManager();
     },
   };
 }

@@ -4,8 +4,22 @@ export {
   type OfflineAccessWarning,
 } from './access/offline-access.ts';
 export type * from './ports/api-client.ts';
-export { ApiError, type ApiErrorKind } from './api/api-error.ts';
+export {
+  ApiError,
+  isOutcomeUnknown,
+  type ApiErrorKind,
+} from './api/api-error.ts';
 export * from './api/http-api-client.ts';
+export {
+  getCachedActivityPage,
+  listCachedShares,
+  listUndeliveredChanges,
+  type CachedShare,
+} from './cache/cached-lists.ts';
+export {
+  getGatePosition,
+  type CurrentPosition,
+} from './cache/gate-position.ts';
 export type * from './ports/bluetooth-central.ts';
 export type * from './outcomes/setup-result.ts';
 export * from './claim/wifi-schema.ts';

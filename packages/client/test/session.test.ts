@@ -109,12 +109,14 @@ test("a later release's database is refused and left untouched", async () => {
   await owner.stopApp();
   const selectDocuments = owner.database.prepare('SELECT * FROM documents');
   const documents = selectDocuments.all();
-  owner.database.exec('PRAGMA user_version = 2');
+  owner.database.exec('PRAGMA user_version = 1000');
 
   await owner.restartApp();
 
   expect(owner.getState().session).toEqual({ status: 'update_required' });
-  await expect(system.signIn(owner, EMAIL)).rejects.toThrow('update_required');
+  await expect(
+    owner.client.signIn({ email: EMAIL, code: '000000' })
+  ).rejects.toThrow('update_required');
   expect(selectDocuments.all()).toEqual(documents);
   expect(owner.secureItems.size).toBe(1);
 });
@@ -135,11 +137,11 @@ test('a pasted link is held through a restart and sign-in, until it is accepted'
   await phone.restartApp();
   await system.signIn(phone);
   await phone.client.sendRequest('acceptShare', {
-    body: { token: phone.getState().heldShareToken },
+    body: { token: phone.getState().heldShareTokens[0] },
   });
 
   await phone.restartApp({ isAirplaneMode: true });
-  expect(phone.getState().heldShareToken).toBeNull();
+  expect(phone.getState().heldShareTokens).toEqual([]);
   expect(await openGate(phone)).toMatchObject({ status: 'opened' });
 });
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useClientState } from '../hooks/use-client-state.ts';
 import { i18n } from '../i18n/i18n.ts';
 import {
-  getApiErrorMessage,
+  getLoadErrorMessage,
   isConnectionError,
 } from '../messages/api-error-message.ts';
 
@@ -31,7 +31,7 @@ function describeLoadError(
       message: i18n.t('connection.loadsWhenOnline'),
     };
   }
-  const errorMessage = getApiErrorMessage(error);
+  const errorMessage = getLoadErrorMessage(error);
   return isConnectionError(error)
     ? { title: errorMessage, message: i18n.t('connection.checkConnection') }
     : { title: i18n.t('connection.loadFailed'), message: errorMessage };

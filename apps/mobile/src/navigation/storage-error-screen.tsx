@@ -1,7 +1,7 @@
-import { EmptyState, ErrorState, Screen } from '@gatepost/ui';
+import { Button, EmptyState, ErrorState, Screen } from '@gatepost/ui';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../hooks/use-client.ts';
 
@@ -9,12 +9,13 @@ export interface StorageErrorScreenProps {
   status: 'locked' | 'update_required';
 }
 
-/** Unreadable storage is not a sign-out, so it must not lead to Sign in. */
+/** Unreadable storage is usually transient, so Sign in follows only a failed Retry. */
 export function StorageErrorScreen({
   status,
 }: StorageErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   const client = useClient();
+  const [hasRetried, setHasRetried] = useState(false);
   return (
     <Screen>
       {status === 'locked' ? (
@@ -24,7 +25,8 @@ export function StorageErrorScreen({
           message={t('storageLocked.message')}
           action={{
             label: t('retry'),
-            onPress: () => void client.synchronizeState(),
+            onPress: () =>
+              void client.waitUntilLoaded().then(() => setHasRetried(true)),
           }}
         />
       ) : (
@@ -32,6 +34,13 @@ export function StorageErrorScreen({
           icon={CircleArrowUp}
           title={t('updateRequired.title')}
           message={t('updateRequired.message')}
+        />
+      )}
+      {hasRetried && (
+        <Button
+          variant="secondary"
+          label={t('storageLocked.signInAgain')}
+          onPress={() => void client.signOut()}
         />
       )}
     </Screen>

@@ -1,42 +1,23 @@
-import type { RouteName } from '@gatepost/api-schema';
-import { ApiError, type PushChannelMessage } from '@gatepost/client';
+import { ApiError } from '@gatepost/client';
+import { createTimer, SECOND_MS } from '@gatepost/protocol';
 import {
   focusManager,
   onlineManager,
   QueryClient,
 } from '@tanstack/react-query';
 import type { AppRuntime } from '../runtime/app-runtime.ts';
-
-/** Every query key starts with its route's name, then the gate id if it has one. */
-type QueryKeyPrefix = [routeName?: RouteName, gateId?: string];
+import { prefetchOfflineQueries } from './offline-queries.ts';
 
 const MAX_RETRY_COUNT = 1;
+/** Combines the changes of a busy gate into one prefetch. */
+const PREFETCH_DELAY_MS = 10 * SECOND_MS;
 
-function listStaleQueryKeys(message: PushChannelMessage): QueryKeyPrefix[] {
-  switch (message.type) {
-    case 'ready':
-      return [[]];
-    case 'shares_changed':
-      return [
-        ['listShares', message.gateId],
-        ['listPeople', message.gateId],
-      ];
-    case 'events_changed':
-      return [
-        ['listEvents', message.gateId],
-        ['listShares', message.gateId],
-      ];
-    case 'account_changed':
-      return [['listDevices'], ['listEvents'], ['listPeople']];
-    default:
-      // The client's store holds the data that the other messages concern.
-      return [];
-  }
-}
-
-/** Caches the server data that the client's store does not hold. */
+/**
+ * Every query key starts with its route's name, then the gate id if it has one,
+ * so that the client's cache rules can invalidate it.
+ */
 export function createQueryClient({
-  adapters,
+  adapters: { appState, clock },
   client,
 }: AppRuntime): QueryClient {
   const queryClient = new QueryClient({
@@ -59,22 +40,38 @@ export function createQueryClient({
     },
   });
 
-  adapters.appState.subscribeToForeground((isInForeground) =>
-    focusManager.setFocused(isInForeground)
-  );
-  onlineManager.setOnline(client.store.getState().isOnline);
-  client.store.subscribe(({ isOnline, session }, previousState) => {
-    onlineManager.setOnline(isOnline);
-    const wasSignedIn = previousState.session.status === 'signed_in';
-    if (wasSignedIn && session.status !== 'signed_in') queryClient.clear();
+  function prefetchQueries(): void {
+    if (appState.isInForeground()) {
+      void prefetchOfflineQueries(queryClient, client);
+    }
+  }
+  const prefetchTimer = createTimer(clock, prefetchQueries);
+
+  appState.subscribeToForeground((isInForeground) => {
+    focusManager.setFocused(isInForeground);
+    prefetchQueries();
   });
-  client.subscribeToPush((message) => {
-    for (const queryKey of listStaleQueryKeys(message)) {
-      // `invalidateQueries` alone joins a first fetch that predates the change.
-      void queryClient
-        .cancelQueries({ queryKey })
-        .then(() => queryClient.invalidateQueries({ queryKey }));
+  onlineManager.setOnline(client.store.getState().isOnline);
+  client.store.subscribe((state, previousState) => {
+    onlineManager.setOnline(state.isOnline);
+    const wasSignedIn = previousState.session.status === 'signed_in';
+    if (wasSignedIn && state.session.status !== 'signed_in')
+      queryClient.clear();
+    if (
+      state.gates.length > previousState.gates.length ||
+      (state.isOnline && !previousState.isOnline) ||
+      (state.isPushConnected && !previousState.isPushConnected)
+    ) {
+      prefetchTimer.restartTimer(0);
     }
   });
+  client.subscribeToStaleKeys((queryKey) => {
+    // `invalidateQueries` alone joins a first fetch that predates the change.
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
+    prefetchTimer.startTimer(PREFETCH_DELAY_MS);
+  });
+  prefetchQueries();
   return queryClient;
 }

@@ -11,6 +11,7 @@ export interface ApiErrorFields {
   status?: number;
   code?: string;
   serverTimeMs?: number;
+  isOutcomeUnknown?: boolean;
 }
 
 export class ApiError extends Error {
@@ -22,6 +23,8 @@ export class ApiError extends Error {
   readonly code: string | undefined;
   /** The server's time, if it refused a request's `expiresAt`. */
   readonly serverTimeMs: number | undefined;
+  /** Whether the server may have performed the request nevertheless. */
+  readonly isOutcomeUnknown: boolean;
 
   constructor(fields: ApiErrorFields) {
     super(fields.message);
@@ -29,6 +32,9 @@ export class ApiError extends Error {
     this.status = fields.status;
     this.code = fields.code;
     this.serverTimeMs = fields.serverTimeMs;
+    this.isOutcomeUnknown =
+      fields.isOutcomeUnknown ??
+      (fields.kind !== 'refused' || (fields.status ?? 500) >= 500);
   }
 }
 
@@ -40,4 +46,8 @@ export function isPermanentRefusal(error: unknown): boolean {
     error.status !== 429 &&
     (error.status ?? 500) < 500
   );
+}
+
+export function isOutcomeUnknown(error: unknown): boolean {
+  return error instanceof ApiError && error.isOutcomeUnknown;
 }

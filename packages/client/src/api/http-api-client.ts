@@ -1,6 +1,7 @@
 import {
   buildRoutePath,
   errorResponseSchema,
+  IDEMPOTENCY_KEY_HEADER,
   ROUTES,
   type RouteDefinition,
   type RouteInput,
@@ -52,7 +53,7 @@ export function createHttpApiClient(options: {
   const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   http.interceptors.request.use(
     (config) => {
-      if (sessionToken) {
+      if (sessionToken && !config.headers.hasAuthorization()) {
         config.headers.setAuthorization(`Bearer ${sessionToken}`);
       }
       return config;
@@ -62,11 +63,12 @@ export function createHttpApiClient(options: {
     { synchronous: true }
   );
 
-  async function sendRequest<Name extends RouteName>(
+  async function sendHttpRequest<Name extends RouteName>(
     name: Name,
     input: RouteInput<Name>,
-    { timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {}
+    requestOptions: RequestOptions = {}
   ): Promise<RouteOutput<Name>> {
+    const { timeoutMs = DEFAULT_TIMEOUT_MS } = requestOptions;
     const { params, query, body } = input as RequestParts;
     const url = buildRoutePath(name, params);
     const abortController = new AbortController();
@@ -81,6 +83,12 @@ export function createHttpApiClient(options: {
         url,
         params: query,
         data: body,
+        headers: {
+          [IDEMPOTENCY_KEY_HEADER]: requestOptions.idempotencyKey,
+          Authorization:
+            requestOptions.sessionToken &&
+            `Bearer ${requestOptions.sessionToken}`,
+        },
         signal,
       })
       .catch((error: Error) => {
@@ -99,7 +107,7 @@ export function createHttpApiClient(options: {
   }
 
   return {
-    sendRequest,
+    sendRequest: sendHttpRequest,
     getSessionToken: () => sessionToken,
     setSessionToken(token) {
       sessionToken = token;

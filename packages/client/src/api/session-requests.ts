@@ -1,13 +1,22 @@
 import type { ClientDependencies } from '../ports/client-dependencies.ts';
+import type { SignOutCause } from '../state/stored-state.ts';
 import type { StateContainer } from '../state/state-container.ts';
 import type { SendRequest } from '../ports/api-client.ts';
 import { ApiError } from './api-error.ts';
 import type { ServerClock } from './server-clock.ts';
 
+function createUnsentError(message: string): ApiError {
+  return new ApiError({
+    kind: 'unreachable',
+    message,
+    isOutcomeUnknown: false,
+  });
+}
+
 /** @throws An `unreachable` `ApiError` if the phone has no network. */
 export function assertOnline(state: Pick<StateContainer, 'getState'>): void {
   if (!state.getState().isOnline) {
-    throw new ApiError({ kind: 'unreachable', message: 'isOnline is false' });
+    throw createUnsentError('isOnline must be true to send a request');
   }
 }
 
@@ -23,7 +32,7 @@ export function createSessionRequestSender(
     state: Pick<StateContainer, 'getState' | 'setState'>;
     serverClock: ServerClock;
     isActive: () => boolean;
-    onSessionEnded: () => Promise<void>;
+    onSessionEnded: (cause: SignOutCause) => Promise<void>;
   }
 ): SendRequest {
   const { api, clock, state, serverClock, isActive, onSessionEnded } = options;
@@ -32,8 +41,7 @@ export function createSessionRequestSender(
     assertOnline(state);
     if (!isActive()) {
       // `api` may already hold the next account's token.
-      const message = `${name} was called after its session stopped`;
-      throw new ApiError({ kind: 'unreachable', message });
+      throw createUnsentError(`${name} was called after its session stopped`);
     }
     const sentAtMs = clock.getMonotonicMs();
     function recordServerTime(serverTimeMs: number | undefined): void {
@@ -49,14 +57,13 @@ export function createSessionRequestSender(
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       recordServerTime(error.serverTimeMs);
-      // The server holds an open until its deadline when the controller is silent.
-      if (name !== 'openGate' || error.kind !== 'timeout') {
-        state.setState({
-          isServerReachable:
-            error.kind === 'refused' && error.code !== 'service_unavailable',
-        });
-      }
-      if (error.code === 'session_ended' && isActive()) await onSessionEnded();
+      const { kind, code } = error;
+      state.setState({
+        isServerReachable: kind === 'refused' && code !== 'service_unavailable',
+      });
+      const isSessionEnded =
+        code === 'session_ended' || code === 'account_deleted';
+      if (isSessionEnded && isActive()) await onSessionEnded(code);
       throw error;
     }
   };

@@ -1,62 +1,113 @@
 import type { Gate } from '@gatepost/api-schema';
-import { MINUTE_MS, SECOND_MS, type Challenge } from '@gatepost/protocol';
+import {
+  MAX_CLOCK_DRIFT_MS,
+  MINUTE_MS,
+  type Challenge,
+} from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
-import type { ServiceContext } from './service-context.ts';
-import { isReachableOverInternet } from '../state/selectors.ts';
+import type { ClientState } from '../state/client-state.ts';
+import { findGate, isReachableOverInternet } from '../state/selectors.ts';
+import type { Synchronizer } from '../sync/synchronizer.ts';
 import { collectEvents } from './event-collection.ts';
-import { carryAcknowledgement, deliverPolicy } from './policy-delivery.ts';
-import { relayTimeToken, restoreClock } from './time-delivery.ts';
+import {
+  collectPolicy,
+  deliverOfflineRevocations,
+  deliverPolicy,
+  enqueueAcknowledgement,
+  listUndeliveredShareIds,
+  type DeliveryDependencies,
+} from './policy-delivery.ts';
+import {
+  relayTimeToken,
+  restoreClock,
+  type TimeDependencies,
+} from './time-delivery.ts';
 
-const MAX_CLOCK_DRIFT_MS = 30 * SECOND_MS;
-const LAST_SEEN_RESOLUTION_MS = 5 * MINUTE_MS;
+const STATUS_INTERVAL_MS = 5 * MINUTE_MS;
 
-function needsStatusReport(gate: Gate, timeMs: number): boolean {
+export type MaintenanceDependencies = DeliveryDependencies &
+  TimeDependencies & { synchronizer: Pick<Synchronizer, 'synchronizeGates'> };
+
+/** Changes whenever the phone has a new restriction to deliver to `gate`. */
+export function getDeliveryKey(state: ClientState, gate: Gate): string {
+  const seq = state.credentials[gate.id]?.seq;
+  return [seq, ...listUndeliveredShareIds(state, gate)].join();
+}
+
+function hasClockDrift(
+  { serverClock }: MaintenanceDependencies,
+  controllerTimeMs: number
+): boolean {
+  const driftMs = controllerTimeMs - serverClock.estimateTimeMs();
+  return Math.abs(driftMs) > MAX_CLOCK_DRIFT_MS;
+}
+
+function needsStatusReport(
+  { getState, serverClock }: MaintenanceDependencies,
+  gateId: string
+): boolean {
+  const gate = findGate(getState(), gateId);
+  const receivedAtMs =
+    getState().observations[gateId]?.acknowledgement?.receivedAtMs ?? 0;
   return (
-    !gate.isPolicyDelivered ||
-    gate.lastSeenAt === null ||
-    timeMs - Date.parse(gate.lastSeenAt) > LAST_SEEN_RESOLUTION_MS
+    !gate?.isPolicyDelivered ||
+    gate.faults.length > 0 ||
+    Math.abs(serverClock.estimateTimeMs() - receivedAtMs) > STATUS_INTERVAL_MS
   );
+}
+
+/** Reads what a controller with Wi-Fi would send to the server. */
+async function collectReports(
+  context: MaintenanceDependencies,
+  peer: Peer,
+  gate: Gate,
+  isControllerAhead: boolean
+): Promise<void> {
+  // The server reissues its policy when it learns of a `seq` that a restore lost.
+  if (isControllerAhead || needsStatusReport(context, gate.id)) {
+    const response = await sendCommand(context, peer, { type: 'get_status' });
+    await enqueueAcknowledgement(context, response);
+  }
+  const deliveryKey = getDeliveryKey(context.getState(), gate);
+  const controllerTimeMs = await collectEvents(
+    context,
+    peer,
+    gate.id,
+    () => getDeliveryKey(context.getState(), gate) !== deliveryKey
+  );
+  if (controllerTimeMs === null || hasClockDrift(context, controllerTimeMs)) {
+    await relayTimeToken(context, peer);
+  }
 }
 
 /**
  * Does over Bluetooth what the server connection does for a controller with
- * Wi-Fi. The policy goes first, because it carries revocations.
+ * Wi-Fi. Revocations go first, since the phone can leave at any moment.
  */
 export async function maintainGate(
-  context: ServiceContext,
+  context: MaintenanceDependencies,
   peer: Peer,
   gate: Gate,
-  challenge: Challenge
+  challenge: Challenge,
+  controllerTimeMs: number | null
 ): Promise<void> {
-  const { estimateTimeMs } = context.serverClock;
   const credentials = context.getState().credentials[gate.id];
   if (!credentials || !challenge.isClaimed) return;
-
+  const needsTimeToken =
+    controllerTimeMs !== null && hasClockDrift(context, controllerTimeMs);
   const isControllerAhead = challenge.policySeq > credentials.seq;
   if (isControllerAhead) void context.synchronizer.synchronizeGates();
-  const isPolicyStale = challenge.policySeq < credentials.seq;
-  if (isPolicyStale) await deliverPolicy(context, peer, credentials);
-  if (!challenge.isClockSet) await restoreClock(context, peer);
-  if (
-    gate.role !== 'owner' ||
-    isReachableOverInternet(context.getState(), gate.id)
-  ) {
-    return;
-  }
 
-  const controllerTimeMs = await collectEvents(context, peer, gate.id);
-  if (
-    controllerTimeMs === null ||
-    Math.abs(controllerTimeMs - estimateTimeMs()) > MAX_CLOCK_DRIFT_MS
-  ) {
-    await relayTimeToken(context, peer);
+  if (challenge.policySeq < credentials.seq) {
+    await deliverPolicy(context, peer, credentials);
   }
-  // The server reissues its policy when it learns of a `seq` that a restore lost.
-  if (
-    isControllerAhead ||
-    (!isPolicyStale && needsStatusReport(gate, estimateTimeMs()))
-  ) {
-    const response = await sendCommand(context, peer, { type: 'get_status' });
-    await carryAcknowledgement(context, credentials, response);
+  await deliverOfflineRevocations(context, peer, gate);
+  if (!challenge.isClockSet) await restoreClock(context, peer);
+  else if (needsTimeToken) await relayTimeToken(context, peer);
+
+  if (isReachableOverInternet(context.getState(), gate.id)) return;
+  if (isControllerAhead) await collectPolicy(context, peer, gate);
+  if (gate.role === 'owner') {
+    await collectReports(context, peer, gate, isControllerAhead);
   }
 }

@@ -1,51 +1,66 @@
-import type { Gate, GatePolicy } from '@gatepost/api-schema';
-import { SECOND_MS, type Challenge } from '@gatepost/protocol';
-import { findOwnerGrant } from '../access/decode-credentials.ts';
+import type { Gate } from '@gatepost/api-schema';
+import type { Challenge } from '@gatepost/protocol';
 import { LinkError } from '../bluetooth/controller-link.ts';
-import { beginExchange, type Peer } from '../bluetooth/exchange.ts';
-import type { LinkLease } from '../bluetooth/link-pool.ts';
+import type { Peer } from '../bluetooth/exchange.ts';
+import type { LinkLease, LinkPool } from '../bluetooth/link-pool.ts';
+import type { NearbyTracker } from '../bluetooth/nearby-tracker.ts';
+import { recordObservation } from '../cache/observations.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
 import { coalesceRuns } from '../scheduling/coalesce-runs.ts';
-import type { ServiceContext } from './service-context.ts';
-import { findGate, isReachableOverInternet } from '../state/selectors.ts';
-import type { InternalState } from '../state/stored-state.ts';
+import type { SessionContext } from '../session/session-context.ts';
 import { maintainGate } from './maintain-gate.ts';
-import { deliverRemoval } from './policy-delivery.ts';
-
-const MAINTENANCE_INTERVAL_MS = 30 * SECOND_MS;
+import {
+  listMaintenanceJobs,
+  MAINTENANCE_INTERVAL_MS,
+  type JobDependencies,
+  type MaintenanceJob,
+} from './maintenance-jobs.ts';
 
 export interface MaintenanceScheduler {
-  /** Continues on the link of an open whose lease has just been released. */
-  startPostOpenWork: (gate: Gate, peer: Peer, challenge: Challenge) => void;
+  /**
+   * Continues on the link of an open whose lease has just been released.
+   * `controllerTimeMs` is the controller's current time, if its response had it.
+   */
+  startPostOpenWork: (
+    gate: Gate,
+    peer: Peer,
+    challenge: Challenge,
+    controllerTimeMs?: number | null
+  ) => void;
   waitForPostOpenWork: () => Promise<unknown>;
   markAllDue: () => void;
 }
 
-/** The owner's gates, present or removed, that the server cannot maintain. */
-function listTargets(state: InternalState): GatePolicy[] {
-  const gatePolicies = state.gates
-    .filter(
-      (gate) =>
-        gate.role === 'owner' &&
-        !(gate.isPolicyDelivered && isReachableOverInternet(state, gate.id))
-    )
-    .flatMap(({ id }) => state.credentials[id] ?? []);
-  return [...state.removedGates, ...gatePolicies];
+type SchedulerDependencies = JobDependencies &
+  Pick<
+    SessionContext,
+    | 'appState'
+    | 'clock'
+    | 'createSessionTimer'
+    | 'isActive'
+    | 'random'
+    | 'reportError'
+    | 'subscribeToState'
+  > & { links: LinkPool; nearby: NearbyTracker };
+
+interface JobRun {
+  gateId: string;
+  dueAtMs: number;
+  failureCount: number;
 }
 
-/** Maintains the owner's Nearby gates, one at a time. Any open preempts it. */
+/** Runs the jobs of Nearby gates, one at a time. Any open preempts them. */
 export function startMaintenanceScheduler(
-  context: ServiceContext
+  context: SchedulerDependencies
 ): MaintenanceScheduler {
-  const { appState, clock, getState, links, nearby, random } = context;
-  const lastRuns = new Map<string, { seq: number; dueAtMs: number }>();
-  const failureCounts = new Map<string, number>();
-  const timer = context.createSessionTimer(() => void runDueWork());
+  const { appState, clock, links, nearby, random } = context;
+  const lastRunByKey = new Map<string, JobRun>();
+  const timer = context.createSessionTimer(() => void runDueJobs());
   let postOpenWork: Promise<unknown> = Promise.resolve();
 
   async function runWithLease(
     peripheralId: string,
-    runWork: (lease: LinkLease) => Promise<void>
+    runWork: (lease: LinkLease) => Promise<unknown>
   ): Promise<boolean> {
     const lease = links.acquireLease(peripheralId, 'maintenance');
     try {
@@ -59,82 +74,61 @@ export function startMaintenanceScheduler(
     }
   }
 
-  async function maintainTarget(
-    target: GatePolicy,
-    lease: LinkLease
-  ): Promise<void> {
-    const state = getState();
-    if (state.removedGates.includes(target)) {
-      return deliverRemoval(context, lease, target);
-    }
-    const gate = findGate(state, target.gateId);
-    if (!gate) return;
-    const peer = {
-      lease,
-      controller: gate,
-      grant: findOwnerGrant(state.credentials[gate.id]),
-    };
-    const { challenge } = await beginExchange(context, peer);
-    await maintainGate(context, peer, gate, challenge);
-  }
-
-  async function runTarget(
-    target: GatePolicy,
+  async function runJob(
+    job: MaintenanceJob,
     peripheralId: string
   ): Promise<void> {
-    const { gateId, seq } = target;
-    const run = { seq, dueAtMs: Infinity };
-    lastRuns.set(gateId, run);
-    const isDone = await runWithLease(peripheralId, (lease) =>
-      maintainTarget(target, lease)
-    );
-    const failureCount = isDone ? 0 : (failureCounts.get(gateId) ?? 0) + 1;
-    failureCounts.set(gateId, failureCount);
+    const { key, gateId } = job;
+    const run = {
+      failureCount: 0,
+      ...lastRunByKey.get(key),
+      gateId,
+      dueAtMs: Infinity,
+    };
+    lastRunByKey.set(key, run);
+    const isDone = await runWithLease(peripheralId, job.runJob);
+    run.failureCount = isDone ? 0 : run.failureCount + 1;
     const delayMs = isDone
-      ? MAINTENANCE_INTERVAL_MS
-      : computeBackoffMs(failureCount, MAINTENANCE_INTERVAL_MS, random);
+      ? job.intervalMs
+      : computeBackoffMs(run.failureCount, MAINTENANCE_INTERVAL_MS, random);
     run.dueAtMs = clock.getMonotonicMs() + delayMs;
   }
 
   function findNextJob():
-    { target: GatePolicy; peripheralId: string; dueAtMs: number } | undefined {
-    return listTargets(getState())
-      .flatMap((target) => {
-        const [sighting] = nearby.listPeripherals(target.controllerId);
-        if (!sighting?.isClaimed) return [];
-        const lastRun = lastRuns.get(target.gateId);
-        const dueAtMs = lastRun?.seq === target.seq ? lastRun.dueAtMs : 0;
-        return { target, peripheralId: sighting.peripheralId, dueAtMs };
+    { job: MaintenanceJob; peripheralId: string; dueAtMs: number } | undefined {
+    return listMaintenanceJobs(context)
+      .flatMap((job) => {
+        const [peripheral] = nearby.listPeripherals(job.controllerId);
+        if (!peripheral?.isClaimed) return [];
+        const dueAtMs = lastRunByKey.get(job.key)?.dueAtMs ?? -Number.MAX_VALUE;
+        return { job, peripheralId: peripheral.peripheralId, dueAtMs };
       })
       .sort((a, b) => a.dueAtMs - b.dueAtMs)[0];
   }
 
-  const runDueWork = coalesceRuns(async () => {
+  const runDueJobs = coalesceRuns(async () => {
     while (context.isActive() && appState.isInForeground()) {
-      const job = findNextJob();
-      if (!job) return;
-      const delayMs = Math.ceil(job.dueAtMs - clock.getMonotonicMs());
+      // A new maintenance lease would preempt that work.
+      await postOpenWork;
+      const next = findNextJob();
+      if (!next) return;
+      const delayMs = Math.ceil(next.dueAtMs - clock.getMonotonicMs());
       if (delayMs > 0) return timer.restartTimer(delayMs);
-      await runTarget(job.target, job.peripheralId);
+      await runJob(next.job, next.peripheralId);
     }
   });
 
-  function markAllDue(): void {
-    lastRuns.clear();
-    timer.restartTimer(0);
-  }
-
-  nearby.subscribeToSightings(() => timer.restartTimer(0));
+  nearby.subscribeToPeripherals(() => timer.restartTimer(0));
   context.subscribeToState((state, previousState) => {
-    if (state.isOnline && !previousState.isOnline) lastRuns.clear();
-    for (const gateId of lastRuns.keys()) {
-      const hasArrived =
+    if (state.isOnline && !previousState.isOnline) lastRunByKey.clear();
+    for (const [key, { gateId }] of lastRunByKey) {
+      const hasBecomeNearby =
         state.nearbyGateIds.includes(gateId) &&
         !previousState.nearbyGateIds.includes(gateId);
       const hasNewAcknowledgement =
         (state.eventAcknowledgements[gateId]?.length ?? 0) >
         (previousState.eventAcknowledgements[gateId]?.length ?? 0);
-      if (hasArrived || hasNewAcknowledgement) lastRuns.delete(gateId);
+      if (hasBecomeNearby || hasNewAcknowledgement) lastRunByKey.delete(key);
     }
     // The progress of an open makes nothing due, and must cost no CPU time.
     if (state.openAttempts === previousState.openAttempts) {
@@ -143,12 +137,22 @@ export function startMaintenanceScheduler(
   });
 
   return {
-    startPostOpenWork(gate, peer, challenge) {
+    startPostOpenWork(gate, peer, challenge, controllerTimeMs = null) {
+      if (gate.role === 'owner') void recordObservation(context, gate.id);
       postOpenWork = runWithLease(peer.lease.peripheralId, (lease) =>
-        maintainGate(context, { ...peer, lease }, gate, challenge)
+        maintainGate(
+          context,
+          { ...peer, lease },
+          gate,
+          challenge,
+          controllerTimeMs
+        )
       );
     },
     waitForPostOpenWork: () => postOpenWork,
-    markAllDue,
+    markAllDue() {
+      lastRunByKey.clear();
+      timer.restartTimer(0);
+    },
   };
 }

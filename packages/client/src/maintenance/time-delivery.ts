@@ -7,15 +7,19 @@ import { ApiError } from '../api/api-error.ts';
 import {
   beginExchange,
   sendCommand,
+  type ExchangeDependencies,
   type Peer,
 } from '../bluetooth/exchange.ts';
 import type { SessionContext } from '../session/session-context.ts';
 
 const TIME_TOKEN_TIMEOUT_MS = 4 * SECOND_MS;
 
+export type TimeDependencies = ExchangeDependencies &
+  Pick<SessionContext, 'getState' | 'sendRequest' | 'serverClock'>;
+
 /** Resolves with false if the server is unreachable or the token is refused. */
 export async function relayTimeToken(
-  context: SessionContext,
+  context: TimeDependencies,
   peer: Peer
 ): Promise<boolean> {
   if (!context.getState().isOnline) return false;
@@ -42,7 +46,7 @@ export async function relayTimeToken(
 
 /** Prefers the server's time. The controller trusts only the owner's clock. */
 export async function restoreClock(
-  context: SessionContext,
+  context: TimeDependencies,
   peer: Peer
 ): Promise<void> {
   if (await relayTimeToken(context, peer)) return;

@@ -3,6 +3,10 @@ import type { RouteInput, RouteName, RouteOutput } from '@gatepost/api-schema';
 export interface RequestOptions {
   /** The request must reject with kind `timeout` after this time. */
   timeoutMs?: number;
+  /** Requests with the same key have one effect. */
+  idempotencyKey?: string;
+  /** Replaces the current session's token for this request. */
+  sessionToken?: string;
 }
 
 /** Resolves with the validated response. Rejects with an `ApiError`. */

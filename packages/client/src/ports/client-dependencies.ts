@@ -13,13 +13,12 @@ export interface SqlDatabase {
 }
 
 /**
- * `unreadable`: the item can never be decrypted, as after a backup restore.
+ * `missing` includes an item whose key is lost, as after a backup restore.
  * `locked`: the read can succeed later, as after the phone is unlocked. An
  * adapter reports an unrecognised error as `locked`, which keeps the session.
  */
 export type SecureReadResult =
-  | { status: 'found'; value: string }
-  | { status: 'missing' | 'unreadable' | 'locked' };
+  { status: 'found'; value: string } | { status: 'missing' | 'locked' };
 
 export interface SecureStorage {
   /** Never rejects. */
@@ -59,8 +58,12 @@ export interface BiometricPrompt {
   verifyUser(gateName: string): Promise<BiometricOutcome>;
 }
 
-/** `ready`: delivery has started or resumed, so messages may have been missed. */
-export type PushChannelMessage = PushMessage | { type: 'ready' };
+/**
+ * `ready`: delivery has started or resumed, so messages may have been missed.
+ * `interrupted`: no message arrives until the next `ready`.
+ */
+export type PushChannelMessage =
+  PushMessage | { type: 'ready' } | { type: 'interrupted' };
 
 export interface PushChannel {
   /** Starts delivery to the signed-in device. Returns a function that stops it. */
@@ -74,6 +77,8 @@ export interface ClientDependencies {
   bluetooth: BluetoothCentral;
   /** Called again after a rejection. */
   openDatabase: () => Promise<SqlDatabase>;
+  /** Closes the database and deletes its file. */
+  deleteDatabase: () => Promise<void>;
   secureStorage: SecureStorage;
   network: NetworkMonitor;
   appState: AppState;

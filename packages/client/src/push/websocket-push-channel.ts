@@ -76,6 +76,7 @@ function maintainSocket(
 
   function scheduleReconnect(): void {
     closeSocket();
+    emitMessage({ type: 'interrupted' });
     failureCount += 1;
     reconnectTimer.restartTimer(
       computeBackoffMs(failureCount, MAX_RECONNECT_DELAY_MS, random)

@@ -6,35 +6,43 @@ import {
   type Timer,
 } from '@gatepost/protocol';
 import type { StoreApi } from 'zustand/vanilla';
-import type { SendRequest } from '../ports/api-client.ts';
 import { createServerClock, type ServerClock } from '../api/server-clock.ts';
 import { createSessionRequestSender } from '../api/session-requests.ts';
+import {
+  createResponseCache,
+  type ResponseCache,
+  type StaleKeyListener,
+} from '../cache/response-cache.ts';
 import type {
   ClientDependencies,
   SqlDatabase,
 } from '../ports/client-dependencies.ts';
+import type { ClientState, SignOutCause } from '../state/client-state.ts';
 import {
   createStateContainer,
   type StateContainer,
 } from '../state/state-container.ts';
-import type { InternalState } from '../state/stored-state.ts';
 import { writeDocuments } from '../storage/documents.ts';
 import { createOutbox, type Outbox } from '../storage/outbox.ts';
 
 /**
- * What the services of one signed-in session share. After `stopSession`, its
- * writes are ignored and its requests are refused, so work that is still in
- * flight can leave nothing for the next account.
+ * What one signed-in session offers its services, each of which picks what it
+ * uses. After `stopSession`, its writes are ignored and its requests are
+ * refused, so work that is still in flight stores nothing for the next account.
  */
 export interface SessionContext
   extends
-    Omit<ClientDependencies, 'api' | 'openDatabase' | 'secureStorage'>,
-    StateContainer {
-  subscribeToState: StoreApi<InternalState>['subscribe'];
+    Omit<
+      ClientDependencies,
+      'api' | 'openDatabase' | 'deleteDatabase' | 'secureStorage'
+    >,
+    StateContainer,
+    ResponseCache {
+  subscribeToState: StoreApi<ClientState>['subscribe'];
+  subscribeToStaleKeys: (listener: StaleKeyListener) => void;
   outbox: Outbox;
   serverClock: ServerClock;
-  sendRequest: SendRequest;
-  /** The first call builds a table, which takes about 100 ms on a phone. */
+  /** The first call derives the public key, which is slow on a phone. */
   getDeviceSigner: () => Signer;
   /** The timer never runs after the session stops. */
   createSessionTimer: (callback: () => void) => Timer;
@@ -45,45 +53,57 @@ export interface SessionContext
 
 export function createSessionContext(options: {
   dependencies: ClientDependencies;
-  store: StoreApi<InternalState>;
+  store: StoreApi<ClientState>;
   database: SqlDatabase;
   deviceSeed: string;
-  onSessionEnded: () => Promise<void>;
+  onStaleKey: StaleKeyListener;
+  onSessionEnded: (cause: SignOutCause) => Promise<void>;
 }): SessionContext {
   const { dependencies, store, database, deviceSeed, onSessionEnded } = options;
-  const { api, clock, primitives, reportError } = dependencies;
+  const { api, clock, primitives } = dependencies;
   const sessionClock = createScopedClock(clock);
-  const cleanups = [(): void => sessionClock.closeScope()];
+  const staleKeyListeners = new Set([options.onStaleKey]);
+  const cleanups = [
+    (): void => sessionClock.closeScope(),
+    (): void => staleKeyListeners.clear(),
+  ];
   let isStopped = false;
   let deviceSigner: Signer | undefined;
 
   const isActive = (): boolean => !isStopped;
-  const state = createStateContainer({
+  const state = createStateContainer(dependencies, {
     store,
     writeChanges: (changes) => writeDocuments(database, changes),
     isActive,
-    reportError,
   });
   const serverClock = createServerClock(clock, state);
 
   return {
     ...dependencies,
     ...state,
+    ...createResponseCache({
+      clock: sessionClock,
+      state,
+      forwardRequest: createSessionRequestSender({
+        api,
+        clock,
+        state,
+        serverClock,
+        isActive,
+        onSessionEnded,
+      }),
+      onStaleKey(key) {
+        for (const notifyListener of staleKeyListeners) notifyListener(key);
+      },
+    }),
     subscribeToState(listener) {
       const unsubscribe = store.subscribe(listener);
       cleanups.push(unsubscribe);
       return unsubscribe;
     },
-    outbox: createOutbox(database, isActive, reportError),
+    subscribeToStaleKeys: (listener) => staleKeyListeners.add(listener),
+    outbox: createOutbox(dependencies, database, isActive),
     serverClock,
-    sendRequest: createSessionRequestSender({
-      api,
-      clock,
-      state,
-      serverClock,
-      isActive,
-      onSessionEnded,
-    }),
     getDeviceSigner: () =>
       (deviceSigner ??= primitives.createSigner(decodeBase64Url(deviceSeed))),
     createSessionTimer: (callback) => createTimer(sessionClock, callback),

@@ -1,11 +1,11 @@
-import type { ByGateId } from './client-state.ts';
+export type ByGateId<Value> = Readonly<Record<string, Value>>;
 
 export function filterByGateId<Value>(
   values: ByGateId<Value>,
-  isKept: (gateId: string) => boolean
+  isKept: (gateId: string, value: Value) => boolean
 ): ByGateId<Value> {
   return Object.fromEntries(
-    Object.entries(values).filter(([gateId]) => isKept(gateId))
+    Object.entries(values).filter(([gateId, value]) => isKept(gateId, value))
   );
 }
 

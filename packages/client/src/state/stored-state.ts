@@ -1,55 +1,159 @@
-import type { ByGateId, ClientState } from './client-state.ts';
+import {
+  gateGrantsSchema,
+  gateSchema,
+  placeSchema,
+  removedGateSchema,
+  userSchema,
+} from '@gatepost/api-schema';
+import { DAY_MS } from '@gatepost/protocol';
+import { z } from 'zod';
+import type { ByGateId } from './by-gate-id.ts';
+import { unresolvedRequestSchema } from './unresolved-request.ts';
 
-/** A request that may have fired the relay without the phone learning of it. */
-export interface UnresolvedRequest {
-  requestId: string;
-  /** Phone time; the latest expected end while the request is in flight. */
-  endedAtMs: number;
+export type { UnresolvedRequest } from './unresolved-request.ts';
+
+/** How long the phone can say why access, or its session, has ended. */
+export const ENDED_ACCESS_RETENTION_MS = 30 * DAY_MS;
+
+function defineList<Item>(item: z.ZodType<Item>): z.ZodType<readonly Item[]> {
+  return z.array(item).default([]);
 }
+
+function defineByGateId<Value>(
+  value: z.ZodType<Value>
+): z.ZodType<ByGateId<Value>> {
+  return z.record(z.string(), value).default({});
+}
+
+const signedInSessionSchema = z.object({
+  status: z.literal('signed_in'),
+  user: userSchema,
+  deviceId: z.string(),
+});
+export type SignedInSession = z.infer<typeof signedInSessionSchema>;
+
+/**
+ * `session_ended`: the server revoked this device.
+ * `credentials_lost`: secure storage lost the device key, as after a restore.
+ */
+const signOutCauseSchema = z.enum([
+  'session_ended',
+  'account_deleted',
+  'credentials_lost',
+]);
+export type SignOutCause = z.infer<typeof signOutCauseSchema>;
+
+/** One gate's signed grants and policy, as the last refresh returned them. */
+const gateCredentialsSchema = gateGrantsSchema
+  .omit({ gate: true, isLimitReached: true })
+  .extend({
+    /** Server time of the refresh. */
+    refreshedAtMs: z.number(),
+    /** The user's shares were edited after the refresh. */
+    isOutdated: z.boolean().optional(),
+  });
+export type GateCredentials = z.infer<typeof gateCredentialsSchema>;
+
+const endedAccessRecordSchema = z.object({
+  /** As it was last listed. */
+  gate: gateSchema,
+  reason: z.enum(['ended', 'revoked', 'gate_removed']),
+  endedAtMs: z.number(),
+  /** Hides its card. The voice assistant still gives the reason. */
+  isDismissed: z.boolean(),
+});
+export type EndedAccessRecord = z.infer<typeof endedAccessRecordSchema>;
+
+const voiceSettingSchema = z.object({
+  isAllowedWhileLocked: z.boolean(),
+  /** The spoken name that this phone's user chose. */
+  ownName: z.string().nullable().default(null),
+  /** The other names that open the gate, which a rename never removes. */
+  names: z.array(z.string()).default([]),
+});
+export type VoiceSetting = z.infer<typeof voiceSettingSchema>;
+
+/** A Revoke that is stored before the server or the gate has received it. */
+const offlineRevocationSchema = z.object({
+  gateId: z.string(),
+  shareId: z.string(),
+  revokedAtMs: z.number(),
+  isReceivedByServer: z.boolean(),
+  isReceivedByGate: z.boolean(),
+});
+export type OfflineRevocation = z.infer<typeof offlineRevocationSchema>;
+
+/** What this phone read from a controller over Bluetooth, in server time. */
+const observationSchema = z.object({
+  seenAtMs: z.number(),
+  /** When its log was last read to the end. */
+  collectedAtMs: z.number().optional(),
+  acknowledgement: gateSchema
+    .pick({ seq: true, firmware: true, capabilities: true, faults: true })
+    .extend({ receivedAtMs: z.number() })
+    .optional(),
+});
+export type Observation = z.infer<typeof observationSchema>;
+
+const preferencesSchema = z.object({
+  /** Whether a tap on a gate that is not Nearby asks first. */
+  confirmsRemoteOpen: z.boolean().default(false),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
 
 /**
  * The state that survives a restart; each field is one row of `documents`. A
- * change to a field's shape needs a migration in `storage/database.ts`.
+ * new field needs a default, and any other change a migration.
  */
-export interface StoredState extends Pick<
-  ClientState,
-  | 'session'
-  | 'gates'
-  | 'places'
-  | 'hasGateList'
-  | 'credentials'
-  | 'removedGates'
-  | 'peripheralIds'
-  | 'voiceSettings'
-  | 'heldShareToken'
-  | 'serverTimeOffsetMs'
-> {
-  unresolvedRequests: ByGateId<UnresolvedRequest>;
-  /** Signed by the server, to be carried back to each gate's controller. */
-  eventAcknowledgements: ByGateId<readonly string[]>;
-}
+export const storedStateSchema = z.object({
+  session: signedInSessionSchema.optional(),
+  /** Why the last session ended, unless the user ended it. In phone time. */
+  lastSignOut: z
+    .object({ cause: signOutCauseSchema, endedAtMs: z.number() })
+    .nullable()
+    .default(null),
+  /** The address that a code was last sent to. In phone time. */
+  pendingSignIn: z
+    .object({ email: z.string(), requestedAtMs: z.number() })
+    .nullable()
+    .default(null),
+  /** Tokens of share links that await sign-in or acceptance, oldest first. */
+  heldShareTokens: defineList(z.string()),
+  preferences: preferencesSchema.prefault({}),
+  /** Server time minus phone time. */
+  serverTimeOffsetMs: z.number().default(0),
 
-export type InternalState = ClientState & StoredState;
+  /** The server's list, updated with `observations`. */
+  gates: defineList(gateSchema),
+  /** In `sortOrder`. */
+  places: defineList(placeSchema),
+  /** False until the first gate list arrives; `gates` is incomplete before. */
+  hasGateList: z.boolean().default(false),
+  credentials: defineByGateId(gateCredentialsSchema),
+  /** Removed gates whose controllers have not confirmed their reset. */
+  removedGates: defineList(
+    removedGateSchema.extend({ isDismissed: z.boolean().default(false) })
+  ),
+  /** Claims that a controller has taken, and whose receipt awaits upload. */
+  pendingClaims: defineByGateId(
+    removedGateSchema.pick({ gateName: true, gateType: true })
+  ),
+  /** Gates that left `gates` other than by an action on this phone. */
+  endedAccess: defineByGateId(endedAccessRecordSchema),
+  /** Gates that this phone has seen, which it can reach in the background. */
+  peripheralIds: defineByGateId(z.string()),
+  /** Gates that the user added to the voice assistant. */
+  voiceSettings: defineByGateId(voiceSettingSchema),
+  unresolvedRequests: defineByGateId(unresolvedRequestSchema),
+  observations: defineByGateId(observationSchema),
+  offlineRevocations: defineList(offlineRevocationSchema),
+  /** Signed by the server, to be delivered to each gate's controller. */
+  eventAcknowledgements: defineByGateId(defineList(z.string())),
+  /** Signed policies that a restored server may have lost, to be uploaded. */
+  policiesToReturn: defineList(z.string()),
 
-/** Every field that belongs to an account, as it is while none is signed in. */
-export const EMPTY_ACCOUNT_STATE: Omit<
-  InternalState,
-  'session' | 'heldShareToken' | 'isOnline'
-> = {
-  gates: [],
-  places: [],
-  hasGateList: false,
-  credentials: {},
-  removedGates: [],
-  peripheralIds: {},
-  voiceSettings: {},
-  serverTimeOffsetMs: 0,
-  unresolvedRequests: {},
-  eventAcknowledgements: {},
-  isServerReachable: true,
-  bluetoothState: 'unknown',
-  isLocationOff: false,
-  nearbyGateIds: [],
-  discoveredControllers: [],
-  openAttempts: {},
-};
+  // These are large and no open needs them, so their selectors parse them.
+  shareLists: defineByGateId(z.looseObject({})),
+  activityPages: defineByGateId(z.looseObject({})),
+});
+export type StoredState = z.infer<typeof storedStateSchema>;

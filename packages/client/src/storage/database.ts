@@ -1,68 +1,63 @@
-import type { SqlDatabase } from '../ports/client-dependencies.ts';
-import { createSerialQueue } from '../scheduling/serial-queue.ts';
+import { applyTimeout } from '@gatepost/protocol';
+import pLimit from 'p-limit';
+import type {
+  ClientDependencies,
+  SqlDatabase,
+} from '../ports/client-dependencies.ts';
+import { STORAGE_TIMEOUT_MS } from '../scheduling/storage-timeouts.ts';
+import { migrateDatabase } from './migrations.ts';
+import { isCorruptionError, rebuildDatabase } from './rebuild-database.ts';
 
-/** The script at index `n` migrates format version `n` to `n + 1`. Append only. */
-const MIGRATIONS = [
-  `CREATE TABLE documents (key TEXT PRIMARY KEY, json TEXT NOT NULL);
-   CREATE TABLE outbox (
-     id INTEGER PRIMARY KEY AUTOINCREMENT,
-     kind TEXT NOT NULL,
-     key TEXT NOT NULL,
-     json TEXT NOT NULL,
-     attempts INTEGER NOT NULL DEFAULT 0,
-     UNIQUE (kind, key)
-   );`,
-];
+type DatabaseCall<Result> = (database: SqlDatabase) => Promise<Result>;
 
-export class NewerFormatError extends Error {
-  override readonly name = 'NewerFormatError';
-}
+/**
+ * Opens and migrates the database at its first call, and rebuilds it if a call
+ * finds it corrupt. Calls run one at a time, because expo-sqlite interleaves
+ * concurrent calls, which could reorder two writes.
+ */
+export function createPhoneDatabase(
+  dependencies: Pick<
+    ClientDependencies,
+    'openDatabase' | 'deleteDatabase' | 'clock'
+  >
+): SqlDatabase {
+  const runSerially = pLimit(1);
+  let connection: SqlDatabase | undefined;
+  let isMigrated = false;
 
-/** expo-sqlite interleaves concurrent calls, which could reorder two writes. */
-function serializeCalls(database: SqlDatabase): SqlDatabase {
-  const enqueueCall = createSerialQueue();
+  async function runCall<Result>(call: DatabaseCall<Result>): Promise<Result> {
+    try {
+      connection ??= await dependencies.openDatabase();
+      if (!isMigrated) await migrateDatabase(connection);
+      isMigrated = true;
+      return await call(connection);
+    } catch (error) {
+      if (!isCorruptionError(error)) throw error;
+      const corruptConnection = connection;
+      connection = undefined;
+      isMigrated = false;
+      connection = await rebuildDatabase(dependencies, corruptConnection);
+      return call(connection);
+    }
+  }
+
+  function enqueueCall<Result>(call: DatabaseCall<Result>): Promise<Result> {
+    return runSerially(() =>
+      applyTimeout(
+        dependencies.clock,
+        runCall(call),
+        STORAGE_TIMEOUT_MS,
+        'SQLite call'
+      )
+    );
+  }
+
   return {
-    execAsync: (source) => enqueueCall(() => database.execAsync(source)),
+    execAsync: (source) =>
+      enqueueCall((database) => database.execAsync(source)),
     runAsync: (source, parameters) =>
-      enqueueCall(() => database.runAsync(source, parameters)),
+      enqueueCall((database) => database.runAsync(source, parameters)),
     getAllAsync: (source, parameters) =>
-      enqueueCall(() => database.getAllAsync(source, parameters)),
+      enqueueCall((database) => database.getAllAsync(source, parameters)),
   };
-}
-
-/** @throws `NewerFormatError`, before any write, for a later release's data. */
-export async function migrateDatabase(
-  database: SqlDatabase
-): Promise<SqlDatabase> {
-  const [row] = await database.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    []
-  );
-  const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) {
-    throw new NewerFormatError(
-      `user_version must be at most ${MIGRATIONS.length}, received ${version}`
-    );
-  }
-  await database.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;'
-  );
-  if (version < MIGRATIONS.length) {
-    await database.execAsync(
-      `BEGIN;
-       ${MIGRATIONS.slice(version).join('\n')}
-       PRAGMA user_version = ${MIGRATIONS.length};
-       COMMIT;`
-    );
-  }
-  return serializeCalls(database);
-}
-
-/** `secure_delete` zeroes the rows; the checkpoint removes their copies in the log. */
-export function eraseDatabase(database: SqlDatabase): Promise<void> {
-  return database.execAsync(
-    `DELETE FROM documents;
-     DELETE FROM outbox;
-     PRAGMA wal_checkpoint(TRUNCATE);`
-  );
 }

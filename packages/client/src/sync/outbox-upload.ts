@@ -1,83 +1,135 @@
 import { MAX_EVENTS_PER_UPLOAD } from '@gatepost/api-schema';
 import { isPermanentRefusal } from '../api/api-error.ts';
+import type { SendRequest } from '../ports/api-client.ts';
 import type { SessionContext } from '../session/session-context.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
-import type { OutboxKind, OutboxPayloads } from '../storage/outbox.ts';
+import { deleteOfflineRevocation } from './offline-revocations.ts';
 
-/** Every per-item result is final, so a response empties its part of the queue. */
-async function uploadEvents(context: SessionContext): Promise<void> {
-  const queuedItems = await context.outbox.listItems('event');
-  while (queuedItems.length > 0) {
-    const items = queuedItems.splice(0, MAX_EVENTS_PER_UPLOAD);
-    const events = items.map(({ payload }) => payload);
-    await context.sendRequest('uploadEvents', { body: { events } });
-    await context.outbox.deleteItems(items);
-  }
+/** Keeps a request of full batches below the server's body limit. */
+const MAX_BATCHES_PER_REQUEST = 10;
+
+export type UploadDependencies = Pick<
+  SessionContext,
+  'getState' | 'outbox' | 'saveState'
+>;
+
+/** One request, and the deletion of what it uploads. */
+export interface Upload {
+  sendUpload: (sendRequest: SendRequest) => Promise<unknown>;
+  deleteUpload: () => Promise<void>;
 }
 
-/** A refused document is dropped; the controller still holds its content. */
-async function uploadDocuments<Kind extends OutboxKind>(
-  { outbox }: SessionContext,
-  kind: Kind,
-  uploadPayload: (payload: OutboxPayloads[Kind]) => Promise<unknown>
-): Promise<void> {
-  for (const item of await outbox.listItems(kind)) {
-    try {
-      await uploadPayload(item.payload);
-    } catch (error) {
-      if (!isPermanentRefusal(error)) throw error;
-    }
-    await outbox.deleteItems([item]);
-  }
+function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize)
+  );
 }
 
-async function uploadEventBatch(
-  context: SessionContext,
-  { controllerId, gateId, document, entryCount }: OutboxPayloads['event_batch']
-): Promise<void> {
-  const response = await context.sendRequest('uploadControllerReports', {
-    params: { id: controllerId },
-    body: { eventBatches: [document] },
-  });
-  // An empty batch only reports the time of collection.
-  if (entryCount === 0) return;
-  const { eventAcknowledgements } = context.getState();
-  await context.saveState({
-    eventAcknowledgements: replaceEntry(eventAcknowledgements, gateId, [
-      ...(eventAcknowledgements[gateId] ?? []),
-      ...response.eventAcknowledgements,
-    ]),
-  });
+/** The uploads that are part of the stored state. */
+export function listStateUploads(context: UploadDependencies): Upload[][] {
+  const { getState, saveState } = context;
+  return [
+    getState()
+      .offlineRevocations.filter(
+        ({ isReceivedByServer }) => !isReceivedByServer
+      )
+      .map(({ shareId }) => ({
+        sendUpload: (send) => send('revokeShare', { params: { id: shareId } }),
+        deleteUpload: () => deleteOfflineRevocation(context, shareId),
+      })),
+    getState().policiesToReturn.map((policy) => ({
+      sendUpload: (send) => send('returnPolicy', { body: { policy } }),
+      deleteUpload: () =>
+        saveState({
+          policiesToReturn: getState().policiesToReturn.filter(
+            (item) => item !== policy
+          ),
+        }),
+    })),
+  ];
 }
 
-/** Rejects if anything stays queued. A failing kind does not block the others. */
-export async function uploadOutboxItems(
-  context: SessionContext,
-  onClaimCompleted: () => Promise<unknown>
-): Promise<void> {
-  const uploads = [
-    uploadEvents(context),
-    uploadDocuments(context, 'claim_receipt', ({ controllerId, document }) =>
-      context
-        .sendRequest('completeClaim', {
-          params: { id: controllerId },
-          body: { receipt: document },
-        })
-        .then(onClaimCompleted)
-    ),
-    uploadDocuments(
-      context,
-      'policy_acknowledgement',
-      ({ controllerId, document }) =>
-        context.sendRequest('uploadControllerReports', {
-          params: { id: controllerId },
-          body: { acknowledgement: document },
-        })
-    ),
-    uploadDocuments(context, 'event_batch', (batch) =>
-      uploadEventBatch(context, batch)
+export async function listOutboxUploads({
+  getState,
+  outbox,
+  saveState,
+}: UploadDependencies): Promise<Upload[][]> {
+  const [events, receipts, acknowledgements, batches] = await Promise.all([
+    outbox.listItems('event'),
+    outbox.listItems('claim_receipt'),
+    outbox.listItems('policy_acknowledgement'),
+    outbox.listItems('event_batch'),
+  ]);
+  const controllerIds = new Set(
+    batches.map(({ payload }) => payload.controllerId)
+  );
+  return [
+    splitIntoChunks(events, MAX_EVENTS_PER_UPLOAD).map((items) => ({
+      sendUpload: (send) =>
+        send('uploadEvents', {
+          body: { events: items.map(({ payload }) => payload) },
+        }),
+      deleteUpload: () => outbox.deleteItems(items),
+    })),
+    receipts.map((item) => ({
+      sendUpload: (send) =>
+        send('completeClaim', {
+          params: { id: item.payload.controllerId },
+          body: { receipt: item.payload.document },
+        }),
+      async deleteUpload() {
+        const { gateId } = item.payload;
+        await saveState({
+          pendingClaims: replaceEntry(getState().pendingClaims, gateId, null),
+        });
+        await outbox.deleteItems([item]);
+      },
+    })),
+    acknowledgements.map((item) => ({
+      sendUpload: (send) =>
+        send('uploadControllerReports', {
+          params: { id: item.payload.controllerId },
+          body: { acknowledgement: item.payload.document },
+        }),
+      deleteUpload: () => outbox.deleteItems([item]),
+    })),
+    [...controllerIds].flatMap((id) =>
+      splitIntoChunks(
+        batches.filter(({ payload }) => payload.controllerId === id),
+        MAX_BATCHES_PER_REQUEST
+      ).map((items) => ({
+        sendUpload: (send) =>
+          send('uploadControllerReports', {
+            params: { id },
+            body: {
+              eventBatches: items.map(({ payload }) => payload.document),
+            },
+          }),
+        deleteUpload: () => outbox.deleteItems(items),
+      }))
     ),
   ];
-  await Promise.allSettled(uploads);
-  await Promise.all(uploads);
+}
+
+/**
+ * Sends each of `queues` in order, and deletes what the server accepts or would
+ * refuse again. Rejects if anything stays; a failing queue blocks no other.
+ */
+export async function sendUploads(
+  queues: Upload[][],
+  sendRequest: SendRequest
+): Promise<void> {
+  const results = queues.map(async (uploads) => {
+    for (const { sendUpload, deleteUpload } of uploads) {
+      try {
+        await sendUpload(sendRequest);
+      } catch (error) {
+        if (!isPermanentRefusal(error)) throw error;
+      }
+      await deleteUpload();
+    }
+  });
+  await Promise.allSettled(results);
+  await Promise.all(results);
 }

@@ -1,39 +1,20 @@
-import type { PushChannelMessage } from '../ports/client-dependencies.ts';
 import type { SessionContext } from '../session/session-context.ts';
-import type { Synchronizer } from './synchronizer.ts';
-
-function handleMessage(
-  context: SessionContext,
-  synchronizer: Synchronizer,
-  message: PushChannelMessage
-): void {
-  switch (message.type) {
-    case 'ready':
-      void synchronizer.uploadOutbox();
-      break;
-    case 'gate_presence': {
-      const { gateId, online } = message;
-      const gates = context
-        .getState()
-        .gates.map((gate) => (gate.id === gateId ? { ...gate, online } : gate));
-      void context.saveState({ gates });
-      break;
-    }
-    case 'account_changed':
-      void synchronizer.synchronizeAccount();
-      return;
-    case 'events_changed':
-      return;
-  }
-  void synchronizer.synchronizeGates();
-}
 
 /** Keeps the device registered while the app is in the foreground and online. */
 export function startPushSubscription(
-  context: SessionContext,
-  synchronizer: Synchronizer
+  context: Pick<
+    SessionContext,
+    | 'addCleanup'
+    | 'applyPushMessage'
+    | 'appState'
+    | 'getState'
+    | 'isActive'
+    | 'pushChannel'
+    | 'setState'
+    | 'subscribeToState'
+  >
 ): void {
-  const { appState, pushChannel } = context;
+  const { appState, pushChannel, setState } = context;
   let unregisterDevice: (() => void) | undefined;
 
   function updateRegistration(): void {
@@ -45,13 +26,15 @@ export function startPushSubscription(
     } else {
       unregisterDevice?.();
       unregisterDevice = undefined;
+      setState({ isPushConnected: false });
     }
   }
 
   context.addCleanup(
-    pushChannel.onMessage((message) =>
-      handleMessage(context, synchronizer, message)
-    )
+    pushChannel.onMessage((message) => {
+      setState({ isPushConnected: message.type !== 'interrupted' });
+      context.applyPushMessage(message);
+    })
   );
   context.addCleanup(appState.subscribeToForeground(updateRegistration));
   context.addCleanup(updateRegistration);

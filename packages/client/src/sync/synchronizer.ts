@@ -1,36 +1,61 @@
 import { HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
 import { needsGrantRefresh } from '../access/offline-access.ts';
 import { ApiError } from '../api/api-error.ts';
-import { startPushSubscription } from './push-subscription.ts';
+import type { CacheKey } from '../cache/cache-rules.ts';
 import { computeBackoffMs } from '../scheduling/backoff.ts';
 import { coalesceRuns } from '../scheduling/coalesce-runs.ts';
 import type { SessionContext } from '../session/session-context.ts';
-import { fetchUser } from './account-cache.ts';
-import { fetchGateList, refreshGrants } from './gate-cache.ts';
-import { uploadOutboxItems } from './outbox-upload.ts';
+import { refreshGrants } from './gate-cache.ts';
+import {
+  listOutboxUploads,
+  listStateUploads,
+  sendUploads,
+  type UploadDependencies,
+} from './outbox-upload.ts';
 
 /** Renews the grants of an app that stays open for days. */
 const SYNC_INTERVAL_MS = HOUR_MS;
 const MAX_SYNC_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_UPLOAD_RETRY_DELAY_MS = 15 * MINUTE_MS;
 
-/** Each method resolves with whether it succeeded, and never rejects. */
+/** Each promise resolves with whether the work succeeded, and never rejects. */
 export interface Synchronizer {
   /** Fetches the gates and places, then the grants that are stale. */
   synchronizeGates: () => Promise<boolean>;
   synchronizeAccount: () => Promise<boolean>;
   uploadOutbox: () => Promise<boolean>;
+  /** Whether the gates and grants include every change that the server has. */
+  isCurrent: () => boolean;
 }
 
+type SynchronizerDependencies = UploadDependencies &
+  Pick<
+    SessionContext,
+    | 'addCleanup'
+    | 'appState'
+    | 'createSessionTimer'
+    | 'hasDebouncedKeys'
+    | 'random'
+    | 'reportError'
+    | 'sendRequest'
+    | 'serverClock'
+    | 'subscribeToStaleKeys'
+    | 'subscribeToState'
+  >;
+
 /**
- * Synchronises in the foreground, on reconnection and on push messages, and
- * retries with backoff while the phone is online.
+ * Synchronises in the foreground, on reconnection and when a response becomes
+ * stale, and retries with backoff while the phone is online.
  */
-export function startSynchronizer(context: SessionContext): Synchronizer {
-  const { appState, getState, random } = context;
+export function startSynchronizer(
+  context: SynchronizerDependencies
+): Synchronizer {
+  const { appState, getState, random, sendRequest } = context;
   const syncTimer = context.createSessionTimer(() => void synchronizeGates());
   const uploadTimer = context.createSessionTimer(() => void uploadOutbox());
   let syncFailureCount = 0;
+  let uploadFailureCount = 0;
+  let isSynchronized = false;
   /** The owned gates at the last fetch of `removedGates`. */
   let checkedOwnedGateIds: string | undefined;
 
@@ -49,7 +74,11 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
     const { gates, credentials, removedGates } = getState();
     const timeMs = context.serverClock.estimateTimeMs();
     const staleGateIds = gates
-      .filter((gate) => needsGrantRefresh(gate, credentials[gate.id], timeMs))
+      .filter(
+        (gate) =>
+          credentials[gate.id]?.isOutdated ||
+          needsGrantRefresh(gate, credentials[gate.id], timeMs)
+      )
       .map(({ id }) => id);
     const ownedGateIds = gates
       .flatMap(({ id, role }) => (role === 'owner' ? [id] : []))
@@ -65,9 +94,11 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
   }
 
   const synchronizeGates = coalesceRuns(async () => {
+    isSynchronized = false;
     try {
-      await fetchGateList(context);
+      await sendRequest('listGates', {});
       await refreshStaleGrants();
+      isSynchronized = true;
       syncFailureCount = 0;
       syncTimer.restartTimer(SYNC_INTERVAL_MS);
       return true;
@@ -81,25 +112,39 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
   });
 
   async function scheduleUploadRetry(): Promise<void> {
-    const attemptCount = await context.outbox.incrementAttempts();
+    uploadFailureCount += 1;
+    const storedCount = await context.outbox
+      .incrementAttempts()
+      .catch(handleFailure);
+    // Until a revocation or a returned policy arrives, access is too wide.
+    const maxDelayMs =
+      listStateUploads(context).flat().length > 0
+        ? MAX_SYNC_RETRY_DELAY_MS
+        : MAX_UPLOAD_RETRY_DELAY_MS;
+    const failureCount = Math.max(uploadFailureCount, storedCount || 0);
     uploadTimer.restartTimer(
-      computeBackoffMs(attemptCount, MAX_UPLOAD_RETRY_DELAY_MS, random)
+      computeBackoffMs(failureCount, maxDelayMs, random)
     );
   }
 
   const uploadOutbox = coalesceRuns(async () => {
     if (!getState().isOnline) return false;
     try {
-      await uploadOutboxItems(context, synchronizeGates);
+      const outboxQueues = await listOutboxUploads(context);
+      await sendUploads(
+        [...listStateUploads(context), ...outboxQueues],
+        sendRequest
+      );
+      uploadFailureCount = 0;
       return true;
     } catch (error) {
-      await scheduleUploadRetry().catch(handleFailure);
+      await scheduleUploadRetry();
       return handleFailure(error);
     }
   });
 
   const synchronizeAccount = coalesceRuns(() =>
-    fetchUser(context).then(() => true, handleFailure)
+    sendRequest('getAccount', {}).then(() => true, handleFailure)
   );
 
   function synchronizeAll(): void {
@@ -108,6 +153,12 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
     void uploadOutbox();
   }
 
+  function synchronizeKey([routeName]: CacheKey): void {
+    if (!routeName || routeName === 'listGates') void synchronizeGates();
+    if (!routeName || routeName === 'getAccount') void synchronizeAccount();
+  }
+
+  context.subscribeToStaleKeys(synchronizeKey);
   context.subscribeToState((state, previousState) => {
     if (state.isOnline && !previousState.isOnline) {
       syncFailureCount = 0;
@@ -115,6 +166,12 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
     }
     if (!state.isServerReachable && previousState.isServerReachable) {
       scheduleSyncRetry();
+    }
+    if (
+      (state.isPushConnected && !previousState.isPushConnected) ||
+      state.policiesToReturn.length > previousState.policiesToReturn.length
+    ) {
+      void uploadOutbox();
     }
   });
   context.addCleanup(
@@ -125,7 +182,13 @@ export function startSynchronizer(context: SessionContext): Synchronizer {
   // A background launch opens its gate first, and then asks to synchronise.
   if (appState.isInForeground()) synchronizeAll();
 
-  const synchronizer = { synchronizeGates, synchronizeAccount, uploadOutbox };
-  startPushSubscription(context, synchronizer);
-  return synchronizer;
+  return {
+    synchronizeGates,
+    synchronizeAccount,
+    uploadOutbox,
+    isCurrent: () =>
+      isSynchronized &&
+      getState().isPushConnected &&
+      !context.hasDebouncedKeys(),
+  };
 }

@@ -32,7 +32,10 @@ import {
   createFakeSecureStore,
   type SecureItem,
 } from '../devices/fake-secure-store.ts';
-import { wrapNodeDatabase } from './node-sqlite-database.ts';
+import {
+  deleteNodeDatabase,
+  wrapNodeDatabase,
+} from './node-sqlite-database.ts';
 import {
   routeThroughNetwork,
   type SimulatedNetwork,
@@ -103,8 +106,10 @@ export function createTestPhone(options: TestPhoneOptions): TestPhone {
       }),
       bluetooth: createBluetoothAdapter(bluetoothLibrary, clock),
       openDatabase: () => Promise.resolve(wrapNodeDatabase(database)),
+      deleteDatabase: () => Promise.try(() => deleteNodeDatabase(database)),
       secureStorage: createSecureStorageAdapter(
-        createFakeSecureStore(device, secureItems)
+        createFakeSecureStore(device, secureItems),
+        clock
       ),
       network: createNetworkAdapter(createFakeNetInfo(device), serverUrl),
       appState: createAppStateAdapter(createFakeAppState(device)),

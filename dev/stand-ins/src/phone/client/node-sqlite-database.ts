@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import type { DatabaseSync } from 'node:sqlite';
 import type { SqlDatabase, SqlValue } from '@gatepost/client';
 
@@ -10,4 +11,14 @@ export function wrapNodeDatabase(database: DatabaseSync): SqlDatabase {
     getAllAsync: <Row>(source: string, parameters: SqlValue[]) =>
       Promise.try(() => database.prepare(source).all(...parameters) as Row[]),
   };
+}
+
+/** Deletes the files of `database`, and opens it again empty. */
+export function deleteNodeDatabase(database: DatabaseSync): void {
+  const path = database.location();
+  database.close();
+  for (const suffix of path ? ['', '-wal', '-shm'] : []) {
+    rmSync(`${path}${suffix}`, { force: true });
+  }
+  database.open();
 }

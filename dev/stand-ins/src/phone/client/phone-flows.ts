@@ -13,7 +13,7 @@ export async function signInPhone(
   }
 ): Promise<void> {
   const { email, displayName, readCode } = options;
-  await client.sendRequest('requestSignInCode', { body: { email } });
+  await client.requestSignInCode(email);
   await client.signIn({ email, code: await readCode(email) });
   if (displayName) {
     await client.sendRequest('updateAccount', { body: { displayName } });
@@ -70,7 +70,7 @@ export async function shareGate(options: {
     body: { label: 'Guest', role: 'guest', ...options.share },
   });
   await member.client.holdShareLink(link);
-  const token = member.getState().heldShareToken ?? '';
+  const token = member.getState().heldShareTokens.at(-1) ?? '';
   await member.client.sendRequest('acceptShare', { body: { token } });
   return share;
 }
