@@ -1,12 +1,13 @@
 import type { Server as HttpServer } from 'node:http';
 import { SECOND_MS } from '@gatepost/protocol';
-import { refuseUpgrade } from './cluster/socket-endpoint.ts';
+import { startAlerts } from './alerts/start-alerts.ts';
 import { startRealtime } from './start-realtime.ts';
 import { recoverAfterRestore } from './grants/recover-after-restore.ts';
 import { createApp } from './http/create-app.ts';
 import { createDispatcher } from './http/dispatch-request.ts';
 import { createRequestLog } from './http/request-log.ts';
-import { startRequestLimiter } from './limits/request-limiter.ts';
+import { createRequestLimiter } from './limits/request-limiter.ts';
+import { startMailSender } from './mail/mail-queue.ts';
 import { prepareDatabase } from './core/prepare-database.ts';
 import { startRetention } from './retention/retention.ts';
 import { createRouteHandlers } from './route-handlers.ts';
@@ -47,13 +48,22 @@ export async function createServer({
     await recoverAfterRestore(executor, dependencies);
   });
   const context = createServerContext(dependencies);
+  const { countRequest, startCounterSync } = createRequestLimiter(context);
   const realtime = await startRealtime(context);
-  const retention = startRetention(context);
-  const requestLimiter = startRequestLimiter(context);
+  const tasks = [
+    startCounterSync(),
+    startRetention(context),
+    startAlerts(context),
+    startMailSender(context),
+  ];
   const app = createApp({
     logger: context.logger,
-    middleware: [createRequestLog(context), requestLimiter.limitRequest],
-    dispatchRequest: createDispatcher(context, createRouteHandlers(realtime)),
+    middleware: [createRequestLog(context)],
+    dispatchRequest: createDispatcher(
+      context,
+      createRouteHandlers(realtime),
+      countRequest
+    ),
   });
   let shutdown: Promise<void> | undefined;
 
@@ -71,8 +81,7 @@ export async function createServer({
     await realtime.drain();
     await Promise.all([
       realtime.close(),
-      retention.stopTask(),
-      requestLimiter.stopTask(),
+      ...tasks.map((task) => task.stopTask()),
       httpClosure,
     ]);
     cancelTimer();
@@ -80,11 +89,7 @@ export async function createServer({
   }
 
   Object.assign(httpServer, HTTP_TIMEOUTS);
-  httpServer.on('upgrade', (request, stream, head) => {
-    if (requestLimiter.countRequest(request) > 0)
-      refuseUpgrade(stream, 'too_many_requests');
-    else realtime.handleUpgrade(request, stream, head);
-  });
+  httpServer.on('upgrade', realtime.handleUpgrade);
   httpServer.on('request', (request, response) => {
     response.on('close', releaseIdleConnections);
     app(request, response);

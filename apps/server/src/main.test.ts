@@ -10,6 +10,7 @@ import {
   generateSigningKey,
   startDevServer,
 } from '@gatepost/dev-server/start-dev-server';
+import { startDatabaseProxy } from '@gatepost/dev-server/tcp-proxy';
 import { describe, expect, test } from '@jest/globals';
 
 const server = setUpTestServer();
@@ -63,6 +64,20 @@ describe('the server', () => {
       child.kill('SIGTERM');
     }
     expect(await exit).toEqual([0, null]);
+  });
+
+  test('exits on SIGTERM while the database is unresponsive', async () => {
+    const proxy = await startDatabaseProxy(server.databaseUrl);
+    const child = startProgram('main.ts', [], { DATABASE_URL: proxy.url });
+    try {
+      await once(createInterface(child.stdout), 'line');
+      proxy.setMode('freeze');
+      child.kill('SIGTERM');
+      expect(await once(child, 'exit')).toEqual([expect.any(Number), null]);
+    } finally {
+      child.kill('SIGKILL');
+      await proxy.stopProxy();
+    }
   });
 
   test.each([

@@ -1,11 +1,15 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { SECOND_MS } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
 import { ConfigurationError, readConfiguration } from './core/configuration.ts';
 import { createServer } from './create-server.ts';
 import { describeFailure } from './core/describe-failure.ts';
 import { createLogger } from './core/logger.ts';
+
+/** Above the time that an open in flight and the HTTP connections may take. */
+const EXIT_TIMEOUT_MS = 15 * SECOND_MS;
 
 async function runServer(): Promise<void> {
   const configuration = readConfiguration(process.env);
@@ -38,6 +42,11 @@ async function runServer(): Promise<void> {
     logger.info({ host, port }, 'server listening');
     logger.info({ signal: await stopSignal }, 'server stopping');
   } finally {
+    // A connection to an unresponsive database or SMTP server never closes.
+    setTimeout(() => {
+      logger.error({ timeoutMs: EXIT_TIMEOUT_MS }, 'shutdown timed out');
+      process.exit(1);
+    }, EXIT_TIMEOUT_MS).unref();
     await server.closeServer();
   }
 }

@@ -2,6 +2,7 @@ export * from './access.ts';
 export * from './errors.ts';
 export * from './form-fields.ts';
 export * from './gate.ts';
+export * from './isolate-text.ts';
 export * from './limits.ts';
 export * from './mailed-codes.ts';
 export * from './push-messages.ts';

@@ -1,5 +1,5 @@
+import { isolateText } from '@gatepost/api-schema';
 import { createInstance } from 'i18next';
-import { isolateText } from './isolate-text.ts';
 import { resources } from './resources.ts';
 
 declare module 'i18next' {

@@ -79,7 +79,7 @@ test('deleting an account removes its gates and personal data', async () => {
 
   expect(await dumpTables(database)).not.toMatch(/zelda/i);
   expect(await owner.tryRequest('getAccount')).toMatchObject({
-    code: 'session_ended',
+    code: 'account_deleted',
   });
   expect((await member.sendRequest('listGates')).gates).toEqual([]);
   const [{ signedPolicy }] = await database

@@ -21,7 +21,7 @@ export function serializeUser(user: UserRow): User {
 }
 
 export async function getAccount(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   { session }: HandlerRequest<'getAccount'>
 ): HandlerResult<'getAccount'> {
   const user = await database
@@ -33,7 +33,7 @@ export async function getAccount(
 }
 
 export function updateAccount(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database'>,
   { session, body }: HandlerRequest<'updateAccount'>
 ): HandlerResult<'updateAccount'> {
   return runAccountTransaction(context, session, async (transaction) => {

@@ -8,8 +8,13 @@ import {
 } from '@gatepost/db';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { and, desc, eq, isNull } from 'drizzle-orm';
-import { runAccountTransaction } from '../core/sessions.ts';
-import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
+import { runAccountTransaction, type Session } from '../core/sessions.ts';
+import { issueAccess } from '../grants/issue-access.ts';
+import {
+  issuePolicies,
+  lockControllers,
+  type SigningDependencies,
+} from '../policies/issue-policies.ts';
 import { revokeGrants } from '../policies/revoke-grants.ts';
 import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
@@ -48,18 +53,19 @@ export async function signOutDevices(
   transaction: Transaction,
   userId: string,
   deviceIds: string[],
-  now: Date
+  now: Date,
+  options?: { isVoluntary: boolean }
 ): Promise<string[]> {
   await transaction
     .update(devices)
     .set({ revokedAt: now, sessionTokenHash: null })
     .where(and(isAnyOf(devices.id, deviceIds), isNull(devices.revokedAt)));
   await closePushConnections(transaction, userId, deviceIds);
-  return revokeGrants(transaction, 'deviceId', deviceIds, now);
+  return revokeGrants(transaction, 'deviceId', deviceIds, now, options);
 }
 
 export async function listDevices(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   { session }: HandlerRequest<'listDevices'>
 ): HandlerResult<'listDevices'> {
   const rows = await database
@@ -70,33 +76,61 @@ export async function listDevices(
   return { devices: rows.map(serializeDevice) };
 }
 
+/** Returns the ids of the gates for which the device had a grant. */
+async function signOutDevice(
+  context: SigningDependencies,
+  transaction: Transaction,
+  { userId, deviceId: callerDeviceId }: Session,
+  deviceId: string
+): Promise<string[]> {
+  const grantedGateIds = await findGrantedGateIds(transaction, [deviceId]);
+  await lockControllers(transaction, grantedGateIds);
+  const changedGateIds = await signOutDevices(
+    transaction,
+    userId,
+    [deviceId],
+    getCurrentDate(context),
+    {
+      isVoluntary: deviceId === callerDeviceId,
+    }
+  );
+  await publishPushMessages(transaction, [
+    { userId, message: { type: 'account_changed' } },
+  ]);
+  await issuePolicies(context, transaction, changedGateIds);
+  return grantedGateIds;
+}
+
 export function revokeDevice(
-  context: ServerContext,
+  context: SigningDependencies & Pick<ServerContext, 'database'>,
   { session, params }: HandlerRequest<'revokeDevice'>
 ): HandlerResult<'revokeDevice'> {
-  const { userId } = session;
-  const deviceIds = [params.id];
   return runAccountTransaction(context, session, async (transaction) => {
     const deviceCount = await transaction.$count(
       devices,
-      and(eq(devices.id, params.id), eq(devices.userId, userId))
+      and(eq(devices.id, params.id), eq(devices.userId, session.userId))
     );
     if (deviceCount === 0) throw createApiError('not_found');
 
-    const grantedGateIds = await findGrantedGateIds(transaction, deviceIds);
-    await lockControllers(transaction, grantedGateIds);
-    const now = getCurrentDate(context);
-    const gateIds = await signOutDevices(transaction, userId, deviceIds, now);
-    await publishPushMessages(transaction, [
-      { userId, message: { type: 'account_changed' } },
-    ]);
-    await issuePolicies(context, transaction, gateIds);
+    const gateIds = await signOutDevice(
+      context,
+      transaction,
+      session,
+      params.id
+    );
+    // A device that has just signed itself out must get no new grant.
+    const issuedGateIds = params.id === session.deviceId ? [] : gateIds;
+    return {
+      access: await issueAccess(context, transaction, session, issuedGateIds),
+    };
   });
 }
 
-export function endSession(
-  context: ServerContext,
+export async function endSession(
+  context: SigningDependencies & Pick<ServerContext, 'database'>,
   { session }: HandlerRequest<'endSession'>
 ): HandlerResult<'endSession'> {
-  return revokeDevice(context, { session, params: { id: session.deviceId } });
+  await runAccountTransaction(context, session, (transaction) =>
+    signOutDevice(context, transaction, session, session.deviceId)
+  );
 }

@@ -8,18 +8,25 @@ export interface PeriodicTask {
 interface PeriodicTaskOptions {
   name: string;
   intervalMs: number;
+  /** Default: `intervalMs`. */
+  initialDelayMs?: number;
   runTask: (signal: AbortSignal) => Promise<unknown>;
 }
 
 /** Runs never overlap. A failed run is logged, and the next one still starts. */
 export function startPeriodicTask(
   { clock, logger }: Pick<ServerContext, 'clock' | 'logger'>,
-  { name, intervalMs, runTask }: PeriodicTaskOptions
+  {
+    name,
+    intervalMs,
+    initialDelayMs = intervalMs,
+    runTask,
+  }: PeriodicTaskOptions
 ): PeriodicTask {
   const abortController = new AbortController();
   const { signal } = abortController;
   let currentRun: Promise<unknown> = Promise.resolve();
-  let cancelTimer = clock.setTimer(startRun, intervalMs);
+  let cancelTimer = clock.setTimer(startRun, initialDelayMs);
 
   function startRun(): void {
     currentRun = runTask(signal)

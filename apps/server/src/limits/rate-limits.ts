@@ -62,7 +62,7 @@ export async function refundRateLimits(
  * exhausted, stores nothing and returns the milliseconds until it resets.
  */
 export async function consumeRateLimits(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   limits: RateLimit[],
   cost = 1
 ): Promise<number> {

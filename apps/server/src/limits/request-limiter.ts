@@ -1,8 +1,6 @@
-import type { IncomingMessage } from 'node:http';
 import { MINUTE_MS, SECOND_MS } from '@gatepost/protocol';
-import type { RequestHandler } from 'express';
-import { createApiError } from '../core/errors.ts';
 import { startPeriodicTask, type PeriodicTask } from '../core/periodic-task.ts';
+import type { CountRequest } from '../core/request-limit.ts';
 import type { ServerContext } from '../core/server-context.ts';
 import { incrementCounters, type RateCounter } from './rate-limits.ts';
 
@@ -13,17 +11,21 @@ interface LocalCounter extends RateCounter {
   unsyncedCount: number;
 }
 
-export interface RequestLimiter extends PeriodicTask {
-  /** Returns 0, or the milliseconds until a client over the limit may retry. */
-  countRequest: (request: IncomingMessage) => number;
-  limitRequest: RequestHandler;
+export interface RequestLimiter {
+  countRequest: CountRequest;
+  startCounterSync: () => PeriodicTask;
 }
 
 /**
- * Limits requests per client address. It counts in memory, so a request costs
+ * Limits requests per caller. It counts in memory, so a request costs
  * no SQL statement, and exchanges totals with other instances once a second.
  */
-export function startRequestLimiter(context: ServerContext): RequestLimiter {
+export function createRequestLimiter(
+  context: Pick<
+    ServerContext,
+    'clock' | 'configuration' | 'database' | 'logger'
+  >
+): RequestLimiter {
   const { clock, configuration, database } = context;
   const counterByKey = new Map<string, LocalCounter>();
 
@@ -52,8 +54,8 @@ export function startRequestLimiter(context: ServerContext): RequestLimiter {
     }
   }
 
-  function countRequest(request: IncomingMessage): number {
-    const key = `request:${context.getClientAddress(request)}`;
+  const countRequest: CountRequest = (callerType, callerId) => {
+    const key = `request:${callerType}:${callerId}`;
     let counter = counterByKey.get(key);
     if (counter === undefined || getRemainingMs(counter) <= 0) {
       const expiresAt = new Date(clock.getTimeMs() + MINUTE_MS);
@@ -66,19 +68,15 @@ export function startRequestLimiter(context: ServerContext): RequestLimiter {
     counter.requestCount += 1;
     counter.unsyncedCount += 1;
     return 0;
-  }
-
-  const limitRequest: RequestHandler = (request, _response, next) => {
-    const retryAfterMs = countRequest(request);
-    if (retryAfterMs > 0)
-      throw createApiError('too_many_requests', { retryAfterMs });
-    next();
   };
 
-  const syncTask = startPeriodicTask(context, {
-    name: 'request counter sync',
-    intervalMs: SYNC_INTERVAL_MS,
-    runTask: syncCounters,
-  });
-  return { ...syncTask, countRequest, limitRequest };
+  return {
+    countRequest,
+    startCounterSync: () =>
+      startPeriodicTask(context, {
+        name: 'request counter sync',
+        intervalMs: SYNC_INTERVAL_MS,
+        runTask: syncCounters,
+      }),
+  };
 }

@@ -1,10 +1,12 @@
 import {
   controllers,
+  deletedAccountSessions,
   devices,
   eventReports,
   gatePolicies,
   gates,
   grants,
+  queuedMails,
   rateLimits,
   revocations,
   shares,
@@ -106,6 +108,11 @@ async function deleteExpiredRows(
 ): Promise<void> {
   const timeMs = now.getTime();
   await deleteRows(signInCodes, lte(signInCodes.expiresAt, now));
+  await deleteRows(queuedMails, lte(queuedMails.expiresAt, now));
+  await deleteRows(
+    deletedAccountSessions,
+    lte(deletedAccountSessions.expiresAt, now)
+  );
   await deleteRows(rateLimits, lte(rateLimits.expiresAt, now));
   await deleteRows(grants, lte(grants.notAfter, now));
   await deleteRows(revocations, lte(revocations.expiresAt, now));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accessResponseSchema } from '../access.ts';
 import {
   deviceNameSchema,
   displayNameSchema,
@@ -118,6 +119,7 @@ export const accountRoutes = {
     path: '/devices/:id',
     auth: 'session',
     params: idParamsSchema,
-    status: 204,
+    status: 200,
+    response: accessResponseSchema,
   },
 } as const satisfies Record<string, RouteDefinition>;

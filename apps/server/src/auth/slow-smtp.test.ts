@@ -1,0 +1,35 @@
+import { createApiCaller } from '@gatepost/dev-server/api-caller';
+import { createRandomSigner } from '@gatepost/dev-server/fixtures';
+import { startSmtpInbox } from '@gatepost/dev-server/smtp-inbox';
+import { startTestServer } from '@gatepost/dev-server/start-test-server';
+import { encodeBase64Url } from '@gatepost/protocol';
+import { expect, test } from '@jest/globals';
+
+test('with 4 s per SMTP reply, the response precedes the mail and its code works', async () => {
+  const delayReply = (...parameters) => setTimeout(parameters.at(-1), 4000);
+  const inbox = await startSmtpInbox(0, {
+    onConnect: delayReply,
+    onMailFrom: delayReply,
+    onRcptTo: delayReply,
+  });
+  const server = await startTestServer({ variables: { SMTP_URL: inbox.url } });
+  try {
+    const email = 'ada@example.com';
+    const { sendRequest } = createApiCaller(server.url);
+    await sendRequest('requestSignInCode', { body: { email } });
+    expect(inbox.listMessages()).toEqual([]);
+
+    const { user } = await sendRequest('verifySignInCode', {
+      body: {
+        email,
+        code: await inbox.waitForCode(email),
+        devicePublicKey: encodeBase64Url(createRandomSigner().publicKey),
+        deviceName: 'Phone',
+      },
+    });
+    expect(user.email).toBe(email);
+  } finally {
+    await server.stopServer();
+    await inbox.stopInbox();
+  }
+});
