@@ -3,9 +3,11 @@ import type {
   DevServer,
 } from '@gatepost/dev-server/start-dev-server';
 import { connectControlClient } from '@gatepost/dev-simulator/controls/control-client';
+import type { ControllerHardware } from '@gatepost/dev-simulator/installed-controller';
 import type { PhoneOptions } from '@gatepost/dev-simulator/phone/simulated-phone';
 import {
   claimGate,
+  getGateHardware,
   signInWithoutMail,
   type GateSetup,
 } from '@gatepost/dev-simulator/setup-flows';
@@ -43,7 +45,7 @@ export interface TestStack {
   /** By default an iPhone that is signed in to a new account. Its app is closed. */
   addPhone: (options?: AddPhoneOptions) => Promise<PhoneDriver>;
   /** Factory-fresh, registered and in range of every phone. */
-  addController: () => Promise<ControllerDriver>;
+  addController: (hardware?: ControllerHardware) => Promise<ControllerDriver>;
   /** By default "Front gate" at "Home", online. The owner's app must be closed. */
   addGate: (owner: PhoneDriver, setup?: GateSetup) => Promise<GateDriver>;
   getTimeMs: () => number;
@@ -101,7 +103,7 @@ export async function createTestStack(
     owner: PhoneDriver,
     setup: GateSetup = {}
   ): Promise<GateDriver> {
-    const controller = await simulator.addController();
+    const controller = await simulator.addController(getGateHardware(setup));
     const gate = createGateDriver(
       await owner.runClient((nodePhone) =>
         claimGate(nodePhone, controller, { timeZone: TIME_ZONE, ...setup })
@@ -120,8 +122,8 @@ export async function createTestStack(
     server: simulator.server,
     addPhone,
     addGate,
-    addController: async () =>
-      createControllerDriver(await simulator.addController(), client),
+    addController: async (hardware) =>
+      createControllerDriver(await simulator.addController(hardware), client),
     getTimeMs: () => simulator.clock.getTimeMs(),
     advanceClock: client.shared.advanceClock,
     setClock: (isoTime) => client.shared.setClock(Date.parse(isoTime)),

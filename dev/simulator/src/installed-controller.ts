@@ -1,9 +1,10 @@
 import { createDiskStorage } from '@gatepost/controller/adapters/disk-storage';
-import { createWebSocketOpener } from '@gatepost/controller/adapters/web-socket';
+import { createSilenceableOpener } from '@gatepost/dev-stand-ins/controller/hardware/simulated-socket';
 import {
   createSimulatedController,
   SILENT_LOGGER,
   type SimulatedController,
+  type SimulatedControllerOptions,
 } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import type { SimulatedRadio } from '@gatepost/dev-stand-ins/environment/radio/simulated-radio';
 import type { Clock } from '@gatepost/protocol';
@@ -22,7 +23,16 @@ export interface InstalledController {
   getSnapshot: (gateNames: ReadonlyMap<string, string>) => ControllerSnapshot;
 }
 
+export type ControllerHardware = Pick<
+  SimulatedControllerOptions,
+  'hasDisplay' | 'hasEthernet' | 'motor'
+>;
+
+const WIFI_JOIN_MS = 200;
+const SLOW_WIFI_JOIN_MS = 12_000;
+
 interface InstallOptions {
+  hardware?: ControllerHardware;
   clock: Clock;
   radio: SimulatedRadio;
   serverUrl: string;
@@ -34,8 +44,9 @@ export function installController(
   id: string,
   options: InstallOptions
 ): InstalledController {
-  const openWebSocket = createWebSocketOpener(SILENT_LOGGER);
+  const openWebSocket = createSilenceableOpener(SILENT_LOGGER);
   const board = createSimulatedController({
+    ...options.hardware,
     controllerId: id,
     clock: options.clock,
     bluetooth: options.radio.createPeripheral(id),
@@ -51,6 +62,7 @@ export function installController(
     },
   });
   board.subscribeToChanges(options.onChange);
+  let isWifiJoinSlow = false;
 
   return {
     id,
@@ -60,7 +72,21 @@ export function installController(
         isPowered ? board.restorePower() : board.cutPower(),
       setWifiAvailable: (isAvailable) =>
         board.network.setAvailable(isAvailable),
+      cutPowerSilently: () => board.cutPowerSilently(),
+      setWifiJoinSlow(isSlow) {
+        isWifiJoinSlow = isSlow;
+        board.network.setJoinDuration(
+          isSlow ? SLOW_WIFI_JOIN_MS : WIFI_JOIN_MS
+        );
+        options.onChange();
+      },
+      setStorageFailing(isFailing) {
+        board.injectStorageFault = isFailing ? () => 'io_error' : null;
+        options.onChange();
+      },
       pressResetButton: () => board.pressResetButton(),
+      pressWallButton: () => board.motor.pressWallButton(),
+      setSensorStuck: (isStuck) => board.motor.setSensorStuck(isStuck),
     },
     getSnapshot(gateNames) {
       const { claim, ...status } = board.getSnapshot();
@@ -72,8 +98,11 @@ export function installController(
         },
         isPowered: status.isPowered,
         isWifiAvailable: status.isNetworkAvailable,
+        isWifiJoinSlow,
+        isStorageFailing: board.injectStorageFault !== null,
+        motor: board.motor.getSnapshot(),
         isServerConnected: status.isServerConnected,
-        isRelayEnergized: status.isRelayEnergised,
+        isRelayEnergized: status.isRelayEnergized,
         displayText: status.displayText,
         pulseCount: status.pulseCount,
       };

@@ -16,7 +16,8 @@ import {
   saveDevState,
 } from './dev-data.ts';
 import { addPagePhones, seedSimulator } from './populate-simulator.ts';
-import { EMPTY_ACCOUNT, OWNER_ACCOUNT } from './seed-data.ts';
+import { EMPTY_ACCOUNT, OWNER_ACCOUNT, OWNER_GATES } from './seed-data.ts';
+import { getGateHardware } from './setup-flows.ts';
 import { createSharedClock } from './shared-clock.ts';
 import { startSimulator, type Simulator } from './start-simulator.ts';
 
@@ -47,8 +48,10 @@ async function startWithDevData(
     await seedSimulator(simulator);
     saveDevState({ signingKey, clockOffsetMs });
   }
-  while (simulator.controllers.length < controllerCount)
-    await simulator.addController();
+  while (simulator.controllers.length < controllerCount) {
+    const seedGate = OWNER_GATES[simulator.controllers.length];
+    await simulator.addController(getGateHardware(seedGate));
+  }
   await addPagePhones(simulator);
   return simulator;
 }

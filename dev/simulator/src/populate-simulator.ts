@@ -1,7 +1,11 @@
 import { createTestPhone } from '@gatepost/dev-stand-ins/phone/client/create-test-phone';
 
 import { EMPTY_ACCOUNT, OWNER_ACCOUNT, OWNER_GATES } from './seed-data.ts';
-import { claimGate, signInWithoutMail } from './setup-flows.ts';
+import {
+  claimGate,
+  getGateHardware,
+  signInWithoutMail,
+} from './setup-flows.ts';
 import type { Simulator } from './start-simulator.ts';
 
 export async function addPagePhones(simulator: Simulator): Promise<void> {
@@ -27,10 +31,14 @@ export async function seedSimulator(simulator: Simulator): Promise<void> {
 
   await signInWithoutMail(phone, server, OWNER_ACCOUNT);
   for (const gate of OWNER_GATES) {
-    await claimGate(phone, await simulator.addController(), {
-      ...gate,
-      timeZone,
-    });
+    await claimGate(
+      phone,
+      await simulator.addController(getGateHardware(gate)),
+      {
+        ...gate,
+        timeZone,
+      }
+    );
   }
   await phone.client.signOut();
 

@@ -3,12 +3,25 @@ import type { TestPhone } from '@gatepost/dev-stand-ins/phone/client/create-test
 import { claimController } from '@gatepost/dev-stand-ins/phone/client/phone-flows';
 import type { ApiServer } from '@gatepost/dev-server/start-dev-server';
 
-import type { InstalledController } from './installed-controller.ts';
+import type {
+  ControllerHardware,
+  InstalledController,
+} from './installed-controller.ts';
 import { WIFI_NETWORK } from './seed-data.ts';
 
 export interface GateSetup extends Partial<Omit<NewGate, 'place'>> {
   placeName?: string;
   hasWifi?: boolean;
+  hasSensor?: boolean;
+}
+
+/** The motor that matches a gate's settings. */
+export function getGateHardware({
+  motorInput,
+  travelTimeMs,
+  hasSensor,
+}: GateSetup = {}): ControllerHardware {
+  return { motor: { input: motorInput, travelTimeMs, hasSensor } };
 }
 
 /** Leaves the inbox empty and counts against no rate limit. */
@@ -26,7 +39,7 @@ export async function signInWithoutMail(
 export async function claimGate(
   phone: TestPhone,
   { id, board }: InstalledController,
-  { placeName = 'Home', hasWifi = true, ...settings }: GateSetup
+  { placeName = 'Home', hasWifi = true, hasSensor, ...settings }: GateSetup
 ): Promise<Gate> {
   const gate = await claimController(phone, {
     peripheralId: id,

@@ -15,6 +15,7 @@ import type {
 import { watchGateNames } from './gate-names.ts';
 import {
   installController,
+  type ControllerHardware,
   type InstalledController,
 } from './installed-controller.ts';
 import {
@@ -43,7 +44,9 @@ export interface Simulator {
   controllers: readonly InstalledController[];
   /** Ids are sequential, so the same calls in a later run reopen the same data. */
   addPhone: (options: PhoneOptions) => Promise<SimulatedPhone>;
-  addController: () => Promise<InstalledController>;
+  addController: (
+    hardware?: ControllerHardware
+  ) => Promise<InstalledController>;
   stopSimulator: () => Promise<void>;
 }
 
@@ -97,10 +100,13 @@ export async function startSimulator(
     return phone;
   }
 
-  async function addController(): Promise<InstalledController> {
+  async function addController(
+    hardware?: ControllerHardware
+  ): Promise<InstalledController> {
     const id = `GP-${String(controllers.length + 1).padStart(4, '0')}`;
     const storageDirectory = getStorageDirectory('controllers', id);
     const controller = installController(id, {
+      hardware,
       ...environment,
       storageDirectory,
     });

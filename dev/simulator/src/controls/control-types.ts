@@ -13,6 +13,7 @@ import type {
   AssistantReply,
   VoiceStorage,
 } from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
+import type { MotorSnapshot } from '@gatepost/dev-stand-ins/controller/hardware/simulated-motor';
 import type { GateType } from '@gatepost/protocol';
 
 export const CONTROL_SOCKET_PATH = '/control';
@@ -64,6 +65,9 @@ export interface ControllerSnapshot {
   gate: { name: string | null; type: GateType } | null;
   isPowered: boolean;
   isWifiAvailable: boolean;
+  isWifiJoinSlow: boolean;
+  isStorageFailing: boolean;
+  motor: MotorSnapshot;
   isServerConnected: boolean;
   isRelayEnergized: boolean;
   displayText: string;
@@ -117,9 +121,17 @@ export interface PhoneControls extends AssistantFunctions {
 }
 
 export interface ControllerControls {
+  /** Off also closes the socket, so the server notices at once. */
   setPower: (isPowered: boolean) => void;
+  /** As a real power cut does, it leaves the socket open and silent. */
+  cutPowerSilently: () => void;
   setWifiAvailable: (isAvailable: boolean) => void;
+  setWifiJoinSlow: (isSlow: boolean) => void;
+  /** Makes every write to the SD card fail. */
+  setStorageFailing: (isFailing: boolean) => void;
   pressResetButton: () => void;
+  pressWallButton: () => void;
+  setSensorStuck: (isStuck: boolean) => void;
 }
 
 export interface SharedControls {

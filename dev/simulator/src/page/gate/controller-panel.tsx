@@ -1,21 +1,17 @@
 import './controller-panel.css';
 
-import type { Remote } from '@gatepost/dev-mobile/rpc/socket-rpc';
 import { clsx } from 'clsx';
-import { Cpu, Plus, RotateCcw } from 'lucide-react';
+import { Cpu, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-import type {
-  ControllerControls,
-  ControllerSnapshot,
-} from '../../controls/control-types.ts';
+import type { ControllerSnapshot } from '../../controls/control-types.ts';
 import { WIFI_NETWORK } from '../../seed-data.ts';
 import { Button } from '../components/button.tsx';
 import { CopyButton } from '../components/copy-button.tsx';
 import { Panel } from '../components/panel.tsx';
-import { Toggle } from '../components/toggle.tsx';
 import { runControl } from '../simulator-store.ts';
 import { GateScene } from './gate-scene.tsx';
+import { HardwareControls } from './hardware-controls.tsx';
 import { useSelectedController } from './use-selected-controller.ts';
 
 function describeStatus(controller: ControllerSnapshot): string {
@@ -35,13 +31,6 @@ export function ControllerPanel({
   const controller =
     controllers.find(({ id }) => id === selectedId) ?? controllers[0];
   if (!controller) return null;
-  const controllerId = controller.id;
-
-  function runControllerControl(
-    action: (controls: Remote<ControllerControls>) => Promise<void>
-  ): void {
-    runControl((client) => action(client.getController(controllerId)));
-  }
 
   return (
     <Panel
@@ -104,33 +93,7 @@ export function ControllerPanel({
           </span>
         </div>
       </div>
-      <div className="row is-spread">
-        <Toggle
-          label="Power"
-          isOn={controller.isPowered}
-          onChange={(isOn) =>
-            runControllerControl(({ setPower }) => setPower(isOn))
-          }
-        />
-        <Toggle
-          label="Wi-Fi"
-          isOn={controller.isWifiAvailable}
-          onChange={(isOn) =>
-            runControllerControl(({ setWifiAvailable }) =>
-              setWifiAvailable(isOn)
-            )
-          }
-        />
-        <Button
-          icon={RotateCcw}
-          disabled={!controller.isPowered}
-          onClick={() =>
-            runControllerControl(({ pressResetButton }) => pressResetButton())
-          }
-        >
-          Press reset button
-        </Button>
-      </div>
+      <HardwareControls controller={controller} />
       <p className="hint">
         Wi-Fi network <CopyButton text={WIFI_NETWORK.ssid} /> with password{' '}
         <CopyButton text={WIFI_NETWORK.password} />

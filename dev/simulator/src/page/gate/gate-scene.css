@@ -25,7 +25,20 @@
   .door-leaf {
     transform-box: fill-box;
     transform-origin: left;
-    transition: transform 1600ms var(--easing);
+    transition: transform var(--motion);
+  }
+
+  .gate-leaf {
+    transform: scaleX(calc(1 - 0.7 * var(--open)))
+      skewY(calc(-11deg * var(--open)));
+  }
+
+  .garage-door {
+    transform: translateY(calc(-90% * var(--open)));
+  }
+
+  .door-leaf {
+    transform: scaleX(calc(1 - 0.78 * var(--open)));
   }
 
   .gate-leaf path {
@@ -37,21 +50,7 @@
     transition: opacity 250ms var(--easing);
   }
 
-  &.is-open {
-    .gate-leaf {
-      transform: scaleX(0.3) skewY(-11deg);
-    }
-
-    .garage-door {
-      transform: translateY(-90%);
-    }
-
-    .door-leaf {
-      transform: scaleX(0.22);
-    }
-
-    .lamp-light {
-      opacity: 1;
-    }
+  &.is-open .lamp-light {
+    opacity: 1;
   }
 }

@@ -1,13 +1,11 @@
 import './gate-scene.css';
 
 import { clsx } from 'clsx';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 
 import type { ControllerSnapshot } from '../../controls/control-types.ts';
 import { DoorDrawing, GarageDrawing, GateDrawing } from './gate-drawings.tsx';
-
-/** The drawn motor closes by itself this long after the last pulse. */
-const AUTO_CLOSE_DELAY_MS = 6000;
+import { useGateMotion } from './use-gate-motion.ts';
 
 const DRAWINGS = {
   gate: { label: 'Gate', Drawing: GateDrawing },
@@ -25,29 +23,22 @@ export function GateScene({
   controller,
   isVisible,
 }: GateSceneProps): ReactElement {
-  const { pulseCount } = controller;
-  const [closedPulseCount, setClosedPulseCount] = useState(pulseCount);
-  const isOpen = pulseCount > closedPulseCount || controller.isRelayEnergized;
+  const { description, targetFraction, transition } = useGateMotion(controller);
   const { label, Drawing } = DRAWINGS[controller.gate?.type ?? 'gate'];
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setClosedPulseCount(pulseCount),
-      AUTO_CLOSE_DELAY_MS
-    );
-    return () => clearTimeout(timer);
-  }, [pulseCount]);
 
   return (
     <svg
       className={clsx(
         'gate-scene',
-        isOpen && 'is-open',
+        targetFraction > 0 && 'is-open',
         !isVisible && 'is-hidden'
       )}
+      style={
+        { '--open': targetFraction, '--motion': transition } as CSSProperties
+      }
       viewBox="0 -20 360 210"
       role="img"
-      aria-label={`${label}, ${isOpen ? 'open' : 'closed'}`}
+      aria-label={`${label}, ${description}`}
     >
       <rect y="-20" width="360" height="210" fill="var(--sky)" />
       <circle cx="318" cy="14" r="12" fill="var(--sun)" />
