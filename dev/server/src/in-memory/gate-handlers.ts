@@ -1,159 +1,192 @@
 import { randomUUID } from 'node:crypto';
-import type { Gate, Place } from '@gatepost/api-schema';
-import type { UserRow } from '@gatepost/db';
+import {
+  gateSchema,
+  type Access,
+  type Gate,
+  type GateGrants,
+  type User,
+} from '@gatepost/api-schema';
 import {
   CLAIM_RECEIPT_FORMAT,
+  CLAIM_TICKET_FORMAT,
+  createAccessWindow,
   encodeBase64Url,
+  GRANT_FORMAT,
+  GRANT_MAX_VALIDITY_MS,
   POLICY_FORMAT,
   signDocument,
+  type ControllerPolicy,
+  type DocumentFormat,
+  type Grant,
 } from '@gatepost/protocol';
-import { signClaimTicket } from '@gatepost/server/claim/claim-ticket';
-import { serializeGate } from '@gatepost/server/access/list-gates';
-import {
-  createGrants,
-  signGrant,
-} from '@gatepost/server/grants/refresh-grants';
 import { createApiError } from '@gatepost/server/core/errors';
-import { getCurrentDate } from '@gatepost/server/core/server-context';
 import { readDocument } from '../fixtures.ts';
 import {
-  getAccess,
-  getOwnedGate,
-  listAccessibleGates,
+  formatCurrentTime,
+  type Caller,
   type MemoryHandlers,
   type MemoryStore,
-  type StoredGate,
 } from './memory-store.ts';
 
-export function describeGate(
-  store: MemoryStore,
-  user: UserRow,
-  stored: StoredGate
-): Gate {
-  return serializeGate(getAccess(store, user, stored), getCurrentDate(store));
+function signText<Value>(
+  { signer }: MemoryStore,
+  format: DocumentFormat<Value>,
+  value: NoInfer<Value>
+): string {
+  return encodeBase64Url(signDocument(format, value, signer));
 }
 
-/** A place exists here only through its gates. */
-function listPlaces(store: MemoryStore, user: UserRow): Place[] {
-  const owned = store.gateById.values().filter(({ owner }) => owner === user);
-  return [...Map.groupBy(owned, ({ placeName }) => placeName)].map(
-    ([name, gates], sortOrder) => ({
-      id: gates[0]?.gate.placeId ?? '',
-      name,
-      sortOrder,
-      gateCount: gates.length,
-    })
-  );
-}
-
-function signPolicy(store: MemoryStore, stored: StoredGate): string {
-  const { gate, shares, grantExpiries } = stored;
-  const revocations = [...shares, ...store.deviceByToken.values()].flatMap(
-    ({ id, revokedAt }) => {
-      const expiresAtMs = grantExpiries.get(id)?.getTime();
-      return revokedAt && expiresAtMs ? { id, expiresAtMs } : [];
+export function listGates(store: MemoryStore, user: User): Gate[] {
+  return [...store.gateById.values()].flatMap(
+    ({ gate, ownerId, ...stored }) => {
+      if (ownerId === user.id) return gate;
+      const shares = stored.shares.filter(
+        ({ recipientId, status }) =>
+          recipientId === user.id && status === 'active'
+      );
+      const ownerFields = { placeId: null, placeName: null, firmware: null };
+      return shares[0]
+        ? { ...gate, ...ownerFields, role: shares[0].role, shares }
+        : [];
     }
   );
-  const policy = {
+}
+
+export function createPolicy(store: MemoryStore, gate: Gate): ControllerPolicy {
+  const expiresAtMs = store.clock.getTimeMs() + GRANT_MAX_VALIDITY_MS;
+  const revocations = (store.gateById.get(gate.id)?.shares ?? [])
+    .filter(({ status }) => status === 'revoked')
+    .map(({ id }) => ({ id, expiresAtMs }));
+  return {
     ...gate,
     gateId: gate.id,
     gateType: gate.type,
-    seq: stored.policy.seq,
     isRemoved: false,
     revocations,
   };
-  return encodeBase64Url(signDocument(POLICY_FORMAT, policy, store.signer));
+}
+
+export function createGrants(
+  { clock }: MemoryStore,
+  { user, device }: Caller,
+  gate: Gate
+): Grant[] {
+  const issuedAtMs = clock.getTimeMs();
+  return (gate.role === 'owner' ? [null] : gate.shares).map((share) => {
+    const notBeforeMs = Math.max(
+      issuedAtMs,
+      share?.startsAt ? Date.parse(share.startsAt) : 0
+    );
+    const endsAtMs = share?.endsAt ? Date.parse(share.endsAt) : Infinity;
+    return {
+      controllerId: gate.controllerId,
+      gateId: gate.id,
+      userId: user.id,
+      deviceId: device.id,
+      shareId: share?.id ?? null,
+      role: share?.role ?? 'owner',
+      requireBiometric: false,
+      seq: gate.seq,
+      devicePublicKey: Buffer.from(device.publicKey, 'base64url'),
+      issuedAtMs,
+      accessWindow: createAccessWindow({
+        ...(share ?? { weekdays: null, dayStart: null, dayEnd: null }),
+        timeZone: gate.timeZone,
+        notBeforeMs,
+        notAfterMs: Math.min(notBeforeMs + GRANT_MAX_VALIDITY_MS, endsAtMs),
+      }),
+    };
+  });
+}
+
+/** Covers all of the caller's gates, each of which has its own place. */
+export function issueAccess(store: MemoryStore, caller: Caller): Access {
+  const gates = listGates(store, caller.user);
+  return {
+    gates: gates.map((gate): GateGrants => ({
+      gate,
+      gateId: gate.id,
+      controllerId: gate.controllerId,
+      encryptionPublicKey: gate.encryptionPublicKey,
+      seq: gate.seq,
+      policy: signText(store, POLICY_FORMAT, createPolicy(store, gate)),
+      grants: createGrants(store, caller, gate).map((grant) =>
+        signText(store, GRANT_FORMAT, grant)
+      ),
+      isLimitReached: false,
+      grantRefusal: null,
+    })),
+    places: gates.flatMap(({ placeId: id, placeName: name }, sortOrder) =>
+      id && name ? { id, name, sortOrder, gateCount: 1 } : []
+    ),
+    inaccessibleGateIds: [],
+    removedGates: [],
+    endedAccess: [],
+    serverTime: formatCurrentTime(store),
+  };
+}
+
+export function issueGateResponse(
+  store: MemoryStore,
+  caller: Caller,
+  gateId: string
+): { gate: Gate; access: Access } {
+  const access = issueAccess(store, caller);
+  const gate = access.gates.find((item) => item.gateId === gateId)?.gate;
+  if (!gate) throw createApiError('forbidden');
+  return { gate, access };
 }
 
 export const gateHandlers: MemoryHandlers = {
-  createClaimTicket(store, { user, params, body: { place, ...settings } }) {
-    const controller = store.controllerById.get(params.id);
-    if (!controller) throw createApiError('controller_unregistered');
-    const { id: placeId, name: placeName } = listPlaces(store, user).find(
-      ({ id, name }) => ('id' in place ? id === place.id : name === place.name)
-    ) ?? { id: randomUUID(), name: undefined, ...place };
-    if (placeName === undefined) throw createApiError('not_found');
-
-    const gateId = randomUUID();
-    const claim = { gateId, ownerId: user.id, controllerId: controller.id };
-    const stored: StoredGate = {
-      gate: {
-        ...settings,
-        ...claim,
-        id: gateId,
-        placeId,
-        guestBiometric: false,
-        guestBiometricSeq: 0,
-        eventRevision: 0,
-        eventsCollectedAt: null,
-        createdAt: getCurrentDate(store),
-        removedAt: null,
-      },
-      controller,
-      policy: { seq: 1, acknowledgedSeq: Infinity },
-      owner: user,
-      placeName,
+  /** Creates the gate at once, with a controller that is always online. */
+  createClaimTicket(store, { user, params, body }) {
+    const gate = gateSchema.parse({
+      ...body,
+      id: randomUUID(),
+      guestBiometric: false,
+      isGuestBiometricDelivered: true,
+      createdAt: formatCurrentTime(store),
+      role: 'owner',
+      ownerName: user.displayName,
+      placeId: randomUUID(),
+      placeName: 'name' in body.place ? body.place.name : null,
       shares: [],
-      reports: new Map(),
-      grantExpiries: new Map(),
+      controllerId: params.id,
+      encryptionPublicKey: store.encryptionKeyByControllerId.get(params.id),
+      online: true,
+      firmware: '1.0.0',
+      lastSeenAt: null,
+      seq: 1,
+      isPolicyDelivered: true,
+    });
+    store.gateById.set(gate.id, {
+      gate,
+      ownerId: user.id,
+      shares: [],
+      events: [],
+    });
+    return {
+      gateId: gate.id,
+      ticket: signText(store, CLAIM_TICKET_FORMAT, {
+        controllerId: params.id,
+        gateId: gate.id,
+        ownerId: user.id,
+        serverPublicKey: store.signer.publicKey,
+        serverUrl: store.url,
+      }),
+      policy: signText(store, POLICY_FORMAT, createPolicy(store, gate)),
     };
-    store.pendingGateById.set(gateId, stored);
-    const ticket = signClaimTicket(claim, store.url, store.signer);
-    return { gateId, ticket, policy: signPolicy(store, stored) };
   },
 
-  completeClaim(store, { user, body }) {
-    const { gateId } = readDocument(CLAIM_RECEIPT_FORMAT, body.receipt);
-    const stored = store.pendingGateById.get(gateId);
-    if (stored?.owner !== user) throw createApiError('forbidden');
-    store.gateById.set(gateId, stored);
-    return { gate: describeGate(store, user, stored) };
+  completeClaim(store, request) {
+    const { gateId } = readDocument(CLAIM_RECEIPT_FORMAT, request.body.receipt);
+    return issueGateResponse(store, request, gateId);
   },
 
-  listPlaces: (store, { user }) => ({ places: listPlaces(store, user) }),
-
-  listGates: (store, { user }) => ({
-    gates: listAccessibleGates(store, user).map((stored) =>
-      describeGate(store, user, stored)
-    ),
-    places: listPlaces(store, user),
-    serverTime: getCurrentDate(store).toISOString(),
+  listGates: (store, caller) => ({
+    ...issueAccess(store, caller),
+    gates: listGates(store, caller.user),
   }),
 
-  updateGate(store, { user, params, body }) {
-    const stored = getOwnedGate(store, user, params.id);
-    const { placeId = stored.gate.placeId } = body;
-    const place = listPlaces(store, user).find(({ id }) => id === placeId);
-    if (!place) throw createApiError('not_found');
-    Object.assign(stored.gate, body);
-    stored.placeName = place.name;
-    stored.policy.seq += 1;
-    return { gate: describeGate(store, user, stored) };
-  },
-
-  refreshGrants(store, { user, session, body }) {
-    const now = getCurrentDate(store);
-    const gates = listAccessibleGates(store, user)
-      .filter(({ gate }) => body.gateIds?.includes(gate.id) ?? true)
-      .map((stored) => {
-        const access = getAccess(store, user, stored);
-        const grants = createGrants(access, session, now.getTime());
-        for (const { shareId, deviceId, accessWindow } of grants) {
-          const notAfter = new Date(accessWindow.notAfterMs);
-          stored.grantExpiries.set(deviceId, notAfter);
-          if (shareId) stored.grantExpiries.set(shareId, notAfter);
-        }
-        const gate = serializeGate(access, now);
-        return {
-          gateId: gate.id,
-          controllerId: gate.controllerId,
-          encryptionPublicKey: gate.encryptionPublicKey,
-          seq: gate.seq,
-          policy: signPolicy(store, stored),
-          grants: grants.map((grant) => signGrant(grant, store.signer)),
-          isLimitReached: false,
-        };
-      });
-    return { gates, removedGates: [], serverTime: now.toISOString() };
-  },
+  refreshGrants: issueAccess,
 };

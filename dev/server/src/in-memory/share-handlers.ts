@@ -1,119 +1,87 @@
-import { createShareLink, type Share } from '@gatepost/api-schema';
-import type { ShareRow } from '@gatepost/db';
-import { createToken } from '@gatepost/server/core/tokens';
+import { hash, randomUUID } from 'node:crypto';
+import { createShareLink, shareSchema, type Share } from '@gatepost/api-schema';
+import { DAY_MS } from '@gatepost/protocol';
 import { createApiError } from '@gatepost/server/core/errors';
-import { getCurrentDate } from '@gatepost/server/core/server-context';
+import { issueAccess, issueGateResponse } from './gate-handlers.ts';
 import {
-  checkAcceptable,
-  isRepeatedAcceptance,
-} from '@gatepost/server/shares/accept-share';
-import { createShareRow } from '@gatepost/server/shares/create-share';
-import {
-  serializeShare,
-  serializeSharePreview,
-} from '@gatepost/server/share-state/serialize-share';
-import { describeGate } from './gate-handlers.ts';
-import {
-  getAccess,
+  formatCurrentTime,
   getOwnedGate,
   type MemoryHandlers,
   type MemoryStore,
-  type StoredGate,
 } from './memory-store.ts';
 
-function describeShare(
-  store: MemoryStore,
-  { grantExpiries }: StoredGate,
-  share: ShareRow
-): Share {
-  const recipient = store.users.find(({ id }) => id === share.recipientId);
-  const details = {
-    share,
-    recipientName: recipient?.displayName,
-    grantsExpireAt: grantExpiries.get(share.id),
-    isAcknowledged: true,
-  };
-  return serializeShare(details, getCurrentDate(store));
+const LINK_LIFETIME_MS = 7 * DAY_MS;
+
+function deriveToken({ id }: Share): string {
+  return hash('sha256', id, 'base64url');
 }
 
-function markRevoked(
-  store: MemoryStore,
-  stored: StoredGate,
-  share: ShareRow
-): void {
-  share.status = 'revoked';
-  share.revokedAt ??= getCurrentDate(store);
-  stored.policy.seq += 1;
-}
-
-function resolveToken(
-  store: MemoryStore,
-  token: string
-): { share: ShareRow; stored: StoredGate } {
-  const entry = store.shareByToken.get(token);
-  if (!entry) throw createApiError('link_invalid');
-  return entry;
+function listAllShares(store: MemoryStore): Share[] {
+  return [...store.gateById.values()].flatMap(({ shares }) => shares);
 }
 
 export const shareHandlers: MemoryHandlers = {
-  listShares(store, { user, params }) {
-    const stored = getOwnedGate(store, user, params.id);
-    return {
-      shares: stored.shares.map((share) => describeShare(store, stored, share)),
-    };
-  },
+  listShares: (store, { user, params }) => ({
+    shares: getOwnedGate(store, user, params.id).shares,
+  }),
 
   createShare(store, { user, params, body }) {
-    const stored = getOwnedGate(store, user, params.id);
-    const token = createToken();
-    const share = createShareRow(
-      stored.gate,
-      body,
-      token,
-      getCurrentDate(store)
+    const share = shareSchema.parse({
+      ...body,
+      id: randomUUID(),
+      gateId: params.id,
+      status: 'pending',
+      recipientId: null,
+      recipientName: null,
+      linkExpiresAt: new Date(
+        store.clock.getTimeMs() + LINK_LIFETIME_MS
+      ).toISOString(),
+      canReplaceLink: true,
+      lastUsedAt: null,
+      createdAt: formatCurrentTime(store),
+      revocation: null,
+    });
+    getOwnedGate(store, user, params.id).shares.unshift(share);
+    const link = createShareLink(store.url, deriveToken(share));
+    return { share, shares: [share], link };
+  },
+
+  acceptShare(store, request) {
+    const { user, body } = request;
+    const share = listAllShares(store).find(
+      (item) => deriveToken(item) === body.token
     );
-    stored.shares.unshift(share);
-    store.shareByToken.set(token, { share, stored });
-    return {
-      share: describeShare(store, stored, share),
-      link: createShareLink(store.url, token),
-    };
-  },
-
-  previewShare(store, { user, body }) {
-    const { share, stored } = resolveToken(store, body.token);
-    checkAcceptable(share, user.id, getCurrentDate(store));
-    const offer = { ...getAccess(store, user, stored), share };
-    return { preview: serializeSharePreview(offer) };
-  },
-
-  acceptShare(store, { user, body }) {
-    const { share, stored } = resolveToken(store, body.token);
-    const now = getCurrentDate(store);
-    if (!isRepeatedAcceptance(share, user.id, now)) {
-      checkAcceptable(share, user.id, now);
+    if (
+      share?.status === 'pending' &&
+      formatCurrentTime(store) < share.linkExpiresAt
+    ) {
+      if (store.gateById.get(share.gateId)?.ownerId === user.id) {
+        throw createApiError('own_share');
+      }
       share.status = 'active';
       share.recipientId = user.id;
+      share.recipientName = user.displayName;
     }
-    return { gate: describeGate(store, user, stored) };
+    if (share?.status !== 'active' || share.recipientId !== user.id) {
+      throw createApiError('link_invalid');
+    }
+    return issueGateResponse(store, request, share.gateId);
   },
 
-  revokeShare(store, { user, params }) {
-    const entry = store.shareByToken
-      .values()
-      .find(({ share }) => share.id === params.id);
-    if (entry?.stored.owner !== user) throw createApiError('forbidden');
-    markRevoked(store, entry.stored, entry.share);
-    return { share: describeShare(store, entry.stored, entry.share) };
-  },
-
-  leaveGate(store, { user, params }) {
-    const stored = store.gateById.get(params.id);
-    if (!stored?.shares.some(({ recipientId }) => recipientId === user.id)) {
-      throw createApiError('forbidden');
-    }
-    for (const share of getAccess(store, user, stored).shares) {
-      markRevoked(store, stored, share);
-    }
+  revokeShare(store, request) {
+    const share = listAllShares(store).find(
+      ({ id }) => id === request.params.id
+    );
+    if (!share) throw createApiError('forbidden');
+    getOwnedGate(store, request.user, share.gateId).gate.seq += 1;
+    share.status = 'revoked';
+    share.revocation ??= {
+      revokedAt: formatCurrentTime(store),
+      cause: 'revoked',
+      isDelivered: true,
+      grantsExpireAt: null,
+      seq: null,
+    };
+    return { share, shares: [share], access: issueAccess(store, request) };
   },
 };

@@ -1,6 +1,6 @@
 import { createServer as createHttpServer } from 'node:http';
 import { ROUTE_NAMES, ROUTES, type RouteName } from '@gatepost/api-schema';
-import type { Clock } from '@gatepost/protocol';
+import { encodeBase64Url, type Clock } from '@gatepost/protocol';
 import { systemClock } from '@gatepost/protocol/system-clock';
 import { readBearerToken } from '@gatepost/server/core/sessions';
 import { createApp } from '@gatepost/server/http/create-app';
@@ -14,7 +14,7 @@ import type { ApiServer } from '../start-dev-server.ts';
 import { accountHandlers, createMemoryCode } from './account-handlers.ts';
 import { eventHandlers } from './event-handlers.ts';
 import { gateHandlers } from './gate-handlers.ts';
-import type { MemoryStore } from './memory-store.ts';
+import type { Caller, MemoryStore } from './memory-store.ts';
 import { shareHandlers } from './share-handlers.ts';
 
 export const REFUSAL_MESSAGE = 'The server refused this request.';
@@ -42,14 +42,10 @@ export interface InMemoryApiServer extends ApiServer {
   listRequests: () => RouteName[];
 }
 
-function identifyCaller(store: MemoryStore, request: Request): object {
-  const device = store.deviceByToken.get(readBearerToken(request));
-  if (!device || device.revokedAt) throw createApiError('session_ended');
-  const { userId, id: deviceId, publicKey: devicePublicKey } = device;
-  return {
-    session: { userId, deviceId, devicePublicKey },
-    user: store.users.find(({ id }) => id === userId),
-  };
+function identifyCaller(store: MemoryStore, request: Request): Caller {
+  const caller = store.callerByToken.get(readBearerToken(request));
+  if (!caller) throw createApiError('session_ended');
+  return caller;
 }
 
 function handleRequest(
@@ -71,8 +67,8 @@ function handleRequest(
 }
 
 /**
- * A stand-in for tests of the app's failure states. It serves sign-in, a first
- * claim, gates, opens, grants, shares and events, and has no sockets.
+ * A stand-in for tests of the app's failure states. It serves only the core
+ * routes and those that the app needs to start with a gate, and has no sockets.
  */
 export async function startInMemoryApiServer({
   clock = systemClock,
@@ -83,12 +79,10 @@ export async function startInMemoryApiServer({
     clock,
     signer: createRandomSigner(),
     codeByEmail: new Map(),
-    users: [],
-    deviceByToken: new Map(),
-    controllerById: new Map(),
-    pendingGateById: new Map(),
+    userByEmail: new Map(),
+    callerByToken: new Map(),
+    encryptionKeyByControllerId: new Map(),
     gateById: new Map(),
-    shareByToken: new Map(),
   };
   const requestNames: RouteName[] = [];
   let modeByRoute = new Map<RouteName, ServerMode>();
@@ -127,18 +121,11 @@ export async function startInMemoryApiServer({
     listRequests: () => [...requestNames],
     createSignInCode: (email) =>
       Promise.resolve(createMemoryCode(store, email)),
-    registerController(registration) {
-      store.controllerById.set(registration.id, {
-        ...registration,
-        claimedBy: null,
-        claimEpoch: null,
-        firmware: '1.0.0',
-        lastSeenAt: null,
-        revocationSeq: 0,
-        instanceId: null,
-        connectionSeq: 0,
-        online: true,
-      });
+    registerController({ id, encryptionPublicKey }) {
+      store.encryptionKeyByControllerId.set(
+        id,
+        encodeBase64Url(encryptionPublicKey)
+      );
       return Promise.resolve();
     },
     stopServer: () =>
