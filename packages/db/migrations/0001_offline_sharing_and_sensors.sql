@@ -1,4 +1,5 @@
 ALTER TABLE "sign_in_codes" DROP CONSTRAINT "sign_in_codes_pkey";--> statement-breakpoint
+CREATE TYPE "public"."event_action" AS ENUM('stop', 'close', 'toggle');--> statement-breakpoint
 CREATE TYPE "public"."motor_input" AS ENUM('open_only', 'toggle');--> statement-breakpoint
 CREATE TYPE "public"."revocation_kind" AS ENUM('revocation', 'narrowing', 'sign_out');--> statement-breakpoint
 CREATE TYPE "public"."revocation_cause" AS ENUM('revoked', 'left', 'account_deleted', 'gate_removed');--> statement-breakpoint
@@ -39,6 +40,7 @@ CREATE TABLE "settled_revocations" (
 );
 --> statement-breakpoint
 ALTER TABLE "shares" DROP CONSTRAINT "shares_token_hash_unique";--> statement-breakpoint
+ALTER TABLE "event_reports" DROP CONSTRAINT "event_reports_count_positive";--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ALTER COLUMN "attempt_count" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_email_hash_code_hash_pk" PRIMARY KEY("email_hash","code_hash");--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD COLUMN "mail_id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
@@ -53,6 +55,11 @@ ALTER TABLE "controllers" ADD COLUMN "position_changed_at" timestamp (3) with ti
 ALTER TABLE "controllers" ADD COLUMN "position_connection_seq" bigint;--> statement-breakpoint
 ALTER TABLE "controllers" ADD COLUMN "status_reported_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "controllers" ADD COLUMN "disconnected_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "event_reports" ADD COLUMN "logged_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "event_reports" ADD COLUMN "is_time_uncertain" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "event_reports" ADD COLUMN "server_deadline" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "event_reports" ADD COLUMN "action" "event_action";--> statement-breakpoint
+ALTER TABLE "event_reports" ADD COLUMN "did_not_move" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "gates" ADD COLUMN "motor_input" "motor_input" DEFAULT 'open_only' NOT NULL;--> statement-breakpoint
 ALTER TABLE "gates" ADD COLUMN "travel_time_ms" integer DEFAULT 20000 NOT NULL;--> statement-breakpoint
 ALTER TABLE "gates" ADD COLUMN "left_open_alert_ms" integer;--> statement-breakpoint
@@ -69,10 +76,12 @@ ALTER TABLE "revocations" ADD COLUMN "min_grant_seq" integer;--> statement-break
 ALTER TABLE "shares" ADD COLUMN "created_by_device_id" uuid;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "link_replaced_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "is_bluetooth_only" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "shares" ADD COLUMN "limits_changed_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "shares" ADD COLUMN "revocation_cause" "revocation_cause" DEFAULT 'revoked' NOT NULL;--> statement-breakpoint
 ALTER TABLE "queued_mails" ADD CONSTRAINT "queued_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settled_revocations" ADD CONSTRAINT "settled_revocations_gate_id_gates_id_fk" FOREIGN KEY ("gate_id") REFERENCES "public"."gates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "queued_mails_due_index" ON "queued_mails" USING btree ("next_attempt_at");--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shares" ADD CONSTRAINT "shares_link_gate_unique" UNIQUE("token_hash","gate_id");--> statement-breakpoint
+ALTER TABLE "event_reports" ADD CONSTRAINT "event_reports_count_not_negative" CHECK ("event_reports"."count" >= 0);--> statement-breakpoint
 ALTER TABLE "gates" ADD CONSTRAINT "gates_travel_time_ms_range" CHECK ("gates"."travel_time_ms" between 5000 and 60000);

@@ -6,7 +6,7 @@ import type {
 } from '@gatepost/api-schema';
 import type { EventReportRow, GateRow } from '@gatepost/db';
 import { createFieldError } from '../core/errors.ts';
-import { GAP_USER_ID } from './merge-reports.ts';
+import { GAP_USER_ID } from './event-report.ts';
 
 export interface ActivityCursor {
   /**
@@ -21,7 +21,7 @@ export interface ActivityCursor {
 
 export interface ActivityQuery {
   revision: number;
-  cursor?: ActivityCursor;
+  cursor?: Omit<ActivityCursor, 'revision'>;
   userId?: string;
   /** Inclusive. */
   from?: Date;
@@ -33,6 +33,7 @@ export interface ActivityQuery {
 export interface LabelledReport {
   report: EventReportRow;
   label: string | null;
+  personName: string | null;
 }
 
 function decodeCursor(text: string): ActivityCursor {
@@ -63,6 +64,8 @@ export function resolveActivityQuery(
     from,
     to,
     date,
+    firstDate,
+    lastDate,
     limit,
   }: RouteRequest<'listEvents'>['query'],
   { eventRevision, timeZone }: GateRow
@@ -70,11 +73,15 @@ export function resolveActivityQuery(
   const cursor = cursorText ? decodeCursor(cursorText) : undefined;
   const fromMs = Math.max(
     from ? Date.parse(from) : -Infinity,
-    date ? getMidnightMs(date, 0, timeZone) : -Infinity
+    ...[date, firstDate].map((day) =>
+      day ? getMidnightMs(day, 0, timeZone) : -Infinity
+    )
   );
   const toMs = Math.min(
     to ? Date.parse(to) : Infinity,
-    date ? getMidnightMs(date, 1, timeZone) : Infinity
+    ...[date, lastDate].map((day) =>
+      day ? getMidnightMs(day, 1, timeZone) : Infinity
+    )
   );
   return {
     revision: cursor?.revision ?? eventRevision,
@@ -86,7 +93,11 @@ export function resolveActivityQuery(
   };
 }
 
-function serializeEvent({ report, label }: LabelledReport): ActivityEvent {
+export function serializeEvent({
+  report,
+  label,
+  personName,
+}: LabelledReport): ActivityEvent {
   const isGap = report.userId === GAP_USER_ID;
   return {
     id: report.id,
@@ -95,13 +106,19 @@ function serializeEvent({ report, label }: LabelledReport): ActivityEvent {
     userId: isGap ? null : report.userId,
     shareId: report.shareId,
     label,
+    personName,
     method: report.method,
+    action: report.action,
     result: report.result,
     reason: report.reason,
     userVerified: report.userVerified,
     count: report.count,
     occurredAt: report.occurredAt.toISOString(),
+    isTimeUncertain: report.isTimeUncertain,
     source: report.source,
+    isConfirmed:
+      report.source === 'controller' || report.serverDeadline !== null,
+    didNotMove: report.didNotMove,
   };
 }
 

@@ -10,12 +10,16 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
 import { beforeEach, expect, test } from '@jest/globals';
 import { storeControllerReports } from './store-controller-reports.ts';
 
+const SHARE_AGE_MS = 100 * DAY_MS;
+
 const server = setUpTestServer();
 const timeMs = server.clock.getTimeMs();
 let owner, member, gate, params, shareId;
 
 beforeEach(async () => {
+  server.clock.shiftTime(timeMs - SHARE_AGE_MS - server.clock.getTimeMs());
   ({ owner, member, gate, params, shareId } = await createSharedGate(server));
+  server.clock.shiftTime(SHARE_AGE_MS);
 });
 
 function createEvent(ageMs, fields = {}) {
@@ -119,6 +123,155 @@ test('repeated denials and gaps show their highest count', async () => {
   expect((await fetchPage()).events).toMatchObject([
     { kind: 'attempt', reason: 'revoked', count: 7 },
     { kind: 'gap', userId: null, label: null, count: 7 },
+  ]);
+});
+
+test.each([
+  ['the phone', (uploads) => uploads],
+  ['the controller', (uploads) => uploads.toReversed()],
+])(
+  'three denials count as three when %s uploads first',
+  async (_name, orderUploads) => {
+    const denials = [50, 20, 1].map((count) =>
+      createEvent(count * MINUTE_MS, { result: 'denied', reason: 'revoked' })
+    );
+    const uploads = [
+      ...denials.map((denial) => () => uploadEvents([denial])),
+      () => storeEntries([createEntry(denials[0], { count: 3 })]),
+    ];
+    for (const runUpload of orderUploads(uploads)) await runUpload();
+
+    expect((await fetchPage()).events).toMatchObject([
+      { count: 3, isConfirmed: true },
+    ]);
+  }
+);
+
+test('a gap of unknown size keeps the count 0', async () => {
+  await storeEntries([
+    { type: 'gap', gapId: randomUUID(), occurredAtMs: timeMs, count: 0 },
+  ]);
+  expect((await fetchPage()).events).toMatchObject([{ kind: 'gap', count: 0 }]);
+});
+
+test("a phone's report is unconfirmed until the controller's arrives", async () => {
+  const event = createEvent(0);
+  await uploadEvents([event]);
+  expect((await fetchPage()).events).toMatchObject([{ isConfirmed: false }]);
+  await storeEntries([createEntry(event)]);
+  expect((await fetchPage()).events).toMatchObject([{ isConfirmed: true }]);
+});
+
+test('an entry that is reported again gains didNotMove and its corrected time', async () => {
+  const event = createEvent(HOUR_MS, { action: 'toggle' });
+  const entry = createEntry(event, { occurredAtMs: timeMs - 70 * MINUTE_MS });
+  const markedEntry = { ...entry, didNotMove: true };
+  await uploadEvents([event]);
+  for (const version of [
+    entry,
+    markedEntry,
+    { ...markedEntry, correctedAtMs: timeMs - HOUR_MS },
+    markedEntry,
+    entry,
+  ])
+    await storeEntries([version]);
+
+  expect((await fetchPage()).events).toMatchObject([
+    { action: 'toggle', didNotMove: true, occurredAt: event.occurredAt },
+  ]);
+});
+
+test.each([
+  ['unset', { result: 'denied', reason: 'clock_unset' }, -3 * DAY_MS],
+  ['a year ahead', {}, 365 * DAY_MS],
+])(
+  'an entry of a clock that is %s is uncertain until the phone dates it',
+  async (_name, fields, clockErrorMs) => {
+    const event = createEvent(HOUR_MS, fields);
+    const entry = createEntry(event, { occurredAtMs: timeMs + clockErrorMs });
+    await storeEntries([entry]);
+    expect((await fetchPage()).events).toMatchObject([
+      { isTimeUncertain: true },
+    ]);
+
+    await uploadEvents([event]);
+    await storeEntries([entry]);
+
+    expect((await fetchPage()).events).toMatchObject([
+      {
+        source: 'controller',
+        isTimeUncertain: false,
+        occurredAt: event.occurredAt,
+      },
+    ]);
+  }
+);
+
+test('a phone cannot date an uncertain entry before its lower bound', async () => {
+  const event = createEvent(9 * DAY_MS, {
+    result: 'denied',
+    reason: 'clock_unset',
+  });
+  await uploadEvents([event]);
+  await storeEntries([createEntry(event, { occurredAtMs: timeMs - DAY_MS })]);
+  expect((await fetchPage()).events).toMatchObject([{ isTimeUncertain: true }]);
+});
+
+async function fetchStatuses(events, account = member) {
+  const { results } = await uploadEvents(events, account);
+  return results.map(({ status }) => status);
+}
+
+test('an opening outside every grant of a revoked share is rejected', async () => {
+  await owner.sendRequest('revokeShare', { params: { id: shareId } });
+  server.clock.shiftTime(60 * DAY_MS);
+
+  expect(
+    await fetchStatuses([
+      createEvent(-60 * DAY_MS, { userVerified: true }),
+      createEvent(0, { occurredAt: '2020-01-01T00:00:00Z' }),
+      createEvent(-6 * DAY_MS),
+      createEvent(-60 * DAY_MS, { result: 'denied', reason: 'revoked' }),
+    ])
+  ).toEqual(['rejected', 'rejected', 'accepted', 'accepted']);
+});
+
+test("an opening outside the share's hours is rejected, unless it can predate an edit", async () => {
+  const hours = { dayStart: 8 * 60, dayEnd: 18 * 60 };
+  const worker = await signInAccount(server);
+  await shareGate(owner, gate.id, worker, hours);
+  await owner.sendRequest('updateShare', {
+    params: { id: shareId },
+    body: hours,
+  });
+  server.clock.shiftTime(10 * DAY_MS);
+  const events = [1, 12, 8 * 24 + 12].map((hourCount) =>
+    createEvent(-hourCount * HOUR_MS)
+  );
+
+  expect(await fetchStatuses(events, worker)).toEqual([
+    'accepted',
+    'rejected',
+    'rejected',
+  ]);
+  expect(await fetchStatuses(events)).toEqual([
+    'accepted',
+    'accepted',
+    'rejected',
+  ]);
+});
+
+test('listPeople distinguishes members with the same label', async () => {
+  await shareGate(
+    owner,
+    gate.id,
+    await signInAccount(server, { displayName: 'Ines' })
+  );
+  const { people } = await owner.sendRequest('listPeople', { params });
+  expect(people.map(({ label, name }) => `${label} ${name}`).sort()).toEqual([
+    'Guest Ines',
+    'Guest Marek',
+    'Olive Olive',
   ]);
 });
 
@@ -231,6 +384,12 @@ test("the date filter covers the gate's day, also one of 25 hours", async () => 
 
   const expectedIds = getIds(events.slice(1, 3));
   expect(await fetchIds({ date: '2029-10-28' })).toEqual(expectedIds);
+  expect(
+    await fetchIds({ firstDate: '2029-10-27', lastDate: '2029-10-28' })
+  ).toEqual(getIds(events.slice(1)));
+  expect(await fetchIds({ firstDate: '2029-10-28' })).toEqual(
+    getIds(events.slice(0, 3))
+  );
   expect(
     await fetchIds({
       from: '2029-10-28T00:00:00+01:00',

@@ -29,8 +29,8 @@ import {
   type LabelledReport,
 } from './activity-page.ts';
 
-/** Reads one range of an index, whatever the page's position and filters. */
-function findPageRows(
+/** Reads up to `limit` + 1 rows, from one index range for any position and filters. */
+export function findPageRows(
   executor: Executor,
   { revision, cursor, userId, from, to, limit }: ActivityQuery,
   gate: GateRow
@@ -42,14 +42,17 @@ function findPageRows(
     .where(
       and(eq(shares.id, eventReports.shareId), eq(shares.gateId, gate.id))
     );
-  const ownerName = executor
-    .select({ label: users.displayName })
+  const personName = executor
+    .select({ name: users.displayName })
     .from(users)
-    .where(and(eq(users.id, eventReports.userId), eq(users.id, gate.ownerId)));
+    .where(and(eq(users.id, eventReports.userId), isNull(users.deletedAt)));
   return executor
     .select({
       report: eventReports,
-      label: sql<string | null>`coalesce(${shareLabel}, ${ownerName})`,
+      label: sql<
+        string | null
+      >`case when ${eq(eventReports.userId, gate.ownerId)} then ${personName} else ${shareLabel} end`,
+      personName: sql<string | null>`${personName}`,
     })
     .from(eventReports)
     .where(
@@ -71,7 +74,7 @@ function findPageRows(
 }
 
 export async function listEvents(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   { session, params, query }: HandlerRequest<'listEvents'>
 ): HandlerResult<'listEvents'> {
   const gate = await getOwnedGate(database, session.userId, params.id);
@@ -82,26 +85,38 @@ export async function listEvents(
 
 /** A member with several shares appears once, under the newest label. */
 export async function listPeople(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   { session, params }: HandlerRequest<'listPeople'>
 ): HandlerResult<'listPeople'> {
   const gate = await getOwnedGate(database, session.userId, params.id);
   const owners = await database
-    .select({ userId: users.id, label: users.displayName })
+    .select({
+      userId: users.id,
+      label: users.displayName,
+      name: users.displayName,
+      sharedAt: sql<null>`null`,
+    })
     .from(users)
     .where(eq(users.id, gate.ownerId));
   const members = await database
     .selectDistinctOn([shares.recipientId], {
       userId: sql<string>`${shares.recipientId}`,
       label: shares.label,
+      name: users.displayName,
+      sharedAt: shares.createdAt,
     })
     .from(shares)
+    .leftJoin(
+      users,
+      and(eq(users.id, shares.recipientId), isNull(users.deletedAt))
+    )
     .where(and(eq(shares.gateId, gate.id), isNotNull(shares.recipientId)))
     .orderBy(shares.recipientId, desc(shares.createdAt));
   members.sort((a, b) => a.label.localeCompare(b.label));
   return {
     people: [...owners, ...members].map((person) => ({
       ...person,
+      sharedAt: person.sharedAt?.toISOString() ?? null,
       isOwner: person.userId === gate.ownerId,
     })),
   };

@@ -1,7 +1,8 @@
 import { OPEN_RESULTS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
-import { getReportKey, mergeReports } from './merge-reports.ts';
+import { getReportKey } from './event-report.ts';
+import { mergeReports } from './merge-reports.ts';
 
 function createReport(source, id, timeMs, result = 'opened', fields = {}) {
   return {
@@ -14,6 +15,13 @@ function createReport(source, id, timeMs, result = 'opened', fields = {}) {
     occurredAt: new Date(timeMs),
     ...fields,
   };
+}
+
+function createDenial(source, id, timeMs, fields = {}) {
+  return createReport(source, id, timeMs, 'denied', {
+    reason: 'revoked',
+    ...fields,
+  });
 }
 
 /** Batch `index` is stored at revision `index + 1`. */
@@ -45,7 +53,7 @@ test.each([
     ['controller a opened'],
   ],
   [
-    "the controller's opened beats its denial",
+    "the controller's opened takes precedence over its denial",
     [
       createReport('controller', 'a', 0, 'denied'),
       createReport('controller', 'a', 1),
@@ -54,7 +62,7 @@ test.each([
     ['controller a opened'],
   ],
   [
-    "the controller's denial beats the phone's opened",
+    "the controller's denial takes precedence over the phone's opened",
     [
       createReport('phone', 'a', 0),
       createReport('controller', 'a', 0, 'denied'),
@@ -62,12 +70,69 @@ test.each([
     ['controller a denied'],
   ],
   [
-    "a phone's retry replaces its timeout",
+    'a timeout stays beside the opening of a later retry',
     [
       createReport('phone', 'a', 0, 'timeout'),
       createReport('phone', 'a', 9000),
     ],
-    ['phone a opened'],
+    ['phone a opened', 'phone a timeout'],
+  ],
+  [
+    'a timeout is hidden if its request fired the relay',
+    [
+      createReport('phone', 'a', 0, 'timeout'),
+      createReport('controller', 'a', 7900),
+      createReport('phone', 'a', 20_000),
+    ],
+    ['controller a opened'],
+  ],
+  [
+    "the server's deadline decides whether a pulse belongs to a retry",
+    [
+      createReport('phone', 'a', 0, 'timeout', {
+        serverDeadline: new Date(500),
+      }),
+      createReport('controller', 'a', 600),
+    ],
+    ['controller a opened', 'phone a timeout'],
+  ],
+  [
+    'a repeated denial hides as many phone reports as it counts',
+    [
+      createDenial('phone', 'a', 0),
+      createDenial('phone', 'b', 2000),
+      createDenial('phone', 'c', 900_000),
+      createDenial('controller', 'a', 0, { count: 2 }),
+      createDenial('controller', 'a', 0, { count: 3 }),
+    ],
+    ['controller a denied'],
+  ],
+  [
+    'two repeated denials within an hour each hide their own repetitions',
+    [
+      createDenial('phone', 'a', 0),
+      createDenial('phone', 'b', 60_000),
+      createDenial('controller', 'a', 0, { count: 2 }),
+      createDenial('phone', 'c', 120_000),
+      createDenial('phone', 'd', 180_000),
+      createDenial('controller', 'c', 120_000, { count: 2 }),
+    ],
+    ['controller a denied', 'controller c denied'],
+  ],
+  [
+    "a repeated denial hides neither the server's denial, another reason nor a later hour",
+    [
+      createDenial('controller', 'a', 0, { count: 9 }),
+      createDenial('phone', 'b', 60_000, { serverDeadline: new Date(68_000) }),
+      createDenial('phone', 'c', 120_000, { reason: 'expired' }),
+      createDenial('phone', 'd', 3_700_000),
+    ],
+    [
+      'controller a denied',
+      'phone b denied',
+      'phone c denied',
+      'phone d denied',
+    ],
   ],
   [
     'an unmatched phone report within 5 s is hidden',
@@ -175,9 +240,11 @@ test('later reports never change what an earlier revision showed', async () => {
         expect(shownNow.map(getReportKey)).toEqual(
           expect.arrayContaining(shownThen)
         );
-        expect(new Set(shownNow.map(({ id }) => id)).size).toBe(
-          shownNow.length
-        );
+        expect(
+          new Set(
+            shownNow.map(({ id, result }) => `${id} ${result === 'timeout'}`)
+          ).size
+        ).toBe(shownNow.length);
       }
     }),
     { seed: 1, numRuns: 1000 }

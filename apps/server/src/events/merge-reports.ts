@@ -1,36 +1,16 @@
-import type { EventReportRow } from '@gatepost/db';
-import {
-  REQUEST_ID_REUSE_MS,
-  SECOND_MS,
-  type OpenResult,
-} from '@gatepost/protocol';
+import { INTERNET_OPEN_TIMEOUT_MS } from '@gatepost/protocol';
 import { deriveUuid } from '../core/derive-uuid.ts';
+import {
+  getReportKey,
+  groupByRequestId,
+  type EventReport,
+  type MergedReport,
+  type RequestReports,
+} from './event-report.ts';
+import { PAIRING_WINDOW_MS, updateMatches } from './match-reports.ts';
 
-/** Unmatched reports from the two sources this close are taken for one attempt. */
-export const PAIRING_WINDOW_MS = 5 * SECOND_MS;
-
-/** The `userId` of a report that counts overwritten opens. */
-export const GAP_USER_ID = '00000000-0000-0000-0000-000000000000';
-
-const RESULT_RANKS: Record<OpenResult, number> = {
-  timeout: 0,
-  denied: 1,
-  error: 2,
-  opened: 3,
-};
-
-export type MergedReport = Omit<EventReportRow, 'sequence'>;
-export type EventReport = Omit<
-  MergedReport,
-  'visibleFrom' | 'visibleUntil' | 'pairedId'
->;
-
-/** All reports with one gate, user and id, in order of precedence. */
-type Attempt = [best: MergedReport, ...others: MergedReport[]];
-
-export function getReportKey(report: EventReport): string {
-  const { gateId, userId, id, source, result, count } = report;
-  return [gateId, userId, id, source, result, count].join();
+function getLoggedTimeMs({ loggedAt, occurredAt }: EventReport): number {
+  return (loggedAt ?? occurredAt).getTime();
 }
 
 /**
@@ -41,107 +21,101 @@ function separateReusedId(
   report: EventReport,
   stored: EventReport | undefined
 ): EventReport {
-  const timeMs = report.occurredAt.getTime();
+  const timeMs = getLoggedTimeMs(report);
   const isAnotherPulse =
     stored?.source === 'controller' &&
     stored.result === 'opened' &&
-    Math.abs(timeMs - stored.occurredAt.getTime()) > REQUEST_ID_REUSE_MS;
+    getLoggedTimeMs(stored) !== timeMs;
   if (!isAnotherPulse) return report;
   return { ...report, id: deriveUuid(report.id, String(timeMs)) };
 }
 
-function comparePrecedence(a: EventReport, b: EventReport): number {
+/** Whether `report` adds a confirmation, a corrected time or a sensor reading. */
+function isAmendment(report: EventReport, stored: EventReport): boolean {
+  const isRedated =
+    Boolean(report.loggedAt) &&
+    !report.isTimeUncertain &&
+    report.occurredAt.getTime() !== stored.occurredAt.getTime();
   return (
-    Number(b.source === 'controller') - Number(a.source === 'controller') ||
-    RESULT_RANKS[b.result] - RESULT_RANKS[a.result] ||
-    b.count - a.count
+    isRedated ||
+    (report.didNotMove && !stored.didNotMove) ||
+    (Boolean(report.serverDeadline) && !stored.serverDeadline)
   );
-}
-
-function isUnmatched([best, ...others]: Attempt): boolean {
-  return others.every(({ source }) => source === best.source);
-}
-
-function getDistanceMs([a]: Attempt, [b]: Attempt): number {
-  return Math.abs(a.occurredAt.getTime() - b.occurredAt.getTime());
-}
-
-/** The nearest unpaired attempt that only the other source has reported. */
-function findPartner(
-  attempt: Attempt,
-  otherSourceAttempts: Attempt[]
-): Attempt | undefined {
-  return otherSourceAttempts
-    .filter(
-      (other) =>
-        other[0].pairedId === null &&
-        other[0].result === attempt[0].result &&
-        getDistanceMs(attempt, other) <= PAIRING_WINDOW_MS
-    )
-    .sort((a, b) => getDistanceMs(attempt, a) - getDistanceMs(attempt, b))[0];
 }
 
 /**
- * Pairs one to one, so that one report never hides two. Adds each attempt whose
- * pairing may have changed to `affected`.
+ * Dates a controller's uncertain report by the phone's. The uncertain time is a
+ * lower bound or, if the controller's clock was ahead, an upper bound.
  */
-function updatePairs(
-  attemptById: Map<string, Attempt>,
-  affected: Set<Attempt>
-): void {
-  // A set also iterates over what is added meanwhile: the former partners.
-  for (const attempt of affected) {
-    for (const report of attempt) {
-      const partner = report.pairedId && attemptById.get(report.pairedId);
-      if (partner) affected.add(partner);
-      report.pairedId = null;
-    }
-  }
-  const { phone = [], controller = [] } = Object.groupBy(
-    attemptById.values().filter(isUnmatched),
-    ([best]) => best.source
-  );
-  for (const attempt of affected) {
-    const [best] = attempt;
-    if (best.pairedId !== null || !isUnmatched(attempt)) continue;
-    const candidates = best.source === 'phone' ? controller : phone;
-    const partner = findPartner(attempt, candidates);
-    if (partner === undefined) continue;
-    best.pairedId = partner[0].id;
-    partner[0].pairedId = best.id;
-    affected.add(partner);
+function adoptPhoneTime(request: RequestReports): void {
+  const phoneTime = request.find(
+    ({ source }) => source === 'phone'
+  )?.occurredAt;
+  if (phoneTime === undefined) return;
+  for (const report of request.filter(
+    ({ isTimeUncertain }) => isTimeUncertain
+  )) {
+    const boundMs = report.occurredAt.getTime();
+    const direction = getLoggedTimeMs(report) > boundMs ? -1 : 1;
+    if ((phoneTime.getTime() - boundMs) * direction < -PAIRING_WINDOW_MS)
+      continue;
+    report.loggedAt ??= report.occurredAt;
+    report.occurredAt = phoneTime;
+    report.isTimeUncertain = false;
   }
 }
 
-function wasEverVisible(reports: MergedReport[] = []): boolean {
-  return reports.some(({ visibleUntil }) => visibleUntil !== 0);
+/** No pulse is late, so a result after the deadline belongs to a retry. */
+function hasExpiredBefore(
+  timeout: EventReport,
+  { occurredAt }: EventReport
+): boolean {
+  const deadlineMs =
+    timeout.serverDeadline?.getTime() ??
+    timeout.occurredAt.getTime() + INTERNET_OPEN_TIMEOUT_MS;
+  return deadlineMs <= occurredAt.getTime();
+}
+
+function selectVisibleReports(request: RequestReports): MergedReport[] {
+  const [preferred] = request;
+  const isReplaced =
+    preferred.source === 'phone' && preferred.pairedId !== null;
+  const visibleReports = isReplaced ? [] : [preferred];
+  const timeout = request.find(({ result }) => result === 'timeout');
+  return timeout &&
+    timeout !== preferred &&
+    hasExpiredBefore(timeout, preferred)
+    ? [...visibleReports, timeout]
+    : visibleReports;
+}
+
+function wasEverVisible({ visibleUntil }: MergedReport): boolean {
+  return visibleUntil !== 0;
 }
 
 /**
  * A report that replaces another starts at `revision`, where the other ends, so
- * a reader at any revision sees only one of them. An attempt's first visible
+ * a reader at any revision sees only one of them. A request's first visible
  * report starts at 0, so a reader who is already paging finds a late arrival.
  */
 function updateVisibility(
-  attempt: Attempt,
-  partner: Attempt | undefined,
+  request: RequestReports,
+  matches: RequestReports[],
   revision: number
 ): void {
-  const [best] = attempt;
-  for (const report of attempt) report.visibleUntil ??= revision;
-  if (best.source === 'phone' && partner !== undefined) return;
-  if (!wasEverVisible([best])) {
-    const isReplacement = wasEverVisible(attempt) || wasEverVisible(partner);
-    best.visibleFrom = isReplacement ? revision : 0;
+  const isReplacement = [request, ...matches].flat().some(wasEverVisible);
+  for (const report of request) report.visibleUntil ??= revision;
+  for (const report of selectVisibleReports(request)) {
+    if (!wasEverVisible(report))
+      report.visibleFrom = isReplacement ? revision : 0;
+    report.visibleUntil = null;
   }
-  best.visibleUntil = null;
 }
 
 /**
  * Decides which reports of one gate Activity shows from `revision` on.
  *
- * @param storedReports Every report of each attempt that shares an id with an
- *   incoming report or is within `PAIRING_WINDOW_MS` of such an attempt.
+ * @param storedReports At least those that `findRelatedReports` returns.
  * @returns `newReports` omits duplicates. `changedReports` must be written.
  */
 export function mergeReports(
@@ -153,12 +127,15 @@ export function mergeReports(
     storedReports.map((report) => [getReportKey(report), { ...report }])
   );
   const newReports = incomingReports.flatMap((incoming) => {
-    const stored = reportByKey.get(getReportKey(incoming));
-    const report = separateReusedId(incoming, stored);
+    const report = separateReusedId(
+      incoming,
+      reportByKey.get(getReportKey(incoming))
+    );
     const key = getReportKey(report);
-    if (reportByKey.has(key)) return [];
+    const stored = reportByKey.get(key);
+    if (stored && !isAmendment(report, stored)) return [];
     const hidden = { visibleFrom: 0, visibleUntil: 0, pairedId: null };
-    reportByKey.set(key, { ...report, ...hidden });
+    reportByKey.set(key, { ...hidden, ...stored, ...report });
     return report;
   });
 
@@ -168,18 +145,19 @@ export function mergeReports(
     newReports,
     (row) => row.userId
   )) {
-    const attemptById = Map.groupBy(
-      reportsByUser.get(userId)?.sort(comparePrecedence) ?? [],
-      ({ id }) => id
-    ) as Map<string, Attempt>;
+    const requestById = groupByRequestId(reportsByUser.get(userId) ?? []);
     const affected = new Set(
-      reports.map(({ id }) => attemptById.get(id) as Attempt)
+      reports.map(({ id }) => requestById.get(id) as RequestReports)
     );
-    updatePairs(attemptById, affected);
-    for (const attempt of affected) {
-      const partner = attemptById.get(attempt[0].pairedId ?? '');
-      updateVisibility(attempt, partner, revision);
-      changedReports.push(...attempt);
+    for (const request of affected) adoptPhoneTime(request);
+    updateMatches(requestById, affected);
+    const matchesById = Map.groupBy(
+      requestById.values(),
+      ([{ pairedId }]) => pairedId
+    );
+    for (const request of affected) {
+      updateVisibility(request, matchesById.get(request[0].id) ?? [], revision);
+      changedReports.push(...request);
     }
   }
   return { newReports, changedReports };

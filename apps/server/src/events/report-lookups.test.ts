@@ -3,7 +3,6 @@ import { createGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import { beforeAll, expect, test } from '@jest/globals';
 import { sql } from 'drizzle-orm';
-import { hashToken } from '../core/tokens.ts';
 import { createOpenStateLoader } from '../opens/open-state.ts';
 import { findRelatedReports } from './report-statements.ts';
 
@@ -35,7 +34,7 @@ test.each([
     'an open',
     (transaction) =>
       createOpenStateLoader(transaction)({
-        sessionTokenHash: hashToken(owner.sessionToken),
+        userId: owner.user.id,
         gateId,
         requestId: randomUUID(),
       }),

@@ -1,13 +1,15 @@
 import { gates, isAnyOf, type GateRow, type Transaction } from '@gatepost/db';
 import { GRANT_BACKDATE_MS, type Clock } from '@gatepost/protocol';
+import { recordLastSeen } from '../access/controller-state.ts';
 import { lockControllers } from '../policies/issue-policies.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { mergeReports, type EventReport } from './merge-reports.ts';
+import type { EventReport } from './event-report.ts';
+import { mergeReports } from './merge-reports.ts';
 import { findRelatedReports, writeReports } from './report-statements.ts';
 
 export type LockedGate = Pick<
   GateRow,
-  'id' | 'ownerId' | 'controllerId' | 'eventRevision'
+  'id' | 'ownerId' | 'controllerId' | 'eventRevision' | 'eventsCollectedAt'
 >;
 
 export interface GateReports {
@@ -31,11 +33,20 @@ export async function lockGates(
   gateIds: string[]
 ): Promise<LockedGate[]> {
   await lockControllers(transaction, gateIds);
-  const { id, ownerId, controllerId, eventRevision } = gates;
+  const { id, ownerId, controllerId, eventRevision, eventsCollectedAt } = gates;
   return transaction
-    .select({ id, ownerId, controllerId, eventRevision })
+    .select({ id, ownerId, controllerId, eventRevision, eventsCollectedAt })
     .from(gates)
     .where(isAnyOf(gates.id, gateIds));
+}
+
+/** Returns the times at which the controller is known to have been running. */
+function listContactTimes(reports: EventReport[], collectedAt?: Date): Date[] {
+  return collectedAt
+    ? [collectedAt]
+    : reports
+        .filter(({ result }) => result === 'opened')
+        .map(({ occurredAt }) => occurredAt);
 }
 
 /** Merges reports into Activity, and returns those that were not duplicates. */
@@ -53,6 +64,7 @@ export async function storeReports(
     const storedReports = relatedByGateId.get(gate.id) ?? [];
     return {
       gate,
+      collectedAt,
       progress: { id: gate.id, eventRevision, eventsCollectedAt: collectedAt },
       ...mergeReports(storedReports, reports, eventRevision),
     };
@@ -63,10 +75,23 @@ export async function storeReports(
     merges.flatMap(({ changedReports }) => changedReports),
     merges.map(({ progress }) => progress)
   );
+  await recordLastSeen(
+    transaction,
+    merges.flatMap(({ gate: { controllerId }, newReports, collectedAt }) =>
+      listContactTimes(newReports, collectedAt).map((seenAt) => ({
+        controllerId,
+        seenAt,
+      }))
+    )
+  );
   await publishPushMessages(
     transaction,
     merges
-      .filter(({ newReports }) => newReports.length > 0)
+      .filter(
+        ({ gate, newReports, collectedAt }) =>
+          newReports.length > 0 ||
+          Number(collectedAt) > Number(gate.eventsCollectedAt)
+      )
       .map(({ gate }) => ({
         userId: gate.ownerId,
         message: { type: 'events_changed', gateId: gate.id },

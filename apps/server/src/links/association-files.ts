@@ -1,16 +1,26 @@
-import { SHARE_LINK_PATH, type RouteOutput } from '@gatepost/api-schema';
+import {
+  ENCODED_SHARE_LINK_PREFIX,
+  SHARE_LINK_PATH,
+  type RouteOutput,
+} from '@gatepost/api-schema';
 import type { ServerContext } from '../core/server-context.ts';
 
 export function getAppleAssociation({
   configuration: { iosAppIds },
-}: ServerContext): RouteOutput<'getAppleAssociation'> {
-  const detail = { appIDs: iosAppIds, components: [{ '/': SHARE_LINK_PATH }] };
+}: Pick<ServerContext, 'configuration'>): RouteOutput<'getAppleAssociation'> {
+  const detail = {
+    appIDs: iosAppIds,
+    components: [
+      { '/': SHARE_LINK_PATH },
+      { '/': `${ENCODED_SHARE_LINK_PREFIX}*` },
+    ],
+  };
   return { applinks: { details: iosAppIds.length > 0 ? [detail] : [] } };
 }
 
 export function getAndroidAssociation({
   configuration: { androidPackage, androidCertificateFingerprints },
-}: ServerContext): RouteOutput<'getAndroidAssociation'> {
+}: Pick<ServerContext, 'configuration'>): RouteOutput<'getAndroidAssociation'> {
   if (androidPackage === undefined) return [];
   return [
     {

@@ -3,10 +3,12 @@ import {
   getAndroidAssociation,
   getAppleAssociation,
 } from './association-files.ts';
-import { getLandingPage } from './landing-page.ts';
+import { getLandingPage, getLandingScript } from './landing-page.ts';
 
 export const linkHandlers = {
   getAndroidAssociation,
   getAppleAssociation,
+  getEncodedLinkPage: getLandingPage,
   getLandingPage,
+  getLandingScript,
 } satisfies Partial<RouteHandlers>;

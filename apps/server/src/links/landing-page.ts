@@ -1,50 +1,60 @@
+import {
+  ENCODED_SHARE_LINK_PREFIX,
+  ROUTES,
+  SHARE_LINK_PATH,
+} from '@gatepost/api-schema';
 import escapeHtml from 'escape-html';
 import type { ServerContext } from '../core/server-context.ts';
+import { renderPage } from './render-page.ts';
 
-const STYLE_SHEET = `
-  :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
-  body { margin: 0; padding: 20px; color: light-dark(#0f172a, #f1f5f9);
-    background: light-dark(#f8f9fa, #0c0d10) }
-  main { max-width: 26rem; margin: 8vh auto 0; padding: 24px; border-radius: 16px;
-    border: 1px solid light-dark(#e2e6eb, #2d3037);
-    background: light-dark(#ffffff, #1a1c21) }
-  header { font-weight: 700; color: light-dark(#c73800, #ff5c0a) }
-  h1 { margin: 8px 0 16px; font-size: 1.5rem; line-height: 1.33 }
-  ol { margin: 0 0 24px; padding-inline-start: 1.25em }
-  li + li { margin-top: 8px }
-  a { display: block; margin-top: 12px; padding: 12px; border-radius: 12px;
-    font-weight: 700; text-align: center; text-decoration: none;
-    color: light-dark(#ffffff, #0c0d10); background: light-dark(#d43e00, #ed4b00) }
-  p { margin: 24px 0 0; font-size: 0.875rem; color: light-dark(#475569, #94a3b8) }`;
+const TITLE = 'A gate was shared with you';
+
+/** It makes no request, so the token in the fragment stays in the browser. */
+const SCRIPT = `
+const link = location.href.replace('${ENCODED_SHARE_LINK_PREFIX}', '${SHARE_LINK_PATH}#');
+history.replaceState(null, '', link);
+document.getElementById('incomplete').hidden = /^#[\\w-]{43}/.test(location.hash);
+
+const button = document.getElementById('copy');
+button.hidden = false;
+button.addEventListener('click', async () => {
+  try {
+    await navigator.clipboard.writeText(location.href);
+    button.textContent = 'Link copied';
+  } catch {
+    document.getElementById('copy-failure').hidden = false;
+  }
+});
+`;
 
 function renderStoreLink(label: string, url: string | undefined): string {
-  return url === undefined ? '' : `<a href="${escapeHtml(url)}">${label}</a>`;
+  return url === undefined
+    ? ''
+    : `<a class="button" href="${escapeHtml(url)}">${label}</a>`;
 }
 
-/** The page has no script, so the token in the fragment stays in the browser. */
-export function getLandingPage({ configuration }: ServerContext): string {
-  return `<!doctype html>
-<html lang="en">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <meta name="robots" content="noindex">
-  <title>A gate was shared with you · Gatepost</title>
-  <link rel="icon" href="data:,">
-  <style>${STYLE_SHEET}</style>
-</head>
-<body>
-  <main>
-    <header>Gatepost</header>
-    <h1>A gate was shared with you</h1>
+export function getLandingScript(): string {
+  return SCRIPT;
+}
+
+/** The same for every link, so it reveals nothing about a gate. */
+export function getLandingPage({
+  configuration,
+}: Pick<ServerContext, 'configuration'>): string {
+  return renderPage({
+    title: TITLE,
+    bodyHtml: `<h1>${TITLE}</h1>
+    <p id="incomplete" class="error" hidden>This link is incomplete. Ask for it to be sent again.</p>
     <ol>
       <li>Install the Gatepost app on your phone.</li>
       <li>Tap the link again after installing.</li>
     </ol>
     ${renderStoreLink('Download on the App Store', configuration.appStoreUrl)}
     ${renderStoreLink('Get it on Google Play', configuration.playStoreUrl)}
-    <p>Already have the app? Copy the link, open Gatepost and paste it there.</p>
-  </main>
-</body>
-</html>`;
+    <h2>Already have the app?</h2>
+    <p>Copy the link. In Gatepost, open the menu, choose <strong>Add a shared gate</strong> and paste it.</p>
+    <button id="copy" class="secondary" aria-live="polite" hidden>Copy link</button>
+    <p id="copy-failure" class="error" role="alert" hidden>This browser can't copy it. Copy the link from your message instead.</p>
+    <script type="module" src="${ROUTES.getLandingScript.path}"></script>`,
+  });
 }

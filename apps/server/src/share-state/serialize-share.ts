@@ -1,23 +1,30 @@
-import type { Share, ShareLimits, SharePreview } from '@gatepost/api-schema';
-import type { GateRow, ShareRow } from '@gatepost/db';
-import { isBiometricRequiredForRole } from '@gatepost/protocol';
-import { canReplaceLink, getShareStatus } from './share-status.ts';
+import type {
+  RelatedShare,
+  Share,
+  ShareDelivery,
+  ShareLimits,
+} from '@gatepost/api-schema';
+import type { ShareRow } from '@gatepost/db';
+import {
+  canReplaceLink,
+  getEditDeadline,
+  getShareStatus,
+} from './share-status.ts';
 
 export interface ShareDetails {
   share: ShareRow;
-  recipientName?: string | null;
-  /** The `expiresAt` of the share's entry in the revocation list. */
-  grantsExpireAt?: Date | null;
-  isAcknowledged?: boolean | null;
+  timeZone: string;
+  recipient: { displayName: string; deletedAt: Date | null } | null;
+  /** The end of the share's last unexpired grant. */
+  grantsExpireAt: Date | null;
+  /** The share's unexpired revocation or narrowing. */
+  withdrawal: { expiresAt: Date; seq: number | null } | null;
+  acknowledgedSeq: number;
 }
 
-export interface ShareOffer {
-  share: ShareRow;
-  gate: GateRow;
-  ownerName: string;
-}
-
-export function serializeShareLimits(share: ShareRow): ShareLimits {
+export function serializeShareLimits(
+  share: Pick<ShareRow, keyof ShareLimits>
+): ShareLimits {
   return {
     role: share.role,
     startsAt: share.startsAt?.toISOString() ?? null,
@@ -29,11 +36,27 @@ export function serializeShareLimits(share: ShareRow): ShareLimits {
   };
 }
 
+function serializeDelivery({
+  withdrawal,
+  acknowledgedSeq,
+}: ShareDetails): ShareDelivery {
+  if (withdrawal === null)
+    return { isDelivered: true, grantsExpireAt: null, seq: null };
+  const { seq, expiresAt } = withdrawal;
+  return {
+    isDelivered: seq !== null && seq <= acknowledgedSeq,
+    grantsExpireAt: expiresAt.toISOString(),
+    seq,
+  };
+}
+
 export function serializeShare(
-  { share, recipientName, grantsExpireAt, isAcknowledged }: ShareDetails,
+  details: ShareDetails,
+  relatedShares: RelatedShare[],
   now: Date
 ): Share {
-  const hasUnexpiredGrant = !!grantsExpireAt && grantsExpireAt > now;
+  const { share, recipient, withdrawal } = details;
+  const delivery = serializeDelivery(details);
   return {
     id: share.id,
     gateId: share.gateId,
@@ -41,32 +64,20 @@ export function serializeShare(
     ...serializeShareLimits(share),
     status: getShareStatus(share, now),
     recipientId: share.recipientId,
-    recipientName: recipientName ?? null,
+    recipientName: recipient?.deletedAt === null ? recipient.displayName : null,
     linkExpiresAt: share.linkExpiresAt.toISOString(),
     canReplaceLink: canReplaceLink(share, now),
     lastUsedAt: share.lastUsedAt?.toISOString() ?? null,
     createdAt: share.createdAt.toISOString(),
+    grantsExpireAt: details.grantsExpireAt?.toISOString() ?? null,
+    editableUntil: getEditDeadline(details)?.toISOString() ?? null,
     revocation: share.revokedAt && {
+      ...delivery,
       revokedAt: share.revokedAt.toISOString(),
-      isDelivered: isAcknowledged === true || !hasUnexpiredGrant,
-      grantsExpireAt: hasUnexpiredGrant ? grantsExpireAt.toISOString() : null,
+      cause: share.revocationCause,
     },
-  };
-}
-
-export function serializeSharePreview({
-  share,
-  gate,
-  ownerName,
-}: ShareOffer): SharePreview {
-  const { role } = share;
-  return {
-    ...serializeShareLimits(share),
-    gateName: gate.name,
-    gateType: gate.type,
-    ownerName,
-    timeZone: gate.timeZone,
-    requireBiometric: isBiometricRequiredForRole(role, gate.guestBiometric),
-    linkExpiresAt: share.linkExpiresAt.toISOString(),
+    narrowing:
+      withdrawal !== null && share.revokedAt === null ? delivery : null,
+    relatedShares,
   };
 }

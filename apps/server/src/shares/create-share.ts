@@ -1,153 +1,198 @@
+import { createShareLink, type NewShare } from '@gatepost/api-schema';
 import {
-  createShareLink,
-  FIELD_MESSAGES,
-  type NewShare,
-} from '@gatepost/api-schema';
-import {
-  getOnlyRow,
+  isAnyOf,
   shares,
   type GateRow,
   type ShareRow,
   type Transaction,
 } from '@gatepost/db';
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { createToken, hashToken } from '../core/tokens.ts';
+import { eq, inArray } from 'drizzle-orm';
+import { lockOwnedGates } from '../access/gate-access.ts';
 import { deriveUuid } from '../core/derive-uuid.ts';
-import { lockOwnedGate } from '../access/gate-access.ts';
-import { createApiError, createFieldError } from '../core/errors.ts';
-import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
-import { publishPushMessages } from '../push/publish-push-message.ts';
+import { createApiError } from '../core/errors.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
-import { serializeShare } from '../share-state/serialize-share.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { hashToken, hashWithServerKey } from '../core/tokens.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import {
   canReplaceLink,
   computeLinkDeadline,
-  SHARE_EXPIRES_AT,
 } from '../share-state/share-status.ts';
+import {
+  checkAllowsOpening,
+  checkEndInFuture,
+  checkShareCount,
+  parseShareLimits,
+} from './check-limits.ts';
+import { publishShareChanges } from './publish-share-changes.ts';
+import {
+  getChangedShares,
+  getOwnedShare,
+  hasSameLink,
+} from './share-queries.ts';
 
-/** Counts pending and active shares. */
-export const MAX_SHARES_PER_GATE = 1000;
+type LinkDependencies = Pick<
+  ServerContext,
+  'clock' | 'configuration' | 'database'
+>;
 
-async function checkShareLimit(
-  transaction: Transaction,
-  { id, gateId }: ShareRow,
-  now: Date
-): Promise<void> {
-  const otherShareCount = await transaction.$count(
-    shares,
-    and(
-      eq(shares.gateId, gateId),
-      ne(shares.id, id),
-      ne(shares.status, 'revoked'),
-      sql`(${SHARE_EXPIRES_AT} > ${now}) is not false`
-    )
-  );
-  if (otherShareCount >= MAX_SHARES_PER_GATE) {
-    throw createApiError('limit_reached', {
-      message: `A gate can have up to ${MAX_SHARES_PER_GATE} shares. Revoke one first.`,
-    });
-  }
-}
-
-async function publishLink(
-  context: ServerContext,
-  transaction: Transaction,
-  share: ShareRow,
-  token: string
-): HandlerResult<'createShare'> {
-  const { createdBy: userId, gateId } = share;
-  await publishPushMessages(transaction, [
-    { userId, message: { type: 'shares_changed', gateId } },
-  ]);
-  return {
-    share: serializeShare({ share }, getCurrentDate(context)),
-    link: createShareLink(context.configuration.publicUrl, token),
-  };
+/** A repeated request gets the same token, which only the server can compute. */
+function deriveToken(
+  { configuration }: LinkDependencies,
+  shareId: string,
+  idempotencyKey: string
+): string {
+  return hashWithServerKey(
+    configuration,
+    `share link ${shareId} ${idempotencyKey}`
+  ).toString('base64url');
 }
 
 export function createShareRow(
-  gate: GateRow,
-  { idempotencyKey = crypto.randomUUID(), ...newShare }: NewShare,
-  token: string,
+  gate: Pick<GateRow, 'id' | 'ownerId' | 'timeZone'>,
+  newShare: NewShare,
+  columns: Pick<ShareRow, 'id' | 'tokenHash' | 'createdByDeviceId'>,
   now: Date
 ): ShareRow {
-  const endsAt = newShare.endsAt === null ? null : new Date(newShare.endsAt);
-  if (endsAt !== null && endsAt <= now) {
-    throw createFieldError('endsAt', FIELD_MESSAGES.endInPast);
-  }
-  return {
-    ...newShare,
-    id: deriveUuid(gate.id, idempotencyKey),
+  const limits = parseShareLimits(newShare);
+  const share: ShareRow = {
+    ...columns,
+    ...limits,
     gateId: gate.id,
+    label: newShare.label,
     createdBy: gate.ownerId,
     recipientId: null,
-    tokenHash: hashToken(token),
     status: 'pending',
-    linkExpiresAt: computeLinkDeadline(endsAt, now),
-    startsAt: newShare.startsAt === null ? null : new Date(newShare.startsAt),
-    endsAt,
+    linkReplacedAt: null,
+    linkExpiresAt: computeLinkDeadline(limits.endsAt, now),
+    limitsChangedAt: null,
     lastUsedAt: null,
     createdAt: now,
     revokedAt: null,
+    revocationCause: 'revoked',
   };
+  checkEndInFuture(share, now);
+  checkAllowsOpening(share, gate.timeZone);
+  return share;
+}
+
+/** The row locks order the caller against an acceptance of that link. */
+function lockSharesOfLink(
+  transaction: Transaction,
+  shareId: string
+): Promise<ShareRow[]> {
+  const tokenHash = transaction
+    .select({ tokenHash: shares.tokenHash })
+    .from(shares)
+    .where(eq(shares.id, shareId));
+  return transaction
+    .select()
+    .from(shares)
+    .where(inArray(shares.tokenHash, tokenHash))
+    .orderBy(shares.id)
+    .for('update');
 }
 
 export function createShare(
-  context: ServerContext,
-  { session: { userId }, params, body }: HandlerRequest<'createShare'>
+  context: LinkDependencies,
+  { session, params, body, idempotencyKey }: HandlerRequest<'createShare'>
 ): HandlerResult<'createShare'> {
-  return context.database.transaction(async (transaction) => {
-    const gate = await lockOwnedGate(transaction, userId, params.id);
+  const { userId, deviceId } = session;
+  const gateIds = [...new Set([params.id, ...body.additionalGateIds])];
+  const shareId = deriveUuid(params.id, body.idempotencyKey ?? idempotencyKey);
+  const token = deriveToken(context, shareId, idempotencyKey);
+  const columns = { tokenHash: hashToken(token), createdByDeviceId: deviceId };
+
+  async function storeShares(
+    transaction: Transaction,
+    now: Date
+  ): Promise<ShareRow[]> {
+    const gates = await lockOwnedGates(transaction, userId, gateIds);
+    const previousShares = await lockSharesOfLink(transaction, shareId);
+    if (previousShares.some(({ status }) => status !== 'pending')) {
+      const isAcceptedRepeat = previousShares.some(
+        (share) => share.status === 'active' && hasSameLink(share, columns)
+      );
+      if (isAcceptedRepeat) return previousShares;
+      throw createApiError('link_not_replaceable');
+    }
+
+    const newShares = gates.map((gate) => {
+      const id = gate.id === params.id ? shareId : deriveUuid(shareId, gate.id);
+      return createShareRow(gate, body, { id, ...columns }, now);
+    });
+    if (previousShares.length > 0) {
+      const previousIds = previousShares.map(({ id }) => id);
+      await transaction.delete(shares).where(isAnyOf(shares.id, previousIds));
+    }
+    await checkShareCount(transaction, newShares, now);
+    await transaction.insert(shares).values(newShares).onConflictDoNothing();
+    await publishShareChanges(transaction, userId, newShares);
+    return newShares;
+  }
+
+  return runAccountTransaction(context, session, async (transaction) => {
     const now = getCurrentDate(context);
-    const token = createToken();
-    const share = createShareRow(gate, body, token, now);
-    await checkShareLimit(transaction, share, now);
-    const { rowCount } = await transaction
-      .insert(shares)
-      .values(share)
-      .onConflictDoUpdate({
-        target: shares.id,
-        set: share,
-        setWhere: eq(shares.status, 'pending'),
-      });
-    if (rowCount === 0) throw createApiError('link_not_replaceable');
-    return publishLink(context, transaction, share, token);
+    const shareIds = (await storeShares(transaction, now)).map(({ id }) => id);
+    return {
+      ...(await getChangedShares(
+        transaction,
+        userId,
+        { shareId, shareIds },
+        now
+      )),
+      link: createShareLink(context.configuration.publicUrl, token),
+    };
   });
 }
 
+/** The new link covers every gate of the old one whose share can still be accepted. */
 export function replaceShareLink(
-  context: ServerContext,
-  { session, params }: HandlerRequest<'replaceShareLink'>
+  context: LinkDependencies,
+  {
+    session,
+    params: { id: shareId },
+    idempotencyKey,
+  }: HandlerRequest<'replaceShareLink'>
 ): HandlerResult<'replaceShareLink'> {
-  const isOwnedShare = and(
-    eq(shares.id, params.id),
-    eq(shares.createdBy, session.userId)
-  );
-  return context.database.transaction(async (transaction) => {
-    // The row lock orders this against an acceptance of the previous link.
-    const [previous] = await transaction
-      .select()
-      .from(shares)
-      .where(isOwnedShare)
-      .for('update');
-    if (previous === undefined) throw createApiError('forbidden');
-    const now = getCurrentDate(context);
-    if (!canReplaceLink(previous, now)) {
-      throw createApiError('link_not_replaceable');
-    }
-    await checkShareLimit(transaction, previous, now);
+  const { userId, deviceId } = session;
+  const token = deriveToken(context, shareId, idempotencyKey);
+  const columns = { tokenHash: hashToken(token), createdByDeviceId: deviceId };
 
-    const token = createToken();
-    const share = await transaction
-      .update(shares)
-      .set({
-        tokenHash: hashToken(token),
-        status: 'pending',
-        linkExpiresAt: computeLinkDeadline(previous.endsAt, now),
-      })
-      .where(isOwnedShare)
-      .returning()
-      .then(getOnlyRow);
-    return publishLink(context, transaction, share, token);
+  return runAccountTransaction(context, session, async (transaction) => {
+    await getOwnedShare(transaction, userId, shareId);
+    const now = getCurrentDate(context);
+    const linkShares = (await lockSharesOfLink(transaction, shareId)).filter(
+      (share) => canReplaceLink(share, now)
+    );
+    const shareIds = linkShares.map(({ id }) => id);
+    if (!shareIds.includes(shareId))
+      throw createApiError('link_not_replaceable');
+
+    const changedShares = linkShares.filter(
+      (share) => !hasSameLink(share, columns)
+    );
+    await checkShareCount(transaction, changedShares, now);
+    for (const { id, endsAt } of changedShares) {
+      await transaction
+        .update(shares)
+        .set({
+          ...columns,
+          status: 'pending',
+          linkReplacedAt: now,
+          linkExpiresAt: computeLinkDeadline(endsAt, now),
+        })
+        .where(eq(shares.id, id));
+    }
+    await publishShareChanges(transaction, userId, changedShares);
+    return {
+      ...(await getChangedShares(
+        transaction,
+        userId,
+        { shareId, shareIds },
+        now
+      )),
+      link: createShareLink(context.configuration.publicUrl, token),
+    };
   });
 }

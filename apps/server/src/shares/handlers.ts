@@ -3,6 +3,7 @@ import { acceptShare, previewShare } from './accept-share.ts';
 import { createShare, replaceShareLink } from './create-share.ts';
 import { listShares } from './list-shares.ts';
 import { leaveGate, revokeShare } from './revoke-shares.ts';
+import { updateShare } from './update-share.ts';
 
 export const shareHandlers = {
   acceptShare,
@@ -12,4 +13,5 @@ export const shareHandlers = {
   previewShare,
   replaceShareLink,
   revokeShare,
+  updateShare,
 } satisfies Partial<RouteHandlers>;

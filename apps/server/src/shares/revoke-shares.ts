@@ -1,32 +1,42 @@
 import type { RevocationCause } from '@gatepost/api-schema';
-import { isAnyOf, shares, type Transaction } from '@gatepost/db';
+import { gates, isAnyOf, shares, type Transaction } from '@gatepost/db';
 import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { createApiError } from '../core/errors.ts';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { runAccountTransaction } from '../core/sessions.ts';
+import { issueAccess } from '../grants/issue-access.ts';
+import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
 import { revokeGrants } from '../policies/revoke-grants.ts';
-import { createApiError } from '../core/errors.ts';
-import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
-import { getOwnedShare } from './list-shares.ts';
-import { serializeShare } from '../share-state/serialize-share.ts';
 import { getShareStatus } from '../share-state/share-status.ts';
+import { getChangedShares, getOwnedShare } from './share-queries.ts';
 
-/** Ends internet opening for the matching shares and tells both sides. */
+type RevocationDependencies = Pick<
+  ServerContext,
+  'clock' | 'database' | 'signer'
+>;
+
+/** Ends internet opening for the matching shares, and notifies owners and members. */
 export async function markSharesRevoked(
   transaction: Transaction,
   condition: SQL,
   now: Date,
   revocationCause: RevocationCause = 'revoked'
 ): Promise<void> {
-  const { gateId, createdBy, recipientId } = shares;
   const rows = await transaction
     .update(shares)
     .set({ status: 'revoked', revokedAt: now, revocationCause })
-    .where(and(condition, ne(shares.status, 'revoked')))
-    .returning({ gateId, createdBy, recipientId });
-  const ownerIdByGateId = new Map(
-    rows.map((row) => [row.gateId, row.createdBy])
-  );
+    .from(gates)
+    .where(
+      and(condition, eq(gates.id, shares.gateId), ne(shares.status, 'revoked'))
+    )
+    .returning({
+      gateId: shares.gateId,
+      ownerId: gates.ownerId,
+      recipientId: shares.recipientId,
+    });
+  const ownerIdByGateId = new Map(rows.map((row) => [row.gateId, row.ownerId]));
   await publishPushMessages(transaction, [
     ...[...ownerIdByGateId].map(([gateId, userId]) => ({
       userId,
@@ -56,41 +66,63 @@ export async function revokeShares(
     now,
     cause
   );
-  return revokeGrants(transaction, 'shareId', shareIds, now);
+  return revokeGrants(transaction, 'shareId', shareIds, now, {
+    isVoluntary: cause !== 'revoked',
+  });
 }
 
 export function revokeShare(
-  context: ServerContext,
-  { session: { userId }, params }: HandlerRequest<'revokeShare'>
+  context: RevocationDependencies,
+  { session, params: { id: shareId } }: HandlerRequest<'revokeShare'>
 ): HandlerResult<'revokeShare'> {
-  return context.database.transaction(async (transaction) => {
-    const { share } = await getOwnedShare(transaction, userId, params.id);
-    await lockControllers(transaction, [share.gateId]);
+  const { userId } = session;
+  const shareIds = [shareId];
+  return runAccountTransaction(context, session, async (transaction) => {
+    const { gateId } = await getOwnedShare(transaction, userId, shareId);
+    await lockControllers(transaction, [gateId]);
     const now = getCurrentDate(context);
-    const gateIds = await revokeShares(transaction, [share.id], now);
-    await issuePolicies(context, transaction, gateIds);
-    const details = await getOwnedShare(transaction, userId, share.id);
-    return { share: serializeShare(details, now) };
+    await issuePolicies(
+      context,
+      transaction,
+      await revokeShares(transaction, shareIds, now)
+    );
+    return {
+      ...(await getChangedShares(
+        transaction,
+        userId,
+        { shareId, shareIds },
+        now
+      )),
+      access: await issueAccess(context, transaction, session, [gateId]),
+    };
   });
 }
 
 export function leaveGate(
-  context: ServerContext,
-  { session: { userId }, params }: HandlerRequest<'leaveGate'>
+  context: RevocationDependencies,
+  { session, params: { id: gateId } }: HandlerRequest<'leaveGate'>
 ): HandlerResult<'leaveGate'> {
-  return context.database.transaction(async (transaction) => {
-    const heldShares = await transaction
-      .select()
-      .from(shares)
-      .where(and(eq(shares.recipientId, userId), eq(shares.gateId, params.id)));
-    if (heldShares.length === 0) throw createApiError('forbidden');
-
-    await lockControllers(transaction, [params.id]);
+  const isHeldShare = and(
+    eq(shares.recipientId, session.userId),
+    eq(shares.gateId, gateId)
+  );
+  return runAccountTransaction(context, session, async (transaction) => {
+    if ((await transaction.$count(shares, isHeldShare)) === 0)
+      throw createApiError('forbidden');
+    await lockControllers(transaction, [gateId]);
     const now = getCurrentDate(context);
-    const shareIds = heldShares
+    const shareIds = (
+      await transaction.select().from(shares).where(isHeldShare)
+    )
       .filter((share) => getShareStatus(share, now) === 'active')
       .map(({ id }) => id);
-    const gateIds = await revokeShares(transaction, shareIds, now);
-    await issuePolicies(context, transaction, gateIds);
+    await issuePolicies(
+      context,
+      transaction,
+      await revokeShares(transaction, shareIds, now, 'left')
+    );
+    return {
+      access: await issueAccess(context, transaction, session, [gateId]),
+    };
   });
 }

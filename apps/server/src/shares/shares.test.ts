@@ -1,3 +1,4 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { shares } from '@gatepost/db';
 import {
   createPendingShare,
@@ -12,11 +13,10 @@ import {
   fetchGrants,
   fetchPolicy,
 } from '@gatepost/dev-server/shared-gate';
-import { newShareSchema } from '@gatepost/api-schema';
+import { MAX_SHARES_PER_GATE, newShareSchema } from '@gatepost/api-schema';
 import { DAY_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
-import { createToken } from '../core/tokens.ts';
-import { createShareRow, MAX_SHARES_PER_GATE } from './create-share.ts';
+import { createShareRow } from './create-share.ts';
 
 const server = setUpTestServer();
 
@@ -33,7 +33,7 @@ function tryAcceptance(account, token) {
   return account.tryRequest('acceptShare', { body: { token } });
 }
 
-test('a link holds 32 random bytes in its fragment, and only their hash is stored', async () => {
+test('a link holds 32 bytes in its fragment, and only their hash is stored', async () => {
   const { owner, gate } = await createSharedGate(server);
   const { link, token, share } = await createPendingShare(owner, gate.id);
   const tokenBytes = Buffer.from(token, 'base64url');
@@ -142,7 +142,7 @@ test('a share expires at endsAt, and so does its link', async () => {
   expect(await fetchGrants(member)).toEqual([]);
 });
 
-test('an accepted share outlives its link', async () => {
+test('an accepted share stays active after linkExpiresAt', async () => {
   const sharedGate = await createSharedGate(server);
   server.clock.shiftTime(400 * DAY_MS);
   expect(await findListedShare(sharedGate, sharedGate.shareId)).toMatchObject({
@@ -178,15 +178,50 @@ test('a revocation shows as undelivered until the controller acknowledges it', a
     grantsExpireAt: new Date(grant.accessWindow.notAfterMs).toISOString(),
   });
   server.clock.shiftTime(3 * DAY_MS);
-  expect(await owner.sendRequest('revokeShare', input)).toEqual({ share });
+  expect(await owner.sendRequest('revokeShare', input)).toMatchObject({
+    share,
+  });
   expect((await fetchPolicy(sharedGate)).seq).toBe(grant.seq + 1);
 
   await acknowledgePolicy(sharedGate);
   expect(await findListedShare(sharedGate, shareId)).toMatchObject({
     revocation: { isDelivered: true },
   });
-  server.clock.shiftTime(4 * DAY_MS);
+  server.clock.shiftTime(86 * DAY_MS);
+  expect(await findListedShare(sharedGate, shareId)).toMatchObject({
+    revocation: { cause: 'revoked', grantsExpireAt: null },
+  });
+  server.clock.shiftTime(DAY_MS);
   expect(await findListedShare(sharedGate, shareId)).toBeUndefined();
+});
+
+test.each([
+  ['left', ({ member, params }) => member.sendRequest('leaveGate', { params })],
+  ['account_deleted', ({ member }) => member.sendRequest('deleteAccount')],
+])(
+  'a share that ended as %s keeps that cause and its time',
+  async (cause, endShare) => {
+    const sharedGate = await createSharedGate(server);
+    const { owner, shareId } = sharedGate;
+    const revokedAt = getFutureTime(0);
+    await endShare(sharedGate);
+    server.clock.shiftTime(DAY_MS);
+    await owner.sendRequest('revokeShare', { params: { id: shareId } });
+
+    expect(await findListedShare(sharedGate, shareId)).toMatchObject({
+      revocation: { cause, revokedAt },
+    });
+  }
+);
+
+test('grantsExpireAt of a future share counts from its start', async () => {
+  const sharedGate = await createSharedGate(server, {
+    startsAt: getFutureTime(24),
+    endsAt: getFutureTime(34),
+  });
+  expect(await findListedShare(sharedGate, sharedGate.shareId)).toMatchObject({
+    grantsExpireAt: getFutureTime(31),
+  });
 });
 
 test('two stays give one gate, a grant each, and separate revocation', async () => {
@@ -221,7 +256,12 @@ test('the number of pending and active shares is limited', async () => {
     .insert(shares)
     .values(
       Array.from({ length: MAX_SHARES_PER_GATE - 1 }, () =>
-        createShareRow(gateRow, newShare, createToken(), now)
+        createShareRow(
+          gateRow,
+          newShare,
+          { id: randomUUID(), tokenHash: randomBytes(32) },
+          now
+        )
       )
     );
 

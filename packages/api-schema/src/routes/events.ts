@@ -1,9 +1,17 @@
-import { OPEN_METHODS, OPEN_RESULTS } from '@gatepost/protocol';
+import {
+  OPEN_METHODS,
+  OPEN_RESULTS,
+  PULSE_ACTIONS,
+  type OpenResult,
+  type PulseAction,
+  type RefusalReason,
+} from '@gatepost/protocol';
 import { z } from 'zod';
 import { EVENT_PAGE_SIZE, MAX_EVENTS_PER_UPLOAD } from '../limits.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import {
   calendarDateSchema,
+  createListSchema,
   idParamsSchema,
   timestampSchema,
   uuidSchema,
@@ -11,6 +19,9 @@ import {
 
 const methodSchema = z.enum(OPEN_METHODS);
 const resultSchema = z.enum(OPEN_RESULTS);
+const actionSchema = z
+  .enum(PULSE_ACTIONS)
+  .describe('For a toggle motor, what the request did if it was not an open.');
 
 /** One item of `POST /events`. The user comes from the session. */
 export const phoneEventSchema = z.object({
@@ -18,6 +29,7 @@ export const phoneEventSchema = z.object({
   gateId: uuidSchema,
   shareId: uuidSchema.nullable().default(null),
   method: methodSchema,
+  action: actionSchema.nullish(),
   result: resultSchema,
   reason: z
     .string()
@@ -61,15 +73,22 @@ const activityEventSchema = z.object({
     .default(null)
     .describe("The account's display name. Null once it is deleted."),
   method: methodSchema.nullable(),
+  action: actionSchema.nullable().default(null),
   result: resultSchema,
   reason: z.string().nullable(),
   userVerified: z.boolean(),
-  count: z.int().describe('Above 1 for repeated denials and for gaps.'),
+  count: z
+    .int()
+    .describe(
+      'Above 1 for repeated denials and for gaps; 0 for a gap of unknown size.'
+    ),
   occurredAt: timestampSchema,
   isTimeUncertain: z
     .boolean()
     .default(false)
-    .describe("The gate's clock was unset, so occurredAt is a lower bound."),
+    .describe(
+      "The controller's clock was unset or ahead, and no phone has dated it."
+    ),
   source: z.enum(['phone', 'controller']),
   isConfirmed: z
     .boolean()
@@ -78,6 +97,29 @@ const activityEventSchema = z.object({
   didNotMove: z.boolean().default(false),
 });
 export type ActivityEvent = z.infer<typeof activityEventSchema>;
+
+/** A toggle motor needed no pulse, which is not a denial of access. */
+const UNCHANGED_REASONS: readonly (string | null)[] = [
+  'already_open',
+  'already_closed',
+  'already_moving',
+  'not_moving',
+  'confirmation_required',
+] satisfies RefusalReason[];
+
+export type EventOutcome = OpenResult | PulseAction | 'unchanged' | 'gap';
+
+/** Returns what Activity and its export say happened. */
+export function getEventOutcome({
+  kind,
+  result,
+  action,
+  reason,
+}: ActivityEvent): EventOutcome {
+  if (kind === 'gap') return 'gap';
+  if (result === 'opened') return action ?? result;
+  return UNCHANGED_REASONS.includes(reason) ? 'unchanged' : result;
+}
 
 const activityPersonSchema = z.object({
   userId: uuidSchema,
@@ -110,7 +152,7 @@ const activityFilterSchema = z.object({
 export type ActivityFilter = z.infer<typeof activityFilterSchema>;
 
 export const activityPageSchema = z.object({
-  events: z.array(activityEventSchema),
+  events: createListSchema(activityEventSchema),
   nextCursor: z.string().nullable(),
   collectedAt: timestampSchema
     .nullable()

@@ -1,12 +1,22 @@
 import { z } from 'zod';
+import {
+  accessResponseSchema,
+  accessSchema,
+  gateResponseSchema,
+} from '../access.ts';
+import { gateTypeSchema } from '../gate.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import {
   newShareSchema,
   shareChangesSchema,
   shareLimitsSchema,
 } from '../share-limits.ts';
-import { idParamsSchema, timestampSchema, uuidSchema } from '../wire-fields.ts';
-import { gateResponseSchema, gateTypeSchema } from './gates.ts';
+import {
+  createListSchema,
+  idParamsSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../wire-fields.ts';
 
 const shareStatusSchema = z.enum(['pending', 'active', 'revoked', 'expired']);
 export type ShareStatus = z.infer<typeof shareStatusSchema>;
@@ -42,6 +52,7 @@ const relatedShareSchema = z.object({
   id: uuidSchema,
   gateId: uuidSchema,
   isSameLink: z.boolean(),
+  endsAt: timestampSchema.nullable(),
   grantsExpireAt: timestampSchema.nullable(),
 });
 export type RelatedShare = z.infer<typeof relatedShareSchema>;
@@ -91,7 +102,7 @@ const sharePreviewSchema = shareLimitsSchema.extend({
   ownerName: z.string(),
   timeZone: z.string(),
   requireBiometric: z.boolean(),
-  hasInternet: z
+  hasConnected: z
     .boolean()
     .default(true)
     .describe('False if the controller has not connected since its claim.'),
@@ -105,6 +116,10 @@ const changedSharesSchema = z.object({
     .array(shareSchema)
     .default([])
     .describe('`share`, and the shares of the other gates that were changed.'),
+});
+
+const changedAccessSchema = changedSharesSchema.extend({
+  access: accessSchema,
 });
 
 const shareWithLinkSchema = changedSharesSchema.extend({
@@ -121,7 +136,7 @@ export const shareRoutes = {
     auth: 'session',
     params: idParamsSchema,
     status: 200,
-    response: z.object({ shares: z.array(shareSchema) }),
+    response: z.object({ shares: createListSchema(shareSchema) }),
   },
   createShare: {
     summary: 'Create a share for each gate, and one link for all (owner)',
@@ -162,7 +177,7 @@ export const shareRoutes = {
     params: idParamsSchema,
     body: shareChangesSchema,
     status: 200,
-    response: changedSharesSchema,
+    response: changedAccessSchema,
   },
   replaceShareLink: {
     summary: 'Replace the link of a share that nobody has accepted (owner)',
@@ -180,7 +195,7 @@ export const shareRoutes = {
     auth: 'session',
     params: idParamsSchema,
     status: 200,
-    response: z.object({ share: shareSchema }),
+    response: changedAccessSchema,
   },
   leaveGate: {
     summary: "Revoke all of the caller's shares for a gate (idempotent)",
@@ -188,6 +203,7 @@ export const shareRoutes = {
     path: '/gates/:id/leave',
     auth: 'session',
     params: idParamsSchema,
-    status: 204,
+    status: 200,
+    response: accessResponseSchema,
   },
 } as const satisfies Record<string, RouteDefinition>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { RouteDefinition } from '../route-definition.ts';
-import { SHARE_LINK_PATH } from '../share-link.ts';
+import { ENCODED_SHARE_LINK_PREFIX, SHARE_LINK_PATH } from '../share-link.ts';
 
 const jsonObjectSchema = z.record(z.string(), z.unknown());
 
@@ -35,6 +35,25 @@ export const siteRoutes = {
     status: 200,
     response: z.string(),
     contentType: 'text/html',
+  },
+  getEncodedLinkPage: {
+    summary: 'Get the same page for a link whose "#" was percent-encoded',
+    method: 'get',
+    path: `${ENCODED_SHARE_LINK_PREFIX}:token`,
+    auth: 'none',
+    params: z.object({ token: z.string() }),
+    status: 200,
+    response: z.string(),
+    contentType: 'text/html',
+  },
+  getLandingScript: {
+    summary: "Get the script of that page's Copy link button",
+    method: 'get',
+    path: '/landing-page.js',
+    auth: 'none',
+    status: 200,
+    response: z.string(),
+    contentType: 'text/javascript',
   },
   getAppleAssociation: {
     summary: 'Get the iOS universal link association',

@@ -65,6 +65,7 @@ export const shares = pgTable(
     dayStart: smallint(),
     dayEnd: smallint(),
     isBluetoothOnly: boolean().notNull().default(false),
+    limitsChangedAt: createTimestampColumn(),
     lastUsedAt: createTimestampColumn(),
     createdAt: createTimestampColumn().notNull(),
     revokedAt: createTimestampColumn(),
