@@ -6,6 +6,7 @@ import {
 } from '@gatepost/dev-server/claim-requests';
 import {
   claimController,
+  createPendingShare,
   createPhoneEvent,
   createRandomSigner,
   obtainReceipt,
@@ -92,6 +93,66 @@ test('after a button reset the same owner keeps the id, shares, revocations and 
   expect(
     (await owner.sendRequest('listEvents', { params })).events
   ).toHaveLength(1);
+});
+
+test('a claim without shouldKeepShares revokes the shares that preceded its ticket', async () => {
+  const { owner, member, controller, gate, params } =
+    await createSharedGate(server);
+  await fetchGrants(member);
+  const input = { params: { id: controller.id } };
+  expect(await owner.sendRequest('getController', input)).toMatchObject({
+    shareCount: 1,
+  });
+  const receipt = await obtainReceipt(owner, controller, {
+    claimEpoch: 1,
+    shouldKeepShares: false,
+  });
+  expect(await listGates(member)).toHaveLength(1);
+  server.clock.shiftTime(1000);
+  const { share: laterShare } = await createPendingShare(owner, gate.id);
+
+  const { access } = await owner.sendRequest('completeClaim', {
+    ...input,
+    body: { receipt },
+  });
+
+  expect(await listGates(member)).toEqual([]);
+  expect(access.gates[0].grants).toHaveLength(1);
+  expect(
+    readDocument(POLICY_FORMAT, access.gates[0].policy).revocations
+  ).toHaveLength(1);
+  const { shares } = await owner.sendRequest('listShares', { params });
+  expect(shares.filter(({ status }) => status !== 'revoked')).toMatchObject([
+    { id: laterShare.id },
+  ]);
+});
+
+test('the late receipt of an interrupted claim does not overwrite settings saved since', async () => {
+  const { owner, controller, gate, params } = await createSharedGate(server);
+  const receipt = await obtainReceipt(owner, controller, {
+    claimEpoch: 1,
+    name: 'Abandoned',
+    relayMs: 9000,
+  });
+  await owner.sendRequest('updateGate', { params, body: { name: 'Saved' } });
+
+  expect(await submitReceipt(owner, controller, receipt)).toMatchObject({
+    status: 200,
+  });
+
+  expect(await listGates(owner)).toMatchObject([
+    { name: 'Saved', relayMs: gate.relayMs },
+  ]);
+});
+
+test('a claim that omits the motor settings keeps the saved ones', async () => {
+  const { owner, controller, params } = await createSharedGate(server);
+  const body = { motorInput: 'toggle', travelTimeMs: 12_000 };
+  await owner.sendRequest('updateGate', { params, body });
+
+  expect(
+    await claimController(owner, controller, { claimEpoch: 1 })
+  ).toMatchObject(body);
 });
 
 test('an old receipt does not restore a removed gate, and a new claim works', async () => {

@@ -2,6 +2,7 @@ import {
   controllers,
   gates,
   pendingClaims,
+  shares,
   type PendingClaimRow,
   type Transaction,
 } from '@gatepost/db';
@@ -13,27 +14,36 @@ import {
   verifyDocument,
   type ClaimReceipt,
 } from '@gatepost/protocol';
-import { and, eq, isNull } from 'drizzle-orm';
-import { lockAccount } from '../core/sessions.ts';
+import { and, eq, isNull, lte } from 'drizzle-orm';
+import { lockAccount, runAccountTransaction } from '../core/sessions.ts';
 import { issuePolicies } from '../policies/issue-policies.ts';
-import { getGateResponse } from '../access/list-gates.ts';
+import { issueClaimPolicy } from '../policies/claim-policies.ts';
+import { issueGateResponse } from '../grants/issue-access.ts';
+import { revokeShares } from '../shares/revoke-shares.ts';
 import { retireGates } from '../gates/remove-gate.ts';
 import { publishGateChange } from '../gates/update-gate.ts';
 import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { findPlaceIdByName, insertPlace } from '../places/place-queries.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import { findCurrentShareIds } from './claim-ticket.ts';
+
+export type ClaimDependencies = Pick<
+  ServerContext,
+  'clock' | 'database' | 'primitives' | 'signer'
+>;
 
 export type ClaimOutcome =
   { status: 'claimed'; gateId: string } | { status: 'invalid' | 'superseded' };
 
 /** Creates the gate, or updates it when its owner has claimed it again. */
 async function saveGate(
-  context: ServerContext,
+  context: ClaimDependencies,
   transaction: Transaction,
-  claim: PendingClaimRow
+  claim: PendingClaimRow,
+  receipt: ClaimReceipt
 ): Promise<void> {
-  const { gateId: id, ownerId, placeName, ...settings } = claim;
+  const { gateId: id, ownerId, placeName, shareCutoffAt, ...settings } = claim;
   const now = getCurrentDate(context);
   const placeId =
     claim.placeId ??
@@ -47,8 +57,13 @@ async function saveGate(
     .update(controllers)
     .set({ claimedBy: ownerId, lastSeenAt: now })
     .where(eq(controllers.id, claim.controllerId));
+  if (shareCutoffAt !== null) {
+    const isCovered = lte(shares.createdAt, shareCutoffAt);
+    const shareIds = await findCurrentShareIds(transaction, id, now, isCovered);
+    await revokeShares(transaction, shareIds, now);
+  }
   await publishGateChange(transaction, { id, ownerId }, now);
-  await issuePolicies(context, transaction, [id]);
+  await issueClaimPolicy(context, transaction, receipt);
 }
 
 async function takePendingClaim(
@@ -69,7 +84,7 @@ async function takePendingClaim(
 }
 
 async function applyVerifiedReceipt(
-  context: ServerContext,
+  context: ClaimDependencies,
   transaction: Transaction,
   receipt: ClaimReceipt,
   knownEpoch: number
@@ -97,7 +112,7 @@ async function applyVerifiedReceipt(
 
   // A removed gate has no pending claim, so its old receipt cannot restore it.
   const claim = await takePendingClaim(transaction, receipt);
-  if (claim !== undefined) await saveGate(context, transaction, claim);
+  if (claim !== undefined) await saveGate(context, transaction, claim, receipt);
   return claim !== undefined || isSameGate
     ? { status: 'claimed', gateId }
     : { status: 'superseded' };
@@ -105,7 +120,7 @@ async function applyVerifiedReceipt(
 
 /** Idempotent: the owner's phone and the controller both deliver the receipt. */
 export async function applyClaimReceipt(
-  context: ServerContext,
+  context: ClaimDependencies,
   controllerId: string,
   signedReceipt: Uint8Array
 ): Promise<ClaimOutcome> {
@@ -136,12 +151,12 @@ export async function applyClaimReceipt(
 }
 
 export async function completeClaim(
-  context: ServerContext,
-  { session: { userId }, params, body }: HandlerRequest<'completeClaim'>
+  context: ClaimDependencies,
+  { session, params, body }: HandlerRequest<'completeClaim'>
 ): HandlerResult<'completeClaim'> {
   const signedReceipt = decodeBase64Url(body.receipt);
   const receipt = decodeDocument(CLAIM_RECEIPT_FORMAT, signedReceipt);
-  if (receipt !== null && receipt.ownerId !== userId) {
+  if (receipt !== null && receipt.ownerId !== session.userId) {
     throw createApiError('forbidden');
   }
   const outcome = await applyClaimReceipt(context, params.id, signedReceipt);
@@ -150,6 +165,7 @@ export async function completeClaim(
       outcome.status === 'invalid' ? 'invalid_signature' : 'claim_superseded'
     );
   }
-  const now = getCurrentDate(context);
-  return getGateResponse(context.database, userId, outcome.gateId, now);
+  return runAccountTransaction(context, session, (transaction) =>
+    issueGateResponse(context, transaction, session, outcome.gateId)
+  );
 }

@@ -66,9 +66,9 @@ export async function findPlaceIdByName(
 export async function insertPlace(
   transaction: Transaction,
   ownerId: string,
-  name: string
+  name: string,
+  id: string = crypto.randomUUID()
 ): Promise<string> {
-  const id = crypto.randomUUID();
   const sortOrder = sql`(select coalesce(max(${places.sortOrder}) + 1, 0) from ${places} where ${places.ownerId} = ${ownerId})`;
   await transaction.insert(places).values({ id, ownerId, name, sortOrder });
   return id;

@@ -2,6 +2,7 @@ import { MAX_PLACES_PER_ACCOUNT } from '@gatepost/api-schema';
 import { places, type Transaction } from '@gatepost/db';
 import { eq, sql } from 'drizzle-orm';
 import { runAccountTransaction, type Session } from '../core/sessions.ts';
+import { deriveUuid } from '../core/derive-uuid.ts';
 import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
@@ -13,9 +14,11 @@ import {
   insertPlace,
 } from './place-queries.ts';
 
-/** Applies a change under the account's lock and tells the account's phones. */
+type PlaceDependencies = Pick<ServerContext, 'database'>;
+
+/** Applies a change under the account's lock and notifies the account's phones. */
 function changePlaces<T>(
-  context: ServerContext,
+  context: PlaceDependencies,
   session: Session,
   applyChange: (transaction: Transaction, ownerId: string) => Promise<T>
 ): Promise<T> {
@@ -42,28 +45,32 @@ export async function checkPlaceLimit(
 }
 
 export async function listPlaces(
-  { database }: ServerContext,
+  { database }: PlaceDependencies,
   { session }: HandlerRequest<'listPlaces'>
 ): HandlerResult<'listPlaces'> {
   return { places: await findPlaces(database, session.userId) };
 }
 
 export function createPlace(
-  context: ServerContext,
-  { session, body }: HandlerRequest<'createPlace'>
+  context: PlaceDependencies,
+  { session, body, idempotencyKey }: HandlerRequest<'createPlace'>
 ): HandlerResult<'createPlace'> {
   return changePlaces(context, session, async (transaction, ownerId) => {
+    const placeId = deriveUuid(ownerId, idempotencyKey);
+    const [existingPlace] = await findPlaces(transaction, ownerId, placeId);
+    if (existingPlace) return { place: existingPlace };
+
     if (await findPlaceIdByName(transaction, ownerId, body.name)) {
       throw createApiError('place_name_taken');
     }
     await checkPlaceLimit(transaction, ownerId);
-    const placeId = await insertPlace(transaction, ownerId, body.name);
+    await insertPlace(transaction, ownerId, body.name, placeId);
     return { place: await getOwnedPlace(transaction, ownerId, placeId) };
   });
 }
 
 export function renamePlace(
-  context: ServerContext,
+  context: PlaceDependencies,
   { session, params, body: { name } }: HandlerRequest<'renamePlace'>
 ): HandlerResult<'renamePlace'> {
   return changePlaces(context, session, async (transaction, ownerId) => {
@@ -82,7 +89,7 @@ export function renamePlace(
 
 /** Tolerates a stale list: another phone may have added or deleted a place. */
 export function reorderPlaces(
-  context: ServerContext,
+  context: PlaceDependencies,
   { session, body }: HandlerRequest<'reorderPlaces'>
 ): HandlerResult<'reorderPlaces'> {
   return changePlaces(context, session, async (transaction, ownerId) => {
@@ -101,12 +108,15 @@ export function reorderPlaces(
 }
 
 export function deletePlace(
-  context: ServerContext,
+  context: PlaceDependencies,
   { session, params }: HandlerRequest<'deletePlace'>
 ): HandlerResult<'deletePlace'> {
   return changePlaces(context, session, async (transaction, ownerId) => {
+    const isThisPlace = eq(places.id, params.id);
+    // A repeated request succeeds.
+    if ((await transaction.$count(places, isThisPlace)) === 0) return;
     const place = await getOwnedPlace(transaction, ownerId, params.id);
     if (place.gateCount > 0) throw createApiError('place_not_empty');
-    await transaction.delete(places).where(eq(places.id, place.id));
+    await transaction.delete(places).where(isThisPlace);
   });
 }
