@@ -1,12 +1,39 @@
-import type { BluetoothResponse } from '@gatepost/protocol';
+import type {
+  BluetoothCommand,
+  BluetoothResponse,
+  RefusalReason,
+} from '@gatepost/protocol';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { ApiError } from '../api/api-error.ts';
 import { LinkError } from '../bluetooth/controller-link.ts';
-import type { LinkLease } from '../bluetooth/link-pool.ts';
+import {
+  sendCommand,
+  type ExchangeDependencies,
+  type Peer,
+} from '../bluetooth/exchange.ts';
+import type { LinkLease, LinkPool } from '../bluetooth/link-pool.ts';
 import { findRadioFailure } from '../bluetooth/radio-failure.ts';
-import type { ServiceContext } from '../maintenance/service-context.ts';
-import type { SetupFailure } from '../outcomes/setup-result.ts';
+import type {
+  PlainSetupFailureReason,
+  SetupFailure,
+} from '../outcomes/setup-result.ts';
+import type { SessionContext } from '../session/session-context.ts';
+import type { ClientState } from '../state/client-state.ts';
 
 const MAX_CONNECTION_COUNT = 3;
+
+const FAILURE_REASONS: Partial<Record<RefusalReason, PlainSetupFailureReason>> =
+  {
+    wrong_setup_code: 'wrong_code',
+    button_press_required: 'button_press_required',
+    already_claimed: 'already_claimed',
+    not_claimed: 'controller_reset',
+    wrong_gate: 'already_claimed',
+    invalid_grant: 'grant_expired',
+    not_started: 'grant_expired',
+    expired: 'grant_expired',
+    storage_failure: 'storage_failure',
+  };
 
 /** Repeats `operation`, which must be idempotent, after a `LinkError`. */
 export async function retryOnLinkError<Result>(
@@ -26,31 +53,31 @@ export async function retryOnLinkError<Result>(
   }
 }
 
+/** Every setup command is idempotent, so it is repeated after a `LinkError`. */
+export function sendSetupCommand(
+  context: ExchangeDependencies,
+  peer: Peer,
+  command: BluetoothCommand
+): Promise<BluetoothResponse> {
+  return retryOnLinkError(() => sendCommand(context, peer, command));
+}
+
 export function describeSetupRefusal(
   response: BluetoothResponse
 ): SetupFailure {
   const refusal = response.type === 'refused' ? response : null;
-  switch (refusal?.reason) {
-    case 'wrong_setup_code':
-      return { status: 'failed', reason: 'wrong_code' };
-    case 'setup_locked':
-      return {
-        status: 'failed',
-        reason: 'code_locked',
-        retryAfterMs: refusal.retryAfterMs,
-      };
-    case 'already_claimed':
-      return { status: 'failed', reason: 'already_claimed' };
-    default:
-      return { status: 'failed', reason: 'controller_refused' };
+  if (refusal?.reason === 'setup_locked') {
+    const { retryAfterMs } = refusal;
+    return { status: 'failed', reason: 'code_locked', retryAfterMs };
   }
+  const reason = refusal && FAILURE_REASONS[refusal.reason];
+  return { status: 'failed', reason: reason ?? 'controller_refused' };
 }
 
 function describeSetupError(
-  context: ServiceContext,
+  { bluetoothState, isOnline }: ClientState,
   error: unknown
 ): SetupFailure {
-  const { bluetoothState, isOnline } = context.getState();
   if (error instanceof LinkError) {
     return {
       status: 'failed',
@@ -70,17 +97,29 @@ function describeSetupError(
 }
 
 /** Runs `runStep` with a lease, and turns radio and server errors into results. */
-export async function runSetupStep<Result>(
-  context: ServiceContext,
+export type SetupStepRunner = <Result>(
   peripheralId: string,
   runStep: (lease: LinkLease) => Promise<Result>
-): Promise<Result | SetupFailure> {
-  const lease = context.links.acquireLease(peripheralId, 'setup');
-  try {
-    return await runStep(lease);
-  } catch (error) {
-    return describeSetupError(context, error);
-  } finally {
-    lease.releaseLease();
-  }
+) => Promise<Result | SetupFailure>;
+
+/** Queues each peripheral's steps, because a new lease would preempt the last. */
+export function createSetupStepRunner({
+  getState,
+  links,
+}: Pick<SessionContext, 'getState'> & { links: LinkPool }): SetupStepRunner {
+  const queues = new Map<string, LimitFunction>();
+  return (peripheralId, runStep) => {
+    const enqueueStep = queues.get(peripheralId) ?? pLimit(1);
+    queues.set(peripheralId, enqueueStep);
+    return enqueueStep(async () => {
+      const lease = links.acquireLease(peripheralId, 'setup');
+      try {
+        return await runStep(lease);
+      } catch (error) {
+        return describeSetupError(getState(), error);
+      } finally {
+        lease.releaseLease();
+      }
+    });
+  };
 }
