@@ -19,6 +19,7 @@ export * from './components/list-row.tsx';
 export * from './components/logo.tsx';
 export * from './components/open-button.tsx';
 export * from './components/picker-sheet.tsx';
+export * from './components/radio-group.tsx';
 export * from './components/result-overlay.tsx';
 export {
   ScreenList,
@@ -33,6 +34,7 @@ export {
   type SheetControlProps,
   type SheetProps,
 } from './components/sheet.tsx';
+export * from './components/signal-bars.tsx';
 export * from './components/skeleton-list.tsx';
 export * from './components/spinner.tsx';
 export * from './components/step-indicator.tsx';

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SPACING, type Tone } from '../tokens/index.ts';
@@ -19,7 +19,9 @@ export interface CardHeaderProps {
   /** Shares the title's row, and wraps below a long title. */
   badge?: ReactNode;
   description?: string;
-  /** Further metadata, below the description. */
+  /** A control at the end of the header. */
+  trailing?: ReactNode;
+  /** Additional metadata, below the description. */
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function CardHeader({
   title,
   badge,
   description,
+  trailing,
   children,
 }: CardHeaderProps): ReactElement {
   const styles = useStyles();
@@ -48,8 +51,14 @@ export function CardHeader({
         ) : null}
         {children}
       </View>
+      {trailing}
     </View>
   );
+}
+
+/** The last part of a card, below a divider. */
+export function CardFooter({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().footer}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
@@ -61,6 +70,12 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.raised,
+  },
+  footer: {
+    gap: SPACING[2],
+    paddingTop: SPACING[3],
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   header: { flexDirection: 'row', gap: SPACING[3] },
   headerText: { flex: 1, justifyContent: 'center' },

@@ -20,6 +20,56 @@ export const commonStrings = {
     online: 'Online',
     unreachable: 'Unreachable',
   },
+  controls: {
+    open: 'Open',
+    toggle: 'Open / close',
+    close: 'Close',
+    stop: 'Stop',
+  },
+  controlName: '{{label}} {{gateName}}',
+  positions: {
+    closed: 'Closed',
+    not_closed: 'Not closed',
+    unknown: 'Position unknown',
+  },
+  stalePositions: {
+    closed: 'Was closed {{time}}',
+    not_closed: 'Was not closed {{time}}',
+  },
+  endedAccess: {
+    ended: {
+      title: 'Your access has ended',
+      message: 'It ended {{time}}. Ask {{ownerName}} if you need more time.',
+    },
+    revoked: {
+      title: 'Your access was removed',
+      message: 'Ask {{ownerName}} if you still need to get in.',
+    },
+    gate_removed: {
+      title: 'This gate was removed',
+      message: 'It no longer belongs to {{ownerName}} on Gatepost.',
+    },
+  },
+  delivery: {
+    undelivered: 'Not yet received by the gate: {{changes}}. {{advice}}',
+    unsaved: 'Not yet saved by the gate: {{changes}}.',
+    separator: ', ',
+    changes: {
+      revocation: 'a revoked share',
+      narrowing: 'an edited share',
+      sign_out: "a phone's sign-out",
+      setting: 'a setting',
+    },
+    inProgress: 'Sending…',
+    advice: {
+      on: 'Open Gatepost beside it.',
+      off: 'Bluetooth is off; turn it on beside the gate.',
+      denied: 'Allow Bluetooth, then go to the gate.',
+      undetermined: 'Allow Bluetooth, then go to the gate.',
+      location_off: 'Location is off; turn it on beside the gate.',
+      unsupported: 'Take a phone with Bluetooth to the gate.',
+    },
+  },
   connection: {
     offline: "You're offline",
     loadsWhenOnline: "This loads as soon as you're back online.",
@@ -28,6 +78,7 @@ export const commonStrings = {
     offlineStale: "You're offline. This may be out of date.",
     offlineEdit: "You're offline. Changes need the internet.",
     refreshFailed: "Couldn't refresh. This may be out of date.",
+    noTransport: '{{cause}}, so nothing opens without Bluetooth.',
     bluetoothAvailable: 'Nearby gates still open over Bluetooth.',
   },
   bluetooth: {
@@ -59,12 +110,22 @@ export const commonStrings = {
   },
   notices: {
     faceRequired: 'Confirm with face recognition',
+    lastDay: 'Your access ends {{time}}',
+    nearbyOnly: 'Only when nearby',
+    grantRefused:
+      'Your account has used too many phones this week, so this one gets no new Bluetooth access until {{time}}.',
+    needsUpdate: 'The controller needs an update',
+    motorUnsupported:
+      '$t(common:notices.needsUpdate). Until then, a second tap can stop or close it.',
+    narrowingUnsupported:
+      '$t(common:notices.needsUpdate). Until then, an edited share can keep its old limits over Bluetooth for up to 7 days.',
     offlineAccessExpiring:
       'Offline access ends {{time}}. Go online to renew it.',
     offlineAccessExpired: 'Offline access has expired. Go online to renew it.',
   },
   errors: {
     serverUnreachable: "Can't reach the server",
+    outcomeUnknown: "Can't reach the server. This may have gone through.",
     unexpected: 'Something went wrong. Try again.',
     settingsUnavailable:
       "Couldn't open Settings. Open it from your home screen.",
@@ -94,6 +155,7 @@ export const commonStrings = {
   storageLocked: {
     title: "Can't read your gates",
     message: 'Unlock your phone and check that it has free storage.',
+    signInAgain: 'Sign in again',
   },
   updateRequired: {
     title: 'Update Gatepost',
