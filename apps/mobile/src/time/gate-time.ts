@@ -1,14 +1,15 @@
+import { parseUtcOffsetMinutes } from '@gatepost/api-schema';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '../i18n/i18n.ts';
 import { formatRelativeTime } from './format-relative-time.ts';
-import {
-  convertToWallClock,
-  createWallClockDate,
-  getUtcOffsetMinutes,
-} from './wall-clock.ts';
+import { getUtcOffsetMinutes, isZoneKnown } from './time-zones.ts';
+import { convertToWallClock, createWallClockDate } from './wall-clock.ts';
 
-/** Returns "New York" for `America/New_York`. */
+/** Returns "New York" for `America/New_York`, and "UTC+05:30" for `+05:30`. */
 export function formatZoneName(timeZone: string): string {
+  if (parseUtcOffsetMinutes(timeZone) !== null) return `UTC${timeZone}`;
+  if (!isZoneKnown(timeZone)) return 'UTC';
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
@@ -35,15 +36,22 @@ export function isOffsetDifferent(timeZone: string, timeMs: number): boolean {
   );
 }
 
-/** Returns a date in the gate's zone, or in the phone's if it lacks that zone. */
+/** Returns a date from which date-fns reads the time in the gate's zone. */
 export function createGateDate(timeMs: number, timeZone: string): Date {
   return createWallClockDate(convertToWallClock(timeMs, timeZone));
 }
 
-/** Returns "Mon 3 Feb, 14:05", in the gate's zone. */
-export function formatGateDateTime(timeMs: number, timeZone: string): string {
-  const pattern = i18n.t('time.patterns.weekdayDateTime');
-  const time = format(createGateDate(timeMs, timeZone), pattern);
+/** Returns "Mon 3 Feb, 14:05", in the gate's zone, or "3 Feb 2031, 14:05" in another year. */
+export function formatGateDateTime(
+  timeMs: number,
+  timeZone: string,
+  currentTimeMs: number = timeMs
+): string {
+  const date = createGateDate(timeMs, timeZone);
+  const patternKey = isSameYear(date, createGateDate(currentTimeMs, timeZone))
+    ? 'weekdayDateTime'
+    : 'fullDateTime';
+  const time = format(date, i18n.t(`time.patterns.${patternKey}`));
   return appendZoneName(time, timeZone, timeMs);
 }
 
