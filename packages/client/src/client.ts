@@ -1,15 +1,7 @@
 import type { User } from '@gatepost/api-schema';
-import type { WifiCredentials } from '@gatepost/protocol';
 import type { SendRequest } from './ports/api-client.ts';
 import type { BluetoothState } from './ports/bluetooth-central.ts';
-import type {
-  ClaimRequest,
-  ClaimResult,
-  ClaimTarget,
-  IdentifyResult,
-  SetupCodeResult,
-  WifiUpdateResult,
-} from './outcomes/setup-result.ts';
+import type { SetupFlow } from './outcomes/setup-result.ts';
 import type { OpenOptions, OpenOutcome } from './outcomes/open-outcome.ts';
 import type { StaleKeyListener } from './cache/response-cache.ts';
 import type { SignInCredentials } from './session/register-device.ts';
@@ -21,7 +13,7 @@ import type {
 } from './sync/offline-revocations.ts';
 
 /** The phone's logic. Screens, voice and the background task share one. */
-export interface Client extends LocalSettings {
+export interface Client extends LocalSettings, SetupFlow {
   store: ClientStore;
   /** Resolves when `session` has left `loading`. Needs no network or scan. */
   waitUntilLoaded: () => Promise<void>;
@@ -70,18 +62,6 @@ export interface Client extends LocalSettings {
   requestBluetoothPermission: () => Promise<BluetoothState>;
   /** Fills `discoveredControllers` until the returned function is called. */
   startDiscovery: () => () => void;
-  identifyController: (peripheralId: string) => Promise<IdentifyResult>;
-  verifySetupCode: (
-    target: ClaimTarget,
-    setupCode: string
-  ) => Promise<SetupCodeResult>;
-  /** After a failure at any step, a repeated call resumes the claim. */
-  claimGate: (request: ClaimRequest) => Promise<ClaimResult>;
-  /** Sends `wifi` over Bluetooth and waits for the controller's result. */
-  updateWifi: (
-    gateId: string,
-    wifi: WifiCredentials
-  ) => Promise<WifiUpdateResult>;
 
   /** Holds the share link in `text`, if any, and resolves with whether it did. */
   holdShareLink: (text: string) => Promise<boolean>;

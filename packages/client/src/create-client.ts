@@ -36,6 +36,14 @@ export function createClient(dependencies: ClientDependencies): Client {
     throw new Error(`session.status must be signed_in, received ${status}`);
   }
 
+  function forwardCall<Arguments extends unknown[], Result>(
+    selectMethod: (
+      services: SessionServices
+    ) => (...args: Arguments) => Promise<Result>
+  ): (...args: Arguments) => Promise<Result> {
+    return async (...args) => selectMethod(await requireSession())(...args);
+  }
+
   async function updateShareTokens(
     updateTokens: (tokens: Set<string>) => void
   ): Promise<void> {
@@ -90,8 +98,7 @@ export function createClient(dependencies: ClientDependencies): Client {
       staleKeyListeners.add(listener);
       return () => staleKeyListeners.delete(listener);
     },
-    revokeShares: async (shares) =>
-      (await requireSession()).revokeShares(shares),
+    revokeShares: forwardCall((services) => services.revokeShares),
 
     async openGate(gateId, options = {}) {
       const { deadlineMs } = options;
@@ -132,13 +139,13 @@ export function createClient(dependencies: ClientDependencies): Client {
       );
       return () => void discovery.then((stopDiscovery) => stopDiscovery?.());
     },
-    identifyController: async (peripheralId) =>
-      (await requireSession()).identifyController(peripheralId),
-    verifySetupCode: async (target, setupCode) =>
-      (await requireSession()).verifySetupCode(target, setupCode),
-    claimGate: async (request) => (await requireSession()).claimGate(request),
-    updateWifi: async (gateId, wifi) =>
-      (await requireSession()).updateWifi(gateId, wifi),
+    readControllerId: forwardCall((services) => services.readControllerId),
+    identifyController: forwardCall((services) => services.identifyController),
+    verifySetupCode: forwardCall((services) => services.verifySetupCode),
+    claimGate: forwardCall((services) => services.claimGate),
+    readWifiReport: forwardCall((services) => services.readWifiReport),
+    scanWifiNetworks: forwardCall((services) => services.scanWifiNetworks),
+    updateWifi: forwardCall((services) => services.updateWifi),
 
     async holdShareLink(text) {
       const token = extractShareToken(text);
@@ -148,14 +155,11 @@ export function createClient(dependencies: ClientDependencies): Client {
     },
     releaseShareLink: (token) =>
       updateShareTokens((tokens) => tokens.delete(token)),
-    setPreferences: async (changes) =>
-      (await requireSession()).setPreferences(changes),
+    setPreferences: forwardCall((services) => services.setPreferences),
     setVoiceSetting: async (gateId, setting) =>
       (await requireSession()).setVoiceSettings({ [gateId]: setting }),
-    setVoiceSettings: async (changes) =>
-      (await requireSession()).setVoiceSettings(changes),
-    dismissEndedAccess: async (gateId) =>
-      (await requireSession()).dismissEndedAccess(gateId),
+    setVoiceSettings: forwardCall((services) => services.setVoiceSettings),
+    dismissEndedAccess: forwardCall((services) => services.dismissEndedAccess),
 
     stopClient() {
       unsubscribeFromForeground();

@@ -23,6 +23,7 @@ export {
 export type * from './ports/bluetooth-central.ts';
 export type * from './outcomes/setup-result.ts';
 export * from './claim/wifi-schema.ts';
+export { getWifiUpdateStatus } from './claim/wifi-update.ts';
 export type * from './client.ts';
 export * from './create-client.ts';
 export type * from './outcomes/open-outcome.ts';

@@ -2,12 +2,12 @@ import { createLinkPool } from './bluetooth/link-pool.ts';
 import { startNearbyTracker } from './bluetooth/nearby-tracker.ts';
 import { startPreconnection } from './bluetooth/preconnection.ts';
 import { repeatLostMutations } from './cache/repeat-mutations.ts';
-import { createClaimFlow } from './claim/claim-flow.ts';
-import { updateWifi } from './claim/wifi-update.ts';
+import { createSetupFlow } from './claim/setup-flow.ts';
 import type { Client } from './client.ts';
 import { startMaintenanceScheduler } from './maintenance/maintenance-scheduler.ts';
 import { resetNearbyGates } from './maintenance/reset-nearby-gates.ts';
 import { createGateOpener } from './open/gate-opener.ts';
+import type { SetupFlow } from './outcomes/setup-result.ts';
 import type { SessionContext } from './session/session-context.ts';
 import {
   createLocalSettings,
@@ -24,6 +24,7 @@ import { startSynchronizer } from './sync/synchronizer.ts';
 export interface SessionServices
   extends
     LocalSettings,
+    SetupFlow,
     Pick<
       Client,
       | 'sendRequest'
@@ -31,10 +32,6 @@ export interface SessionServices
       | 'revokeShares'
       | 'openGate'
       | 'startDiscovery'
-      | 'identifyController'
-      | 'verifySetupCode'
-      | 'claimGate'
-      | 'updateWifi'
     > {
   resetNearbyGates: () => Promise<void>;
   prepareSignOutReport: () => Promise<ReportSignOut>;
@@ -73,8 +70,7 @@ export function startSessionServices(context: SessionContext): SessionServices {
       ),
     openGate: createGateOpener(dependencies, maintenance),
     startDiscovery: nearby.startDiscovery,
-    ...createClaimFlow(dependencies),
-    updateWifi: (gateId, wifi) => updateWifi(dependencies, gateId, wifi),
+    ...createSetupFlow(dependencies),
     resetNearbyGates: () => resetNearbyGates(dependencies),
     prepareSignOutReport: () => prepareSignOutReport(context),
     stopSession: context.stopSession,

@@ -248,6 +248,8 @@ export const CACHE_RULES: {
     checkReadiness: READ,
     getOpenApiDocument: READ,
     getLandingPage: READ,
+    getEncodedLinkPage: READ,
+    getLandingScript: READ,
     getAppleAssociation: READ,
     getAndroidAssociation: READ,
   },

@@ -102,14 +102,6 @@ export function createResponseCache(options: {
     }
     try {
       const output = await forwardRequest(name, input, requestOptions);
-      if (
-        /^(completeClaim|acceptShare|leaveGate|revoke)/.test(name) &&
-        !('access' in Object(output))
-      ) {
-        await sendCachedRequest('listGates', {});
-        await sendCachedRequest('refreshGrants', { body: {} });
-        return output;
-      }
       await saveChanges(getChanges(output));
       publishKeys(rule.listStaleKeys?.(input));
       return output;
