@@ -6,7 +6,7 @@ export const SENSOR_DEBOUNCE_MS = 200;
 export interface PositionTracker {
   /** Debounced. `unknown` without a sensor, and while the sensor is suspect. */
   getPosition(): GatePosition;
-  /** As `getPosition`, but `closed` only if the contact is closed right now. */
+  /** As `getPosition`, but a contact that has just opened counts at once. */
   readPosition(): GatePosition;
   /** Monotonic time; null if the position has not changed since start-up. */
   getChangedAtMs(): number | null;
@@ -69,7 +69,8 @@ export function createPositionTracker({
 
   return {
     getPosition: () => position,
-    readPosition: () => (position === 'closed' ? readContact() : position),
+    readPosition: () =>
+      readContact() === 'not_closed' ? 'not_closed' : position,
     getChangedAtMs: () => changedAtMs,
     isContactClosed: () => contact === 'closed',
     markSensorSuspect: () => updatePosition(true, clock.getMonotonicMs()),

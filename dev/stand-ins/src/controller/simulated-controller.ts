@@ -99,6 +99,8 @@ export interface SimulatedController {
   getSnapshot(): ControllerSnapshot;
   subscribeToChanges(listener: () => void): () => void;
   subscribeToPulses(listener: (pulse: RelayPulse) => void): () => void;
+  /** `listener` runs before each write that starts a pulse or restarts its timer. */
+  subscribeToRelayWrites(listener: (requestId: string) => void): () => void;
   /** A long press. */
   pressResetButton(): void;
   /** A short press. */
@@ -136,6 +138,7 @@ export function createSimulatedController({
 }: SimulatedControllerOptions): SimulatedController {
   const changeListeners = new Set<() => void>();
   const pulseListeners = new Set<(pulse: RelayPulse) => void>();
+  const writeListeners = new Set<(requestId: string) => void>();
   const buttonListeners = new Set<() => void>();
   const rtc = createSimulatedRtc(clock);
   const motor = createSimulatedMotor(clock, reportChange, motorOptions);
@@ -201,6 +204,7 @@ export function createSimulatedController({
         isEnergized: () => relay.isEnergized(),
         startPulse(durationMs, requestId) {
           if (!isPowered()) throw new Error('simulated relay has no power');
+          for (const listener of writeListeners) listener(requestId);
           relay.startPulse(durationMs, requestId);
         },
       },
@@ -254,6 +258,7 @@ export function createSimulatedController({
     tapButton,
     subscribeToChanges: (listener) => addListener(changeListeners, listener),
     subscribeToPulses: (listener) => addListener(pulseListeners, listener),
+    subscribeToRelayWrites: (listener) => addListener(writeListeners, listener),
     pressResetButton() {
       tapButton();
       for (const listener of buttonListeners) listener();

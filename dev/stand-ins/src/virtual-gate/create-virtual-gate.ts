@@ -14,14 +14,24 @@ import {
 import { createFakePushChannel } from '../phone/client/fake-push-channel.ts';
 import type { DevicePlatform } from '../phone/devices/fake-device.ts';
 import {
+  CLAIM_RECEIPT_FORMAT,
+  decodeDocument,
   encodeBase64Url,
+  KEY_BYTES,
   type CryptoPrimitives,
   type Role,
   type WeeklySchedule,
 } from '@gatepost/protocol';
+import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import { createControllerEndpoint } from './controller-endpoint.ts';
-import { createGateModel, type Account } from './gate-model.ts';
-import { createModelApi, type ModelServer } from './model-api.ts';
+import {
+  createGateModel,
+  type Account,
+  type GateSettings,
+} from './gate-model.ts';
+import { createModelActivity } from './model-activity.ts';
+import { createModelApi } from './model-api.ts';
+import type { ModelServer } from './model-server.ts';
 
 export interface VirtualUser {
   account: Account;
@@ -59,35 +69,49 @@ export function createVirtualGate(options: {
   radio: SimulatedRadio;
   storage?: FileStorage;
   getPacketDelayMs?: () => number;
+  settings?: Partial<GateSettings>;
+  hasSensor?: boolean;
+  /** Of the server and the controller. */
+  primitives?: CryptoPrimitives;
 }): VirtualGate {
   const { clock, random, radio, storage, getPacketDelayMs } = options;
+  const { settings, hasSensor, primitives = nodePrimitives } = options;
   const transmitPacket = (deliverPacket: () => void): void =>
     void clock.setTimer(deliverPacket, getPacketDelayMs?.() ?? 0);
-  const model = createGateModel(CONTROLLER_ID, clock);
-  const endpoint = createControllerEndpoint(model, clock, transmitPacket);
+  const model = createGateModel({
+    controllerId: CONTROLLER_ID,
+    clock,
+    settings,
+    serverSigner: primitives.createSigner(random.getBytes(KEY_BYTES)),
+  });
+  const activity = createModelActivity(clock, model.issuer);
+  const backend = { clock, model, activity, transmitPacket };
+  const endpoint = createControllerEndpoint(backend);
+  const { motorInput, travelTimeMs } = model.settings;
   const controller = createSimulatedController({
     controllerId: CONTROLLER_ID,
     clock,
     storage,
+    primitives,
     getRandomBytes: random.getBytes,
     bluetooth: radio.createPeripheral(CONTROLLER_ID),
     openServerSocket: endpoint.openServerSocket,
     hasEthernet: true,
+    motor: { input: motorInput, travelTimeMs, hasSensor },
   });
   controller.network.setAvailable(false);
-  claimController(controller, {
+  const receipt = claimController(controller, {
     ticket: model.issuer.signTicket(),
-    policy: model.signPolicy(),
+    policy: model.policy.document,
   });
-  const encryptionPublicKey = encodeBase64Url(
-    controller.registration.encryptionPublicKey
-  );
-  const server = {
-    clock,
-    model,
+  const server: ModelServer = {
+    ...backend,
     endpoint,
-    encryptionPublicKey,
-    transmitPacket,
+    encryptionPublicKey: encodeBase64Url(
+      controller.registration.encryptionPublicKey
+    ),
+    capabilities:
+      decodeDocument(CLAIM_RECEIPT_FORMAT, receipt)?.capabilities ?? [],
   };
 
   async function addUser({
@@ -122,5 +146,5 @@ export function createVirtualGate(options: {
     return { account, phone, phoneClock };
   }
 
-  return { ...server, random, controller, addUser };
+  return { ...server, clock, random, controller, addUser };
 }

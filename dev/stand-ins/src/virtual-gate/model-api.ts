@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import type {
-  OpenResponse,
-  RouteInput,
-  RouteName,
-  RouteOutput,
+import {
+  phoneEventSchema,
+  shareSchema,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
 } from '@gatepost/api-schema';
 import { ApiError, type ApiClient } from '@gatepost/client';
 import {
@@ -11,21 +12,15 @@ import {
   decodeBase64Url,
   encodeBase64Url,
   TimeoutError,
-  type Clock,
 } from '@gatepost/protocol';
-import type {
-  ControllerEndpoint,
-  TransmitPacket,
-} from './controller-endpoint.ts';
-import type { Account, GateModel } from './gate-model.ts';
-
-export interface ModelServer {
-  clock: Clock;
-  model: GateModel;
-  endpoint: ControllerEndpoint;
-  encryptionPublicKey: string;
-  transmitPacket: TransmitPacket;
-}
+import type { Account } from './gate-model.ts';
+import { relayOpen } from './model-open.ts';
+import {
+  formatTime,
+  issueAccess,
+  listGates,
+  type ModelServer,
+} from './model-server.ts';
 
 type RouteHandlers = {
   [Name in RouteName]?: (
@@ -35,105 +30,81 @@ type RouteHandlers = {
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-/** Makes no deadline check, so that only the controller's prevents a late pulse. */
-async function relayOpen(
-  { model, endpoint }: ModelServer,
-  account: Account,
-  { body }: RouteInput<'openGate'>
-): Promise<OpenResponse> {
-  const response = account.isRevoked
-    ? ({ type: 'refused', reason: 'revoked' } as const)
-    : await endpoint.sendOpen({
-        ...model.issuer,
-        ...account,
-        ...body,
-        seq: model.getSeq(),
-        requireBiometric: false,
-        expiresAtMs: Date.parse(body.expiresAt),
-      });
-  if (response.type === 'opened') return { result: 'opened' };
-  const { reason } = response;
-  if (reason === 'outcome_unknown')
-    return { result: 'error', reason, mayHaveOpened: true };
-  throw new ApiError({
-    kind: 'refused',
-    status: 403,
-    code: reason,
-    message: reason,
-  });
-}
-
 function createRouteHandlers(
   server: ModelServer,
   account: Account
 ): RouteHandlers {
-  const { clock, model, endpoint, encryptionPublicKey } = server;
-  const formatTime = (): string => new Date(clock.getTimeMs()).toISOString();
-  const createdAt = formatTime();
+  const { clock, model, activity } = server;
+  const createdAt = formatTime(clock.getTimeMs());
   const user = {
     id: account.userId,
-    email: '',
+    email: `${account.role}@example.test`,
     displayName: account.role,
     needsDisplayName: false,
     wantsExpiryReminder: true,
     createdAt,
   };
-  let publicKey = '';
 
   return {
     verifySignInCode({ body }) {
-      publicKey = body.devicePublicKey;
+      account.devicePublicKey = decodeBase64Url(body.devicePublicKey);
       const device = {
         id: account.deviceId,
         userId: user.id,
-        publicKey,
+        publicKey: body.devicePublicKey,
         name: body.deviceName,
         createdAt,
       };
       return { sessionToken: account.deviceId, user, device };
     },
     getAccount: () => ({ user }),
-    listGates: () => ({
-      gates: account.isRevoked
-        ? []
-        : [
-            {
-              ...model.describeGate(account),
-              encryptionPublicKey,
-              online: endpoint.isConnected(),
-            },
-          ],
-      places: [],
-      serverTime: formatTime(),
-    }),
-    refreshGrants: () => ({
-      gates: account.isRevoked
-        ? []
-        : [
-            {
-              ...model.issueGrants(account, decodeBase64Url(publicKey)),
-              encryptionPublicKey,
-            },
-          ],
-      removedGates: [],
-      serverTime: formatTime(),
-    }),
+    listGates: () => listGates(server, account),
+    refreshGrants: () => issueAccess(server, account),
+    returnPolicy: () => ({ access: issueAccess(server, account) }),
     openGate: (input) => relayOpen(server, account, input),
-    // Phone reports are discarded, so Activity depends on the controller alone.
-    uploadEvents: () => ({ results: [] }),
+    // The owner's phone fetches these two only to cache them for its screens.
+    listShares: () => ({ shares: [] }),
+    listEvents: () => ({ events: [], nextCursor: null, collectedAt: null }),
+    revokeShare({ params: { id } }) {
+      assert.equal(account.role, 'owner');
+      model.revokeShare(id);
+      const share = shareSchema.parse({
+        id,
+        gateId: model.issuer.gateId,
+        label: 'Guest',
+        role: 'guest',
+        status: 'revoked',
+        recipientId: null,
+        recipientName: null,
+        linkExpiresAt: createdAt,
+        canReplaceLink: false,
+        lastUsedAt: null,
+        createdAt,
+        revocation: null,
+      });
+      return { share, shares: [share], access: issueAccess(server, account) };
+    },
+    uploadEvents({ body }) {
+      const events = body.events.map((event) => phoneEventSchema.parse(event));
+      activity.storePhoneEvents(user.id, events);
+      return { results: events.map(({ id }) => ({ id, status: 'accepted' })) };
+    },
     createTimeToken: ({ body }) => ({
       timeToken: encodeBase64Url(
         model.issuer.signTimeToken(decodeBase64Url(body.nonce))
       ),
     }),
-    uploadControllerReports({ body: { eventBatches = [] } }) {
+    uploadControllerReports({ body: { acknowledgement, eventBatches = [] } }) {
+      if (acknowledgement) {
+        model.acceptAcknowledgement(decodeBase64Url(acknowledgement));
+      }
       assert(
         account.role === 'owner' || eventBatches.length === 0,
         `invariant 5: role ${account.role} received the event log`
       );
       return {
         eventAcknowledgements: eventBatches.map((batch) =>
-          encodeBase64Url(model.storeEventBatch(decodeBase64Url(batch)))
+          encodeBase64Url(activity.storeEventBatch(decodeBase64Url(batch)))
         ),
       };
     },

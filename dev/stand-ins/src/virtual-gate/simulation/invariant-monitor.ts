@@ -1,59 +1,29 @@
-import type { OpenOutcome } from '@gatepost/client';
-import {
-  MINUTE_MS,
-  PULSE_COALESCING_MS,
-  REQUEST_ID_REUSE_MS,
-} from '@gatepost/protocol';
+import type { OpenOptions } from '@gatepost/client';
+import { REQUEST_ID_REUSE_MS, SECOND_MS } from '@gatepost/protocol';
 import type { VirtualGate, VirtualUser } from '../create-virtual-gate.ts';
-import { TIME_ZONE, type Account } from '../gate-model.ts';
+import type { Account } from '../gate-model.ts';
+import {
+  coalescesPulses,
+  listOutcomeChecks,
+  type RequestHistory,
+} from './outcome-checks.ts';
+import { listPulseChecks } from './pulse-checks.ts';
+import type { Check, FinishedTap, Tap } from './tap.ts';
 
-/** Checks the six invariants of docs/protocol.md against the relay's pulses. */
+/** Checks the invariants of docs/protocol.md against the relay's pulses. */
 export interface InvariantMonitor {
   readonly violations: readonly string[];
+  getPulseCount(): number;
   /** Calls `openGate` and checks its outcome. */
-  tapOpen(user: VirtualUser): Promise<OpenOutcome>;
-  /** Declares that the controller has had the chance to learn of a revocation. */
-  expectRevocation(account: Account): void;
-  /** Call it once the owner's phone has uploaded the controller's log. */
+  runTap(user: VirtualUser, options?: OpenOptions): Promise<FinishedTap>;
+  /** `isEnforced`: the controller has had the chance to learn of it. */
+  recordRevocation(account: Account, isEnforced: boolean): void;
+  /** Call it once the controller's log has been uploaded. */
   checkActivity(): void;
 }
 
-interface Tap {
-  account: Account;
-  requestId?: string;
-  pulseCount: number;
-  /** It repeats a tap that caused a pulse but was reported as failed. */
-  isRetryOfPulse: boolean;
-  phoneSkewMs: number;
-}
-
-/** Every clock stays this close to the true time, unless its user sets it. */
-export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
-/** The owner's phone can pass its skew, and a stale offset, to the controller. */
-const TIME_TOLERANCE_MS = 2 * MAX_CLOCK_SKEW_MS + MINUTE_MS;
-
-const HOUR_FORMAT = new Intl.DateTimeFormat('en', {
-  timeZone: TIME_ZONE,
-  hour: 'numeric',
-  hourCycle: 'h23',
-});
-
-/** An oracle for whole-hour schedules that shares no code with `evaluateAccess`. */
-function classifyTime(
-  { schedule }: Account,
-  timeMs: number
-): 'inside' | 'outside' | 'boundary' {
-  const [isEarlyInside, isLateInside] = [-1, 1].map((sign) => {
-    const minutes =
-      60 * Number(HOUR_FORMAT.format(timeMs + sign * TIME_TOLERANCE_MS));
-    return (
-      minutes >= (schedule.dayStart ?? 0) &&
-      minutes < (schedule.dayEnd ?? Infinity)
-    );
-  });
-  if (isEarlyInside !== isLateInside) return 'boundary';
-  return isEarlyInside ? 'inside' : 'outside';
-}
+/** After `outcome_unknown`, the controller answers nothing else for that id. */
+const UNKNOWN_OUTCOME_REUSE_MS = 30 * SECOND_MS;
 
 /** The client stores an attempt's id in its internal state before it sends it. */
 function findStoredRequestId(
@@ -66,150 +36,189 @@ function findStoredRequestId(
   return unresolvedRequests[gateId]?.requestId;
 }
 
-export function createInvariantMonitor({
-  clock,
-  controller,
-  model,
-}: VirtualGate): InvariantMonitor {
+/** The reuse period runs on the phone's wall clock, to persist across a restart. */
+function isRetry(tap: Tap, earlierTap: FinishedTap): boolean {
+  const { options, outcome, endedAtMs, phoneSkewMs } = earlierTap;
+  const isUnknown =
+    outcome.status === 'failed' && outcome.reason === 'outcome_unknown';
+  const elapsedMs =
+    tap.startedAtMs - endedAtMs + Math.max(0, tap.phoneSkewMs - phoneSkewMs);
+  return (
+    !tap.options.isNewRequest &&
+    tap.options.action === options.action &&
+    elapsedMs < (isUnknown ? UNKNOWN_OUTCOME_REUSE_MS : REQUEST_ID_REUSE_MS)
+  );
+}
+
+export function createInvariantMonitor(gate: VirtualGate): InvariantMonitor {
+  const { clock, controller, model, activity } = gate;
   const { gateId } = model.issuer;
   const violations: string[] = [];
   const activeTaps = new Set<Tap>();
-  const enforcedRevocations = new Set<Account>();
-  const accountByPulseId = new Map<string, Account>();
-  const firstTapMsById = new Map<string | undefined, number>();
-  const unreportedPulses = new Map<
-    Account,
-    { endedAtMs: number; phoneSkewMs: number }
+  const revocations = new Map<Account, { isEnforced: boolean }>();
+  const requests = new Map<
+    string | undefined,
+    RequestHistory & Pick<Account, 'userId'>
   >();
+  const unreportedPulses = new Map<VirtualUser, FinishedTap>();
   let previousPulseAtMs = -Infinity;
+  let hadMotorFault = false;
+  let pulseCount = 0;
 
-  function checkCondition(condition: boolean, violation: string): void {
-    if (!condition)
+  function applyChecks(checks: Check[]): void {
+    for (const [holds, violation] of checks) {
+      if (holds) continue;
       violations.push(
         `at ${clock.getMonotonicMs()} ms, invariant ${violation}`
       );
+    }
   }
 
-  // A simulated restart takes no time; a real one outlasts the coalescing period.
+  function hasMotorFault(): boolean {
+    const { isJammed, isSensorStuck } = controller.motor.getSnapshot();
+    return isJammed || isSensorStuck;
+  }
+
+  function checkPulse(requestId: string): void {
+    const tap = activeTaps
+      .values()
+      .find((item) => item.requestId === requestId);
+    const request = requests.get(requestId);
+    pulseCount += 1;
+    applyChecks([
+      [tap !== undefined, '2: a pulse followed its reported outcome'],
+      [!request?.hasPulse, '1: a request caused a second pulse'],
+    ]);
+    if (!tap || !request) return;
+    const isRevocationEnforced =
+      revocations.get(tap.user.account)?.isEnforced ?? false;
+    applyChecks(
+      listPulseChecks(gate, tap, {
+        previousPulseAtMs,
+        hadMotorFault,
+        isRevocationEnforced,
+      })
+    );
+    tap.pulseCount += 1;
+    request.hasPulse = true;
+    previousPulseAtMs =
+      tap.options.action === 'stop' ? -Infinity : clock.getTimeMs();
+    hadMotorFault = hasMotorFault();
+  }
+
+  /** Returns the function that stops the observation. */
+  function observePhone(tap: Tap): () => void {
+    const { account, phone } = tap.user;
+    const unsubscribeFromState = phone.client.store.subscribe((state) => {
+      tap.requestId = findStoredRequestId(state, gateId) ?? tap.requestId;
+      if (!tap.requestId || requests.has(tap.requestId)) return;
+      requests.set(tap.requestId, {
+        userId: account.userId,
+        firstTapAtMs: tap.startedAtMs,
+        hasPulse: false,
+      });
+    });
+    const unsubscribeFromInput = phone.device.subscribeToInput((input) => {
+      tap.isFaceConfirmed ||=
+        input.type === 'biometric_answer' && input.result === 'pass';
+    });
+    return () => {
+      unsubscribeFromState();
+      unsubscribeFromInput();
+    };
+  }
+
+  function trackUnreportedPulse(tap: FinishedTap): void {
+    const { user, outcome } = tap;
+    const isUnknown =
+      outcome.status === 'failed' && outcome.reason === 'outcome_unknown';
+    if (outcome.status !== 'opened' && tap.pulseCount > 0) {
+      unreportedPulses.set(user, tap);
+    } else if (
+      outcome.status === 'opened' ||
+      isUnknown ||
+      !tap.isRetryOfPulse
+    ) {
+      unreportedPulses.delete(user);
+    }
+  }
+
+  controller.subscribeToRelayWrites(checkPulse);
   controller.subscribeToChanges(() => {
+    hadMotorFault ||= hasMotorFault();
+    // A simulated restart takes no time; a real one outlasts the coalescing period.
     if (!controller.getSnapshot().isPowered) previousPulseAtMs = -Infinity;
   });
 
-  controller.subscribeToPulses(({ requestId, startedAtMs }) => {
-    checkCondition(
-      startedAtMs - previousPulseAtMs >= PULSE_COALESCING_MS,
-      '1: a pulse followed another within the coalescing period'
-    );
-    previousPulseAtMs = startedAtMs;
-    const tap = [...activeTaps].find(
-      (candidate) => candidate.requestId === requestId
-    );
-    checkCondition(
-      tap !== undefined,
-      '2: a pulse followed its reported outcome'
-    );
-    if (!tap) return;
-    const { account } = tap;
-    checkCondition(
-      ++tap.pulseCount === 1 && !accountByPulseId.has(requestId),
-      '1: a request caused a second pulse'
-    );
-    checkCondition(!tap.isRetryOfPulse, '1: a retry caused a second pulse');
-    checkCondition(
-      !account.isRevoked ||
-        (!enforcedRevocations.has(account) &&
-          startedAtMs < account.grantsExpireAtMs + TIME_TOLERANCE_MS),
-      '4: a revoked share caused a pulse'
-    );
-    accountByPulseId.set(requestId, account);
-  });
-
-  function checkOutcome(
-    { account, requestId, pulseCount, phoneSkewMs }: Tap,
-    outcome: OpenOutcome
-  ): void {
-    const timeClass = classifyTime(account, clock.getTimeMs());
-    if (outcome.status === 'opened') {
-      const lastPulseMs = controller.pulses.at(-1)?.startedAtMs ?? 0;
-      const firstTapMs = firstTapMsById.get(requestId) ?? Infinity;
-      checkCondition(
-        lastPulseMs > firstTapMs - PULSE_COALESCING_MS,
-        '3: "opened" was reported without a pulse'
-      );
-      // The model server checks no window, so only Bluetooth is covered.
-      checkCondition(
-        timeClass !== 'outside' || outcome.transport === 'internet',
-        '6: an open succeeded outside its window'
-      );
-      return;
-    }
-    const isFailure = outcome.status === 'failed';
-    checkCondition(
-      pulseCount === 0 || (isFailure && outcome.mayHaveOpened),
-      '3: a pulse was reported as a certain failure'
-    );
-    if (!isFailure) return;
-    checkCondition(
-      outcome.reason !== 'outside_window' ||
-        timeClass !== 'inside' ||
-        Math.abs(phoneSkewMs) > MAX_CLOCK_SKEW_MS,
-      '6: an open was refused inside its window'
-    );
-    checkCondition(
-      outcome.reason !== 'access_revoked' || account.isRevoked,
-      '6: an active share was reported as revoked'
-    );
-  }
-
   return {
     violations,
-    expectRevocation: (account) => void enforcedRevocations.add(account),
-    async tapOpen({ account, phone: { client }, phoneClock }) {
-      const phoneSkewMs = phoneClock.skewMs;
-      const unreportedPulse = unreportedPulses.get(account);
-      // The reuse period runs on the phone's wall clock, to survive a restart.
-      const isRetryOfPulse =
-        unreportedPulse?.phoneSkewMs === phoneSkewMs &&
-        clock.getTimeMs() - unreportedPulse.endedAtMs < REQUEST_ID_REUSE_MS;
-      const tap: Tap = { account, pulseCount: 0, isRetryOfPulse, phoneSkewMs };
-      const unsubscribeFromState = client.store.subscribe((state) => {
-        tap.requestId = findStoredRequestId(state, gateId) ?? tap.requestId;
-        if (tap.requestId && !firstTapMsById.has(tap.requestId))
-          firstTapMsById.set(tap.requestId, clock.getTimeMs());
-      });
+    getPulseCount: () => pulseCount,
+    recordRevocation: (account, isEnforced) =>
+      void revocations.set(account, { isEnforced }),
+
+    async runTap(user, options = {}) {
+      const tap: Tap = {
+        user,
+        options,
+        startedAtMs: clock.getTimeMs(),
+        phoneSkewMs: user.phoneClock.skewMs,
+        pulseCount: 0,
+        isFaceConfirmed: false,
+        isRetryOfPulse: false,
+      };
+      const earlierTap = unreportedPulses.get(user);
+      tap.isRetryOfPulse = earlierTap !== undefined && isRetry(tap, earlierTap);
+      const stopObserving = observePhone(tap);
       activeTaps.add(tap);
-      const outcome = await client.openGate(gateId);
+      const outcome = await user.phone.client.openGate(gateId, options);
       activeTaps.delete(tap);
-      unsubscribeFromState();
-      checkOutcome(tap, outcome);
-      if (outcome.status === 'opened' || !isRetryOfPulse)
-        unreportedPulses.delete(account);
-      if (outcome.status !== 'opened' && tap.pulseCount > 0) {
-        unreportedPulses.set(account, {
-          endedAtMs: clock.getTimeMs(),
-          phoneSkewMs,
-        });
-      }
-      return outcome;
+      stopObserving();
+
+      const finishedTap = { ...tap, outcome, endedAtMs: clock.getTimeMs() };
+      applyChecks(
+        listOutcomeChecks(gate, finishedTap, {
+          request: requests.get(tap.requestId),
+          isRevoked: revocations.has(user.account),
+        })
+      );
+      trackUnreportedPulse(finishedTap);
+      return finishedTap;
     },
+
     checkActivity() {
       // A power cut during a pulse leaves its entry as `outcome_unknown`.
-      const entriesById = Map.groupBy(
-        model.logEntries
-          .values()
+      const rowsById = Map.groupBy(
+        activity
+          .listVisibleReports()
           .filter(
             ({ result, reason }) =>
               result === 'opened' || reason === 'outcome_unknown'
           ),
-        ({ requestId }) => requestId
+        ({ id }): string | undefined => id
       );
-      for (const [requestId, { userId }] of accountByPulseId) {
-        const entries = entriesById.get(requestId) ?? [];
-        checkCondition(
-          entries.length === 1 && entries[0]?.userId === userId,
-          `5: a pulse has ${entries.length} log entries, or another user's`
-        );
+      for (const [requestId, { userId, hasPulse }] of requests) {
+        const [row, ...extraRows] = rowsById.get(requestId) ?? [];
+        rowsById.delete(requestId);
+        applyChecks([
+          [
+            !hasPulse || row?.userId === userId,
+            "5: a pulse is missing from Activity, or is another user's",
+          ],
+          [extraRows.length === 0, '5: a request has several rows in Activity'],
+          [
+            hasPulse ||
+              row?.result !== 'opened' ||
+              coalescesPulses(model.settings),
+            '5: Activity shows an opening without a pulse',
+          ],
+        ]);
       }
+      applyChecks([
+        [
+          rowsById.size === 0,
+          '5: Activity shows a gap, or an opening that nobody requested',
+        ],
+      ]);
     },
   };
 }

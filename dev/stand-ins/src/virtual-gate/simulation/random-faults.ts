@@ -2,21 +2,11 @@ import { POWER_CUT_OUTCOMES } from '../../controller/hardware/simulated-storage.
 import { createConnectionError } from '../../phone/client/simulated-network.ts';
 import { HOUR_MS, SECOND_MS } from '@gatepost/protocol';
 import type { VirtualGate, VirtualUser } from '../create-virtual-gate.ts';
-import { MAX_CLOCK_SKEW_MS } from './invariant-monitor.ts';
+import { MAX_CLOCK_SKEW_MS } from './outcome-checks.ts';
+import type { SiteProfile } from './site-profile.ts';
 import { setConnectionFailureRate } from './visits.ts';
 
-/** The probabilities that decide which transport an episode exercises most. */
-export interface SiteProfile {
-  controllerOnlineRate: number;
-  phoneOnlineRate: number;
-  inRangeRate: number;
-}
-
-export function selectSiteProfile(seed: number): SiteProfile {
-  return seed % 3 === 0
-    ? { controllerOnlineRate: 0.9, phoneOnlineRate: 0.9, inRangeRate: 0.5 }
-    : { controllerOnlineRate: 0.4, phoneOnlineRate: 0.3, inRangeRate: 0.9 };
-}
+export const MAX_POWER_CUT_DELAY_MS = 2 * SECOND_MS;
 
 /** Sometimes the phone loses its signal while an open request is still in transit. */
 function injectSignalLoss(
@@ -49,10 +39,24 @@ function injectClockSkew(
   }
 }
 
+function injectMotorFaults({
+  controller: { motor },
+  random,
+}: VirtualGate): void {
+  const { isSensorStuck, isJammed } = motor.getSnapshot();
+  if (random.getBoolean(isSensorStuck ? 0.2 : 0.01)) {
+    motor.setSensorStuck(!isSensorStuck);
+  }
+  if (random.getBoolean(isJammed ? 0.5 : 0.01)) motor.setJammed(!isJammed);
+  if (random.getBoolean(0.1)) motor.pressWallButton();
+}
+
 export function injectControllerFaults(
-  { clock, controller, random }: VirtualGate,
+  gate: VirtualGate,
   site: SiteProfile
 ): void {
+  const { clock, controller, random } = gate;
+  injectMotorFaults(gate);
   controller.injectStorageFault = null;
   controller.restorePower();
   if (random.getBoolean(0.1))
@@ -72,11 +76,11 @@ export function injectControllerFaults(
   clock.setTimer(
     () => {
       controller.injectStorageFault = null;
-      controller.cutPower(random.pickItem(POWER_CUT_OUTCOMES));
+      controller.cutPowerSilently(random.pickItem(POWER_CUT_OUTCOMES));
       if (random.getBoolean(0.2)) controller.rtc.loseTime();
-      controller.restorePower();
+      if (random.getBoolean(0.8)) controller.restorePower();
     },
-    random.getInteger(0, 2 * SECOND_MS)
+    random.getInteger(0, MAX_POWER_CUT_DELAY_MS)
   );
 }
 
@@ -95,17 +99,19 @@ export async function injectPhoneFaults(
     ? random.getInteger(23, 517)
     : 185;
   phone.central.conditions.transformValue = (_operation, value) => {
-    const corruptIndex = random.getBoolean(0.005)
-      ? random.getInteger(0, value.length)
-      : -1;
+    if (!random.getBoolean(0.005)) return value;
+    const corruptIndex = random.getInteger(0, value.length);
     return value.map((byte, index) => (index === corruptIndex ? ~byte : byte));
   };
+  // A slow connection starts the internet request while Bluetooth continues.
+  phone.central.conditions.connectionDelayMs = random.getBoolean(0.15)
+    ? random.getInteger(0, 2 * SECOND_MS)
+    : 0;
   phone.central.setRssi(random.getBoolean(site.inRangeRate) ? -60 : null);
   phone.changeSettings({
-    // A revoked user stays offline in order to keep the grant.
-    isAirplaneMode:
-      account.isRevoked || !random.getBoolean(site.phoneOnlineRate),
-    // An open in the background is a voice open.
-    isAppInForeground: random.getBoolean(0.8),
+    // A revoked user mostly stays offline in order to keep the grant.
+    isAirplaneMode: !random.getBoolean(
+      site.phoneOnlineRate * (account.revokedAtMs === null ? 1 : 0.3)
+    ),
   });
 }

@@ -32,21 +32,37 @@ export function setConnectionFailureRate(
   };
 }
 
-/** The user stands at the gate with the app open and online, without faults or a tap. */
-export async function runOnlineVisit(
-  { clock, controller }: VirtualGate,
-  { phone }: VirtualUser
-): Promise<void> {
+/** Puts the user at the gate with the app open, and removes the faults of both. */
+export function startVisit(
+  { controller }: VirtualGate,
+  { phone }: VirtualUser,
+  { isOnline }: { isOnline: boolean }
+): void {
   controller.injectStorageFault = null;
   controller.restorePower();
   Object.assign(phone.central.conditions, {
     maxMtu: 517,
+    connectionDelayMs: 0,
     injectFault: undefined,
     transformValue: undefined,
   });
+  phone.network.interceptRequest = undefined;
   phone.central.setRssi(-60);
-  phone.changeSettings({ isAirplaneMode: false, isAppInForeground: true });
-  // Long enough for Android to allow another scan.
-  await clock.advanceTime(60 * SECOND_MS);
+  phone.changeSettings({ isAirplaneMode: !isOnline, isAppInForeground: true });
+}
+
+export function endVisit({ phone }: VirtualUser): void {
   phone.changeSettings({ isAirplaneMode: true, isAppInForeground: false });
+}
+
+/** A visit without a tap, in which the phone delivers and collects what it can. */
+export async function runIdleVisit(
+  gate: VirtualGate,
+  user: VirtualUser,
+  options: { isOnline: boolean }
+): Promise<void> {
+  startVisit(gate, user, options);
+  // Long enough for Android to allow another scan.
+  await gate.clock.advanceTime(60 * SECOND_MS);
+  endVisit(user);
 }
