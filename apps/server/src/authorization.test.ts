@@ -47,6 +47,12 @@ const EXPECTED_ACCESS = {
   checkReadiness: [ANYONE],
   getOpenApiDocument: [ANYONE],
   getLandingPage: [ANYONE],
+  getPrivacyPage: [ANYONE],
+  getDeletionPage: [ANYONE],
+  submitDeletionForm: [
+    ANYONE,
+    () => ({ body: { email: createRandomEmail() } }),
+  ],
   getAppleAssociation: [ANYONE],
   getAndroidAssociation: [ANYONE],
   requestSignInCode: [ANYONE, () => ({ body: { email: createRandomEmail() } })],

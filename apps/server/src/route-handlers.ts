@@ -10,6 +10,7 @@ import type { RouteHandlers } from './http/route-handler.ts';
 import { linkHandlers } from './links/handlers.ts';
 import { placeHandlers } from './places/handlers.ts';
 import { shareHandlers } from './shares/handlers.ts';
+import { siteHandlers } from './site/handlers.ts';
 import type { Realtime } from './start-realtime.ts';
 
 /** The type requires a handler for every route of the route table. */
@@ -24,6 +25,7 @@ export function createRouteHandlers(realtime: Realtime): RouteHandlers {
     ...linkHandlers,
     ...placeHandlers,
     ...shareHandlers,
+    ...siteHandlers,
     getOpenApiDocument,
     checkHealth: () => undefined,
     async checkReadiness({ database }) {

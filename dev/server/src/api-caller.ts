@@ -51,14 +51,19 @@ export function fetchRoute(
   for (const [key, value] of Object.entries(query)) {
     if (value !== undefined) url.searchParams.set(key, String(value));
   }
+  const { method, bodyType }: RouteDefinition = ROUTES[name];
+  const isForm = bodyType === 'form';
   return fetch(url, {
-    method: ROUTES[name].method.toUpperCase(),
+    method: method.toUpperCase(),
     headers: {
       ...(sessionToken && { Authorization: `Bearer ${sessionToken}` }),
-      ...(body !== undefined && { 'Content-Type': 'application/json' }),
+      ...(body !== undefined &&
+        !isForm && { 'Content-Type': 'application/json' }),
       ...headers,
     },
-    body: JSON.stringify(body),
+    body: isForm
+      ? new URLSearchParams(body as Record<string, string>)
+      : JSON.stringify(body),
   });
 }
 

@@ -4,6 +4,7 @@ import { controllerRoutes } from './routes/controllers.ts';
 import { eventRoutes } from './routes/events.ts';
 import { gateRoutes } from './routes/gates.ts';
 import { grantRoutes } from './routes/grants.ts';
+import { legalPageRoutes } from './routes/legal-pages.ts';
 import { placeRoutes } from './routes/places.ts';
 import { shareRoutes } from './routes/shares.ts';
 import { siteRoutes } from './routes/site.ts';
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...controllerRoutes,
   ...accountRoutes,
   ...siteRoutes,
+  ...legalPageRoutes,
 };
 
 type Routes = typeof ROUTES;

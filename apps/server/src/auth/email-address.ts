@@ -23,6 +23,7 @@ export function canonicalizeEmail(email: string): string {
 /**
  * A stored address can have either spelling, and one mailbox can have an
  * account under each. The exact spelling is preferred, so both stay reachable.
+ * It takes the account's lock.
  */
 export async function findUserByEmail(
   executor: Executor,

@@ -77,6 +77,8 @@ const variablesSchema = databaseVariablesSchema.extend({
     .default('info'),
   REQUESTS_PER_CLIENT_PER_MINUTE: countSchema.default(3000),
   SIGN_IN_CODES_PER_CLIENT_PER_HOUR: countSchema.default(100),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_CONTACT: z.string().optional(),
   APP_STORE_URL: webUrlSchema.optional(),
   PLAY_STORE_URL: webUrlSchema.optional(),
   IOS_APP_IDS: createListSchema(
@@ -108,6 +110,8 @@ const configurationSchema = variablesSchema.transform((variables) => ({
   logLevel: variables.LOG_LEVEL,
   requestsPerClientPerMinute: variables.REQUESTS_PER_CLIENT_PER_MINUTE,
   signInCodesPerClientPerHour: variables.SIGN_IN_CODES_PER_CLIENT_PER_HOUR,
+  operatorName: variables.OPERATOR_NAME ?? variables.PUBLIC_URL.hostname,
+  operatorContact: variables.OPERATOR_CONTACT ?? variables.MAIL_FROM,
   appStoreUrl: variables.APP_STORE_URL,
   playStoreUrl: variables.PLAY_STORE_URL,
   iosAppIds: variables.IOS_APP_IDS,

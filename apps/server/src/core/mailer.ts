@@ -1,7 +1,9 @@
 import { createTransport } from 'nodemailer';
 import type { Configuration } from './configuration.ts';
 
-const CONNECT_TIMEOUT_MS = 3000;
+const DNS_TIMEOUT_MS = 3000;
+/** nodemailer counts it from the DNS lookup to the end of a STARTTLS upgrade. */
+const CONNECT_TIMEOUT_MS = 7000;
 const REPLY_TIMEOUT_MS = 5000;
 
 export interface Mail {
@@ -28,7 +30,7 @@ export function isRecipientRejection(error: unknown): boolean {
 export function createMailer({ smtpUrl, mailFrom }: Configuration): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    dnsTimeout: CONNECT_TIMEOUT_MS,
+    dnsTimeout: DNS_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: REPLY_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,

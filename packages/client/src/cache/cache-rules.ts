@@ -252,6 +252,9 @@ export const CACHE_RULES: {
     getLandingScript: READ,
     getAppleAssociation: READ,
     getAndroidAssociation: READ,
+    getPrivacyPage: READ,
+    getDeletionPage: READ,
+    submitDeletionForm: COMMAND,
   },
 
   messages: {
