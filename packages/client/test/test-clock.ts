@@ -17,7 +17,11 @@ export interface TestClock extends Clock {
   advanceTime: (durationMs: number) => Promise<void>;
   /** Moves wall time only: no timer runs. */
   setTimeMs: (timeMs: number) => void;
-  trackRequest: <Result>(request: Promise<Result>) => Promise<Result>;
+  /** Time stops after `holdMs`, which the server may let pass before it answers. */
+  trackRequest: <Result>(
+    request: Promise<Result>,
+    holdMs?: number
+  ) => Promise<Result>;
   /** Waits for real I/O, with virtual time stopped. */
   waitUntil: (condition: Condition) => Promise<void>;
   advanceUntil: (condition: Condition) => Promise<void>;
@@ -42,11 +46,16 @@ async function pollCondition(
 export function createTestClock(startTimeMs: number): TestClock {
   const virtualClock = createVirtualClock(startTimeMs);
   const shift = { wallMs: 0, monotonicMs: 0 };
-  let requestCount = 0;
+  const requests = new Set<{ dueAtMs: number }>();
+
+  function isResponseDue(): boolean {
+    const monotonicMs = virtualClock.getMonotonicMs();
+    return [...requests].some(({ dueAtMs }) => dueAtMs <= monotonicMs);
+  }
 
   async function advanceStep(): Promise<void> {
     await virtualClock.advanceTime(0);
-    await (requestCount > 0
+    await (isResponseDue()
       ? waitRealTime(POLL_INTERVAL_MS)
       : virtualClock.advanceTime(STEP_MS));
   }
@@ -59,15 +68,16 @@ export function createTestClock(startTimeMs: number): TestClock {
     advanceTime(durationMs) {
       const endMs = virtualClock.getMonotonicMs() + durationMs;
       return advanceUntil(
-        () => virtualClock.getMonotonicMs() >= endMs && requestCount === 0
+        () => virtualClock.getMonotonicMs() >= endMs && !isResponseDue()
       );
     },
     setTimeMs(timeMs) {
       shift.wallMs = timeMs - virtualClock.getTimeMs();
     },
-    trackRequest(request) {
-      requestCount += 1;
-      return request.finally(() => (requestCount -= 1));
+    trackRequest(request, holdMs = 0) {
+      const entry = { dueAtMs: virtualClock.getMonotonicMs() + holdMs };
+      requests.add(entry);
+      return request.finally(() => requests.delete(entry));
     },
     waitUntil: (condition) =>
       pollCondition(condition, () => waitRealTime(POLL_INTERVAL_MS)),

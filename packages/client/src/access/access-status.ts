@@ -3,6 +3,7 @@ import {
   evaluateAccess,
   getUtcOffsetMinutes,
   isBiometricRequiredForRole,
+  type AccessDenialReason,
   type AccessPolicy,
 } from '@gatepost/protocol';
 import type { AccessDenial } from '../outcomes/open-outcome.ts';
@@ -47,7 +48,26 @@ function getNewestPolicy(
     guestBiometric: gate.guestBiometric,
     isRemoved: false,
     revocations: policy?.revocations ?? [],
+    narrowings: policy?.narrowings,
   };
+}
+
+function findGrantDenial(
+  grant: CachedGrant,
+  policy: AccessPolicy,
+  timeMs: number
+): AccessDenialReason | null {
+  // The grant of a started share begins before its issue. An earlier `timeMs`
+  // proves the phone's clock wrong, so the controller checks the window.
+  const isClockBehind = timeMs < grant.accessWindow.notBeforeMs;
+  const decision = evaluateAccess({
+    credential: isClockBehind ? { ...grant, accessWindow: null } : grant,
+    policy,
+    timeMs,
+    isClockSet: true,
+    userVerified: false,
+  });
+  return decision.isAllowed ? null : decision.reason;
 }
 
 /** Prefers access without a prompt, after access that works offline. */
@@ -98,38 +118,22 @@ export function getAccessStatus(
   let revokedCount = 0;
 
   for (const { role, grant, isBluetoothOnly } of current) {
-    if (!grant || timeMs >= grant.accessWindow.notAfterMs) {
-      const needsBiometric = isBiometricRequiredForRole(
-        role,
-        policy.guestBiometric
-      );
+    const reason = grant ? findGrantDenial(grant, policy, timeMs) : 'expired';
+    if (reason === 'expired' || reason === 'superseded') {
       candidates.push({
         status: 'allowed',
-        needsBiometric,
+        needsBiometric: isBiometricRequiredForRole(role, policy.guestBiometric),
         isBluetoothOnly,
         grant: null,
       });
-      continue;
-    }
-    // The grant of a started share begins before its issue. An earlier `timeMs`
-    // proves the phone's clock wrong, so the controller checks the window.
-    const isClockBehind = timeMs < grant.accessWindow.notBeforeMs;
-    const decision = evaluateAccess({
-      credential: isClockBehind ? { ...grant, accessWindow: null } : grant,
-      policy,
-      timeMs,
-      isClockSet: true,
-      userVerified: false,
-    });
-    if (decision.isAllowed || decision.reason === 'biometric_required') {
-      const needsBiometric = !decision.isAllowed;
+    } else if (reason === null || reason === 'biometric_required') {
       candidates.push({
         status: 'allowed',
-        needsBiometric,
+        needsBiometric: reason !== null,
         isBluetoothOnly,
-        grant,
+        grant: grant ?? null,
       });
-    } else if (decision.reason !== 'outside_window') {
+    } else if (reason !== 'outside_window') {
       revokedCount += 1;
     }
   }

@@ -18,12 +18,17 @@ export interface DecodedCredentials {
   policy: ControllerPolicy | null;
 }
 
+type SignedCredentials = Pick<GateCredentials, 'grants' | 'policy'>;
+
 const NO_CREDENTIALS: DecodedCredentials = { grants: [], policy: null };
-const decodedByCredentials = new WeakMap<GateCredentials, DecodedCredentials>();
+const decodedByCredentials = new WeakMap<
+  SignedCredentials,
+  DecodedCredentials
+>();
 
 /** Memoised. The controller verifies the signatures; the phone does not. */
 export function decodeCredentials(
-  credentials: GateCredentials | undefined
+  credentials: SignedCredentials | undefined
 ): DecodedCredentials {
   if (!credentials) return NO_CREDENTIALS;
   let decoded = decodedByCredentials.get(credentials);

@@ -31,11 +31,14 @@ export interface Exchange {
 /** Both steps reject with `LinkError`. */
 export async function beginExchange(
   context: ExchangeDependencies,
-  { lease, controller, grant }: Peer
+  { lease, controller, grant }: Peer,
+  onConnected?: () => void
 ): Promise<Exchange> {
   await lease.waitUntilIdle();
   const link = lease.getLink();
   link.prepareRequest(controller);
+  if (await link.waitForConnection()) onConnected?.();
+  lease.assertHeld();
   const challenge = await link.getChallenge();
   lease.assertHeld();
   if (challenge.controllerId !== controller.controllerId) {

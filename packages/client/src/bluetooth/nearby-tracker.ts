@@ -21,7 +21,6 @@ export interface NearbyTracker {
   ) => Promise<string | null>;
   /** Reports that a result of `listPeripherals` may have changed. */
   subscribeToPeripherals: (listener: () => void) => () => void;
-  subscribeToSightings: (listener: () => void) => () => void;
   startDiscovery: () => () => void;
 }
 
@@ -191,7 +190,6 @@ export function startNearbyTracker(
     retainScan,
     waitForPeripheralId,
     subscribeToPeripherals,
-    subscribeToSightings: subscribeToPeripherals,
     startDiscovery() {
       discoveryCount += 1;
       publishResults();

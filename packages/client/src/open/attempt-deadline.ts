@@ -1,40 +1,39 @@
-import { SECOND_MS, type Clock } from '@gatepost/protocol';
+import type { Clock } from '@gatepost/protocol';
 
-/** Also stops an attempt that the system suspended and resumed much later. */
-const ATTEMPT_TIMEOUT_MS = 20 * SECOND_MS;
 /** A request with less time left could fire the relay but not report it. */
 const MIN_REQUEST_LIFETIME_MS = 250;
 
 export interface Deadline {
+  getElapsedMs: () => number;
   /** Whole milliseconds; zero once too little time is left for a request. */
   getRemainingMs: () => number;
 }
 
 /**
- * Expires by either clock: the monotonic one stops while a phone sleeps, and
- * the wall clock can be set back.
+ * Expires after `timeoutMs` by either clock: the monotonic one stops while a
+ * phone sleeps, and the wall clock can be set back.
  */
-export function createDeadline(clock: Clock, timeoutMs: number): Deadline {
+export function createDeadline(
+  clock: Clock,
+  timeoutMs: number,
+  latestTimeMs = Infinity
+): Deadline {
   const startedAtMs = clock.getTimeMs();
   const startedAtMonotonicMs = clock.getMonotonicMs();
+  const durationMs = Math.min(timeoutMs, latestTimeMs - startedAtMs);
+
+  function getElapsedMs(): number {
+    return Math.max(
+      clock.getTimeMs() - startedAtMs,
+      clock.getMonotonicMs() - startedAtMonotonicMs
+    );
+  }
+
   return {
+    getElapsedMs,
     getRemainingMs() {
-      const elapsedMs = Math.max(
-        clock.getTimeMs() - startedAtMs,
-        clock.getMonotonicMs() - startedAtMonotonicMs
-      );
-      const remainingMs = Math.floor(timeoutMs - elapsedMs);
+      const remainingMs = Math.floor(durationMs - getElapsedMs());
       return remainingMs >= MIN_REQUEST_LIFETIME_MS ? remainingMs : 0;
     },
   };
-}
-
-export function createAttemptDeadline(
-  clock: Clock,
-  callerDeadlineMs = Infinity
-): Deadline {
-  return createDeadline(
-    clock,
-    Math.min(ATTEMPT_TIMEOUT_MS, callerDeadlineMs - clock.getTimeMs())
-  );
 }

@@ -1,23 +1,120 @@
 import type { Gate } from '@gatepost/api-schema';
+import { isBiometricRequiredForRole } from '@gatepost/protocol';
 import { getAccessStatus, type AccessStatus } from '../access/access-status.ts';
-import type { SessionContext } from '../session/session-context.ts';
+import type { CachedGrant } from '../access/decode-credentials.ts';
+import { listEntitlements, type Entitlement } from '../access/entitlements.ts';
+import type { OpenFailureCause } from '../outcomes/open-outcome.ts';
+import { findGate } from '../state/selectors.ts';
+import type { AttemptMachine } from './attempt-machine.ts';
+import type { OpenDependencies } from './open-dependencies.ts';
+
+type AccessDependencies = Pick<
+  OpenDependencies,
+  'clock' | 'getState' | 'serverClock'
+>;
+
+/** What the cached state says about one attempt. */
+export interface CachedAccess {
+  denial: OpenFailureCause | null;
+  /**
+   * The grant for a Bluetooth request. An expired one is used for want of a
+   * valid one, because the phone's clock can be wrong.
+   */
+  grant: CachedGrant | null;
+  isGrantValid: boolean;
+  needsBiometric: boolean;
+  isBluetoothOnly: boolean;
+}
+
+const REASON_BY_ENDED_ACCESS = {
+  ended: 'share_ended',
+  revoked: 'access_revoked',
+  gate_removed: 'gate_removed',
+} as const;
 
 /**
  * The stored offset is wrong if the phone's clock was corrected since it was
- * measured. Without a recent sample, either time allows the request, and the
- * controller or the server decides.
+ * measured. Without a recent sample, either time may therefore be the true one.
  */
-export function checkAccess(context: SessionContext, gate: Gate): AccessStatus {
-  const { clock, serverClock } = context;
-  const credentials = context.getState().credentials[gate.id];
-  const access = getAccessStatus(
-    gate,
-    credentials,
-    serverClock.estimateTimeMs()
+function listPossibleTimesMs({
+  clock,
+  serverClock,
+}: AccessDependencies): number[] {
+  const timeMs = serverClock.estimateTimeMs();
+  return serverClock.getLowerBoundMs() === null
+    ? [timeMs, clock.getTimeMs()]
+    : [timeMs];
+}
+
+function rankAccess(access: AccessStatus): number {
+  if (access.status === 'denied') return 0;
+  return access.grant ? 2 : 1;
+}
+
+function findLastExpiredGrant(
+  entitlements: Entitlement[],
+  timeMs: number
+): CachedGrant | null {
+  const [grant] = entitlements
+    .flatMap((entitlement) => entitlement.grant ?? [])
+    .filter(({ accessWindow }) => accessWindow.notAfterMs <= timeMs)
+    .sort((a, b) => b.accessWindow.notAfterMs - a.accessWindow.notAfterMs);
+  return grant ?? null;
+}
+
+export function checkAccess(
+  dependencies: AccessDependencies,
+  attempt: AttemptMachine
+): CachedAccess {
+  const state = dependencies.getState();
+  const cachedGate = attempt.getGate();
+  const gate = {
+    ...cachedGate,
+    shares: cachedGate.shares.filter(
+      ({ id }) => !attempt.state.revokedShareIds.includes(id)
+    ),
+  };
+  const deniedAccess = {
+    grant: null,
+    isGrantValid: false,
+    needsBiometric: isBiometricRequiredForRole(gate.role, gate.guestBiometric),
+    isBluetoothOnly: false,
+  };
+
+  if (!findGate(state, gate.id)) {
+    const endedAccess = state.endedAccess[gate.id];
+    const denial: OpenFailureCause = {
+      reason: endedAccess
+        ? REASON_BY_ENDED_ACCESS[endedAccess.reason]
+        : 'unknown_gate',
+    };
+    return { ...deniedAccess, denial };
+  }
+
+  // The most permissive result leaves the decision to the controller or server.
+  const credentials = state.credentials[gate.id];
+  const timesMs = listPossibleTimesMs(dependencies);
+  const access = timesMs
+    .map((timeMs) => getAccessStatus(gate, credentials, timeMs))
+    .reduce((a, b) => (rankAccess(b) > rankAccess(a) ? b : a));
+  const expiredGrant = findLastExpiredGrant(
+    listEntitlements(gate, credentials),
+    Math.max(...timesMs)
   );
-  const hasGrant = (status: AccessStatus): boolean =>
-    status.status === 'allowed' && status.grant !== null;
-  if (hasGrant(access) || serverClock.getLowerBoundMs() !== null) return access;
-  const phoneTimeAccess = getAccessStatus(gate, credentials, clock.getTimeMs());
-  return hasGrant(phoneTimeAccess) ? phoneTimeAccess : access;
+  if (access.status === 'denied') {
+    const { denial } = access;
+    const grant = denial.reason === 'share_ended' ? expiredGrant : null;
+    return { ...deniedAccess, denial, grant };
+  }
+  return {
+    ...access,
+    denial: null,
+    grant: access.grant ?? expiredGrant,
+    isGrantValid: access.grant !== null,
+  };
+}
+
+/** Whether the owner may have changed the dates behind `denial` since the last refresh. */
+export function isDateDenial(denial: OpenFailureCause): boolean {
+  return denial.reason === 'share_ended' || denial.reason === 'not_started';
 }

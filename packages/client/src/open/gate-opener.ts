@@ -1,156 +1,172 @@
 import type { Gate } from '@gatepost/api-schema';
-import { isOpenRateLimited } from '@gatepost/protocol';
-import type { Client } from '../client.ts';
-import type { MaintenanceScheduler } from '../maintenance/maintenance-scheduler.ts';
-import type { ServiceContext } from '../maintenance/service-context.ts';
-import { replaceEntry } from '../state/by-gate-id.ts';
-import { findGate } from '../state/selectors.ts';
-import { createAttemptDeadline } from './attempt-deadline.ts';
-import type { Attempt } from './attempt.ts';
-import { canShowPrompt } from './face-confirmation.ts';
-import { createOpenEvent } from './open-event.ts';
+import { createScopedClock, isOpenRateLimited } from '@gatepost/protocol';
 import {
   createOpenFailure,
-  type OpenAttempt,
   type OpenOptions,
   type OpenOutcome,
 } from '../outcomes/open-outcome.ts';
+import { findGate } from '../state/selectors.ts';
+import { createAttemptDisplay } from './attempt-display.ts';
+import {
+  createAttemptMachine,
+  type AttemptMachine,
+} from './attempt-machine.ts';
+import { canShowPrompt } from './authorize-request.ts';
+import { checkAccess } from './check-access.ts';
+import { describeOutcome } from './describe-outcome.ts';
+import { createMovementTracker } from './movement-tracker.ts';
+import type { OpenDependencies } from './open-dependencies.ts';
+import { recordAttempt } from './record-attempt.ts';
+import { createRequestStore } from './request-store.ts';
 import { createRequestTracker } from './request-tracker.ts';
 import { runAttempt } from './run-attempt.ts';
 
-function publishAttempt(
-  context: ServiceContext,
-  gateId: string,
-  attempt: OpenAttempt | null
-): void {
-  const { openAttempts } = context.getState();
-  context.setState({
-    openAttempts: replaceEntry(openAttempts, gateId, attempt),
-  });
+export interface GateOpener {
+  /**
+   * Pulses a gate's relay at most once, or joins its attempt in flight.
+   * Resolves after the event is stored; never rejects.
+   */
+  openGate: (gateId: string, options?: OpenOptions) => Promise<OpenOutcome>;
+  /**
+   * Removes a finished attempt from `openAttempts`, or minimizes a pending one.
+   * `gateId` defaults to that of the attempt in the overlay.
+   */
+  dismissOpenAttempt: (gateId?: string) => void;
 }
 
-function describeOutcome(
-  { id, name }: Gate,
-  outcome: OpenOutcome
-): OpenAttempt | null {
-  const gate = { gateId: id, gateName: name, intent: {}, isMinimized: false };
-  if (outcome.status === 'opened') return { ...gate, stage: 'opened', outcome };
-  if (outcome.status === 'failed')
-    return { ...gate, stage: 'failed', outcome, isRetrySafe: true };
-  return null;
+interface PendingOpen {
+  attempt: AttemptMachine;
+  outcome: Promise<OpenOutcome>;
 }
 
-function createAttempt(
-  context: ServiceContext,
-  gate: Gate,
-  options: OpenOptions
-): Attempt {
-  return {
-    options,
-    requests: createRequestTracker(context, gate.id),
-    showStage: (stage, transport) =>
-      publishAttempt(context, gate.id, {
-        gateId: gate.id,
-        gateName: gate.name,
-        intent: {},
-        isMinimized: false,
-        stage,
-        transport: transport ?? null,
-      }),
-    gate,
-    deadline: createAttemptDeadline(context.clock, options.deadlineMs),
-    userVerified: false,
-    peer: null,
-    answeredChallenge: null,
-    lastResult: null,
-  };
-}
+export function startGateOpener(dependencies: OpenDependencies): GateOpener {
+  const { addCleanup, appState, clock, getState, nearby } = dependencies;
+  const pendingOpens = new Map<string, PendingOpen>();
+  const lastPulseTimesMs = new Map<string, number>();
+  const sessionClock = createScopedClock(clock);
+  const requestStore = createRequestStore(dependencies);
+  const display = createAttemptDisplay(
+    dependencies,
+    sessionClock,
+    requestStore
+  );
+  const trackMovement = createMovementTracker(
+    dependencies,
+    sessionClock,
+    (gate) => {
+      if (pendingOpens.has(gate.id) || !appState.isInForeground()) return;
+      display.showLateFailure(gate, createOpenFailure('did_not_move'));
+    }
+  );
 
-async function recordAttempt(
-  context: ServiceContext,
-  attempt: Attempt
-): Promise<void> {
-  const event = createOpenEvent(attempt);
-  await attempt.requests.saveResolution(attempt.lastResult?.type === 'opened');
-  if (!event) return;
-  await context.outbox.enqueueItem('event', event.id, event);
-  void context.synchronizer.uploadOutbox();
-  // A denial that the cached state did not predict means that it is stale.
-  if (event.result === 'denied') void context.synchronizer.synchronizeGates();
-}
+  /** The conditions that attempts wait for also read the state and the scan. */
+  function notifyAttempts(): void {
+    for (const { attempt } of pendingOpens.values()) attempt.updateState({});
+  }
 
-export function createGateOpener(
-  context: ServiceContext,
-  maintenance: MaintenanceScheduler
-): Client['openGate'] {
-  const { appState, clock } = context;
-  const pendingOutcomes = new Map<string, Promise<OpenOutcome>>();
-  const lastOpenTimesMs = new Map<string, number>();
-
-  async function completeAttempt(attempt: Attempt): Promise<OpenOutcome> {
-    const isStartedInForeground = appState.isInForeground();
-    attempt.showStage('checking');
-    let outcome = await runAttempt(context, attempt).catch((error: unknown) => {
-      context.reportError(error);
-      return createOpenFailure('internal_error');
+  function createAttempt(
+    gate: Gate,
+    options: AttemptMachine['options']
+  ): AttemptMachine {
+    let latestGate = gate;
+    return createAttemptMachine(dependencies, {
+      options,
+      requests: createRequestTracker(
+        dependencies,
+        requestStore,
+        gate.id,
+        options
+      ),
+      getGate: () => (latestGate = findGate(getState(), gate.id) ?? latestGate),
+      showStage: (stage, transport) =>
+        display.showStage(gate.id, { stage, transport: transport ?? null }),
     });
+  }
 
-    const { gate, peer, answeredChallenge, requests } = attempt;
-    peer?.lease.releaseLease();
-    if (peer && answeredChallenge) {
-      maintenance.startPostOpenWork(gate, peer, answeredChallenge);
+  async function completeAttempt(
+    attempt: AttemptMachine
+  ): Promise<OpenOutcome> {
+    const { requests } = attempt;
+    const isStartedInForeground = appState.isInForeground();
+    const result = await runAttempt(dependencies, attempt);
+    const gate = attempt.getGate();
+    pendingOpens.delete(gate.id);
+    const storage = recordAttempt(dependencies, attempt, result);
+
+    let outcome = describeOutcome(dependencies, attempt, result);
+    if (outcome.status === 'failed' && requests.mayHaveOpened()) {
+      outcome = { ...outcome, mayHaveOpened: true };
+      if (gate.motorInput === 'toggle') outcome.isToggleMotor = true;
+    }
+    if (result?.type === 'opened') {
+      lastPulseTimesMs.set(gate.id, clock.getTimeMs() - result.ageMs);
+      const { grant } = checkAccess(dependencies, attempt);
+      trackMovement({ ...result, gate, grant, requestId: requests.requestId });
     }
 
-    if (outcome.status === 'opened') {
-      lastOpenTimesMs.set(gate.id, clock.getTimeMs());
-    } else {
-      // Once a failure is reported, no request in transit may fire the relay.
-      await requests.waitForExpiry();
-      if (!context.isActive()) outcome = createOpenFailure('signed_out');
-    }
-    await recordAttempt(context, attempt);
-    if (outcome.status === 'failed') {
-      outcome = { ...outcome, mayHaveOpened: requests.mayHaveOpened() };
-    }
-
-    pendingOutcomes.delete(gate.id);
     // A failure waits for the user who left the app during the attempt. The
     // caller of a background attempt presents its result.
     const isShown =
       appState.isInForeground() ||
       (isStartedInForeground && outcome.status === 'failed');
-    publishAttempt(
-      context,
-      gate.id,
-      isShown ? describeOutcome(gate, outcome) : null
-    );
+    if (isShown) display.showOutcome(gate.id, outcome);
+    else display.removeAttempt(gate.id);
+    await storage;
     return outcome;
+  }
+
+  async function joinAttempt(
+    gateId: string,
+    options: AttemptMachine['options'],
+    pendingOpen: PendingOpen
+  ): Promise<OpenOutcome> {
+    display.restoreAttempt(gateId);
+    const outcome = await pendingOpen.outcome;
+    // The caller may be able to do what the attempt that it joined could not.
+    const canContinue =
+      outcome.status === 'requires_foreground'
+        ? canShowPrompt(dependencies, options)
+        : outcome.status === 'requires_confirmation' && options.isVoice;
+    return canContinue ? openGate(gateId, options) : outcome;
   }
 
   async function openGate(
     gateId: string,
-    options: OpenOptions = {}
+    { action = 'open', ...otherOptions }: OpenOptions = {}
   ): Promise<OpenOutcome> {
-    const pendingOutcome = pendingOutcomes.get(gateId);
-    if (pendingOutcome) {
-      const joinedOutcome = await pendingOutcome;
-      // A tap can show the prompt that the attempt which it joined could not.
-      return joinedOutcome.status === 'requires_foreground' &&
-        canShowPrompt(context, options)
-        ? openGate(gateId, options)
-        : joinedOutcome;
-    }
-    const gate = findGate(context.getState(), gateId);
+    const options = { action, ...otherOptions };
+    const pendingOpen = pendingOpens.get(gateId);
+    if (pendingOpen) return joinAttempt(gateId, options, pendingOpen);
+
+    const state = getState();
+    const gate = findGate(state, gateId) ?? state.endedAccess[gateId]?.gate;
     if (!gate) return createOpenFailure('unknown_gate');
+    const lastPulseMs = lastPulseTimesMs.get(gateId) ?? null;
     if (
-      isOpenRateLimited(lastOpenTimesMs.get(gateId) ?? null, clock.getTimeMs())
+      action !== 'stop' &&
+      isOpenRateLimited(lastPulseMs, clock.getTimeMs())
     ) {
       return { status: 'rate_limited' };
     }
-    const outcome = completeAttempt(createAttempt(context, gate, options));
-    pendingOutcomes.set(gateId, outcome);
+
+    display.startAttempt(gate, { action, isVoice: options.isVoice });
+    const attempt = createAttempt(gate, options);
+    const outcome = completeAttempt(attempt);
+    pendingOpens.set(gateId, { attempt, outcome });
     return outcome;
   }
 
-  return openGate;
+  dependencies.subscribeToState(notifyAttempts);
+  addCleanup(nearby.subscribeToPeripherals(notifyAttempts));
+  addCleanup(() => sessionClock.closeScope());
+  addCleanup(notifyAttempts);
+
+  return { openGate, dismissOpenAttempt: display.dismissAttempt };
+}
+
+export function createGateOpener(
+  dependencies: Omit<OpenDependencies, 'maintenance'>,
+  maintenance: OpenDependencies['maintenance']
+): GateOpener['openGate'] {
+  return startGateOpener({ ...dependencies, maintenance }).openGate;
 }

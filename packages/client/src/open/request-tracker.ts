@@ -1,13 +1,29 @@
 import {
+  ACCESS_DENIAL_REASONS,
   createUuid,
   INTERNET_OPEN_TIMEOUT_MS,
   REQUEST_ID_REUSE_MS,
-  waitForDelay,
+  type RefusalReason,
 } from '@gatepost/protocol';
-import type { SessionContext } from '../session/session-context.ts';
-import { replaceEntry } from '../state/by-gate-id.ts';
-import type { UnresolvedRequest } from '../state/stored-state.ts';
-import type { Transport } from '../outcomes/open-outcome.ts';
+import type {
+  OpenAction,
+  OpenOptions,
+  Transport,
+} from '../outcomes/open-outcome.ts';
+import type { UnresolvedRequest } from '../state/unresolved-request.ts';
+import type { OpenDependencies } from './open-dependencies.ts';
+import type { RequestStore } from './request-store.ts';
+
+/** Refusals that the controller gives only for a `requestId` without a pulse. */
+const NO_PULSE_REASONS: readonly RefusalReason[] = [
+  ...ACCESS_DENIAL_REASONS,
+  'signed_out',
+  'rate_limited',
+  'already_open',
+  'already_closed',
+  'already_moving',
+  'not_moving',
+];
 
 export interface SentRequest {
   transport: Transport;
@@ -15,102 +31,136 @@ export interface SentRequest {
   sentAtMs: number;
   /** Monotonic time after which the controller drops the request. */
   expiresAtMs: number;
-  /** `unanswered`: it may have fired the relay, or may until `expiresAtMs`. */
-  status: 'unanswered' | 'answered' | 'outcome_unknown';
+  /** Time since the first request with the same `requestId`. */
+  requestAgeMs: number;
+  /**
+   * `pending`: its response is awaited. `unanswered`: it is not. In both, the
+   * request may have fired the relay, or may until `expiresAtMs`.
+   */
+  status: 'pending' | 'unanswered' | 'answered' | 'outcome_unknown';
 }
 
 /** One attempt's `requestId`, and what is known of each request that used it. */
 export interface RequestTracker {
   requestId: string;
+  /** Whether the previous attempt's request was refused as `biometric_required`. */
+  isVerificationDemanded: boolean;
   /** Must resolve before a request is sent, so that a restart reuses the id. */
   saveRequestId: () => Promise<void>;
-  /** The caller updates `status` when an answer arrives. */
+  /** The caller updates `status`. */
   addRequest: (transport: Transport, lifetimeMs: number) => SentRequest;
-  /**
-   * The controller checks a repeated `requestId` before access, so its access
-   * denial proves that no request that reached it earlier fired the relay.
-   */
-  recordAccessDenial: () => void;
-  getLastRequest: () => SentRequest | undefined;
+  /** Notes what a Bluetooth refusal proves about the requests before it. */
+  recordBluetoothRefusal: (reason: RefusalReason) => void;
+  listRequests: () => readonly SentRequest[];
+  /** Whether a request of this attempt or of an earlier one is unresolved. */
   mayHaveOpened: () => boolean;
-  /** Resolves when no request of this attempt can fire the relay any more. */
-  waitForExpiry: () => Promise<void>;
-  /** Keeps the id for the next attempt only if the outcome is unknown. */
-  saveResolution: (isOpened: boolean) => Promise<void>;
+  /** Keeps the id for the next attempt unless its outcome is known. */
+  saveResolution: (resolution: {
+    isOpened: boolean;
+    isVerificationDemanded: boolean;
+  }) => Promise<void>;
+}
+
+export function isUnanswered({ status }: SentRequest): boolean {
+  return status === 'pending' || status === 'unanswered';
 }
 
 export function createRequestTracker(
-  context: SessionContext,
-  gateId: string
+  {
+    clock,
+    random,
+    serverClock,
+  }: Pick<OpenDependencies, 'clock' | 'random' | 'serverClock'>,
+  store: RequestStore,
+  gateId: string,
+  { action, isNewRequest }: OpenOptions & { action: OpenAction }
 ): RequestTracker {
-  const { clock } = context;
   const requests: SentRequest[] = [];
-  const stored = context.getState().unresolvedRequests[gateId];
-  let inherited =
-    stored &&
-    Math.abs(clock.getTimeMs() - stored.endedAtMs) <= REQUEST_ID_REUSE_MS
-      ? stored
-      : null;
-  const requestId = inherited?.requestId ?? createUuid(context.random);
+  const storedRequest = isNewRequest ? null : store.findReusableRequest(gateId);
+  const reusedRequest = storedRequest?.action === action ? storedRequest : null;
+  const requestId = reusedRequest?.requestId ?? createUuid(random);
+  /** An earlier attempt's request that may have fired the relay. */
+  let previousRequest =
+    reusedRequest?.status === 'unverified' ? null : reusedRequest;
+  /** Monotonic time. */
+  let firstSentAtMs = previousRequest
+    ? clock.getMonotonicMs() -
+      previousRequest.durationMs -
+      (previousRequest.elapsedMs ?? REQUEST_ID_REUSE_MS)
+    : null;
+  let isIdSaved = false;
 
-  function saveUnresolvedRequest(
-    request: UnresolvedRequest | null
-  ): Promise<void> {
-    const { unresolvedRequests } = context.getState();
-    return context.saveState({
-      unresolvedRequests: replaceEntry(unresolvedRequests, gateId, request),
-    });
+  function getRequestAgeMs(): number {
+    return firstSentAtMs === null
+      ? 0
+      : Math.ceil(clock.getMonotonicMs() - firstSentAtMs);
   }
 
-  function hasUnknownOutcome(): boolean {
-    return requests.some(({ status }) => status !== 'answered');
+  function saveRequest(
+    status: UnresolvedRequest['status'],
+    endOffsetMs = 0
+  ): Promise<void> {
+    return store.saveRequest(gateId, {
+      requestId,
+      action,
+      status,
+      endedAtMs: clock.getTimeMs() + endOffsetMs,
+      durationMs: getRequestAgeMs() + endOffsetMs,
+    });
   }
 
   return {
     requestId,
-    saveRequestId: () =>
-      saveUnresolvedRequest({
-        requestId,
-        endedAtMs: clock.getTimeMs() + INTERNET_OPEN_TIMEOUT_MS,
-      }),
+    isVerificationDemanded: reusedRequest?.status === 'unverified',
+    saveRequestId() {
+      isIdSaved = true;
+      return saveRequest('unanswered', INTERNET_OPEN_TIMEOUT_MS);
+    },
     addRequest(transport, lifetimeMs) {
       const request: SentRequest = {
         transport,
-        sentAtMs: context.serverClock.estimateTimeMs(),
+        sentAtMs: serverClock.estimateTimeMs(),
         expiresAtMs: clock.getMonotonicMs() + lifetimeMs,
-        status: 'unanswered',
+        requestAgeMs: getRequestAgeMs(),
+        status: 'pending',
       };
+      firstSentAtMs ??= clock.getMonotonicMs();
       requests.push(request);
       return request;
     },
-    recordAccessDenial() {
-      if (inherited && inherited.endedAtMs <= clock.getTimeMs()) {
-        inherited = null;
-      }
+    recordBluetoothRefusal(reason) {
+      if (!NO_PULSE_REASONS.includes(reason)) return;
+      // An internet request, or one whose end is unknown, can still be in transit.
+      if (previousRequest?.elapsedMs !== null) previousRequest = null;
       for (const request of requests) {
-        // An internet request can still be in transit.
         if (request.transport === 'bluetooth') request.status = 'answered';
       }
     },
-    getLastRequest: () => requests.at(-1),
-    mayHaveOpened: () => inherited !== null || hasUnknownOutcome(),
-    async waitForExpiry() {
-      const expiryTimesMs = requests
-        .filter(({ status }) => status === 'unanswered')
-        .map(({ expiresAtMs }) => expiresAtMs);
-      const delayMs = Math.max(...expiryTimesMs) - clock.getMonotonicMs();
-      if (delayMs > 0) await waitForDelay(clock, Math.ceil(delayMs));
-    },
-    saveResolution(isOpened) {
-      if (isOpened) return saveUnresolvedRequest(null);
-      // The controller repeats `outcome_unknown` for as long as the id is reused,
-      // so only a request that could have fired the relay restarts the period.
-      const isRestarted = inherited
-        ? requests.some(({ status }) => status === 'unanswered')
-        : hasUnknownOutcome();
-      return saveUnresolvedRequest(
-        isRestarted ? { requestId, endedAtMs: clock.getTimeMs() } : inherited
+    listRequests: () => requests,
+    mayHaveOpened: () =>
+      previousRequest !== null ||
+      requests.some(({ status }) => status !== 'answered'),
+    async saveResolution({ isOpened, isVerificationDemanded }) {
+      if (!isIdSaved) return;
+      if (isOpened) return store.saveRequest(gateId, null);
+      const isUnknown = requests.some(
+        ({ status }) => status === 'outcome_unknown'
       );
+      if (isUnknown && previousRequest?.status !== 'outcome_unknown') {
+        return saveRequest('outcome_unknown');
+      }
+      if (!isUnknown && requests.some(isUnanswered)) {
+        return saveRequest('unanswered');
+      }
+      // Nothing new is unknown, so the reuse period does not restart.
+      if (previousRequest) {
+        const { status, elapsedMs } = previousRequest;
+        const endOffsetMs = previousRequest.durationMs - getRequestAgeMs();
+        return saveRequest(status, elapsedMs === null ? 0 : endOffsetMs);
+      }
+      return isVerificationDemanded
+        ? saveRequest('unverified')
+        : store.saveRequest(gateId, null);
     },
   };
 }

@@ -1,123 +1,121 @@
-import {
-  applyTimeout,
-  SECOND_MS,
-  type RefusalReason,
-} from '@gatepost/protocol';
-import { relayTimeToken } from '../maintenance/time-delivery.ts';
-import type { ServiceContext } from '../maintenance/service-context.ts';
-import { findGate } from '../state/selectors.ts';
-import { refreshGrants } from '../sync/gate-cache.ts';
-import type { Attempt } from './attempt.ts';
+import { createOpenFailure, type Transport } from '../outcomes/open-outcome.ts';
+import type { AttemptMachine, AttemptState } from './attempt-machine.ts';
+import { authorizeRequest, enforceCachedAccess } from './authorize-request.ts';
+import { runBluetoothRoute } from './bluetooth-route.ts';
 import { checkAccess } from './check-access.ts';
-import { deliverRequest } from './deliver-request.ts';
-import { describeRefusal } from './describe-refusal.ts';
-import { confirmUser } from './face-confirmation.ts';
+import { runInternetRoute } from './internet-route.ts';
+import type { OpenDependencies } from './open-dependencies.ts';
+import { isUnanswered } from './request-tracker.ts';
 import {
-  createOpenFailure,
-  type OpenOutcome,
-} from '../outcomes/open-outcome.ts';
+  isConclusive,
+  selectResult,
+  type RouteResult,
+} from './route-result.ts';
+import { startRefresh } from './state-refresh.ts';
 
-const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
+/** Longer than either route waits for a response after its request's expiry. */
+const RESPONSE_GRACE_MS = 1100;
 
-/** Refusals that an old grant or a wrong controller clock can cause. */
-const STALE_STATE_REASONS: readonly RefusalReason[] = [
-  'clock_unset',
-  'not_started',
-  'expired',
-  'outside_window',
-  'invalid_grant',
-  'wrong_gate',
-];
+const ROUTES = { bluetooth: runBluetoothRoute, internet: runInternetRoute };
 
-/** Renews the grant, and the clock of a connected controller, if it can. */
-async function refreshStaleState(
-  context: ServiceContext,
-  attempt: Attempt
+async function runRoute(
+  dependencies: OpenDependencies,
+  attempt: AttemptMachine,
+  transport: Transport
 ): Promise<void> {
-  const { gate, peer, deadline } = attempt;
-  const timeoutMs = Math.min(REFRESH_TIMEOUT_MS, deadline.getRemainingMs());
-  await Promise.allSettled([
-    refreshGrants(context, [gate.id], { timeoutMs }),
-    peer &&
-      applyTimeout(
-        context.clock,
-        relayTimeToken(context, peer),
-        timeoutMs,
-        'relayTimeToken'
-      ),
+  const { state } = attempt;
+  await ROUTES[transport](dependencies, attempt);
+  const result = state.results[transport];
+  if (result && isConclusive(result)) attempt.stopAttempt();
+  attempt.updateState({
+    activeRoutes: state.activeRoutes.filter((route) => route !== transport),
+  });
+}
+
+/** Starts the refresh, the authorization and both routes at once. */
+async function runTasks(
+  dependencies: OpenDependencies,
+  attempt: AttemptMachine
+): Promise<void> {
+  startRefresh(dependencies, attempt);
+  // Without a valid grant, the prompt waits until a route has a use for it.
+  const authorization = checkAccess(dependencies, attempt).isGrantValid
+    ? authorizeRequest(dependencies, attempt)
+    : enforceCachedAccess(dependencies, attempt);
+  const transports: Transport[] = attempt.isRunning()
+    ? ['bluetooth', 'internet']
+    : [];
+  attempt.showStage('connecting', 'bluetooth');
+  await Promise.all([
+    authorization,
+    ...transports.map((transport) =>
+      runRoute(dependencies, attempt, transport)
+    ),
   ]);
 }
 
+/** Depends on no task, so that one which hangs cannot outlast the deadline. */
+async function waitForEnd(attempt: AttemptMachine): Promise<void> {
+  while (attempt.isRunning()) {
+    const { deadline } = attempt.state;
+    await attempt.waitWhileRunning(
+      (state) => state.deadline !== deadline,
+      deadline.getRemainingMs()
+    );
+  }
+}
+
+function endAttempt(attempt: AttemptMachine): void {
+  attempt.stopAttempt(
+    attempt.state.phase === 'prompting'
+      ? createOpenFailure('request_expired')
+      : undefined
+  );
+}
+
+function hasPulse({ results }: Readonly<AttemptState>): boolean {
+  return Object.values(results).some(({ type }) => type === 'opened');
+}
+
+/** Once a failure is reported, no request in transit may fire the relay. */
+async function waitForWrittenRequests(
+  { clock }: Pick<OpenDependencies, 'clock'>,
+  attempt: AttemptMachine
+): Promise<void> {
+  for (const request of attempt.requests.listRequests()) {
+    const getLifetimeMs = (): number =>
+      Math.ceil(request.expiresAtMs - clock.getMonotonicMs());
+    await attempt.waitUntil(
+      (state) => hasPulse(state) || request.status !== 'pending',
+      getLifetimeMs() + RESPONSE_GRACE_MS
+    );
+    await attempt.waitUntil(
+      (state) =>
+        hasPulse(state) || !isUnanswered(request) || getLifetimeMs() <= 0,
+      getLifetimeMs()
+    );
+  }
+}
+
 /**
- * Checks access and delivers the request. Each step that takes time or changes
- * the cached state (a refresh, the prompt) runs once and restarts the checks.
+ * Runs until a conclusive result, a decision of the phone, the end of both
+ * routes or the deadline. Resolves with the most informative result, if any.
  */
 export async function runAttempt(
-  context: ServiceContext,
-  attempt: Attempt
-): Promise<OpenOutcome> {
-  const revokedShareIds = new Set<string | null | undefined>();
-  let isRefreshed = false;
-  const canRefresh = (): boolean => !isRefreshed && context.getState().isOnline;
-
-  while (context.isActive()) {
-    const gate = findGate(context.getState(), attempt.gate.id);
-    if (!gate) return createOpenFailure({ reason: 'access_revoked' });
-    const shares = gate.shares.filter(({ id }) => !revokedShareIds.has(id));
-    attempt.gate = { ...gate, shares };
-
-    const access = checkAccess(context, attempt.gate);
-    if (access.status === 'denied') return createOpenFailure(access.denial);
-    if (attempt.deadline.getRemainingMs() === 0) {
-      return createOpenFailure('deadline_exceeded');
+  dependencies: OpenDependencies,
+  attempt: AttemptMachine
+): Promise<RouteResult | undefined> {
+  const { state } = attempt;
+  runTasks(dependencies, attempt).then(
+    () => endAttempt(attempt),
+    (error: unknown) => {
+      dependencies.reportError(error);
+      attempt.stopAttempt(createOpenFailure('internal_error'));
     }
-    if (!access.grant && !context.getState().isOnline) {
-      return createOpenFailure('grant_expired');
-    }
-    if (!access.grant && canRefresh()) {
-      isRefreshed = true;
-      await refreshStaleState(context, attempt);
-      continue;
-    }
-
-    const { lastResult } = attempt;
-    const needsBiometric =
-      access.needsBiometric ||
-      (lastResult?.type === 'refused' &&
-        lastResult.reason === 'biometric_required');
-    if (needsBiometric && !attempt.userVerified) {
-      const promptFailure = await confirmUser(context, attempt);
-      if (promptFailure) return promptFailure;
-      continue;
-    }
-
-    const result = await deliverRequest(context, attempt, access.grant);
-    attempt.lastResult = result;
-    if (result.type === 'opened') {
-      return { status: 'opened', transport: result.transport };
-    }
-    if (result.type === 'undelivered') return createOpenFailure(result.reason);
-
-    const { reason, transport } = result;
-    if (reason === 'rate_limited') return { status: 'rate_limited' };
-    if (reason === 'biometric_required' && !attempt.userVerified) continue;
-    if (
-      transport === 'bluetooth' &&
-      reason === 'revoked' &&
-      shares.length > 1
-    ) {
-      // The refusal is final for one share, and the user holds another.
-      revokedShareIds.add(access.grant?.shareId);
-    } else if (
-      transport === 'bluetooth' &&
-      STALE_STATE_REASONS.includes(reason) &&
-      canRefresh()
-    ) {
-      isRefreshed = true;
-      await refreshStaleState(context, attempt);
-    } else {
-      return createOpenFailure(describeRefusal(context, attempt, result));
-    }
-  }
-  return createOpenFailure('signed_out');
+  );
+  await waitForEnd(attempt);
+  endAttempt(attempt);
+  await waitForWrittenRequests(dependencies, attempt);
+  const isInRange = state.bluetoothStatus !== 'absent';
+  return selectResult(state.results, isInRange ? 'bluetooth' : 'internet');
 }

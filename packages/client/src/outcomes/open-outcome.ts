@@ -1,10 +1,10 @@
-import type { WeeklySchedule } from '@gatepost/protocol';
+import type { RequestedAction, WeeklySchedule } from '@gatepost/protocol';
 import type { BiometricFailure } from '../ports/client-dependencies.ts';
 
 export type Transport = 'bluetooth' | 'internet';
 
 /** `stop` and `close` apply to a toggle motor, and use Bluetooth only. */
-export type OpenAction = 'open' | 'stop' | 'close';
+export type OpenAction = 'open' | RequestedAction;
 
 /** A refusal that follows from the user's shares. */
 export type AccessDenial =
@@ -42,7 +42,7 @@ export type PlainFailureReason =
   | 'gate_removed'
   | 'grant_expired' // Offline access has ended; going online renews it.
   | 'grant_outdated' // The share was changed after the grant was issued.
-  | 'grant_withheld' // The gate has reached its limit of phones with a grant.
+  | 'grant_withheld' // Too many phones of the account have a grant.
   | 'grant_rejected' // The controller does not trust the grant.
   | 'controller_reset' // It is unclaimed, or claimed for another gate.
   | 'controller_clock_unset'
@@ -114,19 +114,19 @@ export type OpenOutcome =
   /** Face confirmation is needed and `canPrompt` is false. */
   | { status: 'requires_foreground' };
 
-/** What the user asked for. A retry passes it to `openGate` again. */
+/** What the user asked for. The overlay passes it to `openGate` again. */
 export interface OpenIntent {
   /** Default: `open`. */
   action?: OpenAction;
   /** Records the event with method `voice`. Default: false. */
   isVoice?: boolean;
-  /** The user has accepted a `ConfirmationRequest`. Default: false. */
-  isConfirmed?: boolean;
+  /** Asks for a pulse even if an unanswered request caused one. Default: false. */
+  isNewRequest?: boolean;
 }
 
 export interface OpenOptions extends OpenIntent {
-  /** Asks for a pulse even if an unanswered request caused one. Default: false. */
-  isNewRequest?: boolean;
+  /** The user has accepted a `ConfirmationRequest`. Default: false. */
+  isConfirmed?: boolean;
   /** Wall-clock time on the phone after which the relay must not fire. */
   deadlineMs?: number;
   /** Default: whether the app is in the foreground. */

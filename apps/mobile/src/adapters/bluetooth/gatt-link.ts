@@ -35,9 +35,10 @@ const STAGE_TIMEOUTS_MS = {
   mtuRequest: 2000,
   read: 3000,
   write: 3000,
-  settlement: 1000,
   disconnect: 1000,
 };
+/** An operation that has been pending for longer no longer delays a disconnect. */
+const SETTLEMENT_TIMEOUT_MS = 1000;
 const GATT_ERROR_CODE = 133;
 const GATT_ERROR_RETRY_DELAY_MS = 200;
 
@@ -101,6 +102,7 @@ export async function openGattLink(
   options.onConnected?.();
 
   let lastOperation: Promise<unknown> = Promise.resolve();
+  let settlementDeadlineMs = 0;
   let disconnection: Promise<void> | null = null;
   const subscription = manager.onDeviceDisconnected(peripheralId, () => {
     subscription.remove();
@@ -109,13 +111,9 @@ export async function openGattLink(
 
   /** BlueZ 5.88 and older can crash if a link closes during a read or write. */
   async function settleAndDisconnect(): Promise<void> {
+    const timeoutMs = settlementDeadlineMs - clock.getMonotonicMs();
     await Promise.allSettled([
-      applyTimeout(
-        clock,
-        lastOperation,
-        STAGE_TIMEOUTS_MS.settlement,
-        'settlement'
-      ),
+      applyTimeout(clock, lastOperation, timeoutMs, 'lastOperation'),
     ]);
     await cancelConnection(options);
   }
@@ -142,6 +140,7 @@ export async function openGattLink(
         stage
       );
       lastOperation = operation;
+      settlementDeadlineMs = clock.getMonotonicMs() + SETTLEMENT_TIMEOUT_MS;
       return await operation;
     } catch (error) {
       await disconnectLink();

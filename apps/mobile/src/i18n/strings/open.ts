@@ -33,7 +33,7 @@ const failures = {
   grant_withheld: {
     title: 'No Bluetooth access on this phone',
     message:
-      'This gate has reached its limit of phones. Sign out a phone that you no longer use, or ask the owner.',
+      'Too many phones of your account have used this gate in the last 7 days. Use one of those for now.',
   },
   grant_rejected: {
     title: "The gate doesn't recognise this phone",

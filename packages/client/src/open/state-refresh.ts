@@ -1,0 +1,72 @@
+import { SECOND_MS } from '@gatepost/protocol';
+import { ApiError } from '../api/api-error.ts';
+import { refreshGrants } from '../sync/gate-cache.ts';
+import type { AttemptMachine } from './attempt-machine.ts';
+import { checkAccess, isDateDenial } from './check-access.ts';
+import type { OpenDependencies } from './open-dependencies.ts';
+
+const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
+/** The longest time by which a refresh may delay an open or a failure. */
+const MAX_REFRESH_DELAY_MS = 500;
+
+async function trackRefresh(
+  { reportError }: Pick<OpenDependencies, 'reportError'>,
+  attempt: AttemptMachine,
+  refresh: Promise<unknown>
+): Promise<boolean> {
+  attempt.updateState({ refreshStatus: 'pending' });
+  try {
+    await refresh;
+    attempt.updateState({ refreshStatus: 'succeeded' });
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) reportError(error);
+    attempt.updateState({ refreshStatus: 'failed' });
+    return false;
+  }
+}
+
+/** Fetches the gate, its grants and its policy. Resolves with whether it did. */
+export async function refreshAccess(
+  dependencies: OpenDependencies,
+  attempt: AttemptMachine
+): Promise<boolean> {
+  if (!dependencies.getState().isOnline) return false;
+  const refresh = refreshGrants(dependencies, [attempt.getGate().id], {
+    timeoutMs: REFRESH_TIMEOUT_MS,
+  });
+  return trackRefresh(dependencies, attempt, refresh);
+}
+
+/**
+ * Starts one request if the cached state may be stale. It also opens the TLS
+ * connection and samples the server's time for the internet route.
+ */
+export function startRefresh(
+  dependencies: OpenDependencies,
+  attempt: AttemptMachine
+): void {
+  const { getState, serverClock, synchronizer } = dependencies;
+  const { denial, isGrantValid } = checkAccess(dependencies, attempt);
+  if (!getState().isOnline || (denial && !isDateDenial(denial))) return;
+
+  const isCurrent = synchronizer.isCurrent();
+  // An offline controller enforces only the changes that this phone brings.
+  if (!isGrantValid || !(isCurrent || attempt.getGate().online)) {
+    void refreshAccess(dependencies, attempt);
+  } else if (!isCurrent || serverClock.getLowerBoundMs() === null) {
+    const options = { timeoutMs: REFRESH_TIMEOUT_MS };
+    const refresh = dependencies.sendRequest('listGates', {}, options);
+    void trackRefresh(dependencies, attempt, refresh);
+  }
+}
+
+export async function waitBrieflyForRefresh(
+  { getState }: Pick<OpenDependencies, 'getState'>,
+  attempt: AttemptMachine
+): Promise<void> {
+  await attempt.waitWhileRunning(
+    ({ refreshStatus }) => refreshStatus !== 'pending' || !getState().isOnline,
+    MAX_REFRESH_DELAY_MS
+  );
+}
