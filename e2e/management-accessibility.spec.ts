@@ -4,6 +4,7 @@ import { test } from './support/fixtures.ts';
 import {
   checkScreen,
   closeDialog,
+  getCard,
   getVisibleText,
   openGateScreen,
   openMenuItem,
@@ -42,14 +43,20 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
       endsAt: '2030-07-08T09:00:00Z',
     });
     await gate.createShare({ label: LONG_LABEL, role: 'family' });
-    await checkScreen(page, 'share-list', LONG_LABEL);
-    await tapButton(page, `New link for ${LONG_LABEL}`);
+    for (const label of ['Ben', 'Courier']) await gate.createShare({ label });
+    await checkScreen(page, 'share-list', 'Invited 3');
+    await page.getByRole('tab', { name: 'Invited' }).click();
+    await getCard(page, LONG_LABEL).getByRole('link').click();
+    await checkScreen(page, 'share-detail', /^Edit$/);
+    await tapButton(page, /^New link/);
     await tapButton(page, 'Create new link');
     await checkScreen(page, 'share-new-link', 'Copy link');
     await closeDialog(page, 'Done');
+    await tapButton(page, 'Back');
+    await page.getByRole('tab', { name: 'Current' }).click();
     await tapButton(page, 'Revoke Gardener');
-    await checkScreen(page, 'share-revoke', 'Revoke access');
-    await closeDialog(page, 'Revoke access');
+    await checkScreen(page, 'share-revoke', 'Revoke all 2 shares');
+    await closeDialog(page, 'Revoke only this share');
     await page.getByRole('switch').click();
     await checkScreen(page, 'share-undelivered', "hasn't received this change");
   });
@@ -57,6 +64,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
   test('New share', async ({ stack }) => {
     const owner = await stack.addPhone();
     const { page } = owner;
+    await stack.addGate(owner, { name: 'Barn', hasWifi: false });
     await openGateScreen(
       owner,
       await stack.addGate(owner),
@@ -68,8 +76,9 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     await checkScreen(page, 'new-share-invalid', 'Enter a name');
 
     await page.getByLabel('Label').fill(LONG_LABEL);
-    await tapButton(page, /^Ends/);
-    await closeDialog(page, 'Done');
+    await page.getByRole('checkbox', { name: 'Barn' }).click();
+    for (const name of ['1 week', 'Custom'])
+      await page.getByRole('radio', { name }).click();
     for (const toggle of await page.getByRole('switch').all())
       await toggle.click();
     await getVisibleText(page, 'time zone').scrollIntoViewIfNeeded();
@@ -84,12 +93,17 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
   test('Accept share and link entry', async ({ stack }) => {
     const owner = await stack.addPhone({ displayName: LONG_LABEL });
     const guest = await stack.addPhone({
-      settings: { biometricResult: 'not_enrolled' },
+      settings: {
+        biometricResult: 'not_enrolled',
+        bluetoothPermission: 'undetermined',
+      },
     });
     const gate = await stack.addGate(owner, { name: LONG_NAME });
     const { page } = guest;
     await gate.updateSettings({ guestBiometric: true });
+    const barn = await stack.addGate(owner, { name: 'Barn', hasWifi: false });
     const { link } = await gate.createShare({
+      additionalGateIds: [barn.id],
       ...OFFICE_HOURS,
       endsAt: '2030-02-01T10:00:00Z',
     });
@@ -116,6 +130,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     const gate = await stack.addGate(owner);
     const { page } = owner;
     const { share } = await gate.shareWith(guest, { label: LONG_LABEL });
+    await stack.advanceClock(24 * HOUR_MS);
     await openGateScreen(owner, gate, 'Activity');
     await checkScreen(page, 'activity-empty', 'Only you can see');
 

@@ -6,11 +6,11 @@ import { useClientState } from '../hooks/use-client-state.ts';
 
 export function SignedInLayout(): ReactElement {
   const router = useRouter();
-  const heldShareToken = useClientState((state) => state.heldShareToken);
+  const newestToken = useClientState((state) => state.heldShareTokens.at(-1));
 
   useEffect(() => {
-    if (heldShareToken !== null) router.navigate('/accept-share');
-  }, [heldShareToken, router]);
+    if (newestToken !== undefined) router.navigate('/accept-share');
+  }, [newestToken, router]);
 
   return (
     <>

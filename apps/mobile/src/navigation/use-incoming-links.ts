@@ -11,12 +11,14 @@ export function useIncomingLinks(): void {
     () =>
       adapters.linking.subscribeToUrls((url) => {
         const link = parseIncomingLink(url);
-        if (link?.type === 'share') {
+        if (link === null) return;
+        // An earlier open's result must not cover the link's screen.
+        client.dismissOpenAttempt();
+        if (link.type === 'share') {
           client.holdShareLink(url).catch(adapters.reportError);
-        } else if (
-          link &&
-          client.store.getState().session.status === 'signed_in'
-        ) {
+        } else if (link.type === 'incomplete_share') {
+          router.navigate('/not-found');
+        } else if (client.store.getState().session.status === 'signed_in') {
           router.navigate(link.path);
         }
       }),

@@ -38,6 +38,16 @@ function formatWeekdays(weekdays: number): string {
     .join(', ');
 }
 
+function formatHours(dayStart: number, dayEnd: number): string {
+  const hours = i18n.t('time.range', {
+    start: formatMinuteOfDay(dayStart),
+    end: formatMinuteOfDay(dayEnd),
+  });
+  return dayEnd > 0 && dayEnd < dayStart
+    ? i18n.t('time.overnight', { hours })
+    : hours;
+}
+
 /** Returns "Mon–Fri 08:00–18:00", or null if `schedule` sets no limit. */
 export function formatSchedule({
   weekdays,
@@ -51,10 +61,7 @@ export function formatSchedule({
   const hours =
     dayStart === null && dayEnd === null
       ? null
-      : i18n.t('time.range', {
-          start: formatMinuteOfDay(dayStart ?? 0),
-          end: formatMinuteOfDay(dayEnd ?? MINUTES_PER_DAY),
-        });
+      : formatHours(dayStart ?? 0, dayEnd ?? MINUTES_PER_DAY);
   return days && hours
     ? i18n.t('time.schedule', { days, hours })
     : (days ?? hours);

@@ -1,5 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { createActivityListItems, getDayIndex } from './activity-list-items.ts';
+import { createActivityQuery } from './activity-filter.ts';
+import {
+  createActivityListItems,
+  getDayIndex,
+  isContinuation,
+  joinActivityPages,
+} from './activity-list-items.ts';
 import { formatDay } from './format-day.ts';
 
 function describeItems(timestamps, timeZone, currentTimestamp) {
@@ -55,4 +61,35 @@ test('a day whose midnight is skipped starts at the transition', () => {
     ['Today', false, true],
     ['Yesterday', true, true],
   ]);
+});
+
+function createPage(seconds, nextCursor = 'cursor') {
+  const events = seconds.map((id) => ({
+    id,
+    occurredAt: new Date(id * 1000).toISOString(),
+  }));
+  return { events, nextCursor };
+}
+
+test('a new first page replaces the top of the snapshot, and the rest follows once', () => {
+  const pages = [createPage([6, 5, 4]), createPage([3, 2, 1])];
+  const firstPage = createPage([8, 7, 5]);
+
+  expect(isContinuation(firstPage, pages)).toBe(true);
+  expect(joinActivityPages(firstPage, pages).map(({ id }) => id)).toEqual([
+    8, 7, 5, 4, 3, 2, 1,
+  ]);
+  expect(isContinuation(createPage([10, 9, 8]), pages)).toBe(false);
+});
+
+test.each([
+  ['week', '2029-12-29', '2030-01-04'],
+  ['thisMonth', '2030-01-01', '2030-01-04'],
+  ['lastMonth', '2029-12-01', '2029-12-31'],
+])('the period %s is %s to %s', (period, firstDate, lastDate) => {
+  const dayIndex = getDayIndex(Date.parse('2030-01-03T20:00Z'), 'Asia/Tokyo');
+  expect(createActivityQuery({ period }, dayIndex)).toEqual({
+    firstDate,
+    lastDate,
+  });
 });

@@ -1,4 +1,4 @@
-import type { ActivityEvent } from '@gatepost/api-schema';
+import type { ActivityEvent, ActivityPage } from '@gatepost/api-schema';
 import { DAY_MS } from '@gatepost/protocol';
 import {
   convertFromWallClock,
@@ -17,9 +17,41 @@ export function getDayIndex(timeMs: number, timeZone: string): number {
   return Math.floor(convertToWallClock(timeMs, timeZone) / DAY_MS);
 }
 
-/** Different users can report the same event id. */
-export function getEventKey({ id, userId }: ActivityEvent): string {
-  return `${id}:${userId}`;
+/** Different users can report the same id, and a retry has its timeout's. */
+export function getEventKey({ id, userId, result }: ActivityEvent): string {
+  return `${id}:${userId}:${result}`;
+}
+
+/** Whether no event can be missing between `firstPage` and the older `pages`. */
+export function isContinuation(
+  firstPage: ActivityPage,
+  pages: readonly ActivityPage[] = []
+): boolean {
+  const oldestTime = firstPage.events.at(-1)?.occurredAt;
+  const newestTime = pages[0]?.events[0]?.occurredAt;
+  return (
+    firstPage.nextCursor !== null &&
+    !!oldestTime &&
+    !!newestTime &&
+    newestTime >= oldestTime
+  );
+}
+
+/** Returns the events of `firstPage`, then those of `pages` that are below it. */
+export function joinActivityPages(
+  { events }: ActivityPage,
+  pages: readonly ActivityPage[] = []
+): ActivityEvent[] {
+  const oldestTime = events.at(-1)?.occurredAt ?? '';
+  const olderEvents = pages
+    .flatMap((page) => page.events)
+    .filter(({ occurredAt }) => occurredAt <= oldestTime);
+  const eventByKey = new Map<string, ActivityEvent>();
+  for (const event of [...events, ...olderEvents]) {
+    const key = getEventKey(event);
+    if (!eventByKey.has(key)) eventByKey.set(key, event);
+  }
+  return [...eventByKey.values()];
 }
 
 /** Marks the day boundaries of `events`, which are sorted newest first. */

@@ -1,44 +1,84 @@
-import type { Share } from '@gatepost/api-schema';
+import { HOUR_MS } from '@gatepost/protocol';
+import type { CachedShare } from '@gatepost/client';
+import { matchesSearch } from '../../messages/search-text.ts';
+import {
+  canRevokeShare,
+  getShareState,
+  getWithdrawal,
+  hasAccess,
+  type ShareState,
+} from './share-state.ts';
 
-/** In display order: what needs the owner's attention comes first. */
-const SHARE_SECTIONS = ['undelivered', 'pending', 'active', 'ended'] as const;
-
-type ShareSection = (typeof SHARE_SECTIONS)[number];
+export const SHARE_TABS = ['current', 'invited', 'ended'] as const;
+export type ShareTab = (typeof SHARE_TABS)[number];
 
 export interface ShareListItem {
-  share: Share;
-  /** Set on the first share of each section. */
-  sectionHeader: ShareSection | null;
+  share: CachedShare;
+  state: ShareState;
+  canRevoke: boolean;
 }
 
-function getShareSection({ status, revocation }: Share): ShareSection {
-  if (status === 'pending' || status === 'active') return status;
-  return revocation?.isDelivered === false ? 'undelivered' : 'ended';
+export function getShareTab(state: ShareState): ShareTab {
+  if (state === 'invited') return 'invited';
+  return hasAccess(state) ? 'current' : 'ended';
 }
 
-/** Groups `shares` into sections, keeping their order within each. */
+/** Whether a revocation or a narrowing has not yet taken effect everywhere. */
+export function isAwaitingDelivery(share: CachedShare): boolean {
+  return share.isAwaitingServer || getWithdrawal(share)?.isDelivered === false;
+}
+
+function isRecentlyRevoked(
+  { revocation }: CachedShare,
+  timeMs: number
+): boolean {
+  return (
+    revocation?.cause === 'revoked' &&
+    timeMs - Date.parse(revocation.revokedAt) < HOUR_MS
+  );
+}
+
+const labelCollator = new Intl.Collator(undefined, { numeric: true });
+
+export interface ShareListOptions {
+  searchText: string;
+  /** Shares that were awaiting delivery at some time while the list was shown. */
+  pinnedIds: ReadonlySet<string>;
+  timeMs: number;
+}
+
+/**
+ * Returns each tab's matching shares by label. A revoked member also stays under
+ * `current` until the owner can have seen that the gate received the revocation.
+ */
 export function createShareListItems(
-  shares: readonly Share[]
-): ShareListItem[] {
-  return SHARE_SECTIONS.flatMap((section) =>
-    shares
-      .filter((share) => getShareSection(share) === section)
-      .map((share, index) => ({
-        share,
-        sectionHeader: index === 0 ? section : null,
-      }))
-  );
-}
+  shares: readonly CachedShare[],
+  { searchText, pinnedIds, timeMs }: ShareListOptions
+): Record<ShareTab, ShareListItem[]> {
+  const isPinned = (share: CachedShare): boolean =>
+    share.recipientId !== null &&
+    (pinnedIds.has(share.id) ||
+      isAwaitingDelivery(share) ||
+      isRecentlyRevoked(share, timeMs));
+  const items = shares
+    .filter(({ label, recipientName }) =>
+      matchesSearch(`${label} ${recipientName ?? ''}`, searchText)
+    )
+    .sort((a, b) => labelCollator.compare(a.label, b.label))
+    .map((share) => ({
+      share,
+      state: getShareState(share, timeMs),
+      canRevoke: canRevokeShare(share, timeMs),
+    }));
+  const selectItems = (tab: ShareTab): ShareListItem[] =>
+    items.filter(({ state }) => getShareTab(state) === tab);
 
-/** Returns the shares that still admit the recipient once `share` is revoked. */
-export function findOtherActiveShares(
-  share: Share,
-  shares: readonly Share[]
-): Share[] {
-  return shares.filter(
-    ({ id, recipientId, status }) =>
-      id !== share.id &&
-      status === 'active' &&
-      recipientId === share.recipientId
-  );
+  return {
+    current: [
+      ...items.filter(({ share }) => isPinned(share)),
+      ...selectItems('current').filter(({ share }) => !isPinned(share)),
+    ],
+    invited: selectItems('invited'),
+    ended: selectItems('ended'),
+  };
 }

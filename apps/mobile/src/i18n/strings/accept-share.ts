@@ -1,17 +1,24 @@
 export const acceptShareStrings = {
   title: 'Accept share',
-  offer: '{{ownerName}} wants to share this with you.',
+  gateCount: '{{gateCount}} gates',
+  offer_one: '{{ownerName}} wants to share this with you.',
+  offer_other: '{{ownerName}} wants to share these with you.',
   limitsTitle: 'Your access',
   faceRequired: 'You confirm with face recognition before every opening',
-  privacyNote: '{{ownerName}} will see your name and each time you open it.',
+  privacyNote_one:
+    '{{ownerName}} will see your name and each time you open it.',
+  privacyNote_other:
+    '{{ownerName}} will see your name and each time you open one.',
   accept: 'Accept',
   decline: 'Not now',
   accepted: {
     title: 'Share accepted',
-    message:
-      "{{gateName}} is under Shared with me. When you're near it, it opens even without the internet.",
-    futureMessage:
-      '{{gateName}} is under Shared with me. Your access starts {{time}}.',
+    location_one: '{{gateNames}} is under Shared with me.',
+    location_other: '{{gateNames}} are under Shared with me.',
+    offline_one: "When you're near it, it opens even without the internet.",
+    offline_other:
+      "When you're near them, they open even without the internet.",
+    start: 'Your access starts {{time}}.',
     addToVoiceAssistant: 'Add to voice assistant',
   },
   refusals: {

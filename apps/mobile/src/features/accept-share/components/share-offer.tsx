@@ -1,8 +1,10 @@
-import type { SharePreview } from '@gatepost/api-schema';
+import { shareLimitsSchema, type SharePreview } from '@gatepost/api-schema';
 import {
   Card,
   IconLabel,
   IconTile,
+  ListGroup,
+  ListRow,
   Section,
   SPACING,
   Text,
@@ -12,44 +14,90 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { RenewalNotice } from '../../shares/components/renewal-notice.tsx';
 import { ROLE_ICONS } from '../../shares/components/role-icons.ts';
 import { ShareLimitLabels } from '../../shares/components/share-limit-labels.tsx';
+import { outlastsOneGrant } from '../../shares/share-state.ts';
+import type { LinkPreview } from '../hooks/use-share-preview.ts';
 import { BiometricWarning } from './biometric-warning.tsx';
 
-export interface ShareOfferProps {
-  preview: SharePreview;
+function getLimitsKey(preview: SharePreview): string {
+  return JSON.stringify([shareLimitsSchema.parse(preview), preview.timeZone]);
 }
 
-export function ShareOffer({ preview }: ShareOfferProps): ReactElement {
-  const { t } = useTranslation(['acceptShare', 'shares']);
-  const { ownerName, role, requireBiometric } = preview;
+export function ShareOffer({ preview, previews }: LinkPreview): ReactElement {
+  const { t } = useTranslation('acceptShare');
+  const timeMs = useClient().getServerTimeMs();
+  const { ownerName, gateName } = preview;
+  const count = previews.length;
+  const hasCommonLimits = new Set(previews.map(getLimitsKey)).size === 1;
+  const renewalGateNames = previews
+    .filter((offer) => !offer.hasConnected && outlastsOneGrant(offer, timeMs))
+    .map((offer) => offer.gateName);
+
   return (
     <>
       <View style={styles.heading}>
         <IconTile icon={GATE_TYPE_ICONS[preview.gateType]} size="large" />
         <Text variant="title" role="heading" isCentered style={styles.gateName}>
-          {preview.gateName}
+          {count === 1 ? gateName : t('gateCount', { gateCount: count })}
         </Text>
         <Text color="textSecondary" isCentered>
-          {t('offer', { ownerName })}
+          {t('offer', { count, ownerName })}
         </Text>
       </View>
-      {requireBiometric && <BiometricWarning />}
+      {count > 1 && (
+        <ListGroup>
+          {previews.map((offer, index) => (
+            <ListRow
+              key={index}
+              icon={GATE_TYPE_ICONS[offer.gateType]}
+              title={offer.gateName}
+              description={
+                offer.requireBiometric ? t('faceRequired') : undefined
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+      {previews.some(({ requireBiometric }) => requireBiometric) && (
+        <BiometricWarning />
+      )}
+      <RenewalNotice audience="member" gateNames={renewalGateNames} />
       <Section
         title={t('limitsTitle')}
-        footnote={t('privacyNote', { ownerName })}
+        footnote={t('privacyNote', { count, ownerName })}
       >
-        <Card>
-          <IconLabel
-            icon={ROLE_ICONS[role]}
-            label={t(`shares:roles.${role}`)}
-          />
-          <ShareLimitLabels limits={preview} timeZone={preview.timeZone} />
-          {requireBiometric && (
-            <IconLabel icon={ScanFace} label={t('faceRequired')} />
-          )}
-        </Card>
+        {(hasCommonLimits ? [preview] : previews).map((offer, index) => (
+          <Card key={index}>
+            {!hasCommonLimits && (
+              <Text variant="bodyStrong">{offer.gateName}</Text>
+            )}
+            <OfferedLimits offer={offer} />
+            {count === 1 && offer.requireBiometric && (
+              <IconLabel icon={ScanFace} label={t('faceRequired')} />
+            )}
+          </Card>
+        ))}
       </Section>
+    </>
+  );
+}
+
+interface OfferedLimitsProps {
+  offer: SharePreview;
+}
+
+function OfferedLimits({ offer }: OfferedLimitsProps): ReactElement {
+  const { t } = useTranslation('shares');
+  return (
+    <>
+      <IconLabel
+        icon={ROLE_ICONS[offer.role]}
+        label={t(`roles.${offer.role}`)}
+      />
+      <ShareLimitLabels limits={offer} timeZone={offer.timeZone} />
     </>
   );
 }

@@ -1,16 +1,17 @@
-import type { SharePreview } from '@gatepost/api-schema';
+import type { RouteOutput } from '@gatepost/api-schema';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useClient } from '../../../hooks/use-client.ts';
+
+export type LinkPreview = RouteOutput<'previewShare'>;
 
 export function useSharePreview(
   token: string,
   isEnabled: boolean
-): UseQueryResult<SharePreview> {
+): UseQueryResult<LinkPreview> {
   const client = useClient();
   return useQuery({
     queryKey: ['previewShare', token],
     queryFn: () => client.sendRequest('previewShare', { body: { token } }),
-    select: ({ preview }) => preview,
     enabled: isEnabled,
     // A link that is opened again may have been used or revoked meanwhile.
     gcTime: 0,

@@ -40,7 +40,7 @@ function ShareOfferScreen({ token }: ShareOfferScreenProps): ReactElement {
     (code) => error instanceof ApiError && error.code === code
   );
 
-  if (refusal) return <LinkRefusedScreen refusal={refusal} />;
+  if (refusal) return <LinkRefusedScreen token={token} refusal={refusal} />;
   if (!query.data) {
     return (
       <StackScreen title={t('title')}>
@@ -49,9 +49,7 @@ function ShareOfferScreen({ token }: ShareOfferScreenProps): ReactElement {
     );
   }
   if (mutation.isSuccess)
-    return (
-      <ShareAcceptedScreen gate={mutation.data.gate} preview={query.data} />
-    );
+    return <ShareAcceptedScreen gate={mutation.data.gate} {...query.data} />;
   return (
     <StackScreen
       title={t('title')}
@@ -72,7 +70,7 @@ function ShareOfferScreen({ token }: ShareOfferScreenProps): ReactElement {
         </>
       }
     >
-      <ShareOffer preview={query.data} />
+      <ShareOffer {...query.data} />
     </StackScreen>
   );
 }

@@ -14,10 +14,12 @@ export const LINK_REFUSALS = [
 ] as const;
 
 export interface LinkRefusedScreenProps {
+  token: string;
   refusal: (typeof LINK_REFUSALS)[number];
 }
 
 export function LinkRefusedScreen({
+  token,
   refusal,
 }: LinkRefusedScreenProps): ReactElement {
   const { t } = useTranslation(['acceptShare', 'common']);
@@ -26,7 +28,7 @@ export function LinkRefusedScreen({
   const StateView = hasAccess ? EmptyState : ErrorState;
 
   // The refusal is final, so the next launch must not return to this screen.
-  useEffect(() => void client.releaseShareLink(), [client]);
+  useEffect(() => void client.releaseShareLink(token), [client, token]);
 
   return (
     <StackScreen title={t('title')}>

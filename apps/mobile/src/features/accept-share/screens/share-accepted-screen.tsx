@@ -1,4 +1,4 @@
-import type { Gate, SharePreview } from '@gatepost/api-schema';
+import type { Gate } from '@gatepost/api-schema';
 import { Banner, Button, EmptyState, useAnnouncement } from '@gatepost/ui';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -9,12 +9,13 @@ import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
 import { useClient } from '../../../hooks/use-client.ts';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { formatList } from '../../../messages/format-list.ts';
 import { SHARED_GROUP_ID } from '../../places/gate-list-rows.ts';
 import { BiometricWarning } from '../components/biometric-warning.tsx';
+import type { LinkPreview } from '../hooks/use-share-preview.ts';
 
-export interface ShareAcceptedScreenProps {
+export interface ShareAcceptedScreenProps extends LinkPreview {
   gate: Gate;
-  preview: SharePreview;
 }
 
 function showSharedGates(): void {
@@ -23,14 +24,28 @@ function showSharedGates(): void {
 
 export function ShareAcceptedScreen({
   gate,
-  preview,
+  preview: { startsAt },
+  previews,
 }: ShareAcceptedScreenProps): ReactElement {
   const { t } = useTranslation(['acceptShare', 'common']);
   const currentTimeMs = useClient().getServerTimeMs();
   const formatTime = useFormatGateTime(gate.timeZone);
-  const bluetoothNotice = useBluetoothNotice();
-  const { gateName, startsAt } = preview;
-  const isInFuture = startsAt !== null && Date.parse(startsAt) > currentTimeMs;
+  const notice = useBluetoothNotice();
+  const permissionAction =
+    notice?.condition === 'undetermined' ? notice.action : undefined;
+  const names = {
+    count: previews.length,
+    gateNames: formatList(previews.map(({ gateName }) => gateName)),
+  };
+  const isInFuture =
+    startsAt !== null &&
+    Date.parse(startsAt) > currentTimeMs &&
+    previews.every((offer) => offer.startsAt === startsAt);
+  const sentences = [
+    t('accepted.location', names),
+    isInFuture && t('accepted.start', { time: formatTime(startsAt) }),
+    !isInFuture && notice === null && t('accepted.offline', names),
+  ];
   useAnnouncement(t('accepted.title'));
 
   return (
@@ -38,16 +53,28 @@ export function ShareAcceptedScreen({
       onBack={showSharedGates}
       footer={
         <>
+          {permissionAction ? (
+            <Button {...permissionAction} icon={notice?.icon} />
+          ) : (
+            <Button
+              label={t('accepted.addToVoiceAssistant')}
+              icon={Mic}
+              variant="secondary"
+              onPress={() => {
+                showSharedGates();
+                router.navigate(
+                  previews.length > 1
+                    ? '/voice-assistant'
+                    : `/gates/${gate.id}/voice`
+                );
+              }}
+            />
+          )}
           <Button
-            label={t('accepted.addToVoiceAssistant')}
-            icon={Mic}
-            variant="secondary"
-            onPress={() => {
-              showSharedGates();
-              router.navigate(`/gates/${gate.id}/voice`);
-            }}
+            label={t('common:done')}
+            variant={permissionAction ? 'ghost' : 'primary'}
+            onPress={showSharedGates}
           />
-          <Button label={t('common:done')} onPress={showSharedGates} />
         </>
       }
     >
@@ -55,17 +82,17 @@ export function ShareAcceptedScreen({
         icon={Check}
         tone="success"
         title={t('accepted.title')}
-        message={
-          isInFuture
-            ? t('accepted.futureMessage', {
-                gateName,
-                time: formatTime(startsAt),
-              })
-            : t('accepted.message', { gateName })
-        }
+        message={sentences.filter(Boolean).join(' ')}
       />
-      {preview.requireBiometric && <BiometricWarning />}
-      {bluetoothNotice && <Banner {...bluetoothNotice} />}
+      {previews.some(({ requireBiometric }) => requireBiometric) && (
+        <BiometricWarning />
+      )}
+      {notice && (
+        <Banner
+          {...notice}
+          action={permissionAction ? undefined : notice.action}
+        />
+      )}
     </StackScreen>
   );
 }

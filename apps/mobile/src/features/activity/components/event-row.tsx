@@ -1,5 +1,9 @@
-import type { ActivityEvent } from '@gatepost/api-schema';
-import type { OpenMethod, OpenResult } from '@gatepost/protocol';
+import {
+  getEventOutcome,
+  type ActivityEvent,
+  type EventOutcome,
+} from '@gatepost/api-schema';
+import type { OpenMethod } from '@gatepost/protocol';
 import {
   IconLabel,
   IconTile,
@@ -7,11 +11,14 @@ import {
   Text,
   useWrappingStyle,
   type IconComponent,
+  type Tone,
 } from '@gatepost/ui';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Globe from 'lucide-react-native/icons/globe';
 import Mic from 'lucide-react-native/icons/mic';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,12 +39,17 @@ const METHOD_ICONS: Record<OpenMethod, IconComponent> = {
   voice: Mic,
 };
 
-const RESULT_TONES = {
+const OUTCOME_TONES = {
   opened: 'success',
+  toggle: 'success',
+  close: 'success',
+  stop: 'success',
+  unchanged: 'neutral',
   denied: 'danger',
   timeout: 'warning',
   error: 'warning',
-} as const satisfies Record<OpenResult, string>;
+  gap: 'warning',
+} as const satisfies Record<EventOutcome, Tone>;
 
 function isKnownReason(
   reason: string | null
@@ -48,30 +60,30 @@ function isKnownReason(
 export function EventRow({ event, time }: EventRowProps): ReactElement {
   const { t } = useTranslation('activity');
   const titleStyle = useWrappingStyle(MIN_TITLE_WIDTH);
-  const { count, method, reason, result } = event;
-  // Only a gap in the controller's log has no method.
+  const { count, label, method, reason } = event;
+  const outcome = getEventOutcome(event);
+  const tone = event.didNotMove ? 'warning' : OUTCOME_TONES[outcome];
+  const gapKey = count === 0 ? 'lostEvents' : 'overwrittenEvents';
   const content =
-    method === null
-      ? ({
+    outcome === 'gap' || method === null
+      ? {
           icon: TriangleAlert,
-          tone: 'warning',
-          title: t('event.gapTitle', { count }),
-          summary: t('event.gapMessage'),
-        } as const)
+          title: t(`event.${gapKey}.title`, { count }),
+          summary: t(`event.${gapKey}.message`),
+        }
       : {
           icon: METHOD_ICONS[method],
-          tone: RESULT_TONES[result],
-          title: event.label ?? t('event.unknownPerson'),
+          title: label ?? t('event.unknownPerson'),
           summary: t(count > 1 ? 'event.repeatedSummary' : 'event.summary', {
             count,
-            result: t(`results.${result}`),
+            result: t(`results.${outcome}`),
             method: t(`methods.${method}`),
           }),
         };
 
   return (
     <View accessible role="article" style={styles.row}>
-      <IconTile icon={content.icon} tone={content.tone} />
+      <IconTile icon={content.icon} tone={tone} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Text variant="bodyStrong" style={titleStyle}>
@@ -83,7 +95,9 @@ export function EventRow({ event, time }: EventRowProps): ReactElement {
         </View>
         <Text
           variant="small"
-          color={content.tone === 'success' ? 'textSecondary' : content.tone}
+          color={
+            tone === 'danger' || tone === 'warning' ? tone : 'textSecondary'
+          }
         >
           {content.summary}
         </Text>
@@ -98,6 +112,19 @@ export function EventRow({ event, time }: EventRowProps): ReactElement {
             color="info"
             label={t('event.faceConfirmed')}
           />
+        )}
+        {event.didNotMove && (
+          <IconLabel
+            icon={TriangleAlert}
+            color="warning"
+            label={t('event.didNotMove')}
+          />
+        )}
+        {event.isTimeUncertain && (
+          <IconLabel icon={ClockAlert} label={t('event.timeUncertain')} />
+        )}
+        {!event.isConfirmed && (
+          <IconLabel icon={Smartphone} label={t('event.unconfirmed')} />
         )}
       </View>
     </View>

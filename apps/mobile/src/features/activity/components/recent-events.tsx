@@ -3,36 +3,38 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateProps } from '../../../components/gate-route.tsx';
-import {
-  QueryPlaceholder,
-  StaleDataBanner,
-} from '../../../components/query-status.tsx';
+import { QueryPlaceholder } from '../../../components/query-status.tsx';
+import { useFirstActivityPage } from '../../../hooks/use-first-activity-page.ts';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { isConnectionError } from '../../../messages/api-error-message.ts';
 import { getEventKey } from '../activity-list-items.ts';
-import { useRecentEvents } from '../hooks/use-activity.ts';
 import { EventRow } from './event-row.tsx';
 
-/** The last five events of a gate that the user owns. */
+const RECENT_EVENT_COUNT = 5;
+
+/** The last events of a gate that the user owns. The screen reports connection errors. */
 export function RecentEvents({ gate }: GateProps): ReactElement {
   const { t } = useTranslation('activity');
   const formatTime = useFormatGateTime(gate.timeZone);
-  const query = useRecentEvents(gate.id);
-  if (!query.data) return <QueryPlaceholder query={query} isCompact />;
+  const query = useFirstActivityPage(gate.id);
+  if (!query.data && !isConnectionError(query.error))
+    return <QueryPlaceholder query={query} isCompact />;
+  const events = query.data?.events.slice(0, RECENT_EVENT_COUNT) ?? [];
   return (
-    <>
-      <StaleDataBanner query={query} />
-      <ListGroup>
-        {query.data.length === 0 && (
-          <ListRow icon={History} title={t('empty.title')} />
-        )}
-        {query.data.map((event) => (
-          <EventRow
-            key={getEventKey(event)}
-            event={event}
-            time={formatTime(event.occurredAt)}
-          />
-        ))}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {events.length === 0 && (
+        <ListRow
+          icon={History}
+          title={t(query.data ? 'empty.title' : 'notLoaded')}
+        />
+      )}
+      {events.map((event) => (
+        <EventRow
+          key={getEventKey(event)}
+          event={event}
+          time={formatTime(event.occurredAt)}
+        />
+      ))}
+    </ListGroup>
   );
 }

@@ -1,101 +1,98 @@
 import type {
   ActivityEvent,
+  ActivityFilter,
+  ActivityPage,
   ActivityPerson,
-  RouteOutput,
 } from '@gatepost/api-schema';
-import { DAY_MS } from '@gatepost/protocol';
 import {
   useInfiniteQuery,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useMemo } from 'react';
 import { useClient } from '../../../hooks/use-client.ts';
-
-export interface ActivityFilter {
-  userId?: string;
-  /** A calendar day in the gate's time zone, in days since 1970. */
-  dayIndex?: number;
-}
-
-type ActivityPages = InfiniteData<RouteOutput<'listEvents'>>;
+import { useFirstActivityPage } from '../../../hooks/use-first-activity-page.ts';
+import type { OfflineQueryResult } from '../../../hooks/use-offline-query.ts';
+import { isContinuation, joinActivityPages } from '../activity-list-items.ts';
 
 export interface ActivityPagesResult {
-  query: UseInfiniteQueryResult<ActivityPages>;
+  firstPageQuery: OfflineQueryResult<ActivityPage>;
+  events: ActivityEvent[];
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  nextPageError: Error | null;
+  fetchNextPage: () => void;
   /** Fetches the first page again, and drops the others. */
   refreshPages: () => Promise<unknown>;
 }
 
-const RECENT_EVENT_COUNT = 5;
-/** A refetch requests every loaded page, so a longer list awaits `refreshPages`. */
-const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
-
-export function isFilterActive({ userId, dayIndex }: ActivityFilter): boolean {
-  return userId !== undefined || dayIndex !== undefined;
-}
-
+/**
+ * Only the first page is fetched again after a change. The pages below it are a
+ * snapshot, which starts with the first page as it was when paging began.
+ */
 export function useActivityPages(
   gateId: string,
-  { userId, dayIndex }: ActivityFilter
+  query: ActivityFilter
 ): ActivityPagesResult {
   const client = useClient();
   const queryClient = useQueryClient();
-  const date =
-    dayIndex === undefined
-      ? undefined
-      : new Date(dayIndex * DAY_MS).toISOString().slice(0, 10);
 
-  const dropLaterPages = useCallback(() => {
-    queryClient.setQueriesData<ActivityPages>(
-      { queryKey: ['listEvents', gateId, 'pages'] },
-      (data) =>
-        data && {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        }
-    );
-  }, [queryClient, gateId]);
-  // Only the first page outlives the screen or its filter.
-  useEffect(() => dropLaterPages, [dropLaterPages, userId, date]);
+  function fetchPage(cursor?: string): Promise<ActivityPage> {
+    return client.sendRequest('listEvents', {
+      params: { id: gateId },
+      query: { ...query, cursor },
+    });
+  }
 
-  const query = useInfiniteQuery({
-    queryKey: ['listEvents', gateId, 'pages', { userId, date }],
-    queryFn: ({ pageParam }) =>
-      client.sendRequest('listEvents', {
-        params: { id: gateId },
-        query: { cursor: pageParam, userId, date },
-      }),
+  const isFiltered = Object.values(query).some((value) => value !== undefined);
+  const storedQuery = useFirstActivityPage(gateId);
+  const filteredQuery = useQuery({
+    queryKey: ['listEvents', gateId, query],
+    queryFn: () => fetchPage(),
+    enabled: isFiltered,
+  });
+  const firstPageQuery = isFiltered ? filteredQuery : storedQuery;
+  const firstPage = firstPageQuery.data;
+
+  // The key names no route, so that no change invalidates the snapshot.
+  const snapshotKey = ['activitySnapshot', gateId, query];
+  const snapshot = useInfiniteQuery({
+    queryKey: snapshotKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: ({ state }) =>
-      (state.data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT,
+    enabled: false,
+    gcTime: 0,
   });
+  const pages =
+    firstPage && isContinuation(firstPage, snapshot.data?.pages)
+      ? snapshot.data?.pages
+      : undefined;
+  const events = useMemo(
+    () => (firstPage ? joinActivityPages(firstPage, pages) : []),
+    [firstPage, pages]
+  );
 
   return {
-    query,
-    refreshPages() {
-      dropLaterPages();
-      return query.refetch();
+    firstPageQuery,
+    events,
+    hasNextPage: Boolean((pages?.at(-1) ?? firstPage)?.nextCursor),
+    isFetchingNextPage: snapshot.isFetching,
+    nextPageError: snapshot.error,
+    fetchNextPage() {
+      if (!pages)
+        queryClient.setQueryData(snapshotKey, {
+          pages: [firstPage],
+          pageParams: [undefined],
+        });
+      void snapshot.fetchNextPage({ cancelRefetch: false });
+    },
+    async refreshPages() {
+      await queryClient.resetQueries({ queryKey: snapshotKey });
+      return firstPageQuery.refetch();
     },
   };
-}
-
-export function useRecentEvents(
-  gateId: string
-): UseQueryResult<ActivityEvent[]> {
-  const client = useClient();
-  return useQuery({
-    queryKey: ['listEvents', gateId, 'recent'],
-    queryFn: () =>
-      client.sendRequest('listEvents', {
-        params: { id: gateId },
-        query: { limit: RECENT_EVENT_COUNT },
-      }),
-    select: ({ events }) => events,
-  });
 }
 
 export function useActivityPeople(

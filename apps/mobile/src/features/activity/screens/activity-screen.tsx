@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatepost/protocol';
 import {
   Banner,
   Button,
@@ -12,17 +13,27 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import {
   QueryPlaceholder,
   StaleDataBanner,
 } from '../../../components/query-status.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
-import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { useFirstActivityPage } from '../../../hooks/use-first-activity-page.ts';
+import {
+  useCurrentDayIndex,
+  useFormatGateTime,
+} from '../../../hooks/use-format-gate-time.ts';
 import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
+import { getLoadErrorMessage } from '../../../messages/api-error-message.ts';
 import { formatZoneName, isOffsetDifferent } from '../../../time/gate-time.ts';
+import {
+  createActivityQuery,
+  EMPTY_FILTER,
+  isFilterActive,
+} from '../activity-filter.ts';
 import {
   createActivityListItems,
   getDayIndex,
@@ -30,43 +41,49 @@ import {
 } from '../activity-list-items.ts';
 import { ActivityFilters } from '../components/activity-filters.tsx';
 import { ActivityListRow } from '../components/activity-list-row.tsx';
-import {
-  isFilterActive,
-  useActivityPages,
-  type ActivityFilter,
-} from '../hooks/use-activity.ts';
+import { ExportButton } from '../components/export-button.tsx';
+import { useActivityPages } from '../hooks/use-activity.ts';
+
+const MAX_CURRENT_COLLECTION_AGE_MS = 15 * MINUTE_MS;
 
 export function ActivityScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation('activity');
   const { timeZone } = gate;
   const formatTime = useFormatGateTime(timeZone);
   const currentTimeMs = useClient().getServerTimeMs();
-  const currentDayIndex = useTimedClientState((_state, timeMs) =>
-    getDayIndex(timeMs, timeZone)
+  const currentDayIndex = useCurrentDayIndex(timeZone);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const activityQuery = createActivityQuery(filter, currentDayIndex);
+  const {
+    firstPageQuery: query,
+    events,
+    ...paging
+  } = useActivityPages(gate.id, activityQuery);
+  const collectedAt = useFirstActivityPage(gate.id).data?.collectedAt;
+  const isCollectionCurrent = useTimedClientState(
+    (_state, timeMs) =>
+      !!collectedAt &&
+      timeMs - Date.parse(collectedAt) < MAX_CURRENT_COLLECTION_AGE_MS
   );
-  const [filter, setFilter] = useState<ActivityFilter>({});
-  const { query, refreshPages } = useActivityPages(gate.id, filter);
-  const pages = query.data?.pages;
-  const collectedAt = pages?.[0]?.collectedAt;
+  const isServerReachable = useClientState(
+    (state) => state.isOnline && state.isServerReachable
+  );
+  const currentMessageKey = isServerReachable ? 'current' : 'awaitingUpload';
   const items = useMemo(
-    () =>
-      createActivityListItems(
-        pages?.flatMap(({ events }) => events) ?? [],
-        timeZone
-      ),
-    [pages, timeZone]
+    () => createActivityListItems(events, timeZone),
+    [events, timeZone]
   );
 
   const header = (
     <>
       <ActivityFilters
-        gateId={gate.id}
+        gate={gate}
         currentDayIndex={currentDayIndex}
         filter={filter}
         onChange={setFilter}
       />
-      {!query.isFetchNextPageError && <StaleDataBanner query={query} />}
-      {pages && !gate.online && (
+      <StaleDataBanner query={query} />
+      {collectedAt !== undefined && !gate.online && (
         <Banner
           tone="neutral"
           title={
@@ -74,7 +91,9 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
               ? t('collection.collectedAt', { time: formatTime(collectedAt) })
               : t('collection.never')
           }
-          message={t('collection.message')}
+          message={t(
+            `collection.${isCollectionCurrent ? currentMessageKey : 'outdated'}`
+          )}
         />
       )}
       {isOffsetDifferent(timeZone, currentTimeMs) && (
@@ -101,20 +120,30 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
   );
   const footer = (
     <>
-      {query.isFetchNextPageError && <ApiErrorBanner error={query.error} />}
-      {query.hasNextPage && (
+      {paging.nextPageError && (
+        <Banner
+          tone="danger"
+          message={getLoadErrorMessage(paging.nextPageError)}
+        />
+      )}
+      {paging.hasNextPage && (
         <Button
           label={t('loadMore')}
           variant="ghost"
-          isBusy={query.isFetching}
-          onPress={() => void query.fetchNextPage()}
+          isBusy={paging.isFetchingNextPage}
+          onPress={paging.fetchNextPage}
         />
       )}
     </>
   );
 
   return (
-    <StackScreen title={t('title')} subtitle={gate.name} isScrollable={false}>
+    <StackScreen
+      title={t('title')}
+      subtitle={gate.name}
+      isScrollable={false}
+      headerActions={<ExportButton gate={gate} query={activityQuery} />}
+    >
       <ScreenList
         data={items}
         keyExtractor={({ event }) => getEventKey(event)}
@@ -125,20 +154,16 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
             currentDayIndex={currentDayIndex}
           />
         )}
-        onRefresh={refreshPages}
-        onStartReachedThreshold={1}
-        onStartReached={() => {
-          if (!query.isEnabled) void refreshPages();
-        }}
+        onRefresh={paging.refreshPages}
         onEndReached={() => {
-          if (query.hasNextPage && !query.isFetching && !query.isError)
-            void query.fetchNextPage();
+          if (paging.hasNextPage && !paging.nextPageError)
+            paging.fetchNextPage();
         }}
         ItemSeparatorComponent={undefined}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          pages ? emptyState : <QueryPlaceholder query={query} />
+          query.data ? emptyState : <QueryPlaceholder query={query} />
         }
         ListFooterComponent={footer}
       />

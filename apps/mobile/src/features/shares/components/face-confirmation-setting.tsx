@@ -1,5 +1,4 @@
 import {
-  Banner,
   IconLabel,
   ListGroup,
   SPACING,
@@ -14,9 +13,9 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
-import { getApiErrorMessage } from '../../../messages/api-error-message.ts';
 
 const STATUS_ICONS = {
   saving: { icon: Hourglass },
@@ -37,6 +36,10 @@ export function FaceConfirmationSetting({ gate }: GateProps): ReactElement {
     ? deliveredStatus
     : 'undelivered';
   const status = mutation.isPending ? 'saving' : deliveryStatus;
+  // After a lost response, a later synchronisation can show that it was saved.
+  const isUnsaved =
+    mutation.isError &&
+    mutation.variables.body.guestBiometric !== gate.guestBiometric;
 
   return (
     <ListGroup>
@@ -54,12 +57,8 @@ export function FaceConfirmationSetting({ gate }: GateProps): ReactElement {
         <Text variant="small" color="textSecondary">
           {t('description')}
         </Text>
-        {mutation.error ? (
-          <Banner
-            tone="danger"
-            title={t('saveFailed')}
-            message={getApiErrorMessage(mutation.error)}
-          />
+        {isUnsaved ? (
+          <ApiErrorBanner error={mutation.error} />
         ) : (
           <IconLabel {...STATUS_ICONS[status]} label={t(status)} />
         )}

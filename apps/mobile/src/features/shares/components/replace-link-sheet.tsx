@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
-import { useCacheShare } from '../hooks/use-shares.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { getShareState } from '../share-state.ts';
 import { ShareLinkActions } from './share-link-actions.tsx';
 import { ShareLinkView } from './share-link-view.tsx';
 
@@ -20,10 +21,8 @@ export function ReplaceLinkSheet({
   onClose,
 }: ReplaceLinkSheetProps): ReactElement {
   const { t } = useTranslation(['shares', 'common']);
-  const cacheShare = useCacheShare();
-  const mutation = useApiMutation('replaceShareLink', {
-    onSuccess: (response) => cacheShare(response.share),
-  });
+  const client = useClient();
+  const mutation = useApiMutation('replaceShareLink');
 
   return (
     <Sheet
@@ -43,7 +42,7 @@ export function ReplaceLinkSheet({
         <>
           <Text color="textSecondary">
             {t(
-              share.status === 'pending'
+              getShareState(share, client.getServerTimeMs()) === 'invited'
                 ? 'replaceLink.pending'
                 : 'replaceLink.expired'
             )}

@@ -1,61 +1,113 @@
-import type { Gate, Share } from '@gatepost/api-schema';
-import { Banner, showToast } from '@gatepost/ui';
-import type { ReactElement } from 'react';
+import { Banner, Button, Sheet, showToast, Text } from '@gatepost/ui';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmMutationSheet } from '../../../components/confirm-mutation-sheet.tsx';
-import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
-import { useCacheShare } from '../hooks/use-shares.ts';
-import { findOtherActiveShares } from '../share-list-items.ts';
+import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
+import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { useShareList } from '../../../hooks/use-share-list.ts';
+import { formatList } from '../../../messages/format-list.ts';
+import { useGatesOfShares } from '../hooks/use-owned-gates.ts';
+import {
+  findOtherShares,
+  getLastGrantExpiry,
+  type RevocableShare,
+} from '../other-shares.ts';
+import type { ShareProps } from './share-route.tsx';
 
-export interface RevokeShareSheetProps {
-  gate: Gate;
-  share: Share;
-  /** Every share of `gate`. */
-  shares: readonly Share[];
+export interface RevokeShareSheetProps extends ShareProps {
   onClose: () => void;
 }
 
 export function RevokeShareSheet({
   gate,
   share,
-  shares,
   onClose,
 }: RevokeShareSheetProps): ReactElement {
-  const { t } = useTranslation('shares', { keyPrefix: 'revoke' });
-  const cacheShare = useCacheShare();
-  const mutation = useApiMutation('revokeShare', {
-    onSuccess(response) {
-      cacheShare(response.share);
+  const { t } = useTranslation(['shares', 'common']);
+  const client = useClient();
+  const formatTime = useFormatGateTime(gate.timeZone);
+  const isConnected = useClientState(
+    (state) => state.isOnline && state.isServerReachable
+  );
+  const gateShares = useShareList(gate.id).data ?? [];
+  // Each revocation shortens the list, which must not change the busy sheet.
+  const [submittedShares, setSubmittedShares] = useState<
+    RevocableShare[] | null
+  >(null);
+  const otherShares =
+    submittedShares ??
+    findOtherShares(share, gateShares, client.getServerTimeMs());
+  const allShares = [share, ...otherShares];
+  const otherGates = useGatesOfShares(otherShares);
+  const offlineGates = useGatesOfShares(
+    allShares.filter(({ grantsExpireAt }) => grantsExpireAt)
+  ).filter(({ online }) => !online);
+  const lastGrantExpiry = getLastGrantExpiry(allShares, offlineGates);
+
+  const mutation = useExclusiveMutation({
+    mutationFn: (shares: RevocableShare[]) => client.revokeShares(shares),
+    onMutate: () => setSubmittedShares(otherShares),
+    onSuccess(result, shares) {
       onClose();
-      showToast('success', t('done'));
+      if (result === 'sent')
+        showToast('success', t('revoke.done', { count: shares.length }));
     },
   });
-  const otherLabels = findOtherActiveShares(share, shares).map(
-    ({ label }) => label
-  );
-  const presence = gate.online ? 'online' : 'offline';
+  const pendingCount = mutation.isPending ? mutation.variables.length : 0;
+  const offlineKey = gate.capabilities.includes('owner_revocation')
+    ? 'offline'
+    : 'offlineUnsupported';
 
   return (
-    <ConfirmMutationSheet
-      title={t('title', { label: share.label })}
-      message={
-        share.recipientId
-          ? t(presence, { gateName: gate.name })
-          : t('unaccepted')
-      }
-      confirmLabel={t('confirm')}
-      mutation={mutation}
-      onConfirm={() => mutation.mutate({ params: { id: share.id } })}
+    <Sheet
+      isOpen
+      title={t('revoke.title', { label: share.label })}
+      closeLabel={t('common:cancel')}
+      isBusy={mutation.isPending}
       onClose={onClose}
     >
-      {otherLabels.length > 0 && (
+      <Text color="textSecondary">
+        {share.recipientId
+          ? t(`revoke.accepted.${isConnected ? 'online' : offlineKey}`)
+          : t(`revoke.unaccepted.${isConnected ? 'online' : 'offline'}`)}
+      </Text>
+      {otherShares.length > 0 && (
         <Banner
-          message={t('otherShares', {
-            count: otherLabels.length,
-            labels: otherLabels.join(', '),
+          tone="info"
+          icon={UsersRound}
+          message={t('revoke.otherShares', {
+            count: otherShares.length,
+            gateNames: formatList(otherGates.map(({ name }) => name)),
           })}
         />
       )}
-    </ConfirmMutationSheet>
+      {isConnected && lastGrantExpiry !== undefined && (
+        <Banner
+          message={t('revoke.offlineGates', {
+            count: offlineGates.length,
+            gateNames: formatList(offlineGates.map(({ name }) => name)),
+            time: formatTime(lastGrantExpiry),
+          })}
+        />
+      )}
+      <ApiErrorBanner error={mutation.error} />
+      <Button
+        label={t('revoke.confirm', { count: allShares.length })}
+        variant="destructive"
+        isBusy={pendingCount === allShares.length}
+        onPress={() => mutation.mutate(allShares)}
+      />
+      {otherShares.length > 0 && (
+        <Button
+          label={t('revoke.confirmOnlyThis')}
+          variant="destructiveGhost"
+          isBusy={pendingCount === 1}
+          onPress={() => mutation.mutate([share])}
+        />
+      )}
+    </Sheet>
   );
 }

@@ -3,21 +3,23 @@ import { IconButton, SelectField } from '@gatepost/ui';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useClient } from '../../../hooks/use-client.ts';
 import { useDateTimePicker } from '../../../hooks/use-date-time-picker.tsx';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
-import { getFieldErrorMessage } from '../../../messages/field-error-message.ts';
 import {
   convertFromWallClock,
   convertToWallClock,
 } from '../../../time/wall-clock.ts';
-import type { ShareFieldProps } from '../hooks/use-share-form.ts';
 
-export interface ShareDateFieldProps extends ShareFieldProps {
+export interface ShareDateFieldProps {
   name: 'startsAt' | 'endsAt';
   timeZone: string;
+  value: string | null;
+  /** Where the picker starts while `value` is null. Defaults to the next hour. */
+  suggestedValue?: string | null;
+  error?: string;
+  onChange: (timestamp: string | null) => void;
 }
 
 function capitalizeText(text: string): string {
@@ -25,37 +27,36 @@ function capitalizeText(text: string): string {
 }
 
 export function ShareDateField({
-  control,
   name,
   timeZone,
+  value,
+  suggestedValue,
+  error,
+  onChange,
 }: ShareDateFieldProps): ReactElement {
   const { t } = useTranslation('shares', { keyPrefix: 'form' });
   const client = useClient();
   const formatTime = useFormatGateTime(timeZone);
   const { openPicker, pickerSheet } = useDateTimePicker();
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { deps: 'endsAt' },
-  });
-  const startsAt = useWatch({ control, name: 'startsAt' });
 
   function selectDate(): void {
-    const currentTimeMs = client.getServerTimeMs();
-    const currentWallClockMs = convertToWallClock(currentTimeMs, timeZone);
-    const startMs = startsAt
-      ? convertToWallClock(Date.parse(startsAt), timeZone)
+    const currentWallClockMs = convertToWallClock(
+      client.getServerTimeMs(),
+      timeZone
+    );
+    const minimumMs = currentWallClockMs - (currentWallClockMs % DAY_MS);
+    const initialValue = value ?? suggestedValue;
+    const valueMs = initialValue
+      ? convertToWallClock(Date.parse(initialValue), timeZone)
       : Math.ceil(currentWallClockMs / HOUR_MS) * HOUR_MS;
-    const defaultMs = name === 'startsAt' ? startMs : startMs + DAY_MS;
     openPicker({
       mode: 'datetime',
       title: t(`${name}.label`),
-      valueMs: field.value
-        ? convertToWallClock(Date.parse(field.value), timeZone)
-        : defaultMs,
-      minimumMs: currentWallClockMs - (currentWallClockMs % DAY_MS),
+      // A past date, as in an ended share, moves to today and keeps its time.
+      valueMs: Math.max(valueMs, minimumMs + (valueMs % DAY_MS)),
+      minimumMs,
       onSelect: (wallClockMs) =>
-        field.onChange(
+        onChange(
           new Date(convertFromWallClock(wallClockMs, timeZone)).toISOString()
         ),
     });
@@ -67,18 +68,16 @@ export function ShareDateField({
         label={t(`${name}.label`)}
         placeholder={t(`${name}.placeholder`)}
         icon={Calendar}
-        value={
-          field.value ? capitalizeText(formatTime(field.value)) : undefined
-        }
-        error={getFieldErrorMessage(fieldState.error)}
+        value={value ? capitalizeText(formatTime(value)) : undefined}
+        error={error}
         onPress={selectDate}
         trailing={
-          field.value ? (
+          value ? (
             <IconButton
               icon={X}
               color="textSecondary"
               label={t(`${name}.clear`)}
-              onPress={() => field.onChange(null)}
+              onPress={() => onChange(null)}
             />
           ) : null
         }

@@ -1,5 +1,6 @@
 import type { ShareLimits } from '@gatepost/api-schema';
 import { IconLabel } from '@gatepost/ui';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
@@ -47,6 +48,9 @@ export function ShareLimitLabels({
             : t('anyTime')
         }
       />
+      {limits.isBluetoothOnly && (
+        <IconLabel icon={Bluetooth} label={t('bluetoothOnly')} />
+      )}
     </>
   );
 }

@@ -7,24 +7,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
-import { formatGateDateTime } from '../../../time/gate-time.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { formatInvitation } from '../format-invitation.ts';
+import { useGatesOfShares } from '../hooks/use-owned-gates.ts';
 import type { ShareLinkProps } from './share-link-view.tsx';
 
 export function ShareLinkActions({
   gate,
   share,
+  shares,
   link,
 }: ShareLinkProps): ReactElement {
   const { t } = useTranslation('shares', { keyPrefix: 'link' });
   const { clipboard, shareSheet } = useAdapters();
-  const message = t('message', {
-    ownerName: gate.ownerName,
-    gateName: gate.name,
-    deadline: formatGateDateTime(
-      Date.parse(share.linkExpiresAt),
-      gate.timeZone
-    ),
-  });
+  const client = useClient();
+  const gateNames = useGatesOfShares([share, ...shares]).map(
+    ({ name }) => name
+  );
+  const message = formatInvitation(
+    share,
+    gate,
+    gateNames,
+    client.getServerTimeMs()
+  );
   const sendMutation = useMutation({
     mutationFn: () => shareSheet.shareText(`${message}\n${link}`),
   });

@@ -14,25 +14,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { formatGateDateTime } from '../../../time/gate-time.ts';
+import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
+import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { formatList } from '../../../messages/format-list.ts';
+import { useGatesOfShares } from '../hooks/use-owned-gates.ts';
+import { ShareLimitLabels } from './share-limit-labels.tsx';
 
 export interface ShareLinkProps extends RouteOutput<'createShare'> {
   gate: Gate;
 }
 
-const QR_CODE_SIZE = 184;
+const QR_CODE_SIZE = 168;
 
 export function ShareLinkView({
   gate,
   share,
+  shares,
   link,
 }: ShareLinkProps): ReactElement {
   const { t } = useTranslation('shares', { keyPrefix: 'link' });
   const { colors } = useTheme();
   const styles = useStyles();
-  const deadline = formatGateDateTime(
-    Date.parse(share.linkExpiresAt),
-    gate.timeZone
+  const deadline = useFormatGateTime(gate.timeZone)(share.linkExpiresAt);
+  const gateNames = useGatesOfShares([share, ...shares]).map(
+    ({ name }) => name
   );
   return (
     <>
@@ -55,6 +60,12 @@ export function ShareLinkView({
         </Text>
       </Card>
       <View style={styles.notes}>
+        <IconLabel
+          icon={GATE_TYPE_ICONS[gate.type]}
+          color="textPrimary"
+          label={formatList(gateNames)}
+        />
+        <ShareLimitLabels limits={share} timeZone={gate.timeZone} />
         <IconLabel icon={UserRound} label={t('terms', { deadline })} />
         <IconLabel icon={EyeOff} label={t('shownOnce')} />
       </View>

@@ -20,7 +20,7 @@ import {
   formatMinuteOfDay,
   WEEKDAY_KEYS,
 } from '../../../time/format-schedule.ts';
-import type { ShareFieldProps } from '../hooks/use-share-form.ts';
+import { LIMIT_RULES, type ShareFieldProps } from '../hooks/use-share-form.ts';
 
 const MONDAY_TO_FRIDAY = 0b001_1111;
 const WEEKEND_DAY_COUNT = 2;
@@ -31,8 +31,12 @@ const PICKER_DATE_MS = Date.UTC(2001, 0);
 
 export function ShareWeekdaysField({ control }: ShareFieldProps): ReactElement {
   const { t } = useTranslation(['shares', 'common']);
-  const { field, fieldState } = useController({ control, name: 'weekdays' });
-  const weekdays = field.value ?? null;
+  const { field, fieldState } = useController({
+    control,
+    name: 'weekdays',
+    rules: LIMIT_RULES,
+  });
+  const weekdays = field.value;
   const dayChips =
     weekdays !== null &&
     WEEKDAY_KEYS.map((key, bitIndex) => (
@@ -112,11 +116,13 @@ export function ShareHoursField({ control }: ShareFieldProps): ReactElement {
   const start = useController({
     control,
     name: 'dayStart',
-    rules: { deps: 'dayEnd' },
+    rules: LIMIT_RULES,
   });
-  const end = useController({ control, name: 'dayEnd' });
-  const dayStart = start.field.value ?? null;
-  const dayEnd = end.field.value ?? null;
+  const end = useController({ control, name: 'dayEnd', rules: LIMIT_RULES });
+  // The API also accepts only one of the two.
+  const hasHours = (start.field.value ?? end.field.value) !== null;
+  const dayStart = start.field.value ?? 0;
+  const dayEnd = end.field.value ?? DAY_MS / MINUTE_MS;
 
   function setHoursLimited(isLimited: boolean): void {
     start.field.onChange(isLimited ? DEFAULT_DAY_START : null);
@@ -127,10 +133,10 @@ export function ShareHoursField({ control }: ShareFieldProps): ReactElement {
     <ListGroup>
       <SwitchRow
         title={t('limitHours')}
-        value={dayStart !== null}
+        value={hasHours}
         onChange={setHoursLimited}
       />
-      {dayStart !== null && dayEnd !== null && (
+      {hasHours && (
         <View style={styles.fields}>
           <View style={styles.timeFields}>
             <TimeField

@@ -1,43 +1,53 @@
-import {
-  FIELD_MESSAGES,
-  newShareSchema,
-  type NewShare,
-} from '@gatepost/api-schema';
+import type { NewShare } from '@gatepost/api-schema';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import {
+  useForm,
+  useWatch,
+  type Control,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { z } from 'zod';
 import { useClient } from '../../../hooks/use-client.ts';
+import {
+  convertToNewShare,
+  createFormSchema,
+  type ShareFormValues,
+} from '../share-form-values.ts';
 
-type ShareFormValues = z.input<typeof newShareSchema>;
+export type ShareForm = UseFormReturn<ShareFormValues, unknown, NewShare>;
 
 export interface ShareFieldProps {
   control: Control<ShareFormValues, unknown, NewShare>;
 }
 
-// Guest is the default because it is the only role that face confirmation covers.
-const DEFAULT_VALUES: NewShare = {
-  label: '',
-  role: 'guest',
-  startsAt: null,
-  endsAt: null,
-  weekdays: null,
-  dayStart: null,
-  dayEnd: null,
+/** Any limit can cause or resolve an error of these fields. */
+export const LIMIT_RULES = {
+  deps: ['endsAt' as const, 'weekdays' as const, 'dayEnd' as const],
 };
 
-export function useShareForm(): UseFormReturn<
-  ShareFormValues,
-  unknown,
-  NewShare
-> {
+export function useShareForm(
+  defaultValues: ShareFormValues,
+  timeZone: string
+): ShareForm {
   const client = useClient();
-  const schema = newShareSchema.refine(
-    ({ endsAt }) => !endsAt || Date.parse(endsAt) > client.getServerTimeMs(),
-    { path: ['endsAt'], error: FIELD_MESSAGES.endInPast }
-  );
-  return useForm({
-    resolver: zodResolver(schema),
-    defaultValues: DEFAULT_VALUES,
+  return useForm<ShareFormValues, unknown, NewShare>({
+    defaultValues,
     mode: 'onChange',
+    resolver(...resolverArguments) {
+      const timeMs = client.getServerTimeMs();
+      const schema = z
+        .custom<ShareFormValues>()
+        .transform((values): z.input<ReturnType<typeof createFormSchema>> =>
+          convertToNewShare(values, timeMs)
+        )
+        .pipe(createFormSchema(timeZone, timeMs));
+      return zodResolver(schema)(...resolverArguments);
+    },
   });
+}
+
+export function useShareFormValues({
+  control,
+}: ShareFieldProps): ShareFormValues {
+  return useWatch({ control, compute: (values: ShareFormValues) => values });
 }

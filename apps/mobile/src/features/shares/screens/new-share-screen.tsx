@@ -1,53 +1,85 @@
-import { SHARE_ROLES, createUuid } from '@gatepost/protocol';
-import { Button, IconLabel, SegmentedControl } from '@gatepost/ui';
-import Globe from 'lucide-react-native/icons/globe';
+import type { Share } from '@gatepost/api-schema';
+import { createUuid } from '@gatepost/protocol';
+import { Button } from '@gatepost/ui';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { DiscardGuard } from '../../../components/discard-guard.tsx';
-import { FormTextField } from '../../../components/form-text-field.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
-import {
-  navigateBack,
-  StackScreen,
-} from '../../../components/stack-screen.tsx';
+import { OfflineEditBanner } from '../../../components/query-status.tsx';
+import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
-import { formatZoneName } from '../../../time/gate-time.ts';
-import { ShareDateField } from '../components/share-date-field.tsx';
-import { ShareLinkActions } from '../components/share-link-actions.tsx';
-import {
-  ShareLinkView,
-  type ShareLinkProps,
-} from '../components/share-link-view.tsx';
-import {
-  ShareHoursField,
-  ShareWeekdaysField,
-} from '../components/share-schedule-fields.tsx';
+import { useResetOnEdit } from '../../../hooks/use-reset-on-edit.ts';
+import { useShareList } from '../../../hooks/use-share-list.ts';
+import { ShareFormFields } from '../components/share-form-fields.tsx';
+import { useOwnedGates } from '../hooks/use-owned-gates.ts';
 import { useShareForm } from '../hooks/use-share-form.ts';
-import { useCacheShare } from '../hooks/use-shares.ts';
+import {
+  createFormValues,
+  NEW_SHARE_VALUES,
+  type ShareFormValues,
+} from '../share-form-values.ts';
+import { CreatedShareScreen } from './created-share-screen.tsx';
 
+/** With the `templateId` parameter, the form starts with that share's gates and limits. */
 export function NewShareScreen({ gate }: GateProps): ReactElement {
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+  const shares = useShareList(gate.id).data;
+  const [template, setTemplate] = useState<Share | undefined>(
+    shares?.find(({ id }) => id === templateId)
+  );
+  return (
+    <NewShareForm
+      key={template?.id}
+      gate={gate}
+      defaultValues={
+        template
+          ? { ...createFormValues(template), label: '' }
+          : NEW_SHARE_VALUES
+      }
+      onRepeat={setTemplate}
+    />
+  );
+}
+
+interface NewShareFormProps extends GateProps {
+  defaultValues: ShareFormValues;
+  onRepeat: (share: Share) => void;
+}
+
+function NewShareForm({
+  gate,
+  defaultValues,
+  onRepeat,
+}: NewShareFormProps): ReactElement {
   const { t } = useTranslation('shares');
-  const { control, handleSubmit, formState } = useShareForm();
+  const form = useShareForm(defaultValues, gate.timeZone);
+  const { control, handleSubmit, formState } = form;
+  const otherGates = useOwnedGates().filter(({ id }) => id !== gate.id);
   const { random } = useAdapters();
-  // A retry after a lost response must not create a second share.
+  // A retry after a lost response must not create a second share, also if a
+  // field or a preset's end has changed since.
   const [idempotencyKey] = useState(() => createUuid(random));
-  const cacheShare = useCacheShare();
-  const mutation = useApiMutation('createShare', {
-    onSuccess: ({ share }) => cacheShare(share),
-  });
+  const mutation = useApiMutation('createShare');
+  useResetOnEdit(form, mutation);
   const submitForm = handleSubmit((body) =>
     mutation.mutate({
       params: { id: gate.id },
       body: { ...body, idempotencyKey },
     })
   );
-  const guestHintKey = gate.guestBiometric ? 'faceRequired' : 'faceOptional';
 
-  if (mutation.isSuccess)
-    return <CreatedShareScreen gate={gate} {...mutation.data} />;
+  if (mutation.isSuccess) {
+    return (
+      <CreatedShareScreen
+        gate={gate}
+        {...mutation.data}
+        onRepeat={() => onRepeat(mutation.data.share)}
+      />
+    );
+  }
   return (
     <StackScreen
       title={t('newShare')}
@@ -63,72 +95,15 @@ export function NewShareScreen({ gate }: GateProps): ReactElement {
         </>
       }
     >
-      <FormTextField
+      <OfflineEditBanner />
+      <ShareFormFields
         control={control}
-        name="label"
-        label={t('form.label')}
-        placeholder={t('form.labelPlaceholder')}
-        hint={t('form.labelHint')}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-      />
-      <Controller
-        control={control}
-        name="role"
-        render={({ field }) => (
-          <SegmentedControl
-            label={t('form.role')}
-            hint={t(
-              `form.roleHints.${field.value === 'guest' ? guestHintKey : 'exempt'}`
-            )}
-            options={SHARE_ROLES.map((role) => ({
-              value: role,
-              label: t(`roles.${role}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <ShareDateField
-        control={control}
-        name="startsAt"
-        timeZone={gate.timeZone}
-      />
-      <ShareDateField
-        control={control}
-        name="endsAt"
-        timeZone={gate.timeZone}
-      />
-      <ShareWeekdaysField control={control} />
-      <ShareHoursField control={control} />
-      <IconLabel
-        icon={Globe}
-        label={t('form.zoneNote', { zoneName: formatZoneName(gate.timeZone) })}
+        gate={gate}
+        otherGates={otherGates}
+        otherGatesLabel={t('form.alsoShare')}
+        isReadOnly={mutation.isPending}
       />
       <DiscardGuard isDirty={formState.isDirty} />
-    </StackScreen>
-  );
-}
-
-function CreatedShareScreen(linkProps: ShareLinkProps): ReactElement {
-  const { t } = useTranslation(['shares', 'common']);
-  return (
-    <StackScreen
-      title={t('link.title', { label: linkProps.share.label })}
-      subtitle={linkProps.gate.name}
-      headerActions={
-        <Button
-          label={t('common:done')}
-          variant="ghost"
-          isCompact
-          onPress={navigateBack}
-        />
-      }
-      footer={<ShareLinkActions {...linkProps} />}
-    >
-      <ShareLinkView {...linkProps} />
     </StackScreen>
   );
 }

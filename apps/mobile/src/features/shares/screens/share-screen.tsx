@@ -1,49 +1,62 @@
-import type { Share } from '@gatepost/api-schema';
-import { Button, EmptyState, ScreenList, Section, SPACING } from '@gatepost/ui';
+import { Button, EmptyState, ScreenList, SPACING, Text } from '@gatepost/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { GateProps } from '../../../components/gate-route.tsx';
+import { NameSearchField } from '../../../components/name-search-field.tsx';
 import {
   QueryPlaceholder,
   StaleDataBanner,
 } from '../../../components/query-status.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
+import { useShareList } from '../../../hooks/use-share-list.ts';
 import { FaceConfirmationSetting } from '../components/face-confirmation-setting.tsx';
-import { ReplaceLinkSheet } from '../components/replace-link-sheet.tsx';
+import { RevocationNote } from '../components/revocation-note.tsx';
 import { RevokeShareSheet } from '../components/revoke-share-sheet.tsx';
-import { ShareCard } from '../components/share-card.tsx';
-import { useShares } from '../hooks/use-shares.ts';
-import {
-  createShareListItems,
-  type ShareListItem,
-} from '../share-list-items.ts';
+import { ShareRow } from '../components/share-row.tsx';
+import { ShareTabs } from '../components/share-tabs.tsx';
+import { useShareTabs } from '../hooks/use-share-tabs.ts';
+
+/** A shorter list fits on about one screen. */
+const MIN_SEARCHABLE_SHARE_COUNT = 5;
 
 export function ShareScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation('shares');
-  const query = useShares(gate.id);
+  const query = useShareList(gate.id);
   const shares = query.data ?? [];
-  const [shareToRevoke, setShareToRevoke] = useState<Share | null>(null);
-  const [shareToRelink, setShareToRelink] = useState<Share | null>(null);
+  const { itemsByTab, tab, searchText, selectTab, searchShares } =
+    useShareTabs(shares);
+  const [revokedShareId, setRevokedShareId] = useState<string | null>(null);
+  const shareToRevoke = shares.find(({ id }) => id === revokedShareId);
 
-  function renderShare({ share, sectionHeader }: ShareListItem): ReactElement {
-    const card = (
-      <ShareCard
-        share={share}
-        timeZone={gate.timeZone}
-        onRevoke={setShareToRevoke}
-        onReplaceLink={setShareToRelink}
+  const header = (
+    <>
+      <StaleDataBanner query={query} />
+      {/* During a search, the results need the space above the keyboard. */}
+      {searchText === '' && <FaceConfirmationSetting gate={gate} />}
+      {(shares.length >= MIN_SEARCHABLE_SHARE_COUNT || searchText !== '') && (
+        <NameSearchField value={searchText} onChange={searchShares} />
+      )}
+      {shares.length > 0 && (
+        <ShareTabs itemsByTab={itemsByTab} value={tab} onChange={selectTab} />
+      )}
+    </>
+  );
+  const emptyState =
+    shares.length === 0 ? (
+      <EmptyState
+        icon={UsersRound}
+        title={t('empty.title')}
+        message={t('empty.message')}
       />
-    );
-    return sectionHeader ? (
-      <Section title={t(`sections.${sectionHeader}`)}>{card}</Section>
     ) : (
-      card
+      <Text color="textSecondary" isCentered style={styles.emptyTab}>
+        {searchText === '' ? t(`tabs.${tab}.empty`) : t('search.noMatches')}
+      </Text>
     );
-  }
 
   return (
     <StackScreen
@@ -59,59 +72,43 @@ export function ShareScreen({ gate }: GateProps): ReactElement {
       }
     >
       <ScreenList
-        data={createShareListItems(shares)}
+        data={itemsByTab[tab]}
         keyExtractor={({ share }) => share.id}
-        renderItem={({ item }) => renderShare(item)}
+        renderItem={({ item }) => (
+          <ShareRow
+            {...item}
+            timeZone={gate.timeZone}
+            onRevoke={setRevokedShareId}
+          />
+        )}
         onRefresh={query.refetch}
+        ItemSeparatorComponent={RowSeparator}
         ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
-          <>
-            <StaleDataBanner query={query} />
-            <FaceConfirmationSetting gate={gate} />
-          </>
-        }
+        ListHeaderComponent={header}
         ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon={UsersRound}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )
+          query.data ? emptyState : <QueryPlaceholder query={query} />
         }
         ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          <Section
-            title={t('revocation.title')}
-            footnote={t('revocation.explanation')}
-          />
-        }
+        ListFooterComponent={RevocationNote}
       />
       {shareToRevoke && (
         <RevokeShareSheet
           gate={gate}
-          // The share can be accepted while the sheet is open.
-          share={
-            shares.find(({ id }) => id === shareToRevoke.id) ?? shareToRevoke
-          }
-          shares={shares}
-          onClose={() => setShareToRevoke(null)}
-        />
-      )}
-      {shareToRelink && (
-        <ReplaceLinkSheet
-          gate={gate}
-          share={shareToRelink}
-          onClose={() => setShareToRelink(null)}
+          share={shareToRevoke}
+          onClose={() => setRevokedShareId(null)}
         />
       )}
     </StackScreen>
   );
 }
 
+function RowSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
 const styles = StyleSheet.create({
-  header: { gap: SPACING[3], paddingBottom: SPACING[4] },
-  footer: { paddingTop: SPACING[4] },
+  header: { gap: SPACING[3], paddingBottom: SPACING[3] },
+  separator: { height: SPACING[2] },
+  emptyTab: { paddingVertical: SPACING[6] },
+  footer: { paddingTop: SPACING[2] },
 });
