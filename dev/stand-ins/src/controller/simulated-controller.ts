@@ -12,7 +12,6 @@ import {
 } from '../environment/radio/simulated-peripheral.ts';
 import type {
   Clock,
-  CryptoPrimitives,
   RandomSource,
   WifiCredentials,
   WifiState,
@@ -59,7 +58,6 @@ export interface SimulatedControllerOptions {
   controllerId: string;
   clock?: Clock;
   getRandomBytes?: RandomSource;
-  primitives?: CryptoPrimitives;
   /** From `radio.createPeripheral`. By default no phone is in range. */
   bluetooth?: SimulatedPeripheral;
   /** In memory by default; `createDiskStorage` keeps the state across runs. */
@@ -125,7 +123,6 @@ export function createSimulatedController({
   controllerId,
   clock = systemClock,
   getRandomBytes = getNodeRandomBytes,
-  primitives = nodePrimitives,
   bluetooth = createSimulatedPeripheral(controllerId),
   storage: medium = createMemoryStorage(),
   visibleNetworks = [],
@@ -190,7 +187,7 @@ export function createSimulatedController({
       controllerId,
       firmware,
       clock,
-      primitives,
+      primitives: nodePrimitives,
       getRandomBytes,
       storage: mountedStorage,
       bluetooth,

@@ -17,12 +17,10 @@ import {
   CLAIM_RECEIPT_FORMAT,
   decodeDocument,
   encodeBase64Url,
-  KEY_BYTES,
   type CryptoPrimitives,
   type Role,
   type WeeklySchedule,
 } from '@gatepost/protocol';
-import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import { createControllerEndpoint } from './controller-endpoint.ts';
 import {
   createGateModel,
@@ -71,18 +69,15 @@ export function createVirtualGate(options: {
   getPacketDelayMs?: () => number;
   settings?: Partial<GateSettings>;
   hasSensor?: boolean;
-  /** Of the server and the controller. */
-  primitives?: CryptoPrimitives;
 }): VirtualGate {
   const { clock, random, radio, storage, getPacketDelayMs } = options;
-  const { settings, hasSensor, primitives = nodePrimitives } = options;
+  const { settings, hasSensor } = options;
   const transmitPacket = (deliverPacket: () => void): void =>
     void clock.setTimer(deliverPacket, getPacketDelayMs?.() ?? 0);
   const model = createGateModel({
     controllerId: CONTROLLER_ID,
     clock,
     settings,
-    serverSigner: primitives.createSigner(random.getBytes(KEY_BYTES)),
   });
   const activity = createModelActivity(clock, model.issuer);
   const backend = { clock, model, activity, transmitPacket };
@@ -92,7 +87,6 @@ export function createVirtualGate(options: {
     controllerId: CONTROLLER_ID,
     clock,
     storage,
-    primitives,
     getRandomBytes: random.getBytes,
     bluetooth: radio.createPeripheral(CONTROLLER_ID),
     openServerSocket: endpoint.openServerSocket,

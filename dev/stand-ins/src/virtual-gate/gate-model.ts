@@ -10,7 +10,6 @@ import {
   type Clock,
   type Grant,
   type Role,
-  type Signer,
   type WeeklySchedule,
 } from '@gatepost/protocol';
 import { createCredentials } from '@gatepost/server/access/create-credential';
@@ -73,10 +72,9 @@ const DEFAULT_SETTINGS: GateSettings = {
 export function createGateModel(options: {
   controllerId: string;
   clock: Clock;
-  serverSigner: Signer;
   settings?: Partial<GateSettings>;
 }): GateModel {
-  const { controllerId, clock, serverSigner } = options;
+  const { controllerId, clock } = options;
   const issuer = createDocumentIssuer(options);
   const ownerId = createRandomId();
   const accounts: Account[] = [];
@@ -178,7 +176,7 @@ export function createGateModel(options: {
 
     issueGrants(account) {
       const issuedAtMs = clock.getTimeMs();
-      const { gateId } = issuer;
+      const { gateId, serverSigner } = issuer;
       return createCredentials(getAccessState(account), issuedAtMs).map(
         (credential) => {
           account.grantsExpireAtMs = credential.accessWindow.notAfterMs;

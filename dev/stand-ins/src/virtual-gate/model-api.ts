@@ -69,6 +69,9 @@ function createRouteHandlers(
       assert.equal(account.role, 'owner');
       model.revokeShare(id);
       const share = shareSchema.parse({
+        ...account.schedule,
+        startsAt: null,
+        endsAt: null,
         id,
         gateId: model.issuer.gateId,
         label: 'Guest',

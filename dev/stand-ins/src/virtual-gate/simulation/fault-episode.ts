@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { inspect } from 'node:util';
 import type { OpenOutcome } from '@gatepost/client';
 import { DAY_MS, MINUTE_MS, SECOND_MS, type Role } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
@@ -210,6 +211,9 @@ export async function runFaultEpisode(
     pulseCount: monitor.getPulseCount(),
     renewalCount: gate.endpoint.getRenewalCount(),
     offlineRevocationCount,
-    violations: [...monitor.violations, ...errors.map(String)],
+    violations: [
+      ...monitor.violations,
+      ...errors.map((error) => inspect(error)),
+    ],
   };
 }

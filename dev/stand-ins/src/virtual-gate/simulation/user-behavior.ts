@@ -17,14 +17,14 @@ export function selectIntent(
   const action =
     !isVoice && model.settings.motorInput === 'toggle'
       ? random.pickItem([
-          undefined,
-          undefined,
-          undefined,
+          'open',
+          'open',
+          'open',
           'close',
           'close',
           'stop',
         ] as const)
-      : undefined;
+      : 'open';
   return { user, options: { isVoice, action }, isAppInForeground: !isVoice };
 }
 
