@@ -38,7 +38,7 @@ export function getOpenFailureMessage(
     }
     case 'not_started':
       return i18n.t('open:failures.not_started.message', {
-        time: formatGateDateTime(cause.startsAtMs, cause.timeZone),
+        time: formatGateDateTime(cause.startsAtMs, cause.timeZone, timeMs),
       });
     case 'out_of_range':
     case 'out_of_range_and_offline':
