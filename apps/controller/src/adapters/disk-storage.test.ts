@@ -17,7 +17,7 @@ beforeEach(() => {
 
 afterEach(() => rmSync(directory, { recursive: true }));
 
-test('the keys, the claim and the requests survive in the directory', () => {
+test('the keys, the claim and the requests persist across a restart', () => {
   const first = createClaimedFixture({
     storage: createDiskStorage(directory),
     getRandomBytes: undefined,

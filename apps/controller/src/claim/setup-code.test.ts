@@ -3,7 +3,10 @@ import {
   createUnclaimedFixture,
 } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import { createRefusal } from '@gatepost/protocol';
+import { nodePrimitives as primitives } from '@gatepost/protocol/node-primitives';
 import { expect, test } from '@jest/globals';
+import { readIdentity } from '../storage/identity.ts';
+import { BUTTON_PRESS_VALIDITY_MS, getFixedSetupCode } from './setup-code.ts';
 
 function readCode({ controller }) {
   return controller.getSnapshot().displayText;
@@ -75,4 +78,40 @@ test('a claimed controller accepts no code, not even its blank display', () => {
   expect(checkCode(createClaimedFixture(), '')).toEqual(
     createRefusal('already_claimed')
   );
+});
+
+function readLabelCode({ storage }) {
+  return getFixedSetupCode(readIdentity({ storage, primitives }));
+}
+
+test('without a display, the fixed code is checked only for 10 minutes after a button press', async () => {
+  const fixture = createUnclaimedFixture({ hasDisplay: false });
+  const code = readLabelCode(fixture);
+  const refusal = createRefusal('button_press_required');
+  expect(checkCode(fixture, code)).toEqual(refusal);
+  expect(sendWrongCodes(fixture, 10)).toEqual(Array(10).fill(refusal));
+
+  fixture.controller.tapButton();
+  await fixture.clock.advanceTime(BUTTON_PRESS_VALIDITY_MS - 1);
+  expect(checkCode(fixture, 'wrong').reason).toBe('wrong_setup_code');
+  expect(checkCode(fixture, code)).toEqual({ type: 'accepted' });
+
+  await fixture.clock.advanceTime(1);
+  expect(checkCode(fixture, code)).toEqual(refusal);
+});
+
+test('the fixed code differs between boards, and persists across a lockout, a restart and a reset', () => {
+  const [fixture, otherFixture] = ['GP-0001', 'GP-0002'].map((controllerId) =>
+    createUnclaimedFixture({ controllerId, hasDisplay: false })
+  );
+  const code = readLabelCode(fixture);
+  fixture.controller.tapButton();
+  sendWrongCodes(fixture, 5);
+  expect(checkCode(fixture, code).reason).toBe('setup_locked');
+
+  fixture.cyclePower();
+  fixture.controller.pressResetButton();
+
+  expect(checkCode(fixture, code)).toEqual({ type: 'accepted' });
+  expect(readLabelCode(otherFixture)).not.toBe(code);
 });

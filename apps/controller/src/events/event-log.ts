@@ -17,7 +17,6 @@ export const EVENT_LOG_CAPACITY = 10_000;
 export const DENIAL_GROUPING_MS = HOUR_MS;
 
 export type AttemptFields = Omit<StoredAttempt, 'type' | 'sequence' | 'count'>;
-export type Attempt = AttemptFields;
 
 export interface EntryInsertion {
   entry: StoredAttempt;
@@ -187,10 +186,13 @@ export function createEventLog(
     },
 
     deleteAllEntries() {
-      const entries = entryTable.listEntries();
-      journal.commitChange({
-        deletedSequences: entries.map(({ sequence }) => sequence).toArray(),
-      });
+      const deletedSequences = entryTable
+        .listEntries()
+        .map(({ sequence }) => sequence)
+        .toArray();
+      if (deletedSequences.length > 0) {
+        journal.commitChange({ deletedSequences });
+      }
     },
   };
 }

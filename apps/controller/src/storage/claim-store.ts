@@ -16,10 +16,7 @@ import {
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import { openMirroredFile } from './mirrored-file.ts';
 import { StorageError } from './record-file.ts';
-import {
-  createStorageMonitor,
-  type StorageMonitor,
-} from './storage-monitor.ts';
+import type { StorageMonitor } from './storage-monitor.ts';
 
 export interface Claim {
   signedTicket: Uint8Array;
@@ -110,12 +107,9 @@ function decodeClaim(
 
 /** @throws StorageError If a file has a newer format. */
 export function openClaimStore(
-  adapters: Pick<
-    ControllerAdapters,
-    'storage' | 'primitives' | 'rtc' | 'clock' | 'logger'
-  >,
-  monitor: StorageMonitor = createStorageMonitor(adapters),
-  isFirstStart: boolean = true
+  adapters: Pick<ControllerAdapters, 'storage' | 'primitives' | 'rtc'>,
+  monitor: StorageMonitor,
+  isFirstStart: boolean
 ): ClaimStore {
   const { storage, primitives, rtc } = adapters;
   const file = openMirroredFile<ClaimRecord>(storage, FILE_NAME);

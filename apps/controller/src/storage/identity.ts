@@ -4,15 +4,11 @@ import {
   encodeBase64Url,
   KEY_BYTES,
   type KeyAgreement,
-  type RandomSource,
   type Signer,
 } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import { openMirroredFile } from './mirrored-file.ts';
-import {
-  createStorageMonitor,
-  type StorageMonitor,
-} from './storage-monitor.ts';
+import type { StorageMonitor } from './storage-monitor.ts';
 
 /** What an operator registers with the server. */
 export interface ControllerRegistration {
@@ -88,11 +84,4 @@ export function openIdentity(
     identity: importKeys(adapters, keys),
     isFirstStart: file.initialRecord === null && !file.wasDamaged,
   };
-}
-
-export function createIdentity(
-  adapters: ControllerAdapters,
-  _getRandomBytes: RandomSource
-): Identity {
-  return openIdentity(adapters, createStorageMonitor(adapters)).identity;
 }

@@ -8,6 +8,12 @@ import { createVirtualClock } from '@gatepost/dev-stand-ins/environment/virtual-
 import { MINUTE_MS } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 import { COMPACTION_IDLE_MS, openJournal } from './journal.ts';
+import { createStorageMonitor } from './storage-monitor.ts';
+
+function openTestJournal(storage, clock) {
+  const monitor = createStorageMonitor({ clock, logger });
+  return openJournal({ storage, clock }, monitor, null);
+}
 
 function createRequest(index, occurredAtMs) {
   return {
@@ -43,7 +49,7 @@ function addObsoleteRecords(journal) {
 test('compaction waits for an idle period, shrinks the file and keeps the state', async () => {
   const storage = createMemoryStorage();
   const clock = createVirtualClock(0);
-  const journal = openJournal({ storage, clock, logger });
+  const journal = openTestJournal(storage, clock);
   addObsoleteRecords(journal);
   const byteCount = storage.readFile('journal').length;
 
@@ -52,7 +58,7 @@ test('compaction waits for an idle period, shrinks the file and keeps the state'
   await clock.advanceTime(1);
 
   expect(storage.readFile('journal').length).toBeLessThan(byteCount / 5);
-  const state = readState(openJournal({ storage, clock, logger }));
+  const state = readState(openTestJournal(storage, clock));
   expect(state).toEqual(readState(journal));
   expect(state.counters.lastSequence).toBe(1000);
 });
@@ -67,14 +73,14 @@ test.each([...POWER_CUT_OUTCOMES, 'io_error'])(
       injectFault: () => faults.pop() ?? null,
       handlePowerCut() {},
     });
-    const journal = openJournal({ storage, clock, logger });
+    const journal = openTestJournal(storage, clock);
     addObsoleteRecords(journal);
     faults.push(fault);
 
     await clock.advanceTime(COMPACTION_IDLE_MS);
 
     expect(faults).toEqual([]);
-    expect(readState(openJournal({ storage: medium, clock, logger }))).toEqual(
+    expect(readState(openTestJournal(medium, clock))).toEqual(
       readState(journal)
     );
   }
@@ -86,11 +92,10 @@ test.each([
 ])(
   'of 1,000 requests %d ms apart, the latest %d are kept',
   (intervalMs, expectedCount) => {
-    const journal = openJournal({
-      storage: createMemoryStorage(),
-      clock: createVirtualClock(0),
-      logger,
-    });
+    const journal = openTestJournal(
+      createMemoryStorage(),
+      createVirtualClock(0)
+    );
     const requests = Array.from({ length: 1000 }, (_, index) =>
       createRequest(index, index * intervalMs)
     );

@@ -17,18 +17,13 @@ import {
   type RequestTable,
   type StoredRequest,
 } from './request-table.ts';
-import {
-  createStorageMonitor,
-  type StorageMonitor,
-} from './storage-monitor.ts';
+import type { StorageMonitor } from './storage-monitor.ts';
 
 export interface JournalCounters {
   /** The highest log sequence number ever assigned. */
   lastSequence: number;
   /** The real time is not before this. */
   timeBoundMs: number;
-  /** Wall time of the latest confirmed pulse; zero before the first. */
-  lastPulseAtMs: number;
   /** Wall time at which a toggle motor's travel ends. */
   travelEndsAtMs: number;
   /** Whether a pulse moved nothing, and the sensor has not changed since. */
@@ -87,10 +82,10 @@ const MAX_OBSOLETE_RECORD_COUNT = 50_000;
 export function openJournal(
   adapters: Pick<
     ControllerAdapters,
-    'storage' | 'clock' | 'rtc' | 'getRandomBytes' | 'logger'
+    'storage' | 'clock' | 'rtc' | 'getRandomBytes'
   >,
-  monitor: StorageMonitor = createStorageMonitor(adapters),
-  gateId: string | null = null
+  monitor: StorageMonitor,
+  gateId: string | null
 ): Journal {
   const { storage, clock } = adapters;
   const file = openRecordFile<JournalChange>(storage, FILE_NAME);
@@ -99,7 +94,6 @@ export function openJournal(
   const counters: JournalCounters = {
     lastSequence: 0,
     timeBoundMs: 0,
-    lastPulseAtMs: 0,
     travelEndsAtMs: 0,
     isSensorSuspect: false,
     hasLostRequests: false,
