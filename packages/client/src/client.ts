@@ -2,7 +2,7 @@ import type { User } from '@gatepost/api-schema';
 import type { SendRequest } from './ports/api-client.ts';
 import type { BluetoothState } from './ports/bluetooth-central.ts';
 import type { SetupFlow } from './outcomes/setup-result.ts';
-import type { OpenOptions, OpenOutcome } from './outcomes/open-outcome.ts';
+import type { GateOpener } from './open/gate-opener.ts';
 import type { StaleKeyListener } from './cache/response-cache.ts';
 import type { SignInCredentials } from './session/register-device.ts';
 import type { ClientStore, VoiceSetting } from './state/client-state.ts';
@@ -13,7 +13,7 @@ import type {
 } from './sync/offline-revocations.ts';
 
 /** The phone's logic. Screens, voice and the background task share one. */
-export interface Client extends LocalSettings, SetupFlow {
+export interface Client extends GateOpener, LocalSettings, SetupFlow {
   store: ClientStore;
   /** Resolves when `session` has left `loading`. Needs no network or scan. */
   waitUntilLoaded: () => Promise<void>;
@@ -50,14 +50,6 @@ export interface Client extends LocalSettings, SetupFlow {
   revokeShares: (
     shares: readonly ShareReference[]
   ) => Promise<RevocationResult>;
-
-  /**
-   * Opens a gate at most once, or joins its attempt in flight. Resolves after
-   * the event is stored; never rejects.
-   */
-  openGate: (gateId: string, options?: OpenOptions) => Promise<OpenOutcome>;
-  /** Removes a finished attempt from `openAttempts`. */
-  dismissOpenAttempt: (gateId: string) => void;
 
   requestBluetoothPermission: () => Promise<BluetoothState>;
   /** Fills `discoveredControllers` until the returned function is called. */

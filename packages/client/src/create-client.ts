@@ -3,11 +3,10 @@ import { applyTimeout } from '@gatepost/protocol';
 import { estimateServerTimeMs } from './api/server-clock.ts';
 import type { StaleKeyListener } from './cache/response-cache.ts';
 import type { Client } from './client.ts';
-import { createOpenFailure } from './outcomes/open-outcome.ts';
+import { describeSessionFailure } from './open/describe-outcome.ts';
 import type { ClientDependencies } from './ports/client-dependencies.ts';
 import { createSessionManager } from './session-manager.ts';
 import type { SessionServices } from './session-services.ts';
-import { replaceEntry } from './state/by-gate-id.ts';
 import { createClientStore } from './state/state-container.ts';
 
 /** Starts loading the stored state at once. */
@@ -102,7 +101,8 @@ export function createClient(dependencies: ClientDependencies): Client {
 
     async openGate(gateId, options = {}) {
       const { deadlineMs } = options;
-      const load = loadSession();
+      // The first call can join a load that had already hung.
+      const load = loadSession().then(loadSession);
       await Promise.allSettled([
         deadlineMs === undefined
           ? load
@@ -115,18 +115,9 @@ export function createClient(dependencies: ClientDependencies): Client {
       ]);
       const services = getServices();
       if (services) return services.openGate(gateId, options);
-      const { status } = state.getState().session;
-      const isLocked = status === 'locked' || status === 'loading';
-      return createOpenFailure(isLocked ? 'phone_locked' : 'signed_out');
+      return describeSessionFailure(state.getState().session);
     },
-    dismissOpenAttempt(gateId) {
-      const { openAttempts } = state.getState();
-      const stage = openAttempts[gateId]?.stage;
-      if (stage !== 'opened' && stage !== 'failed') return;
-      state.setState({
-        openAttempts: replaceEntry(openAttempts, gateId, null),
-      });
-    },
+    dismissOpenAttempt: (gateId) => getServices()?.dismissOpenAttempt(gateId),
 
     async requestBluetoothPermission() {
       const bluetoothState = await bluetooth.requestPermission();

@@ -26,6 +26,7 @@ export * from './claim/wifi-schema.ts';
 export { getWifiUpdateStatus } from './claim/wifi-update.ts';
 export type * from './client.ts';
 export * from './create-client.ts';
+export { getGateControl, type GateControl } from './open/gate-control.ts';
 export type * from './outcomes/open-outcome.ts';
 export type * from './ports/client-dependencies.ts';
 export * from './push/websocket-push-channel.ts';

@@ -6,7 +6,7 @@ import { createSetupFlow } from './claim/setup-flow.ts';
 import type { Client } from './client.ts';
 import { startMaintenanceScheduler } from './maintenance/maintenance-scheduler.ts';
 import { resetNearbyGates } from './maintenance/reset-nearby-gates.ts';
-import { createGateOpener } from './open/gate-opener.ts';
+import { startGateOpener, type GateOpener } from './open/gate-opener.ts';
 import type { SetupFlow } from './outcomes/setup-result.ts';
 import type { SessionContext } from './session/session-context.ts';
 import {
@@ -23,15 +23,12 @@ import { startSynchronizer } from './sync/synchronizer.ts';
 
 export interface SessionServices
   extends
+    GateOpener,
     LocalSettings,
     SetupFlow,
     Pick<
       Client,
-      | 'sendRequest'
-      | 'synchronizeState'
-      | 'revokeShares'
-      | 'openGate'
-      | 'startDiscovery'
+      'sendRequest' | 'synchronizeState' | 'revokeShares' | 'startDiscovery'
     > {
   resetNearbyGates: () => Promise<void>;
   prepareSignOutReport: () => Promise<ReportSignOut>;
@@ -68,7 +65,7 @@ export function startSessionServices(context: SessionContext): SessionServices {
       revokeShares(dependencies, shares).finally(
         () => void synchronizer.uploadOutbox()
       ),
-    openGate: createGateOpener(dependencies, maintenance),
+    ...startGateOpener({ ...dependencies, maintenance }),
     startDiscovery: nearby.startDiscovery,
     ...createSetupFlow(dependencies),
     resetNearbyGates: () => resetNearbyGates(dependencies),

@@ -1,4 +1,5 @@
 import { getOfflineAccessWarning } from '@gatepost/client';
+import { createFakePushChannel } from '@gatepost/dev-stand-ins/phone/client/fake-push-channel';
 import { DAY_MS, HOUR_MS } from '@gatepost/protocol';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createConnectionError } from '@gatepost/dev-stand-ins/phone/client/simulated-network';
@@ -113,4 +114,26 @@ test('a withheld grant leaves the cached one, and after its expiry the internet 
     status: 'opened',
     transport: 'internet',
   });
+});
+
+test('a burst of policy messages causes few refreshes, and one after the last', async () => {
+  const pushChannel = createFakePushChannel();
+  const { gate, addMember } = await system.installGate();
+  const { member } = await addMember({}, { overrides: { pushChannel } });
+  const { sentRouteNames } = member.network;
+  const message = { type: 'policy_changed', gateId: gate.id, seq: gate.seq };
+  await member.client.synchronizeState();
+  sentRouteNames.length = 0;
+
+  pushChannel.emitMessage(message);
+  await system.clock.advanceTime(10);
+  expect(sentRouteNames).toEqual([]);
+
+  for (let index = 1; index <= 30; index += 1) {
+    pushChannel.emitMessage({ ...message, seq: gate.seq + index });
+    await system.clock.advanceTime(1500);
+  }
+  expect(sentRouteNames).toHaveLength(8);
+  await system.clock.advanceTime(20_000);
+  expect(sentRouteNames).toHaveLength(9);
 });

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatepost/protocol';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { invalidateSecureItems } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import { createTestPhone } from '@gatepost/dev-stand-ins/phone/client/create-test-phone';
@@ -193,4 +194,40 @@ test('a network change while the database opens is not lost', async () => {
   await phone.client.waitUntilLoaded();
 
   expect(phone.getState().isOnline).toBe(true);
+});
+
+test('several links are held once each, in order, until each is released', async () => {
+  const phone = await system.addPhone();
+  const tokens = ['A'.repeat(43), 'E'.repeat(43)];
+  await phone.client.signOut();
+
+  for (const token of [...tokens, tokens[0]]) {
+    await phone.client.holdShareLink(`${system.server.url}/s#${token}`);
+  }
+  await phone.restartApp();
+  await system.signIn(phone);
+  expect(phone.getState().heldShareTokens).toEqual(tokens);
+
+  await phone.client.releaseShareLink(tokens[0]);
+  expect(phone.getState().heldShareTokens).toEqual([tokens[1]]);
+});
+
+test('a sign-in resumes at the code step for as long as the code is valid', async () => {
+  const phone = await system.addPhone();
+  await phone.client.signOut();
+  await phone.client.requestSignInCode(EMAIL);
+  const code = await system.server.inbox.waitForCode(EMAIL);
+
+  await phone.restartApp();
+  await phone.client.signIn({ ...phone.getState().pendingSignIn, code });
+  expect(phone.getState()).toMatchObject({
+    session: { user: { email: EMAIL } },
+    pendingSignIn: null,
+  });
+
+  await phone.client.signOut();
+  await phone.client.requestSignInCode(EMAIL);
+  system.clock.setTimeMs(system.clock.getTimeMs() + 10 * MINUTE_MS);
+  await phone.restartApp();
+  expect(phone.getState().pendingSignIn).toBeNull();
 });

@@ -129,3 +129,14 @@ test('deleting the account erases the phone', async () => {
   });
   expect([countRows(owner), owner.secureItems.size]).toEqual([0, 0]);
 });
+
+test('the phone is erased before any request, so a hung server delays nothing', async () => {
+  const { owner, openGate } = await installGate();
+  owner.network.interceptRequest = () => new Promise(() => {});
+  await openGate(owner);
+
+  void owner.client.signOut();
+  await owner.waitForState(({ session }) => session.status === 'signed_out');
+
+  expect([countRows(owner), owner.secureItems.size]).toEqual([0, 0]);
+});

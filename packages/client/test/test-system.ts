@@ -9,6 +9,7 @@ import {
 import {
   createSimulatedController,
   type SimulatedController,
+  type SimulatedControllerOptions,
 } from '@gatepost/dev-stand-ins/controller/simulated-controller';
 import {
   createSimulatedRadio,
@@ -36,6 +37,7 @@ export const START_TIME_MS = Date.parse('2027-03-01T12:00:00Z');
 export const HOME_WIFI = { ssid: 'Home', password: 'correct horse' };
 
 type PhoneOptions = Partial<TestPhoneOptions> & { email?: string };
+type ControllerOptions = Partial<SimulatedControllerOptions>;
 type ShareOptions = Parameters<typeof shareGate>[0]['share'];
 
 export interface InstalledGate {
@@ -61,7 +63,7 @@ export interface TestSystem {
   /** Signs in, by default to a new account. */
   addPhone: (options?: PhoneOptions) => Promise<TestPhone>;
   /** Registered and factory-fresh, with `HOME_WIFI` in range. */
-  addController: () => Promise<SimulatedController>;
+  addController: (options?: ControllerOptions) => Promise<SimulatedController>;
   installGate: (options?: {
     owner?: TestPhone;
     controller?: SimulatedController;
@@ -89,7 +91,10 @@ export async function startTestSystem(): Promise<TestSystem> {
         const isHeld =
           name === 'openGate' &&
           !controllers.some((item) => item.getSnapshot().isServerConnected);
-        return isHeld ? request : clock.trackRequest(request);
+        return clock.trackRequest(
+          request,
+          isHeld ? (options?.timeoutMs ?? 0) - 100 : 0
+        );
       },
     };
   }
@@ -117,13 +122,16 @@ export async function startTestSystem(): Promise<TestSystem> {
     return phone;
   }
 
-  async function addController(): Promise<SimulatedController> {
+  async function addController(
+    options?: ControllerOptions
+  ): Promise<SimulatedController> {
     const controllerId = `GP-${randomBytes(4).toString('hex').toUpperCase()}`;
     const controller = createSimulatedController({
       controllerId,
       clock,
       bluetooth: radio.createPeripheral(controllerId),
       visibleNetworks: [HOME_WIFI],
+      ...options,
     });
     controllers.push(controller);
     await server.registerController(controller.registration);

@@ -101,8 +101,14 @@ export function createResponseCache(options: {
       return sendRead(name, input, requestOptions, getChanges);
     }
     try {
+      const previousGates = getState().gates;
       const output = await forwardRequest(name, input, requestOptions);
-      await saveChanges(getChanges(output));
+      const changes = getChanges(output);
+      const isSuperseded =
+        'gates' in changes && getState().gates !== previousGates;
+      await saveChanges(changes);
+      // Only a new list shows which of two concurrent responses was the newer.
+      if (isSuperseded) onStaleKey(['listGates']);
       publishKeys(rule.listStaleKeys?.(input));
       return output;
     } catch (error) {

@@ -9,6 +9,7 @@ import type { ClientState } from '../state/client-state.ts';
 import { findGate, isReachableOverInternet } from '../state/selectors.ts';
 import type { Synchronizer } from '../sync/synchronizer.ts';
 import { collectEvents } from './event-collection.ts';
+import { needsRenewal, renewGrants } from './grant-renewal.ts';
 import {
   collectPolicy,
   deliverOfflineRevocations,
@@ -28,10 +29,12 @@ const STATUS_INTERVAL_MS = 5 * MINUTE_MS;
 export type MaintenanceDependencies = DeliveryDependencies &
   TimeDependencies & { synchronizer: Pick<Synchronizer, 'synchronizeGates'> };
 
-/** Changes whenever the phone has a new restriction to deliver to `gate`. */
+/** Changes whenever the phone can deliver a new restriction to `gate`. */
 export function getDeliveryKey(state: ClientState, gate: Gate): string {
-  const seq = state.credentials[gate.id]?.seq;
-  return [seq, ...listUndeliveredShareIds(state, gate)].join();
+  const { seq, refreshedAtMs } = state.credentials[gate.id] ?? {};
+  const shareIds = listUndeliveredShareIds(state, gate);
+  // The controller refuses a revocation that comes with an expired grant.
+  return [seq, ...shareIds, shareIds.length > 0 && refreshedAtMs].join();
 }
 
 function hasClockDrift(
@@ -104,6 +107,10 @@ export async function maintainGate(
   await deliverOfflineRevocations(context, peer, gate);
   if (!challenge.isClockSet) await restoreClock(context, peer);
   else if (needsTimeToken) await relayTimeToken(context, peer);
+  const timeMs = context.serverClock.estimateTimeMs();
+  if (needsRenewal(context.getState(), gate, timeMs)) {
+    await renewGrants(context, peer, gate);
+  }
 
   if (isReachableOverInternet(context.getState(), gate.id)) return;
   if (isControllerAhead) await collectPolicy(context, peer, gate);

@@ -7,6 +7,7 @@ import {
   type ClientDependencies,
   type ClientState,
 } from '@gatepost/client';
+import type { RadioCentral } from '../../environment/radio/radio-central.ts';
 import type { SimulatedCentral } from '../../environment/radio/simulated-central.ts';
 import { createAppStateAdapter } from '@gatepost/mobile/adapters/app-state-adapter';
 import { createBiometricAdapter } from '@gatepost/mobile/adapters/biometric-adapter';
@@ -41,9 +42,11 @@ import {
   type SimulatedNetwork,
 } from './simulated-network.ts';
 
-export interface TestPhoneOptions {
+export interface TestPhoneOptions<
+  Central extends RadioCentral = SimulatedCentral,
+> {
   serverUrl: string;
-  central: SimulatedCentral;
+  central: Central;
   clock: Clock;
   platform?: DevicePlatform;
   settings?: Partial<DeviceSettings>;
@@ -55,12 +58,12 @@ export interface TestPhoneOptions {
 }
 
 /** The real client and device adapters, on fake libraries. */
-export interface TestPhone {
+export interface TestPhone<Central extends RadioCentral = SimulatedCentral> {
   /** The client of the current run of the app. */
   readonly client: Client;
   readonly bluetoothLibrary: FakeBluetoothLibrary;
   readonly device: FakeDevice;
-  readonly central: SimulatedCentral;
+  readonly central: Central;
   readonly network: SimulatedNetwork;
   readonly database: DatabaseSync;
   readonly secureItems: Map<string, SecureItem>;
@@ -76,7 +79,9 @@ export interface TestPhone {
   restartApp: (settings?: Partial<DeviceSettings>) => Promise<void>;
 }
 
-export function createTestPhone(options: TestPhoneOptions): TestPhone {
+export function createTestPhone<Central extends RadioCentral>(
+  options: TestPhoneOptions<Central>
+): TestPhone<Central> {
   const { serverUrl, central, clock, platform = 'ios', overrides } = options;
   const database = options.database ?? new DatabaseSync(':memory:');
   const secureItems = options.secureItems ?? new Map<string, SecureItem>();

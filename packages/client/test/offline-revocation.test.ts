@@ -1,0 +1,159 @@
+import {
+  getCachedActivityPage,
+  listCachedShares,
+  listUndeliveredChanges,
+} from '@gatepost/client';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { startTestSystem } from './test-system.ts';
+
+let system;
+beforeEach(async () => {
+  system = await startTestSystem();
+});
+afterEach(() => system.stopSystem());
+
+/** The owner is out of range, and has the list of shares. */
+async function installSharedGate(options) {
+  const installation = await system.installGate(options);
+  const { owner, gate, addMember } = installation;
+  const { member, shareId } = await addMember();
+  const params = { id: gate.id };
+  member.changeSettings({ isAirplaneMode: true });
+  owner.changeSettings({ isBluetoothOn: false });
+  await owner.client.sendRequest('listShares', { params });
+  return {
+    ...installation,
+    member,
+    params,
+    revokeShare: () =>
+      owner.client.revokeShares([{ id: shareId, gateId: gate.id }]),
+    getDeliveryState() {
+      const [share] = listCachedShares(owner.getState(), gate.id);
+      return {
+        isAwaitingServer: share.isAwaitingServer,
+        isDelivered: share.revocation?.isDelivered,
+        changes: listUndeliveredChanges(owner.getState(), gate.id),
+      };
+    },
+  };
+}
+
+test('an offline Revoke reaches the gate, then the server, and its state says which', async () => {
+  const { owner, member, controller, openGate, revokeShare, getDeliveryState } =
+    await installSharedGate();
+  await owner.restartApp({ isAirplaneMode: true });
+
+  expect(await revokeShare()).toBe('queued');
+  await owner.restartApp();
+  expect(getDeliveryState()).toEqual({
+    isAwaitingServer: true,
+    isDelivered: false,
+    changes: ['revocation'],
+  });
+
+  owner.changeSettings({ isBluetoothOn: true });
+  await system.clock.advanceTime(3000);
+  await owner.restartApp({ isBluetoothOn: false });
+  expect(getDeliveryState()).toEqual({
+    isAwaitingServer: true,
+    isDelivered: true,
+    changes: [],
+  });
+  await member.restartApp({ isAirplaneMode: false });
+  await member.client.sendRequest('refreshGrants', { body: {} });
+  expect(await openGate(member)).toMatchObject({ reason: 'access_revoked' });
+
+  await owner.restartApp({ isAirplaneMode: false });
+  await owner.client.synchronizeState();
+  expect(getDeliveryState()).toEqual({
+    isAwaitingServer: false,
+    isDelivered: true,
+    changes: [],
+  });
+  await member.waitForState(({ gates }) => gates.length === 0);
+
+  owner.changeSettings({ isBluetoothOn: true });
+  await system.clock.advanceUntil(
+    () => owner.getState().offlineRevocations.length === 0
+  );
+  expect(getDeliveryState()).toMatchObject({ isDelivered: true, changes: [] });
+  expect(controller.pulses).toEqual([]);
+});
+
+test('an online controller reports an offline Revoke for a phone that stays offline', async () => {
+  const { owner, member, revokeShare } = await installSharedGate({
+    hasWifi: true,
+  });
+  await owner.restartApp({ isAirplaneMode: true, isBluetoothOn: true });
+  await member.restartApp({ isAirplaneMode: false });
+
+  await revokeShare();
+  await system.clock.advanceUntil(() => member.getState().gates.length === 0);
+
+  expect(Object.values(member.getState().endedAccess)).toMatchObject([
+    { reason: 'revoked' },
+  ]);
+});
+
+test('a sign-out uploads a queued Revoke', async () => {
+  const { owner, member, revokeShare } = await installSharedGate();
+  await owner.restartApp({ isAirplaneMode: true });
+  await revokeShare();
+  await owner.restartApp({ isAirplaneMode: false, isAppInForeground: false });
+
+  await owner.client.signOut();
+
+  await member.restartApp({ isAirplaneMode: false });
+  await member.client.synchronizeState();
+  expect(member.getState().gates).toEqual([]);
+});
+
+test("the controller's acknowledgement clears every mark with no server", async () => {
+  const { owner, params, revokeShare, getDeliveryState } =
+    await installSharedGate();
+  const lostPhone = await system.addPhone({
+    email: owner.getState().session.user.email,
+    settings: { isBluetoothOn: false },
+  });
+  expect(await revokeShare()).toBe('sent');
+  await owner.client.sendRequest('updateGate', {
+    params,
+    body: { guestBiometric: true },
+  });
+  await owner.client.sendRequest('revokeDevice', {
+    params: { id: lostPhone.getState().session.deviceId },
+  });
+  await owner.restartApp({ isAirplaneMode: true });
+  expect(getDeliveryState().isDelivered).toBe(false);
+  expect(getDeliveryState().changes.sort()).toEqual([
+    'revocation',
+    'setting',
+    'sign_out',
+  ]);
+
+  owner.changeSettings({ isBluetoothOn: true });
+  await system.clock.advanceTime(3000);
+  await owner.restartApp({ isBluetoothOn: false });
+
+  expect(getDeliveryState()).toMatchObject({ isDelivered: true, changes: [] });
+  expect(owner.getState().gates[0].isGuestBiometricDelivered).toBe(true);
+});
+
+test('only the unfiltered first page of Activity is readable after an offline restart', async () => {
+  const { owner, member, gate, params, openGate, listEvents } =
+    await installSharedGate();
+  await member.restartApp({ isAirplaneMode: false });
+  await openGate(member);
+  await system.clock.runUntilSettled(member.client.synchronizeState());
+  await listEvents();
+  await owner.client.sendRequest('listEvents', {
+    params,
+    query: { userId: owner.getState().session.user.id },
+  });
+
+  await owner.restartApp({ isAirplaneMode: true });
+
+  expect(getCachedActivityPage(owner.getState(), gate.id).events).toMatchObject(
+    [{ label: 'Guest', result: 'opened' }]
+  );
+});
