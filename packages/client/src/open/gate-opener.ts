@@ -163,10 +163,3 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
 
   return { openGate, dismissOpenAttempt: display.dismissAttempt };
 }
-
-export function createGateOpener(
-  dependencies: Omit<OpenDependencies, 'maintenance'>,
-  maintenance: OpenDependencies['maintenance']
-): GateOpener['openGate'] {
-  return startGateOpener({ ...dependencies, maintenance }).openGate;
-}

@@ -1,57 +1,71 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import {
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useAnnouncement } from '../hooks/use-announcement.ts';
+import { useTimedDismissal } from '../hooks/use-timed-dismissal.ts';
 import { createThemedStyles } from '../theme/use-theme.ts';
-import { RADIUS, SIZES, SPACING } from '../tokens/index.ts';
-import { Button, type Action, type ButtonVariant } from './button.tsx';
+import { RADIUS, SIZES, SPACING, type Tone } from '../tokens/index.ts';
+import { Button, type Action } from './button.tsx';
+import { DoubleTapBoundary } from './double-tap-boundary.tsx';
 import {
   FullScreenModal,
   type FullScreenModalProps,
 } from './full-screen-modal.tsx';
+import { IconTile } from './icon-tile.tsx';
 import { Icon, type IconComponent } from './icon.tsx';
 import { Spinner } from './spinner.tsx';
 import { Text } from './text.tsx';
 
-export type ResultStatus = 'pending' | 'success' | 'failure';
+export type ResultStatus =
+  'pending' | 'success' | 'info' | 'question' | 'failure';
 
+/** Each action has a fixed position, which stays empty without it. */
 export interface ResultOverlayProps {
   status: ResultStatus;
   /** What the result applies to, such as the gate's name. */
-  subject?: string;
+  subject: string;
   title: string;
   message?: string;
-  /** Emphasised below the message of a failure, and announced before it. */
+  /** Emphasised below the message, and announced before it. */
   warning?: string | null;
   /** Replaces the icon of `status`, or the spinner while pending. */
   icon?: IconComponent;
-  /** The first action of a failure is the primary one. */
-  actions?: readonly Action[];
-  /** Called for the system Back action, and after a success has been shown. */
+  /** A control that replaces the icon. */
+  control?: ReactElement;
+  /** At the top: resolves the cause of a failure. */
+  remedyAction?: Action;
+  /** In the middle. */
+  mainAction?: Action;
+  /** At the bottom. Without it, any tap or a timeout dismisses the overlay. */
+  dismissLabel?: string;
+  /** Also called for the system Back action. */
   onDismiss: () => void;
 }
 
-const SUCCESS_DISPLAY_MS = 2000;
-const ICON_SIZE = 72;
-const STATUS_ICONS = {
-  pending: undefined,
-  success: CircleCheck,
-  failure: CircleX,
+const ICON_AREA_HEIGHT = 112;
+const STATUS_SYMBOLS: Record<
+  ResultStatus,
+  { icon?: IconComponent; tone: Tone }
+> = {
+  pending: { tone: 'accent' },
+  success: { icon: CircleCheck, tone: 'success' },
+  info: { icon: Info, tone: 'info' },
+  question: { icon: CircleQuestionMark, tone: 'warning' },
+  failure: { icon: CircleX, tone: 'danger' },
 };
-
-function getActionVariant(
-  status: ResultStatus,
-  actionIndex: number
-): ButtonVariant {
-  if (status === 'pending') return 'secondary';
-  return status === 'failure' && actionIndex === 0
-    ? 'overlayPrimary'
-    : 'overlaySecondary';
-}
 
 function OverlayWindow(windowProps: FullScreenModalProps): ReactElement {
   if (Platform.OS !== 'ios') return <FullScreenModal {...windowProps} />;
@@ -64,7 +78,7 @@ function OverlayWindow(windowProps: FullScreenModalProps): ReactElement {
         onAccessibilityEscape={windowProps.onDismiss}
         style={StyleSheet.absoluteFill}
       >
-        {windowProps.children}
+        <DoubleTapBoundary>{windowProps.children}</DoubleTapBoundary>
       </View>
     </FullWindowOverlay>
   );
@@ -77,31 +91,33 @@ export function ResultOverlay({
   title,
   message,
   warning,
-  icon = STATUS_ICONS[status],
-  actions = [],
+  icon = STATUS_SYMBOLS[status].icon,
+  control,
+  remedyAction,
+  mainAction,
+  dismissLabel,
   onDismiss,
 }: ResultOverlayProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const color = status === 'pending' ? 'textPrimary' : 'onStatusFill';
-  const iconColor = status === 'pending' ? 'accentText' : color;
-  const handleTimeout = useEffectEvent(onDismiss);
+  const isTransient = dismissLabel === undefined;
+  const isHidden = useTimedDismissal(isTransient, onDismiss);
   useAnnouncement(
     [title, warning, message].filter(Boolean).join('. '),
     status === 'pending' ? 'replaceable' : 'urgent'
   );
   useEffect(() => Keyboard.dismiss(), []);
 
-  useEffect(() => {
-    if (status !== 'success') return undefined;
-    const timer = setTimeout(() => handleTimeout(), SUCCESS_DISPLAY_MS);
-    return () => clearTimeout(timer);
-  }, [status]);
+  const symbol = icon ? (
+    <IconTile icon={icon} tone={STATUS_SYMBOLS[status].tone} size="hero" />
+  ) : (
+    <Spinner size="large" />
+  );
 
   return (
-    <OverlayWindow label={subject ?? title} onDismiss={onDismiss}>
+    <OverlayWindow label={subject} onDismiss={onDismiss}>
       <ScrollView
-        style={styles[status]}
+        style={[styles.surface, isHidden && styles.hidden]}
         contentContainerStyle={[
           styles.content,
           {
@@ -111,55 +127,65 @@ export function ResultOverlay({
         ]}
       >
         <View style={styles.body}>
-          <View style={styles.icon}>
-            {icon ? (
-              <Icon icon={icon} color={iconColor} size={ICON_SIZE} />
-            ) : (
-              <Spinner size="large" />
-            )}
-          </View>
+          <View style={styles.symbol}>{control ?? symbol}</View>
           <View role="alert" style={styles.text}>
-            {subject ? (
-              <Text variant="subheading" color={color} isCentered>
-                {subject}
-              </Text>
-            ) : null}
-            <Text variant="display" role="heading" color={color} isCentered>
+            <Text variant="subheading" color="textSecondary" isCentered>
+              {subject}
+            </Text>
+            <Text variant="display" role="heading" isCentered>
               {title}
             </Text>
             {message ? (
-              <Text variant="bodyStrong" color={color} isCentered>
+              <Text color="textSecondary" isCentered>
                 {message}
               </Text>
             ) : null}
           </View>
           {warning ? (
             <View role="alert" style={styles.warning}>
-              <Icon icon={TriangleAlert} color={color} size={SIZES.iconLarge} />
-              <Text variant="bodyStrong" color={color}>
+              <Icon
+                icon={TriangleAlert}
+                tone="warning"
+                size={SIZES.iconLarge}
+              />
+              <Text variant="bodyStrong" tone="warning">
                 {warning}
               </Text>
             </View>
           ) : null}
         </View>
         <View style={styles.actions}>
-          {actions.map((action, actionIndex) => (
+          {remedyAction && <Button {...remedyAction} />}
+          {mainAction && (
             <Button
-              key={action.label}
-              {...action}
-              variant={getActionVariant(status, actionIndex)}
+              {...mainAction}
+              variant={remedyAction ? 'secondary' : 'primary'}
             />
-          ))}
+          )}
+          {dismissLabel ? (
+            <Button
+              label={dismissLabel}
+              variant="secondary"
+              onPress={onDismiss}
+            />
+          ) : null}
         </View>
       </ScrollView>
+      {isTransient && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </OverlayWindow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  pending: { backgroundColor: colors.background },
-  success: { backgroundColor: colors.successFill },
-  failure: { backgroundColor: colors.dangerFill },
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  surface: { backgroundColor: colors.surface },
+  hidden: { opacity: 0 },
   content: {
     flexGrow: 1,
     alignSelf: 'center',
@@ -174,7 +200,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING[5],
   },
-  icon: { height: ICON_SIZE, justifyContent: 'center' },
+  symbol: { minHeight: ICON_AREA_HEIGHT, justifyContent: 'center' },
   text: { alignSelf: 'stretch', gap: SPACING[2] },
   warning: {
     flexDirection: 'row',
@@ -183,7 +209,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING[3],
     padding: SPACING[4],
     borderRadius: RADIUS.card,
-    backgroundColor: colors.onStatusButton,
+    backgroundColor: tones.warning.background,
   },
-  actions: { gap: SPACING[3], minHeight: SIZES.control },
+  actions: {
+    justifyContent: 'flex-end',
+    gap: SPACING[3],
+    minHeight: 2 * SIZES.control + SPACING[3],
+  },
 }));
