@@ -188,6 +188,24 @@ export function applyAccess(
   };
 }
 
+/** For a gate that the user removes or leaves, which needs no record. */
+export function omitGate(state: ClientState, gateId: string): ClientState {
+  return {
+    ...state,
+    gates: state.gates.filter(({ id }) => id !== gateId),
+    endedAccess: filterByGateId(state.endedAccess, (id) => id !== gateId),
+  };
+}
+
+export function applyLeave(
+  state: ClientState,
+  gateId: string
+): Partial<StoredState> {
+  const remaining = omitGate(state, gateId);
+  // The response has no server time, and at time 0 no record expires.
+  return replaceGates(remaining, { ...remaining, endedAccess: [], timeMs: 0 });
+}
+
 /** Moves a gate to `endedAccess` after a refusal that a controller relayed. */
 export function saveEndedAccess(
   context: ObservationDependencies,

@@ -11,7 +11,12 @@ import type { PushChannelMessage } from '../ports/client-dependencies.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
 import type { ClientState } from '../state/client-state.ts';
 import type { StoredState } from '../state/stored-state.ts';
-import { applyAccess, applyGateList } from './access-changes.ts';
+import {
+  applyAccess,
+  applyGateList,
+  applyLeave,
+  omitGate,
+} from './access-changes.ts';
 import { upsertShares } from './cached-lists.ts';
 import { addEventAcknowledgements } from './event-acknowledgements.ts';
 
@@ -54,17 +59,6 @@ export interface PushRule<Type extends PushType> {
 
 function storeAccess(state: ClientState, output: { access: Access }): Changes {
   return applyAccess(state, output.access);
-}
-
-/** A gate that the user removes needs no record of why it is gone. */
-function storeOwnRemoval(
-  state: ClientState,
-  { access }: { access: Access },
-  { params }: { params: { id: string } }
-): Changes {
-  const gates = state.gates.filter(({ id }) => id !== params.id);
-  const endedAccess = replaceEntry(state.endedAccess, params.id, null);
-  return applyAccess({ ...state, gates, endedAccess }, access);
 }
 
 function storeShares(
@@ -136,9 +130,13 @@ export const CACHE_RULES: {
     updateGate: { ...MUTATION, getChanges: storeAccess },
     removeGate: {
       ...MUTATION,
-      getChanges: storeOwnRemoval,
+      getChanges: (state, output, { params }) =>
+        storeAccess(omitGate(state, params.id), output),
     },
-    leaveGate: { ...MUTATION, getChanges: storeOwnRemoval },
+    leaveGate: {
+      ...MUTATION,
+      getChanges: (state, _output, { params }) => applyLeave(state, params.id),
+    },
     openGate: COMMAND,
 
     listShares: {

@@ -10,8 +10,6 @@ import { z } from 'zod';
 import type { ByGateId } from './by-gate-id.ts';
 import { unresolvedRequestSchema } from './unresolved-request.ts';
 
-export type { UnresolvedRequest } from './unresolved-request.ts';
-
 /** How long the phone can say why access, or its session, has ended. */
 export const ENDED_ACCESS_RETENTION_MS = 30 * DAY_MS;
 
