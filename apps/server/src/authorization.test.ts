@@ -53,6 +53,8 @@ const EXPECTED_ACCESS = {
     ANYONE,
     () => ({ body: { email: createRandomEmail() } }),
   ],
+  getEncodedLinkPage: [ANYONE, () => ({ params: { token: 'A'.repeat(43) } })],
+  getLandingScript: [ANYONE],
   getAppleAssociation: [ANYONE],
   getAndroidAssociation: [ANYONE],
   requestSignInCode: [ANYONE, () => ({ body: { email: createRandomEmail() } })],
@@ -137,6 +139,13 @@ const EXPECTED_ACCESS = {
       }),
   ],
   refreshGrants: [SIGNED_IN, ({ gate }) => ({ body: { gateIds: [gate.id] } })],
+  returnPolicy: [
+    SIGNED_IN,
+    async ({ owner }) => {
+      const { gates } = await owner.sendRequest('refreshGrants');
+      return { body: { policy: gates[0].policy } };
+    },
+  ],
   listShares: [OWNER_ONLY, getGateInput],
   createShare: [
     OWNER_ONLY,
@@ -154,9 +163,14 @@ const EXPECTED_ACCESS = {
     OWNER_ONLY,
     ({ pending }) => ({ params: { id: pending.share.id } }),
   ],
+  updateShare: [
+    OWNER_ONLY,
+    ({ shareId }) => ({ params: { id: shareId }, body: { role: 'family' } }),
+  ],
   revokeShare: [OWNER_ONLY, ({ shareId }) => ({ params: { id: shareId } })],
   leaveGate: [{ ...SIGNED_IN, owner: 403, otherAccount: 403 }, getGateInput],
   listEvents: [OWNER_ONLY, getGateInput],
+  exportEvents: [OWNER_ONLY, getGateInput],
   listPeople: [OWNER_ONLY, getGateInput],
   uploadEvents: [
     SIGNED_IN,
@@ -166,13 +180,16 @@ const EXPECTED_ACCESS = {
   ],
 };
 
-/** The routes by which a member changes the member's own share. */
+/** The routes by which a member changes the member's own access. */
 const MEMBERSHIP_ROUTES = [
   'acceptShare',
   'leaveGate',
+  'endSession',
   'updateAccount',
   'deleteAccount',
 ];
+
+const LINK_ROUTES = ['previewShare', 'acceptShare'];
 
 async function createState() {
   const state = await createSharedGate(server);
@@ -238,7 +255,9 @@ test.each(ROUTE_NAMES)('%s serves only its permitted callers', async (name) => {
       event.id,
     ];
     if (role !== 'member' && name !== 'acceptShare')
-      privateValues.push(gate.id);
+      privateValues.push(`"id":"${gate.id}"`);
+    if (role === 'otherAccount' && !LINK_ROUTES.includes(name))
+      privateValues.push(gate.name);
     expect(privateValues.filter((value) => text.includes(value))).toEqual([]);
     if (access[role] !== OK || !MEMBERSHIP_ROUTES.includes(name)) {
       expect(await readOwnerData(state)).toEqual(ownerData);

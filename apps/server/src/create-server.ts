@@ -2,7 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { SECOND_MS } from '@gatepost/protocol';
 import { startAlerts } from './alerts/start-alerts.ts';
 import { startRealtime } from './start-realtime.ts';
-import { recoverAfterRestore } from './grants/recover-after-restore.ts';
+import { recoverAfterRestore } from './restore/recover-after-restore.ts';
 import { createApp } from './http/create-app.ts';
 import { createDispatcher } from './http/dispatch-request.ts';
 import { createRequestLog } from './http/request-log.ts';
@@ -49,7 +49,7 @@ export async function createServer({
   });
   const context = createServerContext(dependencies);
   const { countRequest, startCounterSync } = createRequestLimiter(context);
-  const realtime = await startRealtime(context);
+  const realtime = await startRealtime(context, countRequest);
   const tasks = [
     startCounterSync(),
     startRetention(context),

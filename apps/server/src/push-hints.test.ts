@@ -2,7 +2,12 @@ import {
   createPendingShare,
   createPhoneEvent,
   shareGate,
+  signInAccount,
 } from '@gatepost/dev-server/fixtures';
+import {
+  createOfflineGate,
+  createOnlineGate,
+} from '@gatepost/dev-server/realtime/gate-fixtures';
 import { subscribeToPush } from '@gatepost/dev-server/realtime/test-socket';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import {
@@ -77,7 +82,7 @@ test.each([
     "a member's own event",
     ({ member, gate }) =>
       member.sendRequest('uploadEvents', {
-        body: { events: [createPhoneEvent(gate.id, 0)] },
+        body: { events: [createPhoneEvent(gate.id, server.clock.getTimeMs())] },
       }),
     ['events_changed'],
     [],
@@ -102,5 +107,24 @@ test.each([
       ownerTypes,
       memberTypes,
     ]);
+  }
+);
+
+test.each([
+  ['online', createOnlineGate, []],
+  ['offline', createOfflineGate, ['policy_changed']],
+])(
+  "with the controller %s, another member's revocation is pushed only for delivery",
+  async (_name, createGate, expectedTypes) => {
+    const { owner, gateId } = await createGate(server);
+    const account = await signInAccount(server);
+    await shareGate(owner, gateId, account);
+    const id = await shareGate(owner, gateId, await signInAccount(server));
+    const phone = { account, push: await subscribeToPush(server.url, account) };
+    await takeMessageTypes(phone);
+
+    await owner.sendRequest('revokeShare', { params: { id } });
+
+    expect(await takeMessageTypes(phone)).toEqual(expectedTypes);
   }
 );

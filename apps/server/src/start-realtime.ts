@@ -6,15 +6,12 @@ import { eq, sql } from 'drizzle-orm';
 import { createConnectionRegistry } from './controllers/connection-registry.ts';
 import { createControllerProtocol } from './controllers/controller-socket.ts';
 import { removeInstances } from './controllers/presence.ts';
-import {
-  createTimeToken,
-  uploadControllerReports,
-} from './controllers/routes.ts';
 import { createApiError } from './core/errors.ts';
 import type { RouteHandlers } from './http/route-handler.ts';
 import { createCommandRelay } from './opens/command-relay.ts';
 import { createOpenHandler } from './opens/open-gate.ts';
 import { createPushHub } from './push/push-hub.ts';
+import type { CountRequest } from './core/request-limit.ts';
 import type { ServerContext } from './core/server-context.ts';
 import {
   EXPIRED_INSTANCE_CONDITION,
@@ -30,10 +27,7 @@ import { createTaskGroup } from './cluster/task-group.ts';
 
 /** One instance's sockets, and its links to the other instances. */
 export interface Realtime {
-  handlers: Pick<
-    RouteHandlers,
-    'openGate' | 'createTimeToken' | 'uploadControllerReports'
-  >;
+  handlers: Pick<RouteHandlers, 'openGate'>;
   handleUpgrade: SocketEndpoint['handleUpgrade'];
   isReady: () => boolean;
   /** Refuses new opens and sockets, and resolves when those in flight finish. */
@@ -42,18 +36,22 @@ export interface Realtime {
   close: () => Promise<void>;
 }
 
-export async function startRealtime(context: ServerContext): Promise<Realtime> {
+export async function startRealtime(
+  context: Omit<ServerContext, 'mailer'>,
+  countRequest: CountRequest
+): Promise<Realtime> {
   const instanceId = randomUUID();
   const opens = createTaskGroup(context.logger);
   const writes = createTaskGroup(context.logger);
   const registry = createConnectionRegistry(context, instanceId, writes);
   const relay = createCommandRelay(context, instanceId, registry);
   const openGate = createOpenHandler(context, relay);
-  const pushHub = createPushHub(context);
+  const pushHub = createPushHub(context, countRequest);
   const controllerProtocol = createControllerProtocol(
     context,
     registry,
-    writes
+    writes,
+    countRequest
   );
   const endpointByPath = new Map([
     [CONTROLLER_SOCKET_PATH, createSocketEndpoint(context, controllerProtocol)],
@@ -93,8 +91,6 @@ export async function startRealtime(context: ServerContext): Promise<Realtime> {
 
   return {
     handlers: {
-      createTimeToken,
-      uploadControllerReports,
       openGate(_context, request) {
         if (isDraining) throw createApiError('service_unavailable');
         return opens.trackTask(openGate(request));

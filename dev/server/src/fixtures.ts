@@ -16,6 +16,7 @@ import {
   encodeBase64Url,
   KEY_BYTES,
   signDocument,
+  type ClaimReceipt,
   type DocumentFormat,
   type Signer,
 } from '@gatepost/protocol';
@@ -102,20 +103,22 @@ export async function registerRandomController(
   return { ...registration, signer };
 }
 
-type ClaimOptions = Partial<NewGate> & { claimEpoch?: number };
+export type ClaimOptions = Partial<
+  NewGate & Pick<ClaimReceipt, 'claimEpoch' | 'capabilities'>
+>;
 
 /** Gets a claim ticket, and returns the receipt that the controller would sign. */
 export async function obtainReceipt(
   owner: ApiCaller,
   controller: ControllerIdentity,
-  { claimEpoch = 0, ...settings }: ClaimOptions = {}
+  { claimEpoch = 0, capabilities, ...settings }: ClaimOptions = {}
 ): Promise<string> {
   const { ticket } = await owner.sendRequest('createClaimTicket', {
     params: { id: controller.id },
     body: { ...DEFAULT_GATE_SETTINGS, ...settings },
   });
   const claim = readDocument(CLAIM_TICKET_FORMAT, ticket);
-  const receipt = { ...claim, claimEpoch, firmware: '1.0.0' };
+  const receipt = { ...claim, claimEpoch, capabilities, firmware: '1.0.0' };
   return encodeBase64Url(
     signDocument(CLAIM_RECEIPT_FORMAT, receipt, controller.signer)
   );

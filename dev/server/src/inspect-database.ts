@@ -2,9 +2,13 @@ import type { Database } from '@gatepost/db';
 import { waitUntil } from './wait-until.ts';
 
 /** Every row of every table as JSON text, in which bytes are hexadecimal. */
-export async function dumpTables({ $client: pool }: Database): Promise<string> {
+export async function dumpTables(
+  { $client: pool }: Database,
+  excludedTables: string[] = []
+): Promise<string> {
   const { rows: tables } = await pool.query<{ tablename: string }>(
-    "select tablename from pg_tables where schemaname = 'public'"
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
+    [excludedTables]
   );
   const { rows } = await pool.query<{ json: string }>(
     tables

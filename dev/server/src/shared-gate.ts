@@ -20,7 +20,7 @@ import {
   type ControllerIdentity,
   type TestAccount,
 } from './fixtures.ts';
-import type { ApiServer } from './start-dev-server.ts';
+import type { ApiServer, DevServer } from './start-dev-server.ts';
 
 /** The starting state of most API tests: an owner, a gate and one member. */
 export interface SharedGate {
@@ -90,4 +90,17 @@ export async function acknowledgePolicy(sharedGate: SharedGate): Promise<void> {
     params: { id: controller.id },
     body: { acknowledgement: encodeBase64Url(acknowledgement) },
   });
+}
+
+/** Signs a newer policy without storing it, as if a restore had lost it. */
+export async function signLostPolicy(
+  { context }: Pick<DevServer, 'context'>,
+  sharedGate: Pick<SharedGate, 'owner' | 'gate'>,
+  fields: Partial<ControllerPolicy>
+): Promise<string> {
+  const policy = await fetchPolicy(sharedGate);
+  const lostPolicy = { ...policy, seq: policy.seq + 1, ...fields };
+  return encodeBase64Url(
+    signDocument(POLICY_FORMAT, lostPolicy, context.signer)
+  );
 }

@@ -83,5 +83,4 @@ export const accessResponseSchema = z.object({ access: accessSchema });
 
 export const gateResponseSchema = accessResponseSchema.extend({
   gate: gateSchema,
-  access: accessSchema.optional() as unknown as typeof accessSchema,
 });

@@ -24,15 +24,3 @@ export function listGates(
     { isolationLevel: 'repeatable read', accessMode: 'read only' }
   );
 }
-
-export { serializeGate } from './serialize-gates.ts';
-export async function getGateResponse(
-  executor: Parameters<typeof findGateAccess>[0],
-  userId: string,
-  gateId: string,
-  now: Date
-): HandlerResult<'updateGate'> {
-  const accessList = await findGateAccess(executor, userId, now, [gateId]);
-  const [gate] = await serializeGates(executor, accessList, now);
-  return { gate } as never;
-}

@@ -52,7 +52,7 @@ function serializeOwnerFields(
   };
 }
 
-export function serializeGate(
+function serializeGate(
   access: GateAccess,
   now: Date,
   undeliveredRevocations: UndeliveredChange[] = []

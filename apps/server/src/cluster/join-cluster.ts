@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@gatepost/protocol';
 import pg from 'pg';
-import type { ServerContext } from '../core/server-context.ts';
+import type { ContextDependencies } from '../core/server-context.ts';
 import {
   BROADCAST_CHANNEL,
   getInstanceChannel,
@@ -54,7 +54,7 @@ export interface ClusterMembership {
  * does not count as alive. Rejects if the first connection fails.
  */
 export async function joinCluster(
-  { configuration, clock, logger }: ServerContext,
+  { configuration, clock, logger }: ContextDependencies,
   instanceId: string,
   handlers: ClusterHandlers
 ): Promise<ClusterMembership> {

@@ -45,7 +45,11 @@ export function refuseUpgrade(stream: Duplex, code: ApiErrorCode): void {
 
 /** Accepts WebSockets for `protocol`, within the limits on unauthenticated ones. */
 export function createSocketEndpoint(
-  { clock, logger, getClientAddress }: ServerContext,
+  {
+    clock,
+    logger,
+    getClientAddress,
+  }: Pick<ServerContext, 'clock' | 'logger' | 'getClientAddress'>,
   protocol: SocketProtocol
 ): SocketEndpoint {
   const serverOptions = {

@@ -54,6 +54,10 @@ export function isSocketOpen(socket: WebSocket): boolean {
   return socket.readyState === socket.OPEN;
 }
 
+export function closeAsRateLimited(socket: WebSocket): void {
+  socket.close(CLOSE_CODES.tryAgainLater, 'too many requests');
+}
+
 /** Drops a peer that has stopped reading, so that its backlog stays bounded. */
 export function sendFrame(socket: WebSocket, frame: Uint8Array | string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();

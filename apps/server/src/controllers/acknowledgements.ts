@@ -1,10 +1,7 @@
 import {
-  controllers,
   gatePolicies,
-  gates,
-  isAnyOf,
-  policyHashes,
-  type Executor,
+  revocations,
+  settledRevocations,
   type Transaction,
 } from '@gatepost/db';
 import {
@@ -12,10 +9,27 @@ import {
   hashPolicy,
   type PolicyAcknowledgement,
 } from '@gatepost/protocol';
-import { and, eq, exists, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lte, ne } from 'drizzle-orm';
+import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
+import {
+  advancePolicySeq,
+  isPolicyOutdated,
+  issuePolicies,
+  lockControllers,
+} from '../policies/issue-policies.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
-import type { ServerContext } from '../core/server-context.ts';
-import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
+import {
+  hasStatusChanged,
+  readStatus,
+  storeRelayedStatus,
+  storeStatus,
+} from './controller-status.ts';
+import { applyOwnerRevocations } from './owner-revocations.ts';
+import {
+  findStoredPolicies,
+  type MatchedAcknowledgement,
+  type StoredPolicy,
+} from './stored-policies.ts';
 
 /**
  * Half the column's range. A compromised controller could otherwise exhaust it,
@@ -24,143 +38,134 @@ import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
  */
 const MAX_REISSUE_SEQ = 2 ** 30;
 
-interface StoredPolicy {
-  gateId: string;
-  controllerId: string;
-  ownerId: string;
-  seq: number;
-  signedPolicy: Uint8Array;
-  acknowledgedSeq: number;
-}
-
-function listPolicies(
-  executor: Executor,
-  gateIds: string[]
-): Promise<StoredPolicy[]> {
-  return executor
-    .select({
-      gateId: gates.id,
-      controllerId: gates.controllerId,
-      ownerId: gates.ownerId,
-      seq: gatePolicies.seq,
-      signedPolicy: gatePolicies.signedPolicy,
-      acknowledgedSeq: gatePolicies.acknowledgedSeq,
-    })
-    .from(gatePolicies)
-    .innerJoin(gates, eq(gates.id, gatePolicies.gateId))
-    .where(isAnyOf(gatePolicies.gateId, gateIds))
-    .execute();
-}
-
-/**
- * Pairs each acknowledgement with its gate's policy. A controller chooses the
- * `gateId` that it names, so an item is dropped unless the gate is its own.
- */
-export async function joinStoredPolicies<
-  Item extends { acknowledgement: PolicyAcknowledgement },
->(
-  executor: Executor,
-  items: Item[]
-): Promise<(Item & { policy: StoredPolicy })[]> {
-  // Copied before the query: a later acknowledgement can be ahead of its result.
-  const snapshots = items.map((item) => ({ ...item }));
-  const policies = await listPolicies(
-    executor,
-    snapshots.map(({ acknowledgement }) => acknowledgement.gateId)
-  );
-  const policyByGate = new Map(
-    policies.map((policy) => [policy.gateId, policy])
-  );
-  return snapshots.flatMap((item) => {
-    const { gateId, controllerId } = item.acknowledgement;
-    const policy = policyByGate.get(gateId);
-    return policy?.controllerId === controllerId ? [{ ...item, policy }] : [];
-  });
-}
+export type AcknowledgementDependencies = Pick<
+  ServerContext,
+  'clock' | 'database' | 'logger' | 'signer'
+>;
 
 /** Whether the controller holds an unknown policy that makes it refuse `policy`. */
 function needsReissue(
   policy: StoredPolicy,
   { seq, policyHash }: PolicyAcknowledgement
 ): boolean {
+  if (seq > MAX_REISSUE_SEQ) return false;
   return seq === policy.seq
     ? !areBytesEqual(policyHash, hashPolicy(policy.signedPolicy))
     : seq > policy.seq;
 }
 
-async function reissuePolicy(
-  context: ServerContext,
+function isNewDelivery({
+  acknowledgement,
+  policy,
+  isRecorded,
+}: MatchedAcknowledgement): boolean {
+  return isRecorded && acknowledgement.seq > policy.acknowledgedSeq;
+}
+
+/** Resolves with whether revocations that did not fit in the policy remain. */
+async function recordDelivery(
   transaction: Transaction,
-  acknowledgement: PolicyAcknowledgement
-): Promise<void> {
-  const { controllerId, gateId, seq } = acknowledgement;
-  await lockControllers(transaction, [gateId]);
-  const [policy] = await listPolicies(transaction, [gateId]);
-  if (!policy || !needsReissue(policy, acknowledgement)) return;
+  match: MatchedAcknowledgement,
+  now: Date
+): Promise<boolean> {
+  if (!isNewDelivery(match)) return false;
+  const { gateId, seq, capabilities } = match.acknowledgement;
   await transaction
-    .update(controllers)
-    .set({ revocationSeq: sql`greatest(${controllers.revocationSeq}, ${seq})` })
-    .where(eq(controllers.id, controllerId));
-  await issuePolicies(context, transaction, [gateId]);
-  context.logger.warn(
-    { controllerId, storedSeq: policy.seq, acknowledgedSeq: seq },
-    'policy reissued above an unrecognised acknowledgement'
+    .update(gatePolicies)
+    .set({ acknowledgedSeq: seq })
+    .where(eq(gatePolicies.gateId, gateId));
+  await transaction
+    .delete(settledRevocations)
+    .where(
+      and(
+        eq(settledRevocations.gateId, gateId),
+        lte(settledRevocations.seq, seq)
+      )
+    );
+  await publishPushMessages(transaction, [
+    {
+      userId: match.policy.ownerId,
+      message: { type: 'shares_changed', gateId },
+    },
+  ]);
+
+  const unlistedCount = await transaction.$count(
+    revocations,
+    and(
+      eq(revocations.gateId, gateId),
+      isNull(revocations.seq),
+      gt(revocations.expiresAt, now),
+      capabilities?.includes('narrowing')
+        ? undefined
+        : ne(revocations.kind, 'narrowing')
+    )
   );
+  return unlistedCount > 0 && match.policy.removedAt === null;
+}
+
+async function storeAcknowledgement(
+  context: AcknowledgementDependencies,
+  transaction: Transaction,
+  match: MatchedAcknowledgement,
+  route: 'socket' | 'phone'
+): Promise<void> {
+  const { acknowledgement } = match;
+  const { controllerId, gateId, seq, ownerRevocations = [] } = acknowledgement;
+  await lockControllers(transaction, [gateId]);
+  const [policy] = await findStoredPolicies(transaction, [gateId]);
+  // A reset has erased all that an earlier claim acknowledged.
+  if (
+    !policy ||
+    acknowledgement.claimEpoch < (policy.controller.claimEpoch ?? 0)
+  ) {
+    return;
+  }
+
+  const now = getCurrentDate(context);
+  const isUnrecognized = needsReissue(policy, acknowledgement);
+  if (isUnrecognized) {
+    await advancePolicySeq(transaction, acknowledgement);
+    context.logger.warn(
+      { controllerId, storedSeq: policy.seq, acknowledgedSeq: seq },
+      'policy reissued above an unrecognised acknowledgement'
+    );
+  }
+  const haveCapabilitiesChanged = await (route === 'socket'
+    ? storeStatus(transaction, policy, readStatus(acknowledgement), now)
+    : storeRelayedStatus(transaction, policy, acknowledgement, now));
+  const issueConditions = [
+    isUnrecognized,
+    haveCapabilitiesChanged &&
+      (await isPolicyOutdated(context, transaction, policy)),
+    await recordDelivery(transaction, { ...match, policy }, now),
+    // A later acknowledgement has repeated those that the controller still held.
+    seq >= policy.acknowledgedSeq &&
+      (await applyOwnerRevocations(transaction, policy, ownerRevocations, now)),
+  ];
+  if (issueConditions.includes(true)) {
+    await issuePolicies(context, transaction, [gateId]);
+  }
 }
 
 /**
- * Requires the hash to match: after a database restore, the same `seq` can name
- * a policy that lacks the revocations which the server stored under it.
+ * Stores what a controller's acknowledgement reports, and issues the policy that
+ * this calls for. It is idempotent.
  */
-async function recordDelivery(
-  transaction: Transaction,
-  ownerId: string,
-  { gateId, seq, policyHash }: PolicyAcknowledgement
-): Promise<void> {
-  const matchingHashes = transaction
-    .select()
-    .from(policyHashes)
-    .where(
-      and(
-        eq(policyHashes.gateId, gateId),
-        eq(policyHashes.seq, seq),
-        eq(policyHashes.hash, policyHash)
-      )
-    );
-  const { rowCount } = await transaction
-    .update(gatePolicies)
-    .set({ acknowledgedSeq: seq })
-    .where(
-      and(
-        eq(gatePolicies.gateId, gateId),
-        lt(gatePolicies.acknowledgedSeq, seq),
-        exists(matchingHashes)
-      )
-    );
-  if (rowCount === 0) return;
-  await transaction
-    .delete(policyHashes)
-    .where(and(eq(policyHashes.gateId, gateId), lte(policyHashes.seq, seq)));
-  await publishPushMessages(transaction, [
-    { userId: ownerId, message: { type: 'shares_changed', gateId } },
-  ]);
-}
-
-/** Idempotent. It runs no statement for an acknowledgement that is already stored. */
 export async function applyAcknowledgement(
-  context: ServerContext,
-  policy: StoredPolicy,
-  acknowledgement: PolicyAcknowledgement
+  context: AcknowledgementDependencies,
+  match: MatchedAcknowledgement,
+  route: 'socket' | 'phone'
 ): Promise<void> {
-  const { database } = context;
-  if (needsReissue(policy, acknowledgement)) {
-    if (acknowledgement.seq > MAX_REISSUE_SEQ) return;
-    await database.transaction((transaction) =>
-      reissuePolicy(context, transaction, acknowledgement)
-    );
-  } else if (acknowledgement.seq > policy.acknowledgedSeq) {
-    await database.transaction((transaction) =>
-      recordDelivery(transaction, policy.ownerId, acknowledgement)
-    );
-  }
+  const { acknowledgement, policy } = match;
+  // A fleet that reconnects with nothing new costs no transaction.
+  const isAlreadyStored =
+    route === 'socket' &&
+    acknowledgement.ownerRevocations === undefined &&
+    !isNewDelivery(match) &&
+    !needsReissue(policy, acknowledgement) &&
+    !hasStatusChanged(policy, readStatus(acknowledgement));
+  if (isAlreadyStored) return;
+  await context.database.transaction((transaction) =>
+    storeAcknowledgement(context, transaction, match, route)
+  );
 }

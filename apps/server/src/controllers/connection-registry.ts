@@ -1,17 +1,19 @@
-import type { PolicyAcknowledgement } from '@gatepost/protocol';
+import type { PolicyAcknowledgement, PositionReport } from '@gatepost/protocol';
 import { createBatcher } from '../cluster/batcher.ts';
 import { CLOSE_CODES, isSocketOpen } from '../cluster/socket-monitor.ts';
 import type { TaskGroup } from '../cluster/task-group.ts';
-import type { ServerContext } from '../core/server-context.ts';
 import {
   applyAcknowledgement,
-  joinStoredPolicies,
+  type AcknowledgementDependencies,
 } from './acknowledgements.ts';
 import {
   sendMessage,
   type ControllerConnection,
 } from './controller-connection.ts';
+import { requestLostPolicy } from './policy-return.ts';
+import { storePositions } from './positions.ts';
 import { storePresence } from './presence.ts';
+import { matchAcknowledgements } from './stored-policies.ts';
 
 const MAX_CONNECTIONS_PER_BATCH = 200;
 
@@ -27,19 +29,27 @@ export interface ConnectionRegistry {
     connection: ControllerConnection,
     acknowledgement: PolicyAcknowledgement
   ): void;
+  recordPosition(
+    connection: ControllerConnection,
+    report: PositionReport
+  ): void;
+  /** Stores all that the connection has reported, and sends a newer policy. */
+  updateConnection(connection: ControllerConnection): Promise<void>;
   /** Marks every connection for `retryFailedUpdates`. */
   invalidateConnections(): void;
   retryFailedUpdates(): Promise<void>;
 }
 
 export function createConnectionRegistry(
-  context: ServerContext,
+  context: AcknowledgementDependencies,
   instanceId: string,
   tasks: TaskGroup
 ): ConnectionRegistry {
   const connections = new Map<string, ControllerConnection>();
   /** Their presence or policy may be out of date. It includes closed ones. */
   const staleConnections = new Set<ControllerConnection>();
+  /** Their position waits for the presence and capabilities that qualify it. */
+  const updatingConnections = new Set<ControllerConnection>();
 
   /** Returns a batched `updateBatch` that never rejects. */
   function createUpdater(
@@ -79,34 +89,47 @@ export function createConnectionRegistry(
   }, 'presence could not be stored');
 
   const sendPolicy = createUpdater(async (batch) => {
-    const entries = await joinStoredPolicies(context.database, batch);
-    for (const { socket, policy, acknowledgement } of entries) {
+    for (const match of await matchAcknowledgements(context.database, batch)) {
+      const { source: connection, policy, acknowledgement } = match;
+      if (requestLostPolicy(connection, match)) continue;
       if (policy.seq <= acknowledgement.seq) continue;
-      sendMessage(socket, { type: 'policy', policy: policy.signedPolicy });
+      sendMessage(connection.socket, {
+        type: 'policy',
+        policy: policy.signedPolicy,
+      });
     }
   }, 'policies could not be sent');
 
   // Its own queue, so that its commits do not delay a revocation.
   const storeAcknowledgement = createUpdater(async (batch) => {
-    const entries = await joinStoredPolicies(context.database, batch);
-    for (const { policy, acknowledgement } of entries) {
-      await applyAcknowledgement(context, policy, acknowledgement);
+    for (const match of await matchAcknowledgements(context.database, batch)) {
+      if (requestLostPolicy(match.source, match)) continue;
+      await applyAcknowledgement(context, match, 'socket');
     }
   }, 'acknowledgements could not be stored');
+
+  const storePosition = createUpdater(
+    (batch) => storePositions(context, batch),
+    'positions could not be stored'
+  );
 
   async function updateConnection(
     connection: ControllerConnection
   ): Promise<void> {
+    updatingConnections.add(connection);
     await Promise.all([
       updatePresence(connection),
       sendPolicy(connection),
       storeAcknowledgement(connection),
     ]);
+    updatingConnections.delete(connection);
+    await storePosition(connection);
   }
 
   return {
     findConnection: (controllerId) => connections.get(controllerId),
     closeReplacedConnection,
+    updateConnection,
 
     addConnection(connection) {
       const { controllerId, connectionSeq, socket } = connection;
@@ -133,6 +156,11 @@ export function createConnectionRegistry(
     recordAcknowledgement(connection, acknowledgement) {
       connection.acknowledgement = acknowledgement;
       void storeAcknowledgement(connection);
+    },
+
+    recordPosition(connection, report) {
+      connection.positionReport = report;
+      if (!updatingConnections.has(connection)) void storePosition(connection);
     },
 
     invalidateConnections() {

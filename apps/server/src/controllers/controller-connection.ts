@@ -1,8 +1,10 @@
 import {
   encodeServerMessage,
   OPEN_COMMAND_FORMAT,
+  restrictOpen,
   signDocument,
   type PolicyAcknowledgement,
+  type PositionReport,
   type ServerMessage,
 } from '@gatepost/protocol';
 import type { WebSocket } from 'ws';
@@ -35,6 +37,14 @@ export interface ControllerConnection extends Readonly<ControllerIdentity> {
   pendingBatchCount: number;
   /** The controller's latest statement of the policy that it enforces. */
   acknowledgement: PolicyAcknowledgement;
+  /** Renewals and notices that are received and not yet handled. */
+  pendingRequestCount: number;
+  positionReport: PositionReport | null;
+  /** The latest request for the controller's policy, by its acknowledged `seq`. */
+  policyReturn: {
+    seq: number;
+    status: 'requested' | 'received' | 'applied';
+  } | null;
 }
 
 export function createPendingCommands(): PendingCommands {
@@ -43,7 +53,7 @@ export function createPendingCommands(): PendingCommands {
 
 /** Allocates a command id, whose outcome is `unanswered` at `expiresAtMs`. */
 export function addPendingCommand(
-  { clock }: ServerContext,
+  { clock }: Pick<ServerContext, 'clock'>,
   pendingCommands: PendingCommands,
   expiresAtMs: number
 ): { id: number; outcome: Promise<CommandOutcome> } {
@@ -75,7 +85,7 @@ export function sendMessage(socket: WebSocket, message: ServerMessage): void {
 }
 
 export function closeAsInvalid(
-  { logger }: ServerContext,
+  { logger }: Pick<ServerContext, 'logger'>,
   { controllerId, socket }: ControllerConnection
 ): void {
   logger.warn({ controllerId }, 'controller sent an invalid message');
@@ -84,7 +94,7 @@ export function closeAsInvalid(
 
 /** Sends `command` now or never: nothing waits for a later connection. */
 export async function sendCommand(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'signer'>,
   connection: ControllerConnection | undefined,
   command: UnboundCommand
 ): Promise<CommandOutcome> {
@@ -93,6 +103,7 @@ export async function sendCommand(
     return { type: 'not_sent' };
   }
   const { socket, pendingCommands, connectionNonce } = connection;
+  const { capabilities = [] } = connection.acknowledgement;
   const { id, outcome } = addPendingCommand(
     context,
     pendingCommands,
@@ -103,7 +114,7 @@ export async function sendCommand(
     commandId: id,
     command: signDocument(
       OPEN_COMMAND_FORMAT,
-      { ...command, connectionNonce },
+      restrictOpen({ ...command, connectionNonce }, capabilities),
       context.signer
     ),
   });

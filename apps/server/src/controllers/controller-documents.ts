@@ -24,7 +24,7 @@ export function verifyControllerDocument<T extends { controllerId: string }>(
 }
 
 export function signTimeToken(
-  { clock, signer }: ServerContext,
+  { clock, signer }: Pick<ServerContext, 'clock' | 'signer'>,
   controllerId: string,
   nonce: Uint8Array
 ): Uint8Array {

@@ -26,6 +26,11 @@ const MAX_PENDING_BATCHES_PER_CONNECTION = 4;
 /** A transaction costs as much as several opens, so busy periods share one. */
 const COMMIT_INTERVAL_MS = 100;
 
+type ReceiverDependencies = Pick<
+  ServerContext,
+  'clock' | 'database' | 'logger' | 'signer'
+>;
+
 interface Upload {
   connection: ControllerConnection;
   batch: EventBatch;
@@ -45,7 +50,7 @@ export function verifyEventBatch(
 
 /** The controller deletes the batch's entries, so sign only after their commit. */
 export function signEventAcknowledgement(
-  { signer }: ServerContext,
+  { signer }: Pick<ServerContext, 'signer'>,
   { controllerId, gateId, afterSequence, lastSequence }: EventBatch
 ): Uint8Array {
   const range = { controllerId, gateId, afterSequence, lastSequence };
@@ -53,7 +58,7 @@ export function signEventAcknowledgement(
 }
 
 async function commitBatches(
-  context: ServerContext,
+  context: ReceiverDependencies,
   uploads: Upload[]
 ): Promise<void> {
   try {
@@ -82,7 +87,7 @@ async function commitBatches(
  * socket. A failed or excess batch gets no reply, so the controller resends it.
  */
 export function createEventReceiver(
-  context: ServerContext
+  context: ReceiverDependencies
 ): (connection: ControllerConnection, document: Uint8Array) => Promise<void> {
   const submitUpload = createBatcher(
     {

@@ -35,7 +35,7 @@ type HandshakeFailure =
 
 /** Returns a function that runs the mutual authentication on a new socket. */
 export function createHandshake(
-  context: ServerContext
+  context: Pick<ServerContext, 'clock' | 'database' | 'primitives' | 'signer'>
 ): (socket: WebSocket) => Promise<ControllerConnection | HandshakeFailure> {
   const { database, clock, signer } = context;
   // Batched, so that a fleet that reconnects occupies one pooled connection.
@@ -115,6 +115,9 @@ export function createHandshake(
       pendingCommands: createPendingCommands(),
       pendingBatchCount: 0,
       acknowledgement,
+      pendingRequestCount: 0,
+      positionReport: null,
+      policyReturn: null,
     };
   };
 }

@@ -3,27 +3,26 @@ import {
   decodeBase64Url,
   encodeBase64Url,
   POLICY_ACKNOWLEDGEMENT_FORMAT,
-  type PolicyAcknowledgement,
 } from '@gatepost/protocol';
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { storeControllerReports } from '../events/store-controller-reports.ts';
 import { createApiError } from '../core/errors.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import type { ServerContext } from '../core/server-context.ts';
 import {
   applyAcknowledgement,
-  joinStoredPolicies,
+  type AcknowledgementDependencies,
 } from './acknowledgements.ts';
 import {
-  sanitizeFirmware,
   signTimeToken,
   verifyControllerDocument,
   type ControllerIdentity,
 } from './controller-documents.ts';
 import { signEventAcknowledgement, verifyEventBatch } from './event-batches.ts';
+import { matchAcknowledgements } from './stored-policies.ts';
 
 async function getControllerIdentity(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   controllerId: string
 ): Promise<ControllerIdentity> {
   const [controller] = await database
@@ -36,7 +35,7 @@ async function getControllerIdentity(
 
 /** Needs no access to the gate: a token can only set the correct time. */
 export async function createTimeToken(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database' | 'signer'>,
   { params, body }: HandlerRequest<'createTimeToken'>
 ): HandlerResult<'createTimeToken'> {
   const { controllerId } = await getControllerIdentity(context, params.id);
@@ -46,39 +45,13 @@ export async function createTimeToken(
   };
 }
 
-async function storeCarriedAcknowledgement(
-  context: ServerContext,
-  acknowledgement: PolicyAcknowledgement
-): Promise<void> {
-  const { database, clock } = context;
-  const { controllerId, issuedAtMs, firmware } = acknowledgement;
-  const [entry] = await joinStoredPolicies(database, [{ acknowledgement }]);
-  if (!entry) return;
-  await applyAcknowledgement(context, entry.policy, acknowledgement);
-
-  // The signed time, so that a late upload or a replay does not advance it.
-  const lastSeenAt = new Date(Math.min(issuedAtMs, clock.getTimeMs()));
-  await database
-    .update(controllers)
-    .set({ lastSeenAt, firmware: sanitizeFirmware(firmware) })
-    .where(
-      and(
-        eq(controllers.id, controllerId),
-        or(
-          isNull(controllers.lastSeenAt),
-          lte(controllers.lastSeenAt, lastSeenAt)
-        )
-      )
-    );
-}
-
 /**
  * The controller's signature is the authorisation, so a phone whose share has
- * since ended can still upload what it carried. A document that fails
+ * since ended can still upload what it has read. A document that fails
  * verification is skipped, because no retry would make it valid.
  */
 export async function uploadControllerReports(
-  context: ServerContext,
+  context: AcknowledgementDependencies,
   { params, body }: HandlerRequest<'uploadControllerReports'>
 ): HandlerResult<'uploadControllerReports'> {
   const identity = await getControllerIdentity(context, params.id);
@@ -90,7 +63,10 @@ export async function uploadControllerReports(
       identity
     );
   if (acknowledgement) {
-    await storeCarriedAcknowledgement(context, acknowledgement);
+    const [match] = await matchAcknowledgements(context.database, [
+      { acknowledgement },
+    ]);
+    if (match) await applyAcknowledgement(context, match, 'phone');
   }
 
   const batches = body.eventBatches.flatMap(

@@ -44,7 +44,12 @@ export async function retireGates(
   await transaction
     .delete(pendingClaims)
     .where(isAnyOf(pendingClaims.gateId, retiredIds));
-  await markSharesRevoked(transaction, isAnyOf(shares.gateId, retiredIds), now);
+  await markSharesRevoked(
+    transaction,
+    isAnyOf(shares.gateId, retiredIds),
+    now,
+    'gate_removed'
+  );
   await publishPushMessages(
     transaction,
     [...new Set(retiredGates.map(({ ownerId }) => ownerId))].map((userId) => ({

@@ -17,19 +17,20 @@ import { lockOwnedGate } from '../access/gate-access.ts';
 import { issueGateResponse } from '../grants/issue-access.ts';
 import { checkTimeZone } from './time-zone.ts';
 
-const OPEN_SETTINGS = [
-  'type',
-  'relayMs',
-  'motorInput',
-  'travelTimeMs',
-  'guestBiometric',
-] as const;
-// `timeZone` is not in the policy, but a higher seq makes phones replace the
-// grants that contain the old zone's offsets.
-const SIGNED_SETTINGS = [...OPEN_SETTINGS, 'timeZone'] as const;
+/** What Add gate asks for. */
 const CLAIM_SETTINGS = [
   'name',
   'placeId',
+  'type',
+  'timeZone',
+  'relayMs',
+  'motorInput',
+  'travelTimeMs',
+] as const;
+// `timeZone` is not in the policy, but a higher seq makes phones replace the
+// grants that contain the old zone's offsets.
+const SIGNED_SETTINGS = [
+  'guestBiometric',
   'type',
   'timeZone',
   'relayMs',
@@ -67,11 +68,10 @@ export function updateGate(
     if (body.timeZone) checkTimeZone(body.timeZone);
     if (body.placeId) await getOwnedPlace(transaction, userId, body.placeId);
 
-    const isThisGate = eq(gates.id, gate.id);
     const hasChanged = (key: keyof typeof body): boolean =>
       body[key] !== undefined && body[key] !== gate[key];
     if (Object.keys(body).length > 0) {
-      await transaction.update(gates).set(body).where(isThisGate);
+      await transaction.update(gates).set(body).where(eq(gates.id, gate.id));
       await publishGateChange(transaction, gate, getCurrentDate(context));
     }
     if (CLAIM_SETTINGS.some((key) => key in body)) {
@@ -81,19 +81,7 @@ export function updateGate(
         .where(eq(pendingClaims.gateId, gate.id));
     }
     if (SIGNED_SETTINGS.some(hasChanged)) {
-      const seqByGateId = await issuePolicies(context, transaction, [gate.id]);
-      const seq = seqByGateId.get(gate.id);
-      await transaction
-        .update(gates)
-        .set({
-          openSettingsSeq: OPEN_SETTINGS.some(hasChanged)
-            ? seq
-            : gate.openSettingsSeq,
-          guestBiometricSeq: hasChanged('guestBiometric')
-            ? seq
-            : gate.guestBiometricSeq,
-        })
-        .where(isThisGate);
+      await issuePolicies(context, transaction, [gate.id]);
     }
     return issueGateResponse(context, transaction, session, gate.id);
   });

@@ -25,7 +25,7 @@ import {
 import { findPlaces } from '../places/place-queries.ts';
 import { findMemberGrantRefusal } from './grant-limits.ts';
 
-export function createGrants(
+function createGrants(
   { gate, policy, shares }: GateAccess,
   session: Session,
   issuedAtMs: number

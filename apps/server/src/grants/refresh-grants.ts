@@ -1,10 +1,3 @@
-import {
-  encodeBase64Url,
-  GRANT_FORMAT,
-  signDocument,
-  type Grant,
-  type Signer,
-} from '@gatepost/protocol';
 import type { ServerContext } from '../core/server-context.ts';
 import { runAccountTransaction } from '../core/sessions.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
@@ -17,9 +10,4 @@ export function refreshGrants(
   return runAccountTransaction(context, session, (transaction) =>
     issueAccess(context, transaction, session, body.gateIds)
   );
-}
-
-export { createGrants } from './issue-access.ts';
-export function signGrant(grant: Grant, signer: Signer): string {
-  return encodeBase64Url(signDocument(GRANT_FORMAT, grant, signer));
 }

@@ -40,9 +40,9 @@ export interface CommandRelay {
   drain(): Promise<void>;
 }
 
-/** Carries open commands to the instance that holds the controller's socket. */
+/** Forwards open commands to the instance that holds the controller's socket. */
 export function createCommandRelay(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database' | 'logger' | 'signer'>,
   instanceId: string,
   registry: ConnectionRegistry
 ): CommandRelay {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createAdjustableClock } from '@gatepost/dev-server/adjustable-clock';
 import { shareGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import {
+  createOfflineGate,
   createOnlineGate,
   listActivity,
   signOpenRequest,
@@ -151,7 +152,7 @@ test('concurrent requests each get their own decision', async () => {
     params: { id: await shareGate(owner, gateId, revokedMember) },
   });
   const accounts = [signedOutMember, otherAccount, member, revokedMember];
-  // Warm connections let the requests arrive together and share a statement.
+  // Warm connections let the requests arrive together.
   await Promise.all(
     accounts.map((account) => account.sendRequest('checkHealth'))
   );
@@ -259,6 +260,75 @@ test('of several shares, the one that allows access is used, or else the closest
 
   const shareId = await shareGate(owner, gateId, member, OFFICE_HOURS);
   expect(await expectOpened(member)).toMatchObject({ shareId });
+});
+
+test.each([
+  ['a revoked', { endsAt: null }, true, 'revoked'],
+  ['a future', { startsAt: '2027-04-01T00:00:00Z' }, false, 'not_started'],
+])(
+  'after an expired share, %s one gives the reason and labels the event',
+  async (_name, limits, isRevoked, code) => {
+    await shareGate(owner, gateId, member, STAY);
+    clock.setTimeMs(Date.parse(STAY.endsAt));
+    const shareId = await shareGate(owner, gateId, member, limits);
+    if (isRevoked) {
+      await owner.sendRequest('revokeShare', { params: { id: shareId } });
+    }
+
+    await expectRefusal(member, { status: 403, code });
+    expect(await listActivity(owner, gateId)).toMatchObject([
+      { shareId, reason: code },
+    ]);
+  }
+);
+
+test('a Bluetooth-only share is refused before any face prompt, unless another share allows the open', async () => {
+  await shareGate(owner, gateId, member, { isBluetoothOnly: true });
+  await owner.sendRequest('updateGate', {
+    params: { id: gateId },
+    body: { guestBiometric: true },
+  });
+  await expectRefusal(member, { status: 403, code: 'bluetooth_only' });
+
+  const shareId = await shareGate(owner, gateId, member, { role: 'staff' });
+  expect(await expectOpened(member)).toMatchObject({ shareId });
+});
+
+test("a toggle motor's confirmation and answers pass through, and a refusal logs no error", async () => {
+  const acknowledgement = controller.signAcknowledgement({
+    capabilities: ['open_details', 'toggle_motor'],
+  });
+  connection.sendMessage({ type: 'policy_acknowledged', acknowledgement });
+  await connection.flushFrames();
+  const sendOpen = (fields, response) =>
+    Promise.all([
+      owner.sendRequest('openGate', signRequest(owner, fields)),
+      connection.answerCommand(response),
+    ]);
+  const reason = 'confirmation_required';
+  const fields = { allowsToggle: true, requestAgeMs: 6000 };
+  const details = { action: 'toggle', ageMs: 5900 };
+
+  const [refusal] = await sendOpen(
+    {},
+    { type: 'refused', reason, retryAfterMs: 0 }
+  );
+  expect(refusal).toEqual({ result: 'error', reason, mayHaveOpened: false });
+  expect(await listActivity(owner, gateId)).toEqual([]);
+  expect(
+    await sendOpen(fields, { type: 'opened', occurredAtMs: 0, ...details })
+  ).toMatchObject([{ result: 'opened', ...details }, fields]);
+});
+
+test('a controller that has never connected gives an immediate answer and no event', async () => {
+  ({ gateId, owner } = await createOfflineGate(server));
+
+  expect(await owner.sendRequest('openGate', signRequest(owner))).toEqual({
+    result: 'error',
+    reason: 'controller_never_connected',
+    mayHaveOpened: false,
+  });
+  expect(await listActivity(owner, gateId)).toEqual([]);
 });
 
 test('face confirmation applies to guests at once, and the denial does not block its retry', async () => {

@@ -150,6 +150,7 @@ describe('a repeated requestId', () => {
 
     expect(await member.sendRequest('openGate', input)).toEqual({
       result: 'opened',
+      ageMs: 10_000,
     });
     expect(await connection.countMessages('open')).toBe(1);
   });
@@ -262,7 +263,7 @@ describe('without a result', () => {
     ]);
   });
 
-  test('the retry of a timeout opens, and leaves one event', async () => {
+  test('the retry of a timeout opens, and Activity lists both', async () => {
     const response = owner.sendRequest('openGate', signRequest({ requestId }));
     await connection.takeMessage('open');
     await advanceUntilAnswered(response);
@@ -273,6 +274,7 @@ describe('without a result', () => {
     await reportOpened();
     expect(await listActivity(owner, gateId)).toMatchObject([
       { id: requestId, result: 'opened' },
+      { id: requestId, result: 'timeout' },
     ]);
   });
 
@@ -284,7 +286,7 @@ describe('without a result', () => {
     await reportOpened();
     await clock.advanceTime(1000);
 
-    expect(await response).toEqual({ result: 'opened' });
+    expect(await response).toEqual({ result: 'opened', ageMs: 1000 });
     expect(await connection.countMessages('open')).toBe(0);
   });
 });

@@ -33,9 +33,10 @@ function getReportedOutcome(
   timeMs: number
 ): OpenedOutcome | null {
   if (!state?.openedReport) return null;
-  const occurredAtMs = state.openedReport.occurredAt.getTime();
+  const { occurredAt, action } = state.openedReport;
+  const occurredAtMs = occurredAt.getTime();
   const ageMs = Math.max(timeMs - occurredAtMs, 0);
-  return { type: 'opened', occurredAtMs, ageMs };
+  return { type: 'opened', occurredAtMs, ageMs, action: action ?? undefined };
 }
 
 function answerOpened({ ageMs, action }: OpenedOutcome): OpenResponse {

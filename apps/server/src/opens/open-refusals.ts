@@ -6,7 +6,7 @@ import {
   type RefusalReason,
 } from '@gatepost/protocol';
 import type { UnboundCommand } from '../cluster/open-commands.ts';
-import { storePhoneReports } from '../events/store-phone-reports.ts';
+import { recordServerFailure } from '../events/store-phone-reports.ts';
 import { createApiError, HttpError } from '../core/errors.ts';
 import type { ServerContext } from '../core/server-context.ts';
 import type { InternetDenialReason } from './authorize-open.ts';
@@ -57,9 +57,12 @@ async function recordFailure(
   const { userId, requestId, gateId, shareId, method, userVerified } = command;
   const event = { id: requestId, gateId, shareId, method, userVerified };
   const occurredAt = new Date(timeMs).toISOString();
-  await storePhoneReports(context, userId, [
+  await recordServerFailure(
+    context,
+    userId,
     { ...event, result, reason, occurredAt },
-  ]).catch((err: unknown) => {
+    command.expiresAtMs
+  ).catch((err: unknown) => {
     context.logger.warn({ err }, 'event could not be stored');
   });
 }

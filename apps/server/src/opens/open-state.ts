@@ -5,6 +5,7 @@ import {
   shares,
   type ControllerRow,
   type Database,
+  type EventReportRow,
 } from '@gatepost/db';
 import { and, eq, sql } from 'drizzle-orm';
 import type { AccessState } from './authorize-open.ts';
@@ -26,7 +27,7 @@ export interface OpenState extends Omit<AccessState, 'session'> {
     | 'connectedClaimEpoch'
   >;
   /** The controller's report that this request has already caused a pulse. */
-  openedReport: { occurredAt: Date } | null;
+  openedReport: Pick<EventReportRow, 'occurredAt' | 'action'> | null;
 }
 
 /** The returned function resolves with null for an unknown gate. */
@@ -62,7 +63,10 @@ export function createOpenStateLoader(
         dayEnd: shares.dayEnd,
         isBluetoothOnly: shares.isBluetoothOnly,
       },
-      openedReport: { occurredAt: eventReports.occurredAt },
+      openedReport: {
+        occurredAt: eventReports.occurredAt,
+        action: eventReports.action,
+      },
     })
     .from(gates)
     .innerJoin(controllers, eq(controllers.id, gates.controllerId))

@@ -73,6 +73,8 @@ export async function issueClaimPolicy(
     .where(eq(gatePolicies.gateId, gateId))
     .returning({ seq: gatePolicies.seq })
     .then(getOnlyRow);
+  if (!capabilities.includes('toggle_motor')) return;
+  // The ticket's policy had every setting except a toggle motor.
   await transaction
     .update(gates)
     .set({ openSettingsSeq: seq })

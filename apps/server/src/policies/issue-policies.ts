@@ -24,6 +24,7 @@ import {
   type ComposedPolicy,
   type PolicySettings,
 } from './compose-policy.ts';
+import { recordSettingSeqs } from './setting-seqs.ts';
 
 export type SigningDependencies = Pick<ServerContext, 'clock' | 'signer'>;
 
@@ -76,7 +77,9 @@ async function storePolicies(
   transaction: Transaction,
   composedPolicies: ComposedPolicy[]
 ): Promise<void> {
-  const rows = composedPolicies.map(({ policy }) => ({
+  const policies = composedPolicies.map(({ policy }) => policy);
+  await recordSettingSeqs(transaction, policies);
+  const rows = policies.map((policy) => ({
     gateId: policy.gateId,
     seq: policy.seq,
     signedPolicy: signDocument(POLICY_FORMAT, policy, signer),
@@ -165,5 +168,3 @@ export async function advancePolicySeq(
     .set({ revocationSeq: sql`greatest(${controllers.revocationSeq}, ${seq})` })
     .where(eq(controllers.id, controllerId));
 }
-
-export { signClaimPolicy } from './claim-policies.ts';

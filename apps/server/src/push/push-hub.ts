@@ -12,10 +12,12 @@ import { authenticateSession } from '../core/sessions.ts';
 import type { SocketProtocol } from '../cluster/socket-endpoint.ts';
 import {
   CLOSE_CODES,
+  closeAsRateLimited,
   isSocketOpen,
   receiveFrame,
   sendFrame,
 } from '../cluster/socket-monitor.ts';
+import type { CountRequest } from '../core/request-limit.ts';
 import type { ServerContext } from '../core/server-context.ts';
 
 export const MAX_PUSH_FRAME_BYTES = 1024;
@@ -52,7 +54,10 @@ function parseSessionToken(frame: Buffer | null): string | null {
   }
 }
 
-export function createPushHub(context: ServerContext): PushHub {
+export function createPushHub(
+  context: Pick<ServerContext, 'clock' | 'database'>,
+  countRequest: CountRequest
+): PushHub {
   const { clock, database } = context;
   const connectionsByUser = new Map<string, Set<PushConnection>>();
 
@@ -123,6 +128,10 @@ export function createPushHub(context: ServerContext): PushHub {
         return false;
       }
       const { userId, deviceId } = session;
+      if (countRequest('device', deviceId) > 0) {
+        closeAsRateLimited(socket);
+        return false;
+      }
       const connection = { socket, userId, deviceId };
       addConnection(connection);
       await confirmSessions([connection]);

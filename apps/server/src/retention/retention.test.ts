@@ -19,7 +19,9 @@ const server = setUpTestServer();
 
 async function createUsedGate(shareSettings = {}) {
   const sharedGate = await createSharedGate(server, shareSettings);
-  const events = [createPhoneEvent(sharedGate.gate.id, 0)];
+  const events = [
+    createPhoneEvent(sharedGate.gate.id, server.clock.getTimeMs()),
+  ];
   await sharedGate.member.sendRequest('uploadEvents', { body: { events } });
   return sharedGate;
 }
@@ -104,7 +106,7 @@ test('an ended share keeps labelling Activity, and an unused link is deleted', a
   });
 });
 
-test('a signed-out device is kept until its grants expire', async () => {
+test('a signed-out device is listed as revoked until its grants expire, and deleted after 30 days', async () => {
   const { member } = await createUsedGate();
   await fetchGrants(member);
   await member.sendRequest('endSession');
@@ -113,7 +115,7 @@ test('a signed-out device is kept until its grants expire', async () => {
   expect(await dumpTables(server.context.database)).toContain(
     `"subject_id":"${member.device.id}"`
   );
-  await runRetentionAfter(DAY_MS);
+  await runRetentionAfter(24 * DAY_MS);
   expect(await dumpTables(server.context.database)).not.toContain(
     member.device.id
   );

@@ -36,10 +36,15 @@ import { EXPIRED_SHARE_LISTING_MS } from '../shares/list-shares.ts';
 import { SHARE_EXPIRES_AT } from '../share-state/share-status.ts';
 
 const REMOVED_GATE_RETENTION_MS = 30 * DAY_MS;
+const SIGNED_OUT_DEVICE_RETENTION_MS = 30 * DAY_MS;
 /** Keeps each statement well under the statement timeout. */
 const DELETE_BATCH_SIZE = 5000;
 const POLL_INTERVAL_MS = MINUTE_MS;
 
+type RetentionDependencies = Pick<
+  ServerContext,
+  'clock' | 'database' | 'logger'
+>;
 type DeleteRows = (table: PgTable, condition: SQL | undefined) => Promise<void>;
 
 /** A locked row waits for the next run, so that no request waits for this one. */
@@ -123,14 +128,22 @@ async function deleteExpiredRows(
     and(isNull(shares.recipientId), lte(shares.linkExpiresAt, listedSince))
   );
   const deviceGrants = sql`(select from ${grants} where ${grants.deviceId} = ${devices.id})`;
+  // A controller can report a revocation from an owner's phone at any later
+  // time, and the phone's sign-out time decides whether it holds.
+  const ownedGates = sql`(select from ${gates} where ${gates.ownerId} = ${devices.userId} and ${gates.removedAt} is null)`;
+  const signedOutBefore = new Date(timeMs - SIGNED_OUT_DEVICE_RETENTION_MS);
   await deleteRows(
     devices,
-    and(isNotNull(devices.revokedAt), notExists(deviceGrants))
+    and(
+      lte(devices.revokedAt, signedOutBefore),
+      notExists(deviceGrants),
+      notExists(ownedGates)
+    )
   );
 }
 
 export async function runRetention(
-  context: ServerContext,
+  context: RetentionDependencies,
   signal?: AbortSignal
 ): Promise<void> {
   const { database, logger } = context;
@@ -143,12 +156,14 @@ export async function runRetention(
 }
 
 /** Returns true to one caller per hour, across all instances. */
-async function claimRetentionRun(context: ServerContext): Promise<boolean> {
+async function claimRetentionRun(
+  context: RetentionDependencies
+): Promise<boolean> {
   const limit = { key: 'retention', maxCount: 1, windowMs: HOUR_MS };
   return (await consumeRateLimits(context, [limit])) === 0;
 }
 
-export function startRetention(context: ServerContext): PeriodicTask {
+export function startRetention(context: RetentionDependencies): PeriodicTask {
   return startPeriodicTask(context, {
     name: 'retention',
     intervalMs: POLL_INTERVAL_MS,

@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  ActivityEvent,
-  Gate,
-  NewGate,
-  RouteInput,
-} from '@gatepost/api-schema';
+import type { ActivityEvent, Gate, RouteInput } from '@gatepost/api-schema';
 import {
   encodeBase64Url,
   INTERNET_OPEN_TIMEOUT_MS,
@@ -17,6 +12,8 @@ import {
   obtainReceipt,
   registerRandomController,
   signInAccount,
+  type ClaimOptions,
+  type ControllerIdentity,
   type TestAccount,
 } from '../fixtures.ts';
 import type { ApiServer } from '../start-dev-server.ts';
@@ -30,13 +27,14 @@ import {
 export interface ScriptedGate {
   gateId: string;
   owner: TestAccount;
+  identity: ControllerIdentity;
   controller: ScriptedController;
 }
 
 /** Creates an account with a claimed gate whose controller has not connected. */
 export async function createOfflineGate(
   server: ApiServer,
-  settings?: Partial<NewGate>
+  settings?: ClaimOptions
 ): Promise<ScriptedGate> {
   const owner = await signInAccount(server);
   const identity = await registerRandomController(server);
@@ -46,12 +44,12 @@ export async function createOfflineGate(
     body: { receipt },
   });
   const controller = createScriptedController(identity, receipt);
-  return { gateId: controller.gateId, owner, controller };
+  return { gateId: controller.gateId, owner, identity, controller };
 }
 
 export async function createOnlineGate(
   server: ApiServer,
-  settings?: Partial<NewGate>
+  settings?: ClaimOptions
 ): Promise<ScriptedGate & { connection: ScriptedConnection }> {
   const gate = await createOfflineGate(server, settings);
   const connection = await gate.controller.connect(server.url);
@@ -98,11 +96,11 @@ export function signOpenRequest(
     expiresAtMs: timeMs + INTERNET_OPEN_TIMEOUT_MS,
     ...fields,
   };
-  const { requestId, method, userVerified } = request;
-  const expiresAt = new Date(request.expiresAtMs).toISOString();
+  const { gateId: _signedGateId, expiresAtMs, ...parameters } = request;
+  const expiresAt = new Date(expiresAtMs).toISOString();
   const signature = encodeBase64Url(signInternetRequest(request, deviceSigner));
   return {
     params: { id: gateId },
-    body: { requestId, method, userVerified, expiresAt, signature },
+    body: { ...parameters, expiresAt, signature },
   };
 }

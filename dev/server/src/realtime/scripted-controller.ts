@@ -26,13 +26,16 @@ import {
   type OpenResponse,
   type PolicyAcknowledgement,
   type ServerMessage,
+  type UnknownMessage,
 } from '@gatepost/protocol';
 import { nodePrimitives } from '@gatepost/protocol/node-primitives';
 import type { ClientOptions } from 'ws';
 import { readDocument, type ControllerIdentity } from '../fixtures.ts';
 import { openTestSocket, type TestSocket } from './test-socket.ts';
 
-export interface ScriptedConnection extends TestSocket<ServerMessage> {
+export interface ScriptedConnection extends TestSocket<
+  ServerMessage | UnknownMessage
+> {
   controllerNonce: Uint8Array;
   sendMessage: (message: ControllerMessage) => void;
   /** Answers the challenge, and returns the message that it sent. */

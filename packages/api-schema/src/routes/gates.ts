@@ -28,8 +28,6 @@ import {
 } from '../wire-fields.ts';
 import { placeSchema } from './places.ts';
 
-export { gateResponseSchema, gateTypeSchema };
-
 export const openResponseSchema = z.discriminatedUnion('result', [
   z.object({
     result: z.literal('opened'),

@@ -4,8 +4,6 @@ import { MAX_GATES_PER_REFRESH } from '../limits.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import { signedDocumentSchema, uuidSchema } from '../wire-fields.ts';
 
-export { accessSchema };
-
 export const grantRoutes = {
   refreshGrants: {
     summary: "Issue grants for the caller's device, with each gate's policy",
