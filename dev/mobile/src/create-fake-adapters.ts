@@ -11,6 +11,7 @@ import { createFakeLocalAuthentication } from '@gatepost/dev-stand-ins/phone/dev
 import { createFakeNetInfo } from '@gatepost/dev-stand-ins/phone/devices/fake-net-info';
 import { createFakeSecureStore } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import { createFakeShareSheet } from '@gatepost/dev-stand-ins/phone/devices/fake-share-sheet';
+import { createFakeSqlite } from '@gatepost/dev-stand-ins/phone/devices/fake-sqlite';
 import type { FakeVoiceAssistant } from '@gatepost/dev-stand-ins/phone/voice/fake-voice-assistant';
 import { createBluetoothAdapter } from '@gatepost/mobile/adapters/bluetooth/create-bluetooth-adapter';
 import { createAdapters } from '@gatepost/mobile/adapters/create-adapters';
@@ -74,7 +75,7 @@ export function createFakeAdapters(options: FakeAdapterOptions): Adapters {
       }),
       share: createFakeShareSheet(device),
       // RPC erases the row type parameter of getAllAsync.
-      sqlite: { openDatabaseAsync: () => Promise.resolve(host as SqlDatabase) },
+      sqlite: createFakeSqlite(host as SqlDatabase, host.deleteDatabase),
       taskManager: backgroundTask,
     },
   });

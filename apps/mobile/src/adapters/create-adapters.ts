@@ -1,7 +1,6 @@
 import {
   createHttpApiClient,
   createWebSocketPushChannel,
-  type SqlDatabase,
 } from '@gatepost/client';
 import { noblePrimitives } from '@gatepost/protocol/noble-primitives';
 import type { Adapters } from '../ports/app-adapters.ts';
@@ -22,6 +21,10 @@ import {
   createClipboardAdapter,
   type ClipboardLibrary,
 } from './clipboard-adapter.ts';
+import {
+  createDatabaseAdapter,
+  type SqliteLibrary,
+} from './database-adapter.ts';
 import {
   createDateTimePickerAdapter,
   type DateTimePickerLibrary,
@@ -51,8 +54,6 @@ import {
   type ShareSheetLibrary,
 } from './share-sheet-adapter.ts';
 
-export const DATABASE_NAME = 'gatepost.db';
-
 /** The libraries with native code, each narrowed to the part in use. */
 export interface DeviceLibraries {
   appState: AppStateLibrary;
@@ -68,7 +69,7 @@ export interface DeviceLibraries {
   netInfo: NetInfoLibrary;
   secureStore: SecureStoreLibrary;
   share: ShareSheetLibrary;
-  sqlite: { openDatabaseAsync(databaseName: string): Promise<SqlDatabase> };
+  sqlite: SqliteLibrary;
   taskManager: TaskManagerLibrary;
 }
 
@@ -113,7 +114,7 @@ export function createAdapters({
     random: getRandomBytes,
     primitives: noblePrimitives,
     reportError: (error) => console.error(error),
-    openDatabase: () => libraries.sqlite.openDatabaseAsync(DATABASE_NAME),
+    ...createDatabaseAdapter(libraries.sqlite),
     secureStorage: createSecureStorageAdapter(libraries.secureStore, clock),
     network: createNetworkAdapter(libraries.netInfo, serverUrl),
     appState: createAppStateAdapter(libraries.appState),

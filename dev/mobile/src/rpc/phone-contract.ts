@@ -44,6 +44,7 @@ export interface BootState {
 
 /** Served by the simulator process. */
 export interface HostFunctions extends SqlDatabase {
+  deleteDatabase: () => void;
   reportSettings: (changes: Partial<DeviceSettings>) => void;
   reportEvent: (event: DeviceEvent) => void;
   reportAppStatus: (status: AppStatus) => void;

@@ -1,5 +1,8 @@
 import type { HostFunctions } from '@gatepost/dev-mobile/rpc/phone-contract';
-import { wrapNodeDatabase } from '@gatepost/dev-stand-ins/phone/client/node-sqlite-database';
+import {
+  deleteNodeDatabase,
+  wrapNodeDatabase,
+} from '@gatepost/dev-stand-ins/phone/client/node-sqlite-database';
 import type { DeviceEvent } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 
 import type { PhoneContext } from './phone-context.ts';
@@ -21,6 +24,7 @@ export function createHostFunctions({
 
   return {
     ...wrapNodeDatabase(storage.database),
+    deleteDatabase: () => deleteNodeDatabase(storage.database),
     reportEvent,
     reportSettings: (changes) => device.settings.setState(changes),
     reportAppStatus: (appStatus) =>

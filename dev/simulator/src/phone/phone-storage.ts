@@ -1,7 +1,8 @@
-import { mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
+import { deleteNodeDatabase } from '@gatepost/dev-stand-ins/phone/client/node-sqlite-database';
 import type { DevicePlatform } from '@gatepost/dev-stand-ins/phone/devices/fake-device';
 import type { SecureItem } from '@gatepost/dev-stand-ins/phone/devices/fake-secure-store';
 import {
@@ -68,9 +69,7 @@ export function openPhoneStorage(directory?: string): PhoneStorage {
       }
     },
     eraseAppData(platform) {
-      database.close();
-      if (databasePath) rmSync(databasePath);
-      database.open();
+      deleteNodeDatabase(database);
       nativeStores.setState({
         voiceStorage: EMPTY_VOICE_STORAGE,
         // iOS keychain items survive an uninstall.
