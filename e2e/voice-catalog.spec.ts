@@ -1,3 +1,5 @@
+import { DAY_MS } from '@gatepost/protocol';
+
 import { expect, test } from './support/fixtures.ts';
 import { openGateScreen, openMenuItem } from './support/screen-actions.ts';
 import {
@@ -6,6 +8,7 @@ import {
   createOwnerScenario,
   listSpokenNames,
   matchFailure,
+  OPENED_REPLY,
   PHRASE,
 } from './support/voice-flows.ts';
 
@@ -36,17 +39,31 @@ test.describe('the voice catalog', { tag: '@voice' }, () => {
     );
   });
 
-  test('loses a gate whose share is revoked', async ({ stack }) => {
+  test('gives the reason for 30 days after access has ended', async ({
+    stack,
+  }) => {
     const { owner, member, share } = await createMemberScenario(stack);
-    await member.launchApp();
-    await expect(member.page.getByText('Nearby')).toBeVisible();
+    const barn = await stack.addGate(owner, { name: 'Barn' });
+    const endsAt = new Date(stack.getTimeMs() + DAY_MS).toISOString();
+    await barn.shareWith(member, { endsAt });
+    await addToAssistant(member, barn);
 
     await owner.sendRequest('revokeShare', { params: { id: share.id } });
+    await stack.advanceClock(29 * DAY_MS);
+    await member.synchronizeState();
 
+    expect(await member.speakPhrase(PHRASE)).toEqual(
+      matchFailure('Your access was removed')
+    );
+    expect(await member.speakPhrase('Open Barn with Gatepost')).toEqual(
+      matchFailure('Your access has ended')
+    );
+    await stack.advanceClock(3 * DAY_MS);
+    await member.synchronizeState();
     await expect.poll(member.getVoiceCatalog).toEqual([]);
   });
 
-  test("follows a rename and a removal on the owner's and the member's phone", async ({
+  test("adds a new name and explains a removal, on the owner's and the member's phone", async ({
     stack,
   }) => {
     const { owner, member, gate } = await createMemberScenario(stack);
@@ -54,43 +71,48 @@ test.describe('the voice catalog', { tag: '@voice' }, () => {
     await member.launchApp();
     await openGateScreen(owner, gate, 'Settings');
 
-    await gate.updateSettings({ name: 'Drive gate' });
+    await gate.updateSettings({ name: 'Gate 2' });
 
-    for (const phone of [owner, member]) {
-      await expect.poll(() => listSpokenNames(phone)).toEqual(['Drive gate']);
+    for (const [phone, phrase] of [
+      [owner, 'Open gate two with Gatepost'],
+      [member, PHRASE],
+    ]) {
+      await expect.poll(() => listSpokenNames(phone)).toEqual(['Gate 2']);
+      expect(await phone.speakPhrase(phrase)).toEqual({
+        status: 'opened',
+        message: 'Gate 2 opened.',
+      });
     }
-    expect(await member.speakPhrase(PHRASE)).toEqual(
-      matchFailure('I couldn’t find that gate')
-    );
-    expect(await member.speakPhrase('Open Drive gate with Gatepost')).toEqual({
-      status: 'opened',
-      message: 'Drive gate opened.',
-    });
 
     await confirmAction(owner, 'Remove gate');
 
-    for (const phone of [owner, member]) {
-      await expect.poll(phone.getVoiceCatalog).toEqual([]);
-    }
+    await expect.poll(owner.getVoiceCatalog).toEqual([]);
+    await expect
+      .poll(member.getVoiceCatalog)
+      .toMatchObject([{ hasAccess: false }]);
+    expect(await member.speakPhrase(PHRASE)).toEqual(
+      matchFailure('gate was removed')
+    );
   });
 
-  test('follows a Place rename that changes a phrase', async ({ stack }) => {
-    const { owner } = await createOwnerScenario(stack);
-    const { places } = await owner.sendRequest('listPlaces');
-    await addToAssistant(
-      owner,
-      await stack.addGate(owner, { placeName: 'Farm' })
-    );
-    await owner.launchApp();
+  test('opens the same gate after two names are swapped while the app is closed', async ({
+    stack,
+  }) => {
+    const { owner, member, gate } = await createMemberScenario(stack);
+    const barn = await stack.addGate(owner, { name: 'Barn' });
+    await barn.shareWith(member);
+    await addToAssistant(member, barn);
+    await gate.updateSettings({ name: 'Old gate' });
+    await barn.updateSettings({ name: 'Front gate' });
+    await gate.updateSettings({ name: 'Barn' });
 
-    await owner.sendRequest('renamePlace', {
-      params: { id: places[0].id },
-      body: { name: 'Town' },
-    });
+    expect(await member.speakPhrase(PHRASE)).toEqual(OPENED_REPLY);
+    await member.synchronizeState();
+    await member.closeApp();
+    await stack.advanceClock(4000);
+    expect(await member.speakPhrase(PHRASE)).toEqual(OPENED_REPLY);
 
-    await expect
-      .poll(() => listSpokenNames(owner))
-      .toEqual(['Front gate at Farm', 'Front gate at Town']);
+    expect([gate.getPulseCount(), barn.getPulseCount()]).toEqual([2, 0]);
   });
 
   for (const actionLabel of ['Sign out', 'Delete account']) {
@@ -99,6 +121,9 @@ test.describe('the voice catalog', { tag: '@voice' }, () => {
     }) => {
       const { owner, gate } = await createOwnerScenario(stack);
       await openMenuItem(owner, 'Account');
+      if (actionLabel === 'Sign out') {
+        await owner.setNetworkFault('connection_hangs');
+      }
 
       await confirmAction(owner, actionLabel);
       await expect.poll(owner.getVoiceCatalog).toEqual([]);

@@ -1,5 +1,8 @@
+import { HOUR_MS } from '@gatepost/protocol';
+
 import { expect, test } from './support/fixtures.ts';
 import { expectTapShowsToast } from './support/record-texts.ts';
+import { tapButton } from './support/screen-actions.ts';
 import {
   createMemberScenario,
   PHRASE,
@@ -16,12 +19,14 @@ const CONFIRMED_EVENT = {
   userVerified: true,
 };
 
-async function createFaceScenario(stack, platform, { isGrantStale } = {}) {
+async function createFaceScenario(stack, platform, options = {}) {
+  const { isGrantStale, hasWifi = true } = options;
   const { member, gate } = await createMemberScenario(stack, {
+    gate: { hasWifi },
     phone: { platform, settings: { biometricResult: 'ask' } },
   });
   await gate.updateSettings({ guestBiometric: true });
-  await gate.waitForState({ isGuestBiometricDelivered: true });
+  await gate.waitForState({ isGuestBiometricDelivered: hasWifi });
   if (!isGrantStale) await member.synchronizeState();
   return { member, gate };
 }
@@ -37,9 +42,7 @@ async function waitForPrompt({ member, gate }) {
 async function expectOpenAfterPrompt({ member, gate }) {
   await waitForPrompt({ member, gate });
   await member.answerBiometricPrompt('pass');
-  await expect
-    .poll(gate.listEvents)
-    .toContainEqual(expect.objectContaining(CONFIRMED_EVENT));
+  await expect.poll(gate.listEvents).toMatchObject([CONFIRMED_EVENT]);
   expect(gate.getPulseCount()).toBe(1);
 }
 
@@ -103,31 +106,54 @@ test.describe('voice hand-off', { tag: ['@face', '@voice'] }, () => {
     await expectOpenAfterPrompt(scenario);
   });
 
-  test('an offline guest with an older grant is prompted and gets in', async ({
-    stack,
-  }) => {
-    const scenario = await createFaceScenario(stack, 'android', {
-      isGrantStale: true,
+  for (const [description, hasWifi, isAirplaneMode] of [
+    ['an offline guest at an online gate', true, true],
+    ['an online guest at an online gate', true, false],
+    ['an online guest at a gate without Wi-Fi', false, false],
+  ]) {
+    test(`${description} is prompted despite an older grant, and logged once`, async ({
+      stack,
+    }) => {
+      const scenario = await createFaceScenario(stack, 'android', {
+        isGrantStale: true,
+        hasWifi,
+      });
+      await scenario.member.updateSettings({ isAirplaneMode });
+      await stack.advanceClock(HOUR_MS);
+
+      expect(await scenario.member.speakPhrase(PHRASE)).toEqual(HAND_OFF_REPLY);
+
+      await expectOpenAfterPrompt(scenario);
     });
-    await scenario.member.updateSettings({ isAirplaneMode: true });
+  }
 
-    expect(await scenario.member.speakPhrase(PHRASE)).toEqual(HAND_OFF_REPLY);
+  for (const [description, delayMs, answer, expectedText] of [
+    ['a cancelled prompt', 0, 'cancel', 'Confirmation cancelled'],
+    [
+      'a prompt passed after an hour',
+      HOUR_MS,
+      'pass',
+      /request (has )?expired/i,
+    ],
+  ]) {
+    test(`${description} sends nothing, and Retry is logged as voice`, async ({
+      stack,
+    }) => {
+      const { member, gate } = await createFaceScenario(stack, 'android');
+      await member.speakPhrase(PHRASE);
+      await waitForPrompt({ member, gate });
 
-    await expectOpenAfterPrompt(scenario);
-  });
+      await stack.advanceClock(delayMs);
+      await member.answerBiometricPrompt(answer);
 
-  test('a cancelled prompt sends nothing', async ({ stack }) => {
-    const { member, gate } = await createFaceScenario(stack, 'android');
-    await member.speakPhrase(PHRASE);
-    await waitForPrompt({ member, gate });
-
-    await member.answerBiometricPrompt('cancel');
-
-    await expect(member.page.getByText('Confirmation cancelled')).toBeVisible();
-    expect(member.countBluetoothConnections()).toBe(0);
-    expect(member.countRequests('openGate')).toBe(0);
-    expect(gate.getPulseCount()).toBe(0);
-  });
+      await expect(member.page.getByText(expectedText)).toBeVisible();
+      expect(member.countRequests('openGate')).toBe(0);
+      expect(gate.getPulseCount()).toBe(0);
+      await member.updateSettings({ biometricResult: 'pass' });
+      await tapButton(member.page, 'Retry');
+      await expect.poll(gate.listEvents).toMatchObject([CONFIRMED_EVENT]);
+    });
+  }
 
   test('declining Siri leaves no request for the next launch', async ({
     stack,

@@ -130,7 +130,9 @@ test.describe('no pulse', { tag: '@voice' }, () => {
       expect(gate.getPulseCount()).toBe(0);
 
       await member.updateSettings({ isAirplaneMode: false });
-      await expect.poll(member.getVoiceCatalog).toEqual([]);
+      await expect
+        .poll(member.getVoiceCatalog)
+        .toMatchObject([{ hasAccess: false }]);
     });
   }
 
@@ -153,18 +155,74 @@ test.describe('no pulse', { tag: '@voice' }, () => {
   }) => {
     const { owner, gate } = await createOwnerScenario(stack);
     const { session } = await owner.getClientState();
+    const expectedReply = matchFailure('This phone was signed out');
     await owner.closeApp();
     const otherPhone = await stack.addPhone({ email: owner.email });
     await otherPhone.sendRequest('revokeDevice', {
       params: { id: session.deviceId },
     });
-    await owner.setRssi(null);
+    await expect
+      .poll(() => otherPhone.sendRequest('listGates'))
+      .toMatchObject({ gates: [{ isPolicyDelivered: true }] });
 
-    expect(await owner.speakPhrase(PHRASE)).toEqual(
-      matchFailure("You're signed out")
-    );
+    await owner.updateSettings({ isAirplaneMode: true });
+    expect(await owner.speakPhrase(PHRASE)).toEqual(expectedReply);
+    await owner.closeApp();
+    await owner.updateSettings({ isAirplaneMode: false });
+    await owner.setRssi(null);
+    expect(await owner.speakPhrase(PHRASE)).toEqual(expectedReply);
     await expect.poll(owner.getVoiceCatalog).toEqual([]);
+    await owner.restartApp();
+    await owner.getClientState();
+    expect(await owner.speakPhrase(PHRASE)).toEqual(expectedReply);
     expect(gate.getPulseCount()).toBe(0);
+  });
+
+  test('for "a gate", until the user confirms or chooses one', async ({
+    stack,
+  }) => {
+    const { owner, gate } = await createOwnerScenario(stack);
+    const phrase = 'Open a gate with Gatepost';
+
+    expect(await owner.speakPhrase(phrase)).toMatchObject({
+      message: 'Open Front gate?',
+    });
+    await owner.answerQuestion('No');
+    const barn = await stack.addGate(owner, { name: 'Barn' });
+    await addToAssistant(owner, barn);
+    expect(await owner.speakPhrase(phrase)).toMatchObject({
+      message: 'Which gate?',
+      choices: ['Front gate', 'Barn'],
+    });
+    await owner.answerQuestion('Barn');
+
+    expect([gate.getPulseCount(), barn.getPulseCount()]).toEqual([0, 1]);
+  });
+
+  test('on a locked phone, only while a guest share is in use', async ({
+    stack,
+  }) => {
+    const { member, gate } = await createMemberScenario(stack, {
+      share: {
+        role: 'family',
+        endsAt: new Date(stack.getTimeMs() + DAY_MS).toISOString(),
+      },
+    });
+    await addToAssistant(member, gate, { isAllowedWhileLocked: true });
+    await gate.shareWith(member, {
+      startsAt: new Date(stack.getTimeMs() + 2 * DAY_MS).toISOString(),
+    });
+    await member.updateSettings({ isLocked: true });
+    await member.getClientState();
+    expect(await member.speakPhrase(PHRASE)).toEqual(OPENED_REPLY);
+    await member.closeApp();
+
+    await stack.advanceClock(3 * DAY_MS);
+
+    expect(await member.speakPhrase(PHRASE)).toEqual(
+      matchFailure('unlock your phone')
+    );
+    expect(gate.getPulseCount()).toBe(1);
   });
 
   for (const [expectedText, settings] of [
@@ -201,7 +259,9 @@ test.describe('no pulse', { tag: '@voice' }, () => {
   });
 
   test('after offline access has expired', async ({ stack }) => {
-    const { owner, gate } = await createOwnerScenario(stack);
+    const { owner, gate } = await createOwnerScenario(stack, {
+      hasWifi: false,
+    });
     await owner.updateSettings({ isAirplaneMode: true });
     await stack.advanceClock(8 * DAY_MS);
 

@@ -5,7 +5,11 @@ import {
   test,
 } from './support/fixtures.ts';
 import { expectTapShowsToast } from './support/record-texts.ts';
-import { openMenuItem, tapButton } from './support/screen-actions.ts';
+import {
+  closeDialog,
+  openMenuItem,
+  tapButton,
+} from './support/screen-actions.ts';
 import {
   addToAssistant,
   createMemberScenario,
@@ -196,16 +200,38 @@ test.describe('voice screens', { tag: ['@voice', '@accessibility'] }, () => {
     await expect(proximityNotice).toBeHidden();
   });
 
-  test('a phrase that two gates share is explained', async ({ stack }) => {
-    const { owner } = await createOwnerScenario(stack);
-    await stack.addGate(owner);
+  test('a member names the second of two gates with one name', async ({
+    stack,
+  }) => {
+    const { owner, member, gate } = await createMemberScenario(stack);
+    const farmGate = await stack.addGate(owner, {
+      placeName: 'Farm',
+      hasWifi: false,
+    });
+    const { page } = member;
+    const nameField = page.getByRole('textbox', { name: 'Spoken name' });
+    await farmGate.shareWith(member);
+    await openMenuItem(member, 'Voice assistant');
+    await page.getByRole('link', { name: 'Not added' }).click();
+    await expect(page.getByText('Works nearby only')).toBeVisible();
+    await checkScreen(page, 'voice-gate-ambiguous');
 
-    await openMenuItem(owner, 'Voice assistant');
-    await owner.page.getByRole('link', { name: 'Not added' }).click();
+    await tapButton(page, 'Add to voice assistant');
+    await nameField.fill('the front-gate');
+    await tapButton(page, 'Save');
+    await expect(nameField).toHaveAccessibleDescription(/^Another gate/);
+    await checkScreen(page, 'voice-spoken-name');
+    await nameField.fill('Paddock 3');
+    await closeDialog(page, 'Save');
+    await checkScreen(page, 'voice-gate-named');
 
-    await expect(
-      owner.page.getByText('Another added gate has the same phrase')
-    ).toBeVisible();
-    await checkScreen(owner.page, 'voice-gate-ambiguous');
+    expect(listSpokenNames(member)).toEqual(['Front gate', 'Paddock 3']);
+    expect(
+      await member.speakPhrase('Open paddock three with Gatepost')
+    ).toEqual({
+      status: 'opened',
+      message: 'Paddock 3 opened.',
+    });
+    expect([gate.getPulseCount(), farmGate.getPulseCount()]).toEqual([0, 1]);
   });
 });

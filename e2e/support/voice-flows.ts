@@ -48,10 +48,13 @@ export async function openVoiceScreen(
 /** Bypasses the screens. The app must be closed, and is closed afterwards. */
 export async function addToAssistant(
   phone: PhoneDriver,
-  gate: GateDriver
+  gate: GateDriver,
+  { isAllowedWhileLocked = false } = {}
 ): Promise<void> {
   await phone.runClient(({ client }) =>
-    client.setVoiceSetting(gate.id, { isAllowedWhileLocked: false })
+    client.setVoiceSettings({
+      [gate.id]: { isAllowedWhileLocked, ownName: null, names: [] },
+    })
   );
   await phone.getClientState();
   await expect
@@ -62,10 +65,11 @@ export async function addToAssistant(
 
 /** An owner who has added Front gate to the assistant. */
 export async function createOwnerScenario(
-  stack: TestStack
+  stack: TestStack,
+  setup?: GateSetup
 ): Promise<OwnerScenario> {
   const owner = await stack.addPhone();
-  const gate = await stack.addGate(owner);
+  const gate = await stack.addGate(owner, setup);
   await addToAssistant(owner, gate);
   return { owner, gate };
 }

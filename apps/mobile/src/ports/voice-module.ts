@@ -8,18 +8,24 @@ export const VOICE_REQUEST_TIMEOUT_MS = 20_000;
 /** A gate that the user added to the assistant. */
 export interface CatalogGate {
   gateId: string;
-  name: string;
-  /** `name`, qualified by its Place if another catalog gate has that name. */
+  /** The name in its phrase. */
   spokenName: string;
+  /** The other forms that mean only this gate. */
+  synonyms: string[];
+  /** The forms that also mean another gate, for which the assistant asks. */
+  sharedNames: string[];
   isAllowedWhileLocked: boolean;
+  /** False after access has ended: the phrase then gets the reason. */
+  hasAccess: boolean;
 }
 
 /** Exists only in native memory, so a killed process replays nothing. */
 export interface VoiceRequest {
   requestId: string;
   gateId: string;
-  /** Wall time at which native code reports a timeout. */
-  deadlineMs: number;
+  /** Wall time. Native code times out `VOICE_REQUEST_TIMEOUT_MS` later. */
+  createdAtMs: number;
+  isPhoneLocked: boolean;
 }
 
 export interface VoiceResult {
@@ -30,7 +36,8 @@ export interface VoiceResult {
 
 /** The native module, implemented in Swift and in Kotlin. */
 export interface VoiceModule {
-  setGateCatalog(gates: CatalogGate[]): Promise<void>;
+  /** `emptyMessage` answers every phrase while `gates` is empty. */
+  setGateCatalog(gates: CatalogGate[], emptyMessage: string): Promise<void>;
   /** Fires for a new pending request and for a new foreground request. */
   addListener(
     eventName: 'onRequestAvailable',

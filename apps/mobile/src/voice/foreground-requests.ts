@@ -1,4 +1,9 @@
+import type { OpenOptions } from '@gatepost/client';
+import { MINUTE_MS } from '@gatepost/protocol';
 import type { Adapters } from '../ports/app-adapters.ts';
+
+/** From the phrase, so it includes unlocking the phone and the face prompt. */
+const FOREGROUND_REQUEST_TIMEOUT_MS = MINUTE_MS;
 
 /**
  * Calls `listener` once per unexpired foreground request. It waits until the
@@ -9,7 +14,7 @@ export function subscribeToForegroundRequests(
     Adapters,
     'voiceModule' | 'appState' | 'clock' | 'reportError'
   >,
-  listener: (gateId: string) => void
+  listener: (gateId: string, options: OpenOptions) => void
 ): () => void {
   const { voiceModule, appState, clock, reportError } = adapters;
 
@@ -18,8 +23,10 @@ export function subscribeToForegroundRequests(
     voiceModule
       .consumeForegroundRequest()
       .then((request) => {
-        if (request && clock.getTimeMs() < request.deadlineMs) {
-          listener(request.gateId);
+        if (!request) return;
+        const deadlineMs = request.createdAtMs + FOREGROUND_REQUEST_TIMEOUT_MS;
+        if (clock.getTimeMs() < deadlineMs) {
+          listener(request.gateId, { isVoice: true, deadlineMs });
         }
       })
       .catch(reportError);

@@ -22,6 +22,8 @@ export function findGates(gates: CatalogGate[], name: string): CatalogGate[] {
   const key = normalizeGateName(name);
   if (key === '') return [];
   return gates.filter((gate) =>
-    [gate.name, gate.spokenName].map(normalizeGateName).includes(key)
+    [gate.spokenName, ...gate.synonyms, ...gate.sharedNames]
+      .map(normalizeGateName)
+      .includes(key)
   );
 }

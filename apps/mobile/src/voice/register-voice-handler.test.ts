@@ -7,7 +7,7 @@ import { registerVoiceHandler } from './register-voice-handler.ts';
 const OPENED = { status: 'opened', transport: 'bluetooth' };
 
 function createRequest(gateId) {
-  return { requestId: `request-${gateId}`, gateId, deadlineMs: 20_000 };
+  return { requestId: `request-${gateId}`, gateId, createdAtMs: 0 };
 }
 
 function createMockModule(requests) {
@@ -30,7 +30,11 @@ describe('registerVoiceHandler', () => {
     const registerHeadlessTask = jest.fn();
     const reportError = jest.fn();
     const client = {
-      store: createStore(() => ({ session: { status: 'loading' }, gates: [] })),
+      store: createStore(() => ({
+        session: { status: 'loading' },
+        gates: [],
+        voiceSettings: {},
+      })),
       getServerTimeMs: () => 0,
       openGate: jest.fn(async () => OPENED),
       synchronizeState: jest.fn(async () => true),
@@ -98,8 +102,8 @@ describe('registerVoiceHandler', () => {
 
 describe('subscribeToForegroundRequests', () => {
   test.each([
-    [19_999, [['gate']]],
-    [20_000, []],
+    [59_999, [['gate', { isVoice: true, deadlineMs: 60_000 }]]],
+    [60_000, []],
   ])('on activation at %i ms, delivers %j', async (timeMs, expectedCalls) => {
     const appState = { isActive: () => false, subscribeToActive: jest.fn() };
     const listener = jest.fn();

@@ -1,8 +1,15 @@
-import { findGate, type Client } from '@gatepost/client';
+import type { Client, ClientState } from '@gatepost/client';
 import { i18n } from '../i18n/i18n.ts';
 import type { Adapters } from '../ports/app-adapters.ts';
+import {
+  VOICE_REQUEST_TIMEOUT_MS,
+  VOICE_TASK_NAME,
+  type VoiceRequest,
+  type VoiceResult,
+} from '../ports/voice-module.ts';
+import { isGuestShareInUse } from './locked-opening.ts';
 import { synchronizeCatalog } from './synchronize-catalog.ts';
-import { VOICE_TASK_NAME, type VoiceRequest } from '../ports/voice-module.ts';
+import { listVoiceGates } from './voice-gates.ts';
 import { createVoiceResult } from './voice-result.ts';
 
 /** Time to store the event and return the result before the native timeout. */
@@ -16,23 +23,48 @@ export interface VoiceRuntime {
   >;
 }
 
-async function handleRequest(
-  { client, adapters }: VoiceRuntime,
-  { requestId, gateId, deadlineMs }: VoiceRequest
-): Promise<void> {
+/** Never the gate's name if, on this phone, that name means another gate. */
+function getNameForReply(state: ClientState, gateId: string): string {
+  const voiceGate = listVoiceGates(state).find(
+    ({ gate }) => gate.id === gateId
+  );
+  if (!voiceGate) return i18n.t('voice:names.fallback');
+  const { gate, setting, spokenName } = voiceGate;
+  const usesGateName =
+    setting.ownName === null && setting.names.includes(gate.name);
+  return usesGateName ? gate.name : spokenName;
+}
+
+async function runRequest(
+  client: Client,
+  { gateId, createdAtMs, isPhoneLocked }: VoiceRequest
+): Promise<VoiceResult> {
+  if (isPhoneLocked) {
+    await client.waitUntilLoaded();
+    const timeMs = client.getServerTimeMs();
+    if (isGuestShareInUse(client.store.getState(), gateId, timeMs)) {
+      return { status: 'failed', message: i18n.t('voice:results.guestLocked') };
+    }
+  }
   const outcome = await client.openGate(gateId, {
     isVoice: true,
     canPrompt: false,
-    deadlineMs: deadlineMs - COMPLETION_MARGIN_MS,
+    deadlineMs: createdAtMs + VOICE_REQUEST_TIMEOUT_MS - COMPLETION_MARGIN_MS,
   });
-  // A revocation can remove the gate from the cache during the attempt.
-  const gateName =
-    findGate(client.store.getState(), gateId)?.name ??
-    i18n.t('voice:names.fallback');
-  await adapters.voiceModule.completeRequest(
-    requestId,
-    createVoiceResult(outcome, gateName, client.getServerTimeMs())
-  );
+  const state = client.store.getState();
+  return createVoiceResult(outcome, {
+    gateName: getNameForReply(state, gateId),
+    session: state.session,
+    timeMs: client.getServerTimeMs(),
+  });
+}
+
+async function handleRequest(
+  { client, adapters }: VoiceRuntime,
+  request: VoiceRequest
+): Promise<void> {
+  const result = await runRequest(client, request);
+  await adapters.voiceModule.completeRequest(request.requestId, result);
   // Someone who only ever uses voice has no other occasion to refresh grants.
   await client.synchronizeState();
 }
@@ -62,7 +94,7 @@ export function registerVoiceHandler(runtime: VoiceRuntime): void {
     activeBatches.delete(batch);
   }
 
-  synchronizeCatalog(runtime.client.store, runtime.adapters);
+  synchronizeCatalog(runtime.client, runtime.adapters);
   headlessTaskRegistry.registerHeadlessTask(
     VOICE_TASK_NAME,
     () => handlePendingRequests

@@ -10,10 +10,29 @@ export const voiceStrings = {
   /** Spoken by the assistant. */
   results: {
     opened: '{{gateName}} opened.',
+    toggled: 'Signal sent to {{gateName}}.',
+    stopped: '{{gateName}} stopped.',
+    closing: '{{gateName}} is closing.',
+    earlierPulse:
+      "Your last request did reach {{gateName}}, so I didn't send another. Ask again if you still need it.",
+    already_open: '{{gateName}} is already open.',
+    already_moving: '{{gateName}} is already moving.',
+    already_closed: '{{gateName}} is already closed.',
+    not_moving: "{{gateName}} isn't moving.",
+    guestLocked: "You're a guest there now, so unlock your phone to open it.",
+    noGates: 'Open Gatepost and add a gate to your voice assistant first.',
     requiresForeground: "Confirm it's you in Gatepost to open {{gateName}}.",
     rateLimited:
       "You asked for {{gateName}} a moment ago, so I didn't send it again.",
     failed: '{{title}}. {{details}}',
+  },
+  signedOut: {
+    default:
+      'Sign in to Gatepost and add a gate to your voice assistant first.',
+    session_ended: 'This phone was signed out. Open Gatepost to sign in again.',
+    credentials_lost:
+      "You're signed out, because this phone no longer has its key. Open Gatepost to sign in again.",
+    account_deleted: 'Your Gatepost account was deleted.',
   },
   /** The iOS phrase must match app-intents/GatepostShortcuts.swift. */
   ios: {
@@ -43,19 +62,38 @@ export const voiceStrings = {
   add: 'Add to voice assistant',
   remove: 'Remove from voice assistant',
   saveFailed: "Couldn't save that change. Try again.",
+  spokenName: {
+    title: 'Spoken name',
+    sheetTitle: 'What do you call this gate?',
+    hint: 'It applies only to this phone, and stays if the gate is renamed.',
+    replaceHint:
+      'It applies only to this phone, and replaces the earlier names.',
+    otherNames: 'Also answers to {{names}}',
+    quoted: '“{{name}}”',
+    unpronounceable: 'Use a name that you can say',
+    taken: 'Another gate already answers to that name',
+  },
   overview: {
     appClosedTitle: 'Works with Gatepost closed',
     appClosedDescription: 'You hear whether the gate opened.',
     offlineTitle: 'Works near or far',
     offlineDescription:
       'It uses Bluetooth beside the gate, and the internet anywhere else.',
+    nearbyTitle: 'Works nearby only',
+    nearby: {
+      no_wifi: 'This gate has no Wi-Fi, so it opens only over Bluetooth.',
+      share: 'The owner allows you to open it only when you are beside it.',
+      unknown_direction:
+        'The same signal can close this door, so a phrase uses Bluetooth only.',
+    },
     privacyDescription: 'Your keys and activity stay in Gatepost.',
   },
   notices: {
     unpronounceable:
-      "This gate's name has no words to say. Its owner can rename it in Gate settings.",
-    ambiguous:
-      'Another added gate has the same phrase, so you will be asked which one you mean. Rename or remove one of them.',
+      "This gate's name has no words to say, so it needs a spoken name of your own.",
+    taken:
+      'Another gate already answers to “{{gateName}}”, so this one needs a spoken name of your own.',
+    otherGate: 'On this phone, “{{gateName}}” still opens another gate.',
     notSeenTitle: 'Open Gatepost once beside this gate',
     notSeen:
       "Until this phone has seen the gate, voice may not find it over Bluetooth when you're offline.",
@@ -70,6 +108,7 @@ export const voiceStrings = {
     offDescription: 'Off: you unlock your phone first.',
     onDescription: 'On: anyone near this phone can open this gate.',
     guestDescription: 'Not available to guests.',
+    guestShare: 'While only your guest access applies, you unlock it first.',
     confirmTitle: 'Open while locked?',
     confirmMessage:
       'Anyone near this phone could then open {{gateName}} without unlocking it. This applies only to this gate, on this phone.',

@@ -8,10 +8,10 @@ import { NATIVE_MESSAGES } from './native-messages.ts';
 
 export interface FakeRequestQueue {
   /** Resolves exactly once: with JavaScript's result, or with the timeout. */
-  enqueueRequest(gateId: string, ageMs: number): Promise<VoiceResult>;
+  enqueueRequest(request: VoiceRequest): Promise<VoiceResult>;
   drainPendingRequests(): VoiceRequest[];
   completeRequest(requestId: string, result: VoiceResult): void;
-  setForegroundRequest(gateId: string): void;
+  setForegroundRequest(request: VoiceRequest): void;
   consumeForegroundRequest(): VoiceRequest | null;
 }
 
@@ -20,13 +20,6 @@ export function createFakeRequestQueue(clock: Clock): FakeRequestQueue {
   const pendingRequests: VoiceRequest[] = [];
   const resultHandlers = new Map<string, (result: VoiceResult) => void>();
   let foregroundRequest: VoiceRequest | null = null;
-  let requestCount = 0;
-
-  function createRequest(gateId: string, ageMs: number): VoiceRequest {
-    requestCount += 1;
-    const deadlineMs = clock.getTimeMs() + VOICE_REQUEST_TIMEOUT_MS - ageMs;
-    return { requestId: `voice-${requestCount}`, gateId, deadlineMs };
-  }
 
   function completeRequest(requestId: string, result: VoiceResult): void {
     resultHandlers.get(requestId)?.(result);
@@ -34,8 +27,7 @@ export function createFakeRequestQueue(clock: Clock): FakeRequestQueue {
   }
 
   return {
-    enqueueRequest(gateId, ageMs) {
-      const request = createRequest(gateId, ageMs);
+    enqueueRequest(request) {
       pendingRequests.push(request);
       const cancelTimer = clock.setTimer(() => {
         completeRequest(request.requestId, {
@@ -55,8 +47,8 @@ export function createFakeRequestQueue(clock: Clock): FakeRequestQueue {
         .splice(0)
         .filter(({ requestId }) => resultHandlers.has(requestId)),
     completeRequest,
-    setForegroundRequest(gateId) {
-      foregroundRequest = createRequest(gateId, 0);
+    setForegroundRequest(request) {
+      foregroundRequest = request;
     },
     consumeForegroundRequest() {
       const request = foregroundRequest;

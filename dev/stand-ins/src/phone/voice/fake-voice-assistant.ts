@@ -4,6 +4,7 @@ import {
   type CatalogGate,
   type HeadlessTaskRegistry,
   type VoiceModule,
+  type VoiceRequest,
   type VoiceResult,
 } from '@gatepost/mobile/ports/voice-module';
 import type { Clock } from '@gatepost/protocol';
@@ -14,11 +15,13 @@ import { parsePhrase } from './spoken-phrase.ts';
 /** The native storage, which outlives the app's process. */
 export interface VoiceStorage {
   catalog: CatalogGate[];
+  emptyMessage: string;
   tileGateId: string | null;
 }
 
 export const EMPTY_VOICE_STORAGE: VoiceStorage = {
   catalog: [],
+  emptyMessage: NATIVE_MESSAGES.emptyCatalog,
   tileGateId: null,
 };
 
@@ -69,6 +72,7 @@ export function createFakeVoiceAssistant(
   const listeners = new Set<() => void>();
   const headlessTasks = new Map<string, () => () => Promise<void>>();
   let answers: Answer[] = [];
+  let requestCount = 0;
 
   function emitRequestAvailable(): void {
     listeners.forEach((listener) => listener());
@@ -91,32 +95,37 @@ export function createFakeVoiceAssistant(
     gateId: string | null,
     ageMs = 0
   ): Promise<AssistantReply> {
-    const { catalog } = options.readStorage();
+    const { catalog, emptyMessage } = options.readStorage();
     const gate = catalog.find((entry) => entry.gateId === gateId);
-    if (catalog.length === 0) {
-      return createRefusal(NATIVE_MESSAGES.emptyCatalog);
-    }
+    if (catalog.length === 0) return createRefusal(emptyMessage);
     if (!gate) return createRefusal(NATIVE_MESSAGES.unknownGate);
     if (options.isLocked() && !gate.isAllowedWhileLocked) {
       return createRefusal(NATIVE_MESSAGES.phoneLocked);
     }
 
-    const pendingResult = queue.enqueueRequest(gate.gateId, ageMs);
+    requestCount += 1;
+    const request = {
+      requestId: `voice-${requestCount}`,
+      gateId: gate.gateId,
+      createdAtMs: options.clock.getTimeMs() - ageMs,
+      isPhoneLocked: options.isLocked(),
+    };
+    const pendingResult = queue.enqueueRequest(request);
     options.startJavaScript();
     emitRequestAvailable();
     void headlessTasks.get(VOICE_TASK_NAME)?.()();
     const result = await pendingResult;
     return result.status === 'requiresForeground'
-      ? requestForeground(gate.gateId, result)
+      ? requestForeground(request, result)
       : result;
   }
 
   async function requestForeground(
-    gateId: string,
+    request: VoiceRequest,
     result: VoiceResult
   ): Promise<AssistantReply> {
     function continueInApp(): Promise<AssistantReply> {
-      queue.setForegroundRequest(gateId);
+      queue.setForegroundRequest(request);
       emitRequestAvailable();
       options.bringToForeground();
       return Promise.resolve(result);
@@ -128,8 +137,27 @@ export function createFakeVoiceAssistant(
     ]);
   }
 
+  /** Asks which of `gates` is meant, or confirms the only one. */
+  function offerGates(gates: CatalogGate[]): AssistantReply {
+    const [firstGate] = gates;
+    if (!firstGate || gates.length > 1) {
+      return askQuestion(
+        { status: 'ambiguous', message: NATIVE_MESSAGES.whichGate },
+        gates.map((gate) => [gate.spokenName, () => openGate(gate.gateId)])
+      );
+    }
+    return askQuestion(
+      { status: 'ambiguous', message: `Open ${firstGate.spokenName}?` },
+      [
+        ['Yes', () => openGate(firstGate.gateId)],
+        ['No', () => createRefusal('OK, I didn’t open it.')],
+      ]
+    );
+  }
+
   const voiceModule: VoiceModule = {
-    setGateCatalog: (catalog) => updateStorage({ catalog }),
+    setGateCatalog: (catalog, emptyMessage) =>
+      updateStorage({ catalog, emptyMessage }),
     addListener(_eventName, listener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
@@ -160,12 +188,17 @@ export function createFakeVoiceAssistant(
       if (name === null) {
         return createRefusal('Try “Open Front gate with Gatepost”.');
       }
-      const gates = findGates(options.readStorage().catalog, name);
-      if (gates.length <= 1) return openGate(gates[0]?.gateId ?? null, ageMs);
-      return askQuestion(
-        { status: 'ambiguous', message: NATIVE_MESSAGES.whichGate },
-        gates.map((gate) => [gate.spokenName, () => openGate(gate.gateId)])
-      );
+      const { catalog } = options.readStorage();
+      const gates = findGates(catalog, name);
+      if (gates.length > 1) return offerGates(gates);
+      const isUnnamed = options.platform === 'ios' && /^a gate$/i.test(name);
+      if (isUnnamed && catalog.length > 0) {
+        const accessibleGates = catalog.filter(({ hasAccess }) => hasAccess);
+        return offerGates(
+          accessibleGates.length > 0 ? accessibleGates : catalog
+        );
+      }
+      return openGate(gates[0]?.gateId ?? null, ageMs);
     },
     async answerQuestion(choice) {
       const answer = answers.splice(0).find(([label]) => label === choice);

@@ -8,10 +8,7 @@ export function ForegroundRequestHandler(): null {
   const adapters = useAdapters();
   const openGate = useOpenGate();
   useEffect(
-    () =>
-      subscribeToForegroundRequests(adapters, (gateId) =>
-        openGate(gateId, { isVoice: true })
-      ),
+    () => subscribeToForegroundRequests(adapters, openGate),
     [adapters, openGate]
   );
   return null;

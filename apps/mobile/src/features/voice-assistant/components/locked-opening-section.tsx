@@ -1,36 +1,46 @@
+import type { VoiceSetting } from '@gatepost/client';
 import { ConfirmSheet, ListGroup, Section, SwitchRow } from '@gatepost/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateProps } from '../../../components/gate-route.tsx';
-import { useClientState } from '../../../hooks/use-client-state.ts';
-import { canOpenWhileLocked } from '../../../voice/gate-catalog.ts';
-import { useVoiceSettingMutation } from '../hooks/use-voice-setting-mutation.ts';
+import { canOpenWhileLocked } from '../../../voice/locked-opening.ts';
+import { useVoiceSettingsMutation } from '../hooks/use-voice-settings.ts';
 
-export function LockedOpeningSection({ gate }: GateProps): ReactElement {
+export interface LockedOpeningSectionProps extends GateProps {
+  setting: VoiceSetting;
+}
+
+export function LockedOpeningSection({
+  gate,
+  setting,
+}: LockedOpeningSectionProps): ReactElement {
   const { t } = useTranslation(['voice', 'common']);
-  const { mutate: saveSetting } = useVoiceSettingMutation(gate.id);
+  const { mutate: saveSettings } = useVoiceSettingsMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const setting = useClientState((state) => state.voiceSettings[gate.id]);
   const isAvailable = canOpenWhileLocked(gate);
-  const isEnabled = isAvailable && setting?.isAllowedWhileLocked === true;
+  const isEnabled = setting.isAllowedWhileLocked;
+  const hasGuestShare = gate.shares.some(({ role }) => role === 'guest');
   const description = t(
     isEnabled ? 'locked.onDescription' : 'locked.offDescription'
   );
 
-  function changeSetting(isAllowedWhileLocked: boolean): void {
-    if (isAllowedWhileLocked) setIsConfirming(true);
-    else saveSetting({ isAllowedWhileLocked });
+  function saveSetting(isAllowedWhileLocked: boolean): void {
+    setIsConfirming(false);
+    saveSettings({ [gate.id]: { ...setting, isAllowedWhileLocked } });
   }
 
-  function confirmSetting(): void {
-    setIsConfirming(false);
-    saveSetting({ isAllowedWhileLocked: true });
+  function changeSetting(isAllowedWhileLocked: boolean): void {
+    if (isAllowedWhileLocked) setIsConfirming(true);
+    else saveSetting(false);
   }
 
   return (
-    <Section title={t('locked.section')}>
+    <Section
+      title={t('locked.section')}
+      footnote={isEnabled && hasGuestShare ? t('locked.guestShare') : undefined}
+    >
       <ListGroup>
         <SwitchRow
           icon={isEnabled ? LockOpen : Lock}
@@ -49,7 +59,7 @@ export function LockedOpeningSection({ gate }: GateProps): ReactElement {
         confirmLabel={t('locked.confirm')}
         closeLabel={t('common:cancel')}
         isDestructive={false}
-        onConfirm={confirmSetting}
+        onConfirm={() => saveSetting(true)}
         onClose={() => setIsConfirming(false)}
       />
     </Section>

@@ -4,21 +4,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
-import { useClientState } from '../../../hooks/use-client-state.ts';
-import { previewPhrase } from '../../../voice/gate-catalog.ts';
+import type { PhrasePreview } from '../../../voice/own-names.ts';
 import { StatusBadge } from './status-badge.tsx';
 
-export interface PhraseCardProps {
-  gateId: string;
+export interface PhraseCardProps extends PhrasePreview {
+  gateName: string;
   isAdded: boolean;
 }
 
-export function PhraseCard({ gateId, isAdded }: PhraseCardProps): ReactElement {
+export function PhraseCard({
+  spokenName,
+  problem,
+  gateName,
+  isAdded,
+}: PhraseCardProps): ReactElement {
   const { t } = useTranslation('voice');
   const { platform } = useAdapters();
-  const { spokenName, problem } = useClientState((state) =>
-    previewPhrase(state, gateId)
-  );
   return (
     <Card>
       <View style={styles.content}>
@@ -28,12 +29,12 @@ export function PhraseCard({ gateId, isAdded }: PhraseCardProps): ReactElement {
             {t(isAdded ? 'phraseCaption.added' : 'phraseCaption.notAdded')}
           </Text>
           <Text variant="heading" isCentered>
-            {t(`${platform}.phrase`, { spokenName })}
+            {t(`${platform}.phrase`, { spokenName: spokenName || '…' })}
           </Text>
         </View>
         <StatusBadge isAdded={isAdded} />
       </View>
-      {problem && <Banner message={t(`notices.${problem}`)} />}
+      {problem && <Banner message={t(`notices.${problem}`, { gateName })} />}
       {platform === 'android' && (
         <Banner tone="neutral" message={t('notices.gemini')} />
       )}

@@ -1,5 +1,6 @@
 import { isBiometricRequiredForRole } from '@gatepost/protocol';
 import { Banner } from '@gatepost/ui';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
@@ -7,15 +8,32 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanners } from '../../../components/connection-banners.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
+import { findPhraseRestriction } from '../phrase-restriction.ts';
 
-export function VoiceNotices({ gate }: GateProps): ReactElement {
+export interface VoiceNoticesProps extends GateProps {
+  isAdded: boolean;
+}
+
+export function VoiceNotices({
+  gate,
+  isAdded,
+}: VoiceNoticesProps): ReactElement {
   const { t } = useTranslation('voice');
   const hasPeripheralId = useClientState(
     (state) => gate.id in state.peripheralIds
   );
+  const restriction = findPhraseRestriction(gate);
   return (
     <>
       <ConnectionBanners />
+      {isAdded && restriction && (
+        <Banner
+          tone="info"
+          icon={Bluetooth}
+          title={t('overview.nearbyTitle')}
+          message={t(`overview.nearby.${restriction}`)}
+        />
+      )}
       {!hasPeripheralId && (
         <Banner
           icon={BluetoothSearching}

@@ -1,57 +1,78 @@
 import { Button, useAnnouncement } from '@gatepost/ui';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import {
   navigateBack,
   StackScreen,
 } from '../../../components/stack-screen.tsx';
-import { useClientState } from '../../../hooks/use-client-state.ts';
-import { DEFAULT_VOICE_SETTING } from '../../../voice/gate-catalog.ts';
+import { assignSpokenName, previewPhrase } from '../../../voice/own-names.ts';
 import { LockedOpeningSection } from '../components/locked-opening-section.tsx';
 import { PhraseCard } from '../components/phrase-card.tsx';
 import { ShortcutsSection } from '../components/shortcuts-section.tsx';
+import { SpokenNameRow } from '../components/spoken-name-row.tsx';
+import { SpokenNameSheet } from '../components/spoken-name-sheet.tsx';
 import { VoiceNotices } from '../components/voice-notices.tsx';
 import { VoiceOverview } from '../components/voice-overview.tsx';
-import { useVoiceSettingMutation } from '../hooks/use-voice-setting-mutation.ts';
+import {
+  useVoiceGates,
+  useVoiceSettingsMutation,
+} from '../hooks/use-voice-settings.ts';
 
 export function GateVoiceScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation(['voice', 'common']);
-  const isAdded = useClientState((state) => gate.id in state.voiceSettings);
+  const voiceGates = useVoiceGates();
+  const voiceGate = voiceGates.find((entry) => entry.gate.id === gate.id);
+  const isAdded = voiceGate !== undefined;
+  const preview = previewPhrase(voiceGates, gate);
+  const [isEditingName, setIsEditingName] = useState(false);
   const {
-    mutate: saveSetting,
+    mutate: saveSettings,
     isPending,
     isSuccess,
-  } = useVoiceSettingMutation(gate.id);
+  } = useVoiceSettingsMutation();
   useAnnouncement(isSuccess ? t(isAdded ? 'added' : 'notAdded') : undefined);
 
+  function addGate(): void {
+    if (preview.problem) setIsEditingName(true);
+    else saveSettings(assignSpokenName(voiceGates, gate, gate.name));
+  }
+
   const mainButton = isAdded ? (
-    <Button label={t('common:done')} onPress={navigateBack} />
+    <Button key="done" label={t('common:done')} onPress={navigateBack} />
   ) : (
-    <Button
-      label={t('add')}
-      isBusy={isPending}
-      onPress={() => saveSetting(DEFAULT_VOICE_SETTING)}
-    />
+    <Button key="add" label={t('add')} isBusy={isPending} onPress={addGate} />
   );
 
   return (
     <StackScreen title={t('title')} subtitle={gate.name} footer={mainButton}>
-      <PhraseCard gateId={gate.id} isAdded={isAdded} />
-      <VoiceNotices gate={gate} />
-      {isAdded ? (
+      <PhraseCard {...preview} gateName={gate.name} isAdded={isAdded} />
+      <VoiceNotices gate={gate} isAdded={isAdded} />
+      {voiceGate ? (
         <>
-          <LockedOpeningSection gate={gate} />
+          <SpokenNameRow
+            voiceGate={voiceGate}
+            onPress={() => setIsEditingName(true)}
+          />
+          <LockedOpeningSection gate={gate} setting={voiceGate.setting} />
           <ShortcutsSection gate={gate} />
           <Button
             label={t('remove')}
             variant="ghost"
             isBusy={isPending}
-            onPress={() => saveSetting(null)}
+            onPress={() => saveSettings({ [gate.id]: null })}
           />
         </>
       ) : (
-        <VoiceOverview />
+        <VoiceOverview gate={gate} />
+      )}
+      {isEditingName && (
+        <SpokenNameSheet
+          gate={gate}
+          initialName={preview.spokenName}
+          isAdded={isAdded}
+          onClose={() => setIsEditingName(false)}
+        />
       )}
     </StackScreen>
   );

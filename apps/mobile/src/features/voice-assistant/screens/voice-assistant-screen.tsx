@@ -9,9 +9,9 @@ import { InitialLoadState } from '../../../components/initial-load-state.tsx';
 import { useAdapters } from '../../../hooks/use-adapters.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
-import { buildGateCatalog } from '../../../voice/gate-catalog.ts';
 import { useGateGroups } from '../../places/hooks/use-gate-groups.ts';
 import { VoiceGateCard } from '../components/voice-gate-card.tsx';
+import { useVoiceGates } from '../hooks/use-voice-settings.ts';
 
 function EmptyGateList(): ReactElement {
   const { t } = useTranslation(['voice', 'common']);
@@ -35,8 +35,7 @@ export function VoiceAssistantScreen(): ReactElement {
   const { platform } = useAdapters();
   const client = useClient();
   const gates = useGateGroups().flatMap((group) => group.gates);
-  const voiceSettings = useClientState((state) => state.voiceSettings);
-  const catalog = buildGateCatalog({ gates, voiceSettings });
+  const voiceGates = useVoiceGates();
   const introduction = (
     <View style={styles.introduction}>
       <Text color="textSecondary">{t(`${platform}.introduction`)}</Text>
@@ -51,7 +50,7 @@ export function VoiceAssistantScreen(): ReactElement {
           <VoiceGateCard
             gate={gate}
             spokenName={
-              catalog.find(({ gateId }) => gateId === gate.id)?.spokenName
+              voiceGates.find((entry) => entry.gate.id === gate.id)?.spokenName
             }
           />
         )}
