@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.ts';
 import { expectTapOpens } from './support/open-overlay.ts';
 import {
+  checkScreen,
   getButton,
   getVisibleText,
   tapButton,
@@ -38,7 +39,9 @@ test(
   }
 );
 
-test('an address and a code work as people type them', async ({ stack }) => {
+test('an address and a code work as people type them, and across a restart', async ({
+  stack,
+}) => {
   const phone = await stack.addPhone({ isSignedIn: false });
   const { page } = phone;
   await phone.launchApp();
@@ -55,6 +58,8 @@ test('an address and a code work as people type them', async ({ stack }) => {
     stack,
     ` ${phone.email.toUpperCase()} `
   );
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await phone.restartApp();
   const arabicCode = code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
   await page
     .getByLabel('Code', { exact: true })
@@ -76,6 +81,17 @@ test('a wrong or expired code is explained, and a new code works', async ({
   await codeField.fill(code === '000000' ? '000001' : '000000');
   await expect(codeField).toHaveAccessibleDescription(/isn't right/);
   expect(phone.countRequests('verifySignInCode')).toBe(1);
+  await checkScreen(phone.page, 'sign-in-wrong-code', /isn't right/);
+  await codeField.pressSequentially('42');
+  await expect(phone.page.getByTestId('code-cell')).toHaveText([
+    '4',
+    '2',
+    '',
+    '',
+    '',
+    '',
+  ]);
+  await expect(codeField).toHaveAccessibleDescription('');
 
   await stack.advanceClock(11 * 60_000);
   await codeField.fill(code);
@@ -85,6 +101,26 @@ test('a wrong or expired code is explained, and a new code works', async ({
   await expect(codeField).toHaveValue('');
   await codeField.fill(await stack.server.inbox.waitForCode(phone.email));
   await expect(phone.page.getByLabel('Your name')).toBeVisible();
+});
+
+test('a long code works when pasted into either field', async ({ stack }) => {
+  const phone = await stack.addPhone({ isSignedIn: false });
+  const { page } = phone;
+  await phone.launchApp();
+  await requestCode(phone, stack);
+  const { longCode } = stack.server.inbox.listMessages().at(-1);
+
+  await page
+    .getByLabel('Code', { exact: true })
+    .fill('ABCDE-12345-ABCDE-12345');
+  await expect(
+    page.getByRole('textbox', { name: 'Long code' })
+  ).toHaveAccessibleDescription(/isn't right/);
+  await checkScreen(page, 'sign-in-long-code', /isn't right/);
+  await phone.updateSettings({ clipboardText: ` ${longCode.toLowerCase()}\n` });
+  await tapButton(page, 'Paste');
+
+  await expect(page.getByLabel('Your name')).toBeVisible();
 });
 
 test('a share link is held through a restart and sign-in', async ({

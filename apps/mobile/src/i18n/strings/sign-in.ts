@@ -9,11 +9,18 @@ export const signInStrings = {
   },
   code: {
     title: 'Check your e-mail',
-    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    message: 'Enter the code that we sent to {{email}}.',
     label: 'Code',
     submit: 'Sign in',
     resend: 'Send a new code',
     resent: 'New code sent',
+    use: 'Use the 6-digit code',
+  },
+  longCode: {
+    label: 'Long code',
+    hint: 'Copy it from the same e-mail. It has 20 letters and digits.',
+    paste: 'Paste',
+    use: 'Use the long code',
   },
   name: {
     title: "What's your name?",
@@ -24,6 +31,8 @@ export const signInStrings = {
   signOutCauses: {
     session_ended:
       'This phone was signed out. Sign in again to get your gates back.',
+    account_deleted:
+      'Your account was deleted. Signing in again creates a new, empty one.',
     credentials_lost:
       'This phone no longer has its key. Sign in again to get your gates back.',
   },

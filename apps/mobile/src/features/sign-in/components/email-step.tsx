@@ -6,21 +6,27 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form-text-field.tsx';
-import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
 import { useClientState } from '../../../hooks/use-client-state.ts';
-import { getRefusalMessage, SignInStep } from './sign-in-step.tsx';
+import { useResetOnEdit } from '../../../hooks/use-reset-on-edit.ts';
+import {
+  getRefusalMessage,
+  SignInStep,
+  type CodeRequest,
+} from './sign-in-step.tsx';
 
 export interface EmailStepProps {
   defaultEmail: string;
-  onCodeSent: (email: string) => void;
+  codeRequest: CodeRequest;
 }
 
 export function EmailStep({
   defaultEmail,
-  onCodeSent,
+  codeRequest,
 }: EmailStepProps): ReactElement {
   const { t } = useTranslation('signIn');
-  const hasHeldShare = useClientState((state) => state.heldShareToken !== null);
+  const hasHeldShare = useClientState(
+    (state) => state.heldShareTokens.length > 0
+  );
   const signOutCause = useClientState(({ session }) =>
     session.status === 'signed_out' ? session.cause : null
   );
@@ -28,12 +34,10 @@ export function EmailStep({
     resolver: zodResolver(ROUTES.requestSignInCode.body),
     defaultValues: { email: defaultEmail },
   });
-  const codeRequest = useApiMutation('requestSignInCode', {
-    onSuccess: (_response, { body }) => onCodeSent(body.email),
-  });
+  useResetOnEdit(form, codeRequest);
 
   function submitForm(): void {
-    void form.handleSubmit((body) => codeRequest.mutate({ body }))();
+    void form.handleSubmit(({ email }) => codeRequest.mutate(email))();
   }
 
   return (

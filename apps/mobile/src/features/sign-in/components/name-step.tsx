@@ -1,19 +1,22 @@
-import { ROUTES } from '@gatepost/api-schema';
+import { displayNameSchema } from '@gatepost/api-schema';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormTextField } from '../../../components/form-text-field.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { useResetOnEdit } from '../../../hooks/use-reset-on-edit.ts';
 import { getRefusalMessage, SignInStep } from './sign-in-step.tsx';
 
 export function NameStep(): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const form = useForm({
-    resolver: zodResolver(ROUTES.updateAccount.body),
+    resolver: zodResolver(z.object({ displayName: displayNameSchema })),
     defaultValues: { displayName: '' },
   });
   const update = useApiMutation('updateAccount');
+  useResetOnEdit(form, update);
 
   function submitForm(): void {
     void form.handleSubmit((body) => update.mutate({ body }))();
@@ -39,6 +42,7 @@ export function NameStep(): ReactElement {
         autoCapitalize="words"
         autoFocus
         enterKeyHint="done"
+        readOnly={update.isPending}
         onSubmitEditing={submitForm}
       />
     </SignInStep>

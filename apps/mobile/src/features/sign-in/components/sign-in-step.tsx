@@ -6,6 +6,7 @@ import {
   SPACING,
   type Action,
 } from '@gatepost/ui';
+import type { UseMutationResult } from '@tanstack/react-query';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,9 @@ import {
   getApiErrorMessage,
   isConnectionError,
 } from '../../../messages/api-error-message.ts';
+
+/** Mails a code to an address. Its result outlasts the e-mail step. */
+export type CodeRequest = UseMutationResult<void, Error, string>;
 
 export interface SignInStepProps extends StepHeadingProps {
   submitAction: Action;

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useClientState } from '../../../hooks/use-client-state.ts';
+import { useClient } from '../../../hooks/use-client.ts';
+import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
 import { useHardwareBack } from '../../../hooks/use-hardware-back.ts';
 import { CodeStep } from '../components/code-step.tsx';
 import { EmailStep } from '../components/email-step.tsx';
@@ -7,27 +9,27 @@ import { NameStep } from '../components/name-step.tsx';
 
 /** The root layout leaves this screen once the account has a display name. */
 export function SignInScreen(): ReactElement {
+  const client = useClient();
   const hasSession = useClientState(
     ({ session }) => session.status === 'signed_in'
   );
-  const [{ email, isCodeSent }, setProgress] = useState({
-    email: '',
-    isCodeSent: false,
+  const email = useClientState((state) => state.pendingSignIn?.email);
+  const [defaultEmail, setDefaultEmail] = useState('');
+  const codeRequest = useExclusiveMutation({
+    mutationFn: (recipient: string) => client.requestSignInCode(recipient),
   });
 
   function editEmail(): void {
-    setProgress({ email, isCodeSent: false });
+    setDefaultEmail(email ?? '');
+    codeRequest.reset();
+    void client.cancelSignIn();
   }
-  useHardwareBack(isCodeSent && !hasSession ? editEmail : undefined);
+  useHardwareBack(email !== undefined && !hasSession ? editEmail : undefined);
 
   if (hasSession) return <NameStep />;
-  if (isCodeSent) return <CodeStep email={email} onBack={editEmail} />;
-  return (
-    <EmailStep
-      defaultEmail={email}
-      onCodeSent={(recipient) =>
-        setProgress({ email: recipient, isCodeSent: true })
-      }
-    />
+  return email === undefined ? (
+    <EmailStep defaultEmail={defaultEmail} codeRequest={codeRequest} />
+  ) : (
+    <CodeStep email={email} codeRequest={codeRequest} onBack={editEmail} />
   );
 }
