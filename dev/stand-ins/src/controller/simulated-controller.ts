@@ -1,3 +1,4 @@
+import { getFixedSetupCode } from '@gatepost/controller/claim/setup-code';
 import {
   createController,
   type Controller,
@@ -5,7 +6,10 @@ import {
 } from '@gatepost/controller/create-controller';
 import type { FileStorage } from '@gatepost/controller/ports/file-storage';
 import type { Logger } from '@gatepost/controller/ports/logger';
-import type { ControllerRegistration } from '@gatepost/controller/storage/identity';
+import {
+  readIdentity,
+  type ControllerRegistration,
+} from '@gatepost/controller/storage/identity';
 import {
   createSimulatedPeripheral,
   type SimulatedPeripheral,
@@ -87,6 +91,8 @@ export interface ControllerSnapshot extends ControllerStatus {
 export interface SimulatedController {
   readonly controllerId: string;
   readonly registration: ControllerRegistration;
+  /** The fixed setup code of a board without a display; otherwise empty. */
+  readonly labelCode: string;
   readonly bluetooth: SimulatedPeripheral;
   readonly rtc: SimulatedRtc;
   readonly network: NetworkControls;
@@ -238,6 +244,15 @@ export function createSimulatedController({
     socketStack.setPower('off');
   }
 
+  function readLabelCode(): string {
+    const identity = readIdentity({
+      controllerId,
+      storage: medium,
+      primitives: nodePrimitives,
+    });
+    return identity ? getFixedSetupCode(identity) : '';
+  }
+
   function tapButton(): void {
     lastPressedAtMs = clock.getMonotonicMs();
   }
@@ -245,6 +260,7 @@ export function createSimulatedController({
   return Object.assign(faults, {
     controllerId,
     registration: controller.registration,
+    labelCode: hasDisplay ? '' : readLabelCode(),
     bluetooth,
     rtc,
     network,

@@ -247,7 +247,33 @@ test.each([
 });
 
 test('an open with a full schedule fits two fragments at MTU 185', () => {
-  expect(
-    protocol.splitMessage(runExchange().encrypted.message, 185)
-  ).toHaveLength(2);
+  const longestGrant = { ...grant, controllerId: 'GP-2027-000001' };
+  const { message } = createEnvelope().encryptRequest(
+    challenge,
+    signRequest({
+      command: { ...command, requestAgeMs: 0 },
+      grant: protocol.signDocument(
+        protocol.GRANT_FORMAT,
+        longestGrant,
+        serverSigner
+      ),
+    })
+  );
+  expect(protocol.splitMessage(message, 185)).toHaveLength(2);
+});
+
+test('requestAgeMs is refused with a leading zero byte', () => {
+  const decodeAge = (...value) =>
+    protocol.BLUETOOTH_COMMAND.decode(
+      Uint8Array.of(
+        ...protocol.BLUETOOTH_COMMAND.encode(command),
+        1,
+        0,
+        value.length,
+        ...value
+      )
+    ).requestAgeMs;
+
+  expect([decodeAge(), decodeAge(1, 0)]).toEqual([0, 256]);
+  expect(() => decodeAge(0, 1)).toThrow();
 });

@@ -5,11 +5,14 @@ import {
   defineEnum,
   NONCE,
   TIME_MS,
-  UINT32,
   UUID,
   type FieldCodecs,
 } from '../encoding/codec.ts';
-import { FLAG, type ExtensionCodecs } from '../encoding/extensions.ts';
+import {
+  COMPACT_UINT,
+  FLAG,
+  type ExtensionCodecs,
+} from '../encoding/extensions.ts';
 import { OPEN_METHODS, type Capability, type OpenMethod } from '../enums.ts';
 import { CREDENTIAL_FIELDS } from './grant.ts';
 import { defineDocument, encodePayload } from './signed-document.ts';
@@ -56,7 +59,8 @@ export const OPEN_PARAMETER_FIELDS: FieldCodecs<OpenParameters> = {
 };
 
 export const REQUEST_AGE_EXTENSION: ExtensionCodecs<RequestAge> = {
-  requestAgeMs: [0x01, UINT32],
+  // Four more bytes would take a first open past two fragments on an iPhone.
+  requestAgeMs: [0x01, COMPACT_UINT],
 };
 
 const INTERNET_EXTENSIONS: ExtensionCodecs<InternetRequest> = {

@@ -19,6 +19,15 @@ const CRITICAL_FLAG = 0x80;
 /** An extension with an empty value: present means true. */
 export const FLAG: Codec<boolean> = packed.constant(true);
 
+/** An extension's `u32` without leading zero bytes, so zero is the empty value. */
+export const COMPACT_UINT: Codec<number> = packed.int(
+  4,
+  false,
+  false,
+  false,
+  true
+);
+
 /** Well-formed input that has an unknown union tag or critical extension. */
 export class UnsupportedTagError extends Error {
   override name = 'UnsupportedTagError';
