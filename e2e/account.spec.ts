@@ -1,5 +1,8 @@
+import { isolateText } from '@gatepost/api-schema';
+
 import { expect, test } from './support/fixtures.ts';
 import {
+  checkScreen,
   closeDialog,
   getCard,
   getVisibleText,
@@ -13,12 +16,18 @@ function getSignInField(phone) {
   return phone.page.getByRole('textbox', { name: /e-mail/i });
 }
 
-test('a lost phone is signed out from another one', async ({ stack }) => {
+test('a lost phone is signed out from another one, which names the gates to visit', async ({
+  stack,
+}) => {
   const phone = await stack.addPhone();
+  await stack.addGate(phone);
+  await stack.addGate(phone, { name: 'Barn', hasWifi: false });
+  await phone.setRssi(null);
   const lostPhone = await stack.addPhone({
     email: phone.email,
     deviceName: 'Old Pixel',
   });
+  await lostPhone.setRssi(null);
   await lostPhone.launchApp();
   await openMenuItem(phone, 'Account');
   for (const text of [phone.email, 'This phone', /^Gatepost \d+\.\d+\.\d+$/]) {
@@ -26,11 +35,48 @@ test('a lost phone is signed out from another one', async ({ stack }) => {
   }
 
   await tapButton(phone.page, 'Sign out Old Pixel');
+  await checkScreen(phone.page, 'account-lost-phone', /^Barn is offline/);
   await closeDialog(phone.page, 'Sign out');
 
   await expect(phone.page.getByText('Old Pixel')).toHaveCount(0);
   await expect(getSignInField(lostPhone)).toBeVisible();
   expect((await phone.sendRequest('listDevices')).devices).toHaveLength(1);
+
+  const warning = /^Barn hasn't been told/;
+  await checkScreen(phone.page, 'account-undelivered', warning);
+  await phone.setRssi(-60);
+  await expect(phone.page.getByText(warning)).toBeHidden();
+});
+
+test('Account has both preferences, Privacy and Help', async ({ stack }) => {
+  const phone = await stack.addPhone();
+  const { page } = phone;
+  const confirmSwitch = page.getByRole('switch', {
+    name: /^Ask before opening/,
+  });
+  const reminderSwitch = page.getByRole('switch', { name: /^E-mail me/ });
+  await openMenuItem(phone, 'Account');
+  await expect(confirmSwitch).not.toBeChecked();
+  await expect(reminderSwitch).toBeChecked();
+
+  await confirmSwitch.click();
+  await phone.setResponseFault({ routeName: 'updateAccount' });
+  await reminderSwitch.click();
+  await expect
+    .poll(phone.getClientState)
+    .toMatchObject({ session: { user: { wantsExpiryReminder: false } } });
+  await phone.closeApp();
+  await openMenuItem(phone, 'Account');
+  await expect(confirmSwitch).toBeChecked();
+  await expect(reminderSwitch).not.toBeChecked();
+
+  await page.getByRole('link', { name: /^Privacy/ }).click();
+  await expect.poll(() => phone.listDeviceEvents('url_opened')).toHaveLength(1);
+  expect((await fetch(phone.listDeviceEvents('url_opened')[0].url)).ok).toBe(
+    true
+  );
+  await tapButton(page, 'Help');
+  await checkScreen(page, 'help', "The gate doesn't open");
 });
 
 test('sign-out asks first, warns when offline and erases the gates', async ({
@@ -59,6 +105,7 @@ test("deletion removes owned gates and leaves other owners' Activity", async ({
   const user = await stack.addPhone();
   const neighbourGate = await stack.addGate(neighbour);
   const ownedGate = await stack.addGate(user, { name: 'Back gate' });
+  const otherPhone = await stack.addPhone({ email: user.email });
   const { page } = user;
   await neighbourGate.shareWith(user, { label: 'Next door' });
   await ownedGate.shareWith(neighbour);
@@ -66,7 +113,7 @@ test("deletion removes owned gates and leaves other owners' Activity", async ({
   await openMenuItem(user, 'Account');
   await tapButton(page, 'Delete account');
   await expect(page.getByRole('dialog')).toContainText(
-    'Your gate is removed too'
+    'Your gate is removed too, with all its shares: Back gate.'
   );
 
   await user.setNetworkFault('server_unreachable');
@@ -81,12 +128,36 @@ test("deletion removes owned gates and leaves other owners' Activity", async ({
   await expect
     .poll(() => ownedGate.controller.board.getSnapshot().claim)
     .toBeNull();
+  await otherPhone.launchApp();
+  await expect(
+    otherPhone.page.getByText('Your account was deleted')
+  ).toBeVisible();
   await neighbour.launchApp();
   await expect(neighbour.page.getByRole('group')).toHaveText([/^Front gate/]);
   await openGateScreen(neighbour, neighbourGate);
   await expect(neighbour.page.getByRole('article')).toHaveText([
     /^Next door.*Opened/,
   ]);
+});
+
+test('deletion names a gate that it cannot reset, and resets one in range', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner, { hasWifi: false });
+  const { page } = owner;
+  const warning = /^Front gate can't be reset from here/;
+  await owner.setRssi(null);
+  await openMenuItem(owner, 'Account');
+
+  await tapButton(page, 'Delete account');
+  await checkScreen(page, 'account-delete-unreachable', warning);
+  await owner.setRssi(-60);
+  await expect(page.getByText(warning)).toBeHidden();
+  await closeDialog(page, 'Delete account');
+
+  await expect(getSignInField(owner)).toBeVisible();
+  expect(gate.controller.board.getSnapshot().claim).toBeNull();
 });
 
 test('names in any script, with emoji or markup, are shown as typed', async ({
@@ -127,11 +198,13 @@ test('names in any script, with emoji or markup, are shown as typed', async ({
   const [text, link] = owner
     .listDeviceEvents('share_sheet')[0]
     .message.split('\n');
-  expect(text).toContain(`${displayName} has shared ${gateName} with you`);
+  expect(text).toContain(
+    `${isolateText(displayName)} has shared ${gateName} with you`
+  );
 
   await guest.openLink(link);
   await expect(
-    getVisibleText(guest.page, `${displayName} wants to share`)
+    getVisibleText(guest.page, `${isolateText(displayName)} wants to share`)
   ).toBeVisible();
   for (const name of ['Accept', 'Done', `Open ${gateName}`])
     await tapButton(guest.page, name);

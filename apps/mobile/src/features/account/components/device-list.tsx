@@ -1,5 +1,7 @@
 import type { Device } from '@gatepost/api-schema';
+import { listUndeliveredChanges } from '@gatepost/client';
 import {
+  Banner,
   IconButton,
   ListGroup,
   ListRow,
@@ -17,8 +19,10 @@ import {
   StaleDataBanner,
 } from '../../../components/query-status.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
 import { formatRelativeTime } from '../../../time/format-relative-time.ts';
+import { describeGates } from '../describe-gates.ts';
 
 export interface DeviceListProps {
   query: UseQueryResult<Device[]>;
@@ -32,6 +36,14 @@ export function DeviceList({
   const { t } = useTranslation('account', { keyPrefix: 'devices' });
   const currentTimeMs = useClient().getServerTimeMs();
   const [deviceToRevoke, setDeviceToRevoke] = useState<Device | null>(null);
+  const deliveryWarning = useClientState((state) =>
+    describeGates(
+      'devices.undeliveredGates',
+      state.gates.filter(({ id }) =>
+        listUndeliveredChanges(state, id).includes('sign_out')
+      )
+    )
+  );
 
   const devices = [...(query.data ?? [])].sort(
     (first, second) =>
@@ -74,6 +86,7 @@ export function DeviceList({
   return (
     <Section title={t('title')} footnote={t('footnote')}>
       <StaleDataBanner query={query} />
+      {deliveryWarning !== null && <Banner message={deliveryWarning} />}
       {query.data ? (
         <ListGroup>{devices.map(renderDevice)}</ListGroup>
       ) : (
@@ -103,6 +116,12 @@ function RevokeDeviceSheet({
   onClose,
 }: RevokeDeviceSheetProps): ReactElement {
   const { t } = useTranslation('account');
+  const warning = useClientState(({ gates }) =>
+    describeGates(
+      'devices.offlineGates',
+      gates.filter(({ online }) => !online)
+    )
+  );
   const mutation = useApiMutation('revokeDevice', {
     async onSuccess() {
       await onRevoked();
@@ -118,6 +137,8 @@ function RevokeDeviceSheet({
       mutation={mutation}
       onConfirm={() => mutation.mutate({ params: { id: device.id } })}
       onClose={onClose}
-    />
+    >
+      {warning !== null && <Banner message={warning} />}
+    </ConfirmMutationSheet>
   );
 }

@@ -1,4 +1,6 @@
 import { ListGroup, ListRow, Logo, SPACING, Text } from '@gatepost/ui';
+import { router } from 'expo-router';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -12,6 +14,8 @@ import { useClientState } from '../../../hooks/use-client-state.ts';
 import { DeleteAccountSheet } from '../components/delete-account-sheet.tsx';
 import { DeviceList } from '../components/device-list.tsx';
 import { DisplayNameSheet } from '../components/display-name-sheet.tsx';
+import { PreferenceSection } from '../components/preference-section.tsx';
+import { PrivacyRow } from '../components/privacy-row.tsx';
 import { SignOutSheet } from '../components/sign-out-sheet.tsx';
 import { useDevices } from '../hooks/use-devices.ts';
 
@@ -24,7 +28,7 @@ export function AccountScreen(): ReactElement | null {
     'name' | 'signOut' | 'delete' | null
   >(null);
   if (session.status !== 'signed_in') return null;
-  const { displayName, email } = session.user;
+  const { displayName, email, wantsExpiryReminder } = session.user;
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -42,7 +46,16 @@ export function AccountScreen(): ReactElement | null {
         <ListRow icon={Mail} title={t('email')} description={email} />
       </ListGroup>
       <DeviceList query={devicesQuery} currentDeviceId={session.deviceId} />
-      <View style={styles.exitActions}>
+      <PreferenceSection wantsExpiryReminder={wantsExpiryReminder} />
+      <View style={styles.actions}>
+        <ListGroup>
+          <ListRow
+            icon={LifeBuoy}
+            title={t('help.title')}
+            onPress={() => router.push('/help')}
+          />
+          <PrivacyRow />
+        </ListGroup>
         <ListGroup>
           <ListRow
             icon={LogOut}
@@ -76,6 +89,6 @@ export function AccountScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  exitActions: { paddingVertical: SPACING[2] },
+  actions: { gap: SPACING[4], paddingVertical: SPACING[2] },
   about: { alignItems: 'center', gap: SPACING[1] },
 });
