@@ -5,7 +5,7 @@ import type { SetupFlow } from './outcomes/setup-result.ts';
 import type { GateOpener } from './open/gate-opener.ts';
 import type { StaleKeyListener } from './cache/response-cache.ts';
 import type { SignInCredentials } from './session/register-device.ts';
-import type { ClientStore, VoiceSetting } from './state/client-state.ts';
+import type { ClientStore } from './state/client-state.ts';
 import type { LocalSettings } from './state/local-settings.ts';
 import type {
   RevocationResult,
@@ -58,10 +58,6 @@ export interface Client extends GateOpener, LocalSettings, SetupFlow {
   /** Holds the share link in `text`, if any, and resolves with whether it did. */
   holdShareLink: (text: string) => Promise<boolean>;
   releaseShareLink: (token: string) => Promise<void>;
-  setVoiceSetting: (
-    gateId: string,
-    setting: VoiceSetting | null
-  ) => Promise<void>;
 
   /** Stops timers, sockets and connections. Stored data stays intact. */
   stopClient: () => void;

@@ -24,9 +24,6 @@ export function createClient(dependencies: ClientDependencies): Client {
     () => void loadSession()
   );
   void loadSession();
-  store.subscribe(({ heldShareTokens }) =>
-    state.setState({ heldShareToken: heldShareTokens[0] ?? null })
-  );
 
   async function requireSession(): Promise<SessionServices> {
     const services = await loadSession();
@@ -147,8 +144,6 @@ export function createClient(dependencies: ClientDependencies): Client {
     releaseShareLink: (token) =>
       updateShareTokens((tokens) => tokens.delete(token)),
     setPreferences: forwardCall((services) => services.setPreferences),
-    setVoiceSetting: async (gateId, setting) =>
-      (await requireSession()).setVoiceSettings({ [gateId]: setting }),
     setVoiceSettings: forwardCall((services) => services.setVoiceSettings),
     dismissEndedAccess: forwardCall((services) => services.dismissEndedAccess),
 

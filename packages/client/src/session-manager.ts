@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiError } from './api/api-error.ts';
 import { assertOnline } from './api/session-requests.ts';
+import { listHeldPolicies } from './cache/lost-policies.ts';
 import { repeatLostMutations } from './cache/repeat-mutations.ts';
 import {
   createResponseCache,
@@ -226,10 +227,16 @@ export function createSessionManager(
       // The server's refusal can arrive after the user's own sign-out.
       if (services !== endedServices) return;
       const { heldShareTokens } = state.getState();
+      // A restore also ends every session that began after its backup.
+      const policiesToReturn =
+        cause === 'session_ended' ? listHeldPolicies(state.getState()) : [];
       const endedAtMs = clock.getTimeMs();
       const lastSignOut = { cause, endedAtMs };
       await eraseAccountData(
-        selectSignedOutDocuments({ heldShareTokens, lastSignOut }, endedAtMs)
+        selectSignedOutDocuments(
+          { heldShareTokens, lastSignOut, policiesToReturn },
+          endedAtMs
+        )
       );
     });
   }

@@ -14,7 +14,7 @@ function listOutboxRows(phone, kind) {
     .all(kind);
 }
 
-test('an offline event survives a restart and uploads when the network returns', async () => {
+test('an offline event persists across a restart and uploads when the network returns', async () => {
   const { addMember, openGate, listEvents, owner } = await system.installGate();
   owner.central.setRssi(null);
   const { member, shareId } = await addMember();
@@ -61,7 +61,7 @@ test('a failing upload counts its attempts and backs off', async () => {
   ]);
 });
 
-test("an owner with no signal at the gate carries a guest's opens out and the acknowledgement back", async () => {
+test('an offline owner relays an event batch to the server and its acknowledgement to the controller', async () => {
   const { owner, addMember, openGate, listEvents } = await system.installGate();
   const countCollectedEntries = () =>
     listOutboxRows(owner, 'event_batch').reduce(

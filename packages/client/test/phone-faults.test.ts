@@ -66,7 +66,7 @@ test('a network check that never answers stops no open', async () => {
   expect(await openGate(owner)).toEqual(OPENED_OVER_BLUETOOTH);
 });
 
-test('Bluetooth is retried before a network that has carried no response', async () => {
+test('Bluetooth is retried before a network that has returned no response', async () => {
   const { owner, gate, openGate } = await system.installGate({ hasWifi: true });
   owner.network.interceptRequest = createPendingPromise;
   injectFaults(owner, 'write_request', 'lose_request');

@@ -51,7 +51,7 @@ test('a second phone gets every gate, and both open offline', async () => {
   expect(controller.pulses).toHaveLength(2);
 });
 
-test('a reinstalled app deletes the surviving keychain item, and signing in restores the gate', async () => {
+test('a reinstalled app deletes the remaining keychain item, and signing in restores the gate', async () => {
   const { owner, openGate } = await installGate();
   await owner.stopApp();
   owner.database.exec(

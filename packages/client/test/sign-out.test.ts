@@ -51,7 +51,7 @@ test('sign-out uploads pending events and revokes the device', async () => {
   ).toHaveLength(1);
 });
 
-test('an offline sign-out leaves no trace in the database files', async () => {
+test('an offline sign-out leaves no account data in the database files', async () => {
   const directory = mkdtempSync(join(tmpdir(), 'gatepost-phone-'));
   const readFiles = () =>
     readdirSync(directory)
@@ -115,7 +115,10 @@ test('a lost phone that is signed out from another erases itself', async () => {
   );
 
   expect(lostPhone.getState().session.cause).toBe('session_ended');
-  expect([countRows(lostPhone), lostPhone.secureItems.size]).toEqual([1, 0]);
+  expect(lostPhone.secureItems.size).toBe(0);
+  expect(
+    lostPhone.database.prepare('SELECT key FROM documents ORDER BY key').all()
+  ).toMatchObject([{ key: 'lastSignOut' }, { key: 'policiesToReturn' }]);
 });
 
 test('deleting the account erases the phone', async () => {

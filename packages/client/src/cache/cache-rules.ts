@@ -39,7 +39,7 @@ export interface RouteRule<Name extends RouteName> {
     output: RouteOutput<Name>,
     input: RouteInput<Name>
   ) => Changes;
-  listStaleKeys?: (input: RouteInput<Name>) => CacheKey[];
+  listStaleKeys?: (input: RouteInput<Name>, state: ClientState) => CacheKey[];
 }
 
 export type PushType = PushChannelMessage['type'];
@@ -179,7 +179,7 @@ export const CACHE_RULES: {
     },
     exportEvents: READ,
     listPeople: READ,
-    uploadEvents: { ...COMMAND, listStaleKeys: () => [['listEvents']] },
+    uploadEvents: COMMAND,
 
     listPlaces: { ...READ, getChanges: (_state, { places }) => ({ places }) },
     createPlace: { ...MUTATION, getChanges: storePlace },
@@ -218,10 +218,13 @@ export const CACHE_RULES: {
           output.eventAcknowledgements
         ),
       }),
-      listStaleKeys: ({ body }) =>
-        body.acknowledgement
-          ? [['listGates'], ['listShares']]
-          : [['listEvents']],
+      listStaleKeys({ params, body }, { gates }) {
+        const gate = gates.find(
+          ({ controllerId }) => controllerId === params.id
+        );
+        if (body.acknowledgement) return [['listGates']];
+        return gate ? [['listEvents', gate.id]] : [];
+      },
     },
 
     // The session manager stores and erases the session.
@@ -280,7 +283,12 @@ export const CACHE_RULES: {
     },
     gate_not_moved: {},
     shares_changed: {
-      listStaleKeys: () => [['listGates'], ...listShareKeys()],
+      listStaleKeys: ({ gateId }) => [
+        ['listGates'],
+        ['listShares'],
+        ['listPeople', gateId],
+        ['listEvents', gateId],
+      ],
     },
     events_changed: {
       listStaleKeys: ({ gateId }) => [

@@ -54,3 +54,13 @@ export function listLostPolicies(
   });
   return [...lostRemovals, ...lostCredentials].map(({ policy }) => policy);
 }
+
+export function listHeldPolicies(state: ClientState): string[] {
+  const held = [...state.removedGates, ...Object.values(state.credentials)];
+  return [
+    ...new Set([
+      ...state.policiesToReturn,
+      ...held.map(({ policy }) => policy),
+    ]),
+  ];
+}

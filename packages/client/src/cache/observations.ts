@@ -46,7 +46,7 @@ export function recordObservation(
     isLogCollected,
   }: { acknowledgement?: PolicyAcknowledgement; isLogCollected?: boolean } = {}
 ): Promise<void> {
-  const { gates, observations, offlineRevocations } = context.getState();
+  const { gates, observations } = context.getState();
   const timeMs = context.serverClock.estimateTimeMs();
   // The screens show minutes, so a finer time would only cause more writes.
   const minuteMs = timeMs - (timeMs % MINUTE_MS);
@@ -64,18 +64,10 @@ export function recordObservation(
       },
     }),
   };
-  const revokedShareIds = new Set(
-    acknowledgement?.ownerRevocations?.map(({ shareId }) => shareId)
-  );
   return context.saveState({
     observations: replaceEntry(observations, gateId, observation),
     gates: gates.map((gate) =>
       gate.id === gateId ? applyObservation(gate, observation) : gate
-    ),
-    offlineRevocations: offlineRevocations.map((revocation) =>
-      revokedShareIds.has(revocation.shareId)
-        ? { ...revocation, isReceivedByGate: true }
-        : revocation
     ),
   });
 }

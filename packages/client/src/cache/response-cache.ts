@@ -109,7 +109,7 @@ export function createResponseCache(options: {
       await saveChanges(changes);
       // Only a new list shows which of two concurrent responses was the newer.
       if (isSuperseded) onStaleKey(['listGates']);
-      publishKeys(rule.listStaleKeys?.(input));
+      publishKeys(rule.listStaleKeys?.(input, getState()));
       return output;
     } catch (error) {
       if (rule.kind === 'mutation' && isOutcomeUnknown(error)) onStaleKey([]);

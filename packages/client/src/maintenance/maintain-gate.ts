@@ -59,6 +59,14 @@ function needsStatusReport(
   );
 }
 
+function isFirstVisitSinceRestore(
+  { observations }: ClientState,
+  gate: Gate
+): boolean {
+  const visitedAtMs = observations[gate.id]?.acknowledgement?.receivedAtMs ?? 0;
+  return gate.restoredAt !== null && visitedAtMs < Date.parse(gate.restoredAt);
+}
+
 /** Reads what a controller with Wi-Fi would send to the server. */
 async function collectReports(
   context: MaintenanceDependencies,
@@ -101,10 +109,18 @@ export async function maintainGate(
   const isControllerAhead = challenge.policySeq > credentials.seq;
   if (isControllerAhead) void context.synchronizer.synchronizeGates();
 
-  if (challenge.policySeq < credentials.seq) {
+  const isOnline = isReachableOverInternet(context.getState(), gate.id);
+  const isPolicyStale = challenge.policySeq < credentials.seq;
+  const mayHoldLostPolicy =
+    isControllerAhead ||
+    ((isPolicyStale || gate.role === 'owner') &&
+      isFirstVisitSinceRestore(context.getState(), gate));
+
+  await deliverOfflineRevocations(context, peer, gate);
+  if (mayHoldLostPolicy && !isOnline) await collectPolicy(context, peer, gate);
+  if (isPolicyStale) {
     await deliverPolicy(context, peer, credentials);
   }
-  await deliverOfflineRevocations(context, peer, gate);
   if (!challenge.isClockSet) await restoreClock(context, peer);
   else if (needsTimeToken) await relayTimeToken(context, peer);
   const timeMs = context.serverClock.estimateTimeMs();
@@ -112,9 +128,7 @@ export async function maintainGate(
     await renewGrants(context, peer, gate);
   }
 
-  if (isReachableOverInternet(context.getState(), gate.id)) return;
-  if (isControllerAhead) await collectPolicy(context, peer, gate);
-  if (gate.role === 'owner') {
+  if (gate.role === 'owner' && !isOnline) {
     await collectReports(context, peer, gate, isControllerAhead);
   }
 }

@@ -101,10 +101,21 @@ export async function deliverOfflineRevocations(
 ): Promise<void> {
   const shareIds = listUndeliveredShareIds(context.getState(), gate);
   if (shareIds.length === 0) return;
-  await enqueueAcknowledgement(
-    context,
-    await sendCommand(context, peer, { type: 'revoke_shares', shareIds })
-  );
+  const response = await sendCommand(context, peer, {
+    type: 'revoke_shares',
+    shareIds,
+  });
+  if (response.type !== 'policy_acknowledged') return;
+  await context.saveState({
+    offlineRevocations: context
+      .getState()
+      .offlineRevocations.map((revocation) =>
+        shareIds.includes(revocation.shareId)
+          ? { ...revocation, isReceivedByGate: true }
+          : revocation
+      ),
+  });
+  await enqueueAcknowledgement(context, response);
 }
 
 /** Queues the controller's policy, which a restored server may have lost. */

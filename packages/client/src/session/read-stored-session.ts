@@ -14,7 +14,10 @@ const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 /** What a phone stores while no account is signed in. */
 export type SignedOutDocuments = Partial<
-  Pick<StoredState, 'heldShareTokens' | 'lastSignOut' | 'pendingSignIn'>
+  Pick<
+    StoredState,
+    'heldShareTokens' | 'lastSignOut' | 'pendingSignIn' | 'policiesToReturn'
+  >
 >;
 
 export type StoredSession =
@@ -30,7 +33,12 @@ export type StoredSession =
 
 /** Omits each document that is empty or has expired at the phone's `timeMs`. */
 export function selectSignedOutDocuments(
-  { heldShareTokens = [], lastSignOut, pendingSignIn }: SignedOutDocuments,
+  {
+    heldShareTokens = [],
+    lastSignOut,
+    pendingSignIn,
+    policiesToReturn = [],
+  }: SignedOutDocuments,
   timeMs: number
 ): SignedOutDocuments {
   const isRecent = (sinceMs = -Infinity, lifetimeMs: number): boolean =>
@@ -39,6 +47,7 @@ export function selectSignedOutDocuments(
     ...(heldShareTokens.length > 0 && { heldShareTokens }),
     ...(isRecent(lastSignOut?.endedAtMs, ENDED_ACCESS_RETENTION_MS) && {
       lastSignOut,
+      ...(policiesToReturn.length > 0 && { policiesToReturn }),
     }),
     ...(isRecent(pendingSignIn?.requestedAtMs, SIGN_IN_CODE_LIFETIME_MS) && {
       pendingSignIn,

@@ -39,8 +39,6 @@ export interface PositionReading {
 /** A field keeps its identity until its content changes; so does each gate. */
 export interface ClientState extends Omit<StoredState, 'session'> {
   session: Session;
-  /** The first of `heldShareTokens`. */
-  heldShareToken: string | null;
   isOnline: boolean;
   /** False after a request got no answer from the server, until one does. */
   isServerReachable: boolean;
@@ -69,7 +67,6 @@ export type ClientStore = Pick<
 export const INITIAL_STATE: ClientState = {
   ...storedStateSchema.parse({}),
   session: { status: 'loading' },
-  heldShareToken: null,
   isOnline: true,
   isServerReachable: true,
   isPushConnected: false,

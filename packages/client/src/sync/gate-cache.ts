@@ -2,12 +2,6 @@ import { MAX_GATES_PER_REFRESH } from '@gatepost/api-schema';
 import type { RequestOptions } from '../ports/api-client.ts';
 import type { SessionContext } from '../session/session-context.ts';
 
-export async function fetchGateList(
-  context: Pick<SessionContext, 'sendRequest'>
-): Promise<void> {
-  await context.sendRequest('listGates', {});
-}
-
 /** Also fetches `removedGates`. A failure leaves every cached grant in place. */
 export async function refreshGrants(
   context: Pick<SessionContext, 'sendRequest'>,
