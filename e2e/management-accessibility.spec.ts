@@ -55,7 +55,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     await tapButton(page, 'Back');
     await page.getByRole('tab', { name: 'Current' }).click();
     await tapButton(page, 'Revoke Gardener');
-    await checkScreen(page, 'share-revoke', 'Revoke all 2 shares');
+    await checkScreen(page, 'share-revoke', 'Revoke both shares');
     await closeDialog(page, 'Revoke only this share');
     await page.getByRole('switch').click();
     await checkScreen(page, 'share-undelivered', "hasn't received this change");

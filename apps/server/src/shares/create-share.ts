@@ -29,6 +29,7 @@ import {
   getChangedShares,
   getOwnedShare,
   hasSameLink,
+  writeShares,
 } from './share-queries.ts';
 
 type LinkDependencies = Pick<
@@ -173,17 +174,16 @@ export function replaceShareLink(
       (share) => !hasSameLink(share, columns)
     );
     await checkShareCount(transaction, changedShares, now);
-    for (const { id, endsAt } of changedShares) {
-      await transaction
-        .update(shares)
-        .set({
-          ...columns,
-          status: 'pending',
-          linkReplacedAt: now,
-          linkExpiresAt: computeLinkDeadline(endsAt, now),
-        })
-        .where(eq(shares.id, id));
-    }
+    await writeShares(
+      transaction,
+      changedShares.map((share) => ({
+        ...share,
+        ...columns,
+        status: 'pending',
+        linkReplacedAt: now,
+        linkExpiresAt: computeLinkDeadline(share.endsAt, now),
+      }))
+    );
     await publishShareChanges(transaction, userId, changedShares);
     return {
       ...(await getChangedShares(

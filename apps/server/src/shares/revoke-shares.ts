@@ -121,8 +121,5 @@ export function leaveGate(
       transaction,
       await revokeShares(transaction, shareIds, now, 'left')
     );
-    return {
-      access: await issueAccess(context, transaction, session, [gateId]),
-    };
   });
 }

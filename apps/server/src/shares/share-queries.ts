@@ -10,7 +10,19 @@ import {
   type Executor,
   type ShareRow,
 } from '@gatepost/db';
-import { and, desc, eq, gt, max, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  max,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { requireOwnership } from '../access/gate-access.ts';
 import { createApiError } from '../core/errors.ts';
 import {
@@ -161,4 +173,22 @@ export async function getChangedShares(
   const share = changedShares.find(({ id }) => id === shareId);
   if (share === undefined) throw createApiError('forbidden');
   return { share, shares: changedShares };
+}
+
+const EXCLUDED_VALUES = Object.fromEntries(
+  Object.keys(getTableColumns(shares))
+    .filter((key) => key !== 'id')
+    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`])
+);
+
+/** Overwrites any number of shares in one statement. The caller has locked them. */
+export async function writeShares(
+  executor: Executor,
+  shareRows: ShareRow[]
+): Promise<void> {
+  if (shareRows.length === 0) return;
+  await executor
+    .insert(shares)
+    .values(shareRows)
+    .onConflictDoUpdate({ target: shares.id, set: EXCLUDED_VALUES });
 }

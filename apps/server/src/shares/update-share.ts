@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { newShareSchema, type ShareChanges } from '@gatepost/api-schema';
 import { isAnyOf, shares, type ShareRow, type Transaction } from '@gatepost/db';
-import { eq } from 'drizzle-orm';
 import { createApiError } from '../core/errors.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { runAccountTransaction } from '../core/sessions.ts';
@@ -30,6 +29,7 @@ import {
   getChangedShares,
   getOwnedShare,
   hasSameLink,
+  writeShares,
 } from './share-queries.ts';
 
 /** Selects, per gate, the share of the same link, or else the person's newest. */
@@ -162,17 +162,9 @@ export function updateShare(
         .map(({ updated }) => updated),
       now
     );
-    for (const { updated } of edits) {
-      await transaction
-        .update(shares)
-        .set(updated)
-        .where(eq(shares.id, updated.id));
-    }
-    await publishShareChanges(
-      transaction,
-      userId,
-      edits.map(({ updated }) => updated)
-    );
+    const updatedShares = edits.map(({ updated }) => updated);
+    await writeShares(transaction, updatedShares);
+    await publishShareChanges(transaction, userId, updatedShares);
 
     const narrowedIds = edits
       .filter(({ isNarrowed }) => isNarrowed)

@@ -1,9 +1,5 @@
 import { z } from 'zod';
-import {
-  accessResponseSchema,
-  accessSchema,
-  gateResponseSchema,
-} from '../access.ts';
+import { accessSchema, gateResponseSchema } from '../access.ts';
 import { gateTypeSchema } from '../gate.ts';
 import type { RouteDefinition } from '../route-definition.ts';
 import {
@@ -203,7 +199,6 @@ export const shareRoutes = {
     path: '/gates/:id/leave',
     auth: 'session',
     params: idParamsSchema,
-    status: 200,
-    response: accessResponseSchema,
+    status: 204,
   },
 } as const satisfies Record<string, RouteDefinition>;

@@ -86,7 +86,7 @@ export const sharesStrings = {
       'To keep your access, open Gatepost with an internet connection at least every 6 days.',
   },
   revocationNote: {
-    summary: 'Revoking can take up to 7 days at an offline gate',
+    summary: 'Revoking can take longer at an offline gate',
     explanation:
       'Revoking stops internet opening at once. An online gate stops Bluetooth opening within 10 seconds. An offline gate finds out when it reconnects, or when you open Gatepost beside it, even with no signal. At the latest, Bluetooth access runs out after 7 days, counted from its start for a future share.',
   },
@@ -135,10 +135,11 @@ export const sharesStrings = {
     title: 'Revoke {{label}}?',
     confirm_one: 'Revoke access',
     confirm_other: 'Revoke all {{count}} shares',
+    confirmBoth: 'Revoke both shares',
     confirmOnlyThis: 'Revoke only this share',
     accepted: {
       online:
-        "Internet opening stops first. Bluetooth opening stops when the gate receives this, and you'll see here when it has.",
+        "Internet opening stops at once. Bluetooth opening stops when the gate receives this, and you'll see here when it has.",
       offline:
         "This phone can't reach the server. It passes this to the gate when you're beside it, and to the server when you're online.",
       offlineUnsupported:

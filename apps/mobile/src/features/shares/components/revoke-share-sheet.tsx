@@ -95,7 +95,11 @@ export function RevokeShareSheet({
       )}
       <ApiErrorBanner error={mutation.error} />
       <Button
-        label={t('revoke.confirm', { count: allShares.length })}
+        label={
+          allShares.length === 2
+            ? t('revoke.confirmBoth')
+            : t('revoke.confirm', { count: allShares.length })
+        }
         variant="destructive"
         isBusy={pendingCount === allShares.length}
         onPress={() => mutation.mutate(allShares)}

@@ -41,7 +41,12 @@ export const ShareRow = memo(function ShareRow({
         onPress={() => router.navigate(`/gates/${gateId}/shares/${id}`)}
         style={styles.link}
       >
-        <ShareSummary share={share} state={state} timeZone={timeZone} />
+        <ShareSummary
+          share={share}
+          state={state}
+          timeZone={timeZone}
+          showsLimits={canRevoke}
+        />
         <DeliveryStatus share={share} timeZone={timeZone} />
       </Touchable>
       {canRevoke && (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../../hooks/use-client.ts';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
+import { formatSchedule } from '../../../time/format-schedule.ts';
 import { createGateDate } from '../../../time/gate-time.ts';
 import type { ShareState } from '../share-state.ts';
 
@@ -14,6 +15,8 @@ export interface ShareSummaryProps {
   share: Share;
   state: ShareState;
   timeZone: string;
+  /** Adds the end and the weekly schedule, for a list row. */
+  showsLimits?: boolean;
 }
 
 const STATE_TONES: Partial<Record<ShareState, Tone>> = {
@@ -35,13 +38,25 @@ export function ShareSummary({
   share,
   state,
   timeZone,
+  showsLimits = false,
 }: ShareSummaryProps): ReactElement {
   const { t } = useTranslation('shares');
   const client = useClient();
   const formatTime = useFormatGateTime(timeZone);
-  const { recipientName, startsAt } = share;
+  const { recipientName, startsAt, endsAt } = share;
   const role = t(`roles.${share.role}`);
   const historyTime = getHistoryTime(share, state);
+  const history = historyTime
+    ? t(`history.${state}`, { time: formatTime(historyTime) })
+    : t('neverUsed');
+  const limits = showsLimits
+    ? [
+        endsAt
+          ? t('limits.endsAt', { time: formatTime(endsAt) })
+          : t('limits.noEndDate'),
+        formatSchedule(share),
+      ]
+    : [];
 
   function formatDate(timestamp: string): string {
     const date = createGateDate(Date.parse(timestamp), timeZone);
@@ -71,9 +86,7 @@ export function ShareSummary({
         {recipientName ? t('roleAndRecipient', { role, recipientName }) : role}
       </Text>
       <Text variant="small" color="textSecondary">
-        {historyTime
-          ? t(`history.${state}`, { time: formatTime(historyTime) })
-          : t('neverUsed')}
+        {[...limits, history].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );
