@@ -5,7 +5,7 @@ import {
   users,
   type Transaction,
 } from '@gatepost/db';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { createApiError } from './errors.ts';
 import type { ServerContext } from './server-context.ts';
 import { hashToken } from './tokens.ts';
@@ -77,11 +77,16 @@ export function runAccountTransaction<T>(
 ): Promise<T> {
   return database.transaction(async (transaction) => {
     await lockAccount(transaction, session.userId);
-    const deviceCount = await transaction.$count(
-      devices,
-      and(eq(devices.id, session.deviceId), isNull(devices.revokedAt))
-    );
-    if (deviceCount === 0) throw createApiError('session_ended');
+    const [device] = await transaction
+      .select({
+        revokedAt: devices.revokedAt,
+        accountDeletedAt: users.deletedAt,
+      })
+      .from(devices)
+      .innerJoin(users, eq(users.id, devices.userId))
+      .where(eq(devices.id, session.deviceId));
+    if (device?.accountDeletedAt) throw createApiError('account_deleted');
+    if (!device || device.revokedAt) throw createApiError('session_ended');
     return runStatements(transaction);
   });
 }
