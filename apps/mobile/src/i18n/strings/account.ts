@@ -56,7 +56,7 @@ export const accountStrings = {
   preferences: {
     title: 'Preferences',
     confirmTitle: "Ask before opening a gate that isn't nearby",
-    confirmDescription: 'For a tap on this phone. A spoken phrase never asks.',
+    confirmDescription: 'For taps only. A spoken phrase never asks.',
     reminderTitle: 'E-mail me before offline access expires',
     reminderDescription:
       "For gates without Wi-Fi, if Gatepost hasn't been online for six days.",

@@ -5,7 +5,7 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanners } from '../../../components/connection-banners.tsx';
+import { ConnectionBanner } from '../../../components/connection-banner.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { findPhraseRestriction } from '../phrase-restriction.ts';
@@ -25,7 +25,7 @@ export function VoiceNotices({
   const restriction = findPhraseRestriction(gate);
   return (
     <>
-      <ConnectionBanners />
+      <ConnectionBanner gate={gate} />
       {isAdded && restriction && (
         <Banner
           tone="info"
