@@ -270,7 +270,7 @@ test.each(ROUTE_NAMES)('%s serves only its permitted callers', async (name) => {
   expect(access).toEqual(expectedAccess);
 });
 
-test('a signed-out session is refused wherever no account is', async () => {
+test('a signed-out session is refused by every route that requires a session', async () => {
   const state = await createState();
   state.pending = await createPendingShare(state.owner, state.gate.id);
   const phone = await signInAccount(server, { email: state.owner.user.email });

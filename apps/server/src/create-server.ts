@@ -78,7 +78,7 @@ export async function createServer({
       () => httpServer.closeAllConnections(),
       SHUTDOWN_TIMEOUT_MS
     );
-    await realtime.drain();
+    await realtime.drainOpens();
     await Promise.all([
       realtime.close(),
       ...tasks.map((task) => task.stopTask()),

@@ -179,7 +179,7 @@ describe('a database outage', () => {
     expect(await connection.countMessages('open')).toBe(1);
   });
 
-  test('is followed by the policy, the sign-out and the refresh that it hid', async () => {
+  test('is followed by delivery of the missed policy, sign-out and refresh', async () => {
     const lostPhone = await signInAccount(firstInstance);
     const lostPush = await subscribeToPush(secondInstance.url, lostPhone);
     const ownerPush = await subscribeToPush(secondInstance.url, owner);
@@ -231,7 +231,7 @@ describe('a database outage', () => {
   });
 });
 
-test('the controllers of an instance without heartbeats go offline, and return with it', async () => {
+test('the controllers of an instance without heartbeats go offline, and online when it registers again', async () => {
   const push = await subscribeToPush(firstInstance.url, owner);
   databaseProxy.setMode('refuse');
   await firstInstance.context.database.execute(sql`

@@ -31,7 +31,7 @@ export interface Realtime {
   handleUpgrade: SocketEndpoint['handleUpgrade'];
   isReady: () => boolean;
   /** Refuses new opens and sockets, and resolves when those in flight finish. */
-  drain: () => Promise<void>;
+  drainOpens: () => Promise<void>;
   /** Closes every socket, and marks this instance's controllers offline. */
   close: () => Promise<void>;
 }
@@ -106,10 +106,10 @@ export async function startRealtime(
 
     isReady: () => membership.isListening() && !isDraining,
 
-    async drain() {
+    async drainOpens() {
       isDraining = true;
       await opens.waitUntilIdle();
-      await relay.drain();
+      await relay.drainCommands();
     },
 
     async close() {

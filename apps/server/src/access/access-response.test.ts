@@ -158,7 +158,7 @@ test.each([
 
 test("another account's request is refused without waiting for the gate's lock", async () => {
   const { controller, params, shareId, gate } = await createSharedGate(server);
-  const stranger = await signInAccount(server);
+  const otherAccount = await signInAccount(server);
   const client = await server.context.database.$client.connect();
   await client.query('begin');
   await client.query('select from controllers where id = $1 for update', [
@@ -166,15 +166,15 @@ test("another account's request is refused without waiting for the gate's lock",
   ]);
 
   const outcomes = await Promise.all([
-    stranger.tryRequest('updateGate', { params, body: { name: 'Mine' } }),
-    stranger.tryRequest('removeGate', { params }),
-    stranger.tryRequest('createShare', {
+    otherAccount.tryRequest('updateGate', { params, body: { name: 'Mine' } }),
+    otherAccount.tryRequest('removeGate', { params }),
+    otherAccount.tryRequest('createShare', {
       params,
       body: { label: 'Me', role: 'family' },
     }),
-    stranger.tryRequest('revokeShare', { params: { id: shareId } }),
-    stranger.tryRequest('refreshGrants', { body: { gateIds: [gate.id] } }),
-    stranger.tryRequest('uploadEvents', {
+    otherAccount.tryRequest('revokeShare', { params: { id: shareId } }),
+    otherAccount.tryRequest('refreshGrants', { body: { gateIds: [gate.id] } }),
+    otherAccount.tryRequest('uploadEvents', {
       body: { events: [createPhoneEvent(gate.id, 0)] },
     }),
   ]).finally(() => client.release(true));

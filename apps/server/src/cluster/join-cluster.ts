@@ -12,7 +12,7 @@ const RECONNECT_DELAY_MS = 250;
 const DATABASE_TIMEOUT_MS = 5 * SECOND_MS;
 
 /**
- * Selects the rows of `server_instances` that count as dead. It uses the
+ * Selects the rows of `server_instances` that have expired. It uses the
  * database's clock, which is the only one that all instances share.
  */
 export const EXPIRED_INSTANCE_CONDITION =
@@ -36,7 +36,7 @@ interface HeartbeatResult {
 
 export interface ClusterHandlers {
   handleMessage: (message: ClusterMessage) => void;
-  /** Notifications were missed, or the other instances took this one for dead. */
+  /** Notifications were missed, or another instance removed this one as expired. */
   recoverState: () => Promise<void>;
   removeExpiredInstances: () => Promise<void>;
   /** Runs after each heartbeat. */
@@ -51,7 +51,7 @@ export interface ClusterMembership {
 /**
  * Holds the instance's LISTEN connection. Heartbeats use the same connection,
  * so they detect a half-open one, and an instance that cannot receive commands
- * does not count as alive. Rejects if the first connection fails.
+ * expires. Rejects if the first connection fails.
  */
 export async function joinCluster(
   { configuration, clock, logger }: ContextDependencies,

@@ -104,7 +104,7 @@ test('a gate that was removed while offline is reset at its next connection', as
   });
 });
 
-test('a carried acknowledgement confirms only the revocations of its own policy', async () => {
+test('a relayed acknowledgement confirms only the revocations of its own policy', async () => {
   const gate = await createOfflineGate(server);
   const firstShareId = await revokeNewShare(gate);
   await deliverPolicyByPhone(gate);
@@ -114,7 +114,7 @@ test('a carried acknowledgement confirms only the revocations of its own policy'
   expect(await listDeliveredRevocations(gate)).toEqual([firstShareId]);
 });
 
-test('a carried acknowledgement sets lastSeenAt to its signed time, and an older one does not', async () => {
+test('a relayed acknowledgement sets lastSeenAt to its signed time, and an older one does not', async () => {
   const gate = await createOfflineGate(server);
   await deliverPolicyByPhone(gate);
   const issuedAtMs = clock.getTimeMs() + HOUR_MS;

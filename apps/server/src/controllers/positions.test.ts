@@ -88,12 +88,12 @@ test('a position ages while the controller is offline, and keeps its start acros
 });
 
 test('"did not move" reaches the user who opened, and no account without access', async () => {
-  const stranger = await signInAccount(server);
-  const strangerPush = await subscribeToPush(server.url, stranger);
+  const otherAccount = await signInAccount(server);
+  const otherAccountPush = await subscribeToPush(server.url, otherAccount);
   const { account, push } = await addMember();
   const requestId = randomUUID();
 
-  for (const { user } of [stranger, account]) {
+  for (const { user } of [otherAccount, account]) {
     connection.sendMessage({
       type: 'did_not_move',
       userId: user.id,
@@ -105,6 +105,6 @@ test('"did not move" reaches the user who opened, and no account without access'
     gateId,
     requestId,
   });
-  expect(await strangerPush.countMessages('gate_not_moved')).toBe(0);
+  expect(await otherAccountPush.countMessages('gate_not_moved')).toBe(0);
   expect(await ownerPush.countMessages('gate_not_moved')).toBe(0);
 });

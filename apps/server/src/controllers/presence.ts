@@ -72,8 +72,8 @@ async function updateControllers(
   }));
   const now = getCurrentDate(context);
   const controllerIds = reports.map(({ id }) => id);
-  // The subquery on server_instances writes no owner while this instance counts
-  // as dead, since nothing would clear it if the instance then died.
+  // The subquery on server_instances writes no owner while this instance is
+  // unregistered, since nothing would clear it if the instance then crashed.
   const { rows } = await transaction.execute<PresenceUpdate>(sql`
     with report as (
       select distinct on (id) *

@@ -36,7 +36,10 @@ export function adoptSigningKey(
     const rows = await transaction.select().from(gatePolicies).for('update');
     for (const { gateId, signedPolicy } of rows) {
       const policy = decodeDocument(POLICY_FORMAT, signedPolicy);
-      if (!policy) throw new Error(`Gate ${gateId} has an undecodable policy`);
+      if (!policy)
+        throw new Error(
+          `policy of gate ${gateId} failed to decode (${signedPolicy.length} bytes)`
+        );
       await transaction
         .update(gatePolicies)
         .set({ signedPolicy: signDocument(POLICY_FORMAT, policy, signer) })

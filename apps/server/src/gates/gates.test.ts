@@ -144,7 +144,7 @@ test('removal ends every share and link, and frees the place', async () => {
   ).toEqual({ status: 204 });
 });
 
-test("each of the owner's phones carries the removal until it is acknowledged", async () => {
+test("each of the owner's phones receives the removal policy until it is acknowledged", async () => {
   const sharedGate = await createSharedGate(server);
   const { owner, params } = sharedGate;
   const secondPhone = await signInAccount(server, { email: owner.user.email });

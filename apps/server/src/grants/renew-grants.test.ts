@@ -123,11 +123,13 @@ test("another controller cannot obtain this gate's grant", async () => {
 });
 
 test("only a phone's own requests count against its limit", async () => {
-  const stranger = await signInAccount(server);
-  const forger = { ...stranger, device: member.device };
+  const otherAccount = await signInAccount(server);
+  const wrongSigner = { ...otherAccount, device: member.device };
   for (let index = 0; index < MAX_RENEWALS_PER_WINDOW; index += 1) {
-    expect((await relayRenewal(signRenewal(stranger))).type).toBe('refused');
-    expect((await relayRenewal(signRenewal(forger))).reason).toBe(
+    expect((await relayRenewal(signRenewal(otherAccount))).type).toBe(
+      'refused'
+    );
+    expect((await relayRenewal(signRenewal(wrongSigner))).reason).toBe(
       'invalid_signature'
     );
     expect((await relayRenewal(signRenewal(member))).type).toBe('renewed');

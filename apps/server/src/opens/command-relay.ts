@@ -37,7 +37,7 @@ export interface CommandRelay {
     message: Extract<ClusterMessage, { type: 'open_command' | 'open_outcome' }>
   ): void;
   /** Finishes the commands of other instances, and refuses further ones. */
-  drain(): Promise<void>;
+  drainCommands(): Promise<void>;
 }
 
 /** Forwards open commands to the instance that holds the controller's socket. */
@@ -140,7 +140,7 @@ export function createCommandRelay(
       }
     },
 
-    drain() {
+    drainCommands() {
       isDraining = true;
       return tasks.waitUntilIdle();
     },

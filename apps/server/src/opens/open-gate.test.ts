@@ -114,7 +114,7 @@ describe('rate limit', () => {
     expect(await openGate(signRequest())).toEqual({ result: 'opened' });
   });
 
-  test('lets one of 20 concurrent requests through', async () => {
+  test('allows one of 20 concurrent requests', async () => {
     const requests = Array.from({ length: 20 }, () =>
       owner.tryRequest('openGate', signRequest())
     );

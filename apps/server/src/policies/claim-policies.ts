@@ -51,12 +51,24 @@ export async function signClaimPolicy(
 export async function issueClaimPolicy(
   context: SigningDependencies,
   transaction: Transaction,
-  { controllerId, gateId, capabilities = [] }: ClaimReceipt
+  { controllerId, gateId, claimEpoch, capabilities = [] }: ClaimReceipt
 ): Promise<void> {
+  // A connection under this claim has reported a newer status than the receipt.
   await transaction
     .update(controllers)
-    .set({ capabilities, faults: [], wifi: null, position: null })
-    .where(eq(controllers.id, controllerId));
+    .set({
+      capabilities,
+      faults: [],
+      wifi: null,
+      position: null,
+      statusReportedAt: null,
+    })
+    .where(
+      and(
+        eq(controllers.id, controllerId),
+        sql`${controllers.connectedClaimEpoch} is distinct from ${claimEpoch}`
+      )
+    );
   await transaction
     .update(revocations)
     .set({ seq: null })

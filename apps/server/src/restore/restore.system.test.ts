@@ -183,8 +183,8 @@ test.each([
 ])(
   'the policy that %s returns restores every restriction',
   async (_name, returnPolicy) => {
-    const accomplice = await signInAccount(server);
-    await shareGate(lostPhone, gateId, accomplice);
+    const unauthorizedMember = await signInAccount(server);
+    await shareGate(lostPhone, gateId, unauthorizedMember);
     const { share } = await createPendingShare(owner, gateId);
 
     await returnPolicy();
@@ -192,7 +192,7 @@ test.each([
     expect(await lostPhone.tryRequest('listGates')).toMatchObject({
       code: 'session_ended',
     });
-    for (const account of [revokedMember, accomplice]) {
+    for (const account of [revokedMember, unauthorizedMember]) {
       expect(await account.sendRequest('refreshGrants')).toMatchObject({
         gates: [],
         endedAccess: [{ reason: 'revoked' }],

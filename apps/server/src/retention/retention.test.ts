@@ -68,7 +68,7 @@ test("a removed gate's events are deleted after 30 days, and no other gate's", a
   });
 });
 
-test("a deleted account's events go at the next run, however many", async () => {
+test("a deleted account's events are all deleted by the next run", async () => {
   const { owner, gate } = await createUsedGate();
   await server.context.database.execute(sql`
     insert into event_reports (gate_id, user_id, id, source, result, occurred_at)

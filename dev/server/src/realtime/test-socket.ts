@@ -37,7 +37,10 @@ export async function openTestSocket<Message extends { type: string }>(
   );
   socket.on('message', (frame: Buffer) => {
     const message = decodeFrame(frame);
-    if (message === null) throw new TypeError('server sent a malformed frame');
+    if (message === null)
+      throw new TypeError(
+        `frame from ${url} failed to decode (${frame.length} bytes)`
+      );
     messages.push(message);
   });
   await once(socket, 'open');
