@@ -77,6 +77,13 @@ test.each([
     /UTF-8/,
   ],
   [
+    'an oversized idempotency key',
+    '{}',
+    { 'Idempotency-Key': 'k'.repeat(65) },
+    400,
+    /^Idempotency-Key: .*64/,
+  ],
+  [
     'a compressed body',
     '{}',
     { 'Content-Encoding': 'gzip' },
@@ -106,7 +113,9 @@ test.each([
 test('an upload over the batch limit stores nothing, and one at the limit fits', async () => {
   const { member, gate } = await createSharedGate(server);
   const events = Array.from({ length: MAX_EVENTS_PER_UPLOAD + 1 }, (_, index) =>
-    createPhoneEvent(gate.id, index, { reason: 'r'.repeat(64) })
+    createPhoneEvent(gate.id, server.clock.getTimeMs() + index, {
+      reason: 'r'.repeat(64),
+    })
   );
 
   expect(
@@ -123,7 +132,7 @@ test('an upload over the batch limit stores nothing, and one at the limit fits',
   );
 });
 
-function createValidInputs({ owner, gate, params, controller }) {
+function createValidInputs({ owner, gate, params, controller, shareId }) {
   const controllerParams = { id: controller.id };
   return {
     verifySignInCode: {
@@ -143,6 +152,7 @@ function createValidInputs({ owner, gate, params, controller }) {
     createTimeToken: { params: controllerParams },
     uploadControllerReports: { params: controllerParams },
     updateGate: { params },
+    updateShare: { params: { id: shareId } },
     openGate: signOpenRequest(owner, gate.id, 0),
     createShare: { params, body: { label: 'Guest', role: 'guest' } },
   };

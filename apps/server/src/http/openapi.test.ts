@@ -16,7 +16,7 @@ test('takes parameters, bodies and security from the route table', () => {
   expect(listEvents.security).toEqual([{ session: [] }]);
   expect(listEvents.parameters.slice(0, 2)).toMatchObject([
     { name: 'id', in: 'path', required: true },
-    { name: 'cursor', in: 'query', required: false },
+    { name: 'userId', in: 'query', required: false },
   ]);
   expect(
     paths['/gates/{id}/shares'].post.requestBody.content['application/json']
