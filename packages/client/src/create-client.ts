@@ -110,9 +110,18 @@ export function createClient(dependencies: ClientDependencies): Client {
               'loadSession'
             ),
       ]);
-      const services = getServices();
-      if (services) return services.openGate(gateId, options);
-      return describeSessionFailure(state.getState().session);
+      const outcome = await getServices()?.openGate(gateId, options);
+      if (!outcome) return describeSessionFailure(state.getState().session);
+      if (outcome.status !== 'failed' || outcome.reason !== 'signed_out') {
+        return outcome;
+      }
+      // The session ended during the attempt; its erasure then sets the cause.
+      await loadSession();
+      const { mayHaveOpened } = outcome;
+      return {
+        ...describeSessionFailure(state.getState().session),
+        mayHaveOpened,
+      };
     },
     dismissOpenAttempt: (gateId) => getServices()?.dismissOpenAttempt(gateId),
 

@@ -81,7 +81,9 @@ test('Bluetooth is retried before a network that has returned no response', asyn
 });
 
 test('a gate that comes into range while the internet fails opens over Bluetooth', async () => {
-  const { owner, controller, openGate } = await system.installGate();
+  const { owner, controller, openGate } = await system.installGate({
+    hasWifi: true,
+  });
   owner.central.setRssi(null);
   await system.clock.advanceTime(4000);
   owner.network.interceptRequest = (name) => {

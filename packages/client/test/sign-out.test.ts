@@ -124,7 +124,7 @@ test('a lost phone that is signed out from another erases itself', async () => {
 test('deleting the account erases the phone', async () => {
   const { owner } = await installGate();
 
-  await owner.client.deleteAccount();
+  await system.clock.runUntilSettled(owner.client.deleteAccount());
 
   expect(owner.getState().session).toEqual({
     status: 'signed_out',

@@ -109,7 +109,7 @@ export async function maintainGate(
   const isControllerAhead = challenge.policySeq > credentials.seq;
   if (isControllerAhead) void context.synchronizer.synchronizeGates();
 
-  const isOnline = isReachableOverInternet(context.getState(), gate.id);
+  const isReachable = isReachableOverInternet(context.getState(), gate.id);
   const isPolicyStale = challenge.policySeq < credentials.seq;
   const mayHoldLostPolicy =
     isControllerAhead ||
@@ -117,7 +117,8 @@ export async function maintainGate(
       isFirstVisitSinceRestore(context.getState(), gate));
 
   await deliverOfflineRevocations(context, peer, gate);
-  if (mayHoldLostPolicy && !isOnline) await collectPolicy(context, peer, gate);
+  if (mayHoldLostPolicy && !isReachable)
+    await collectPolicy(context, peer, gate);
   if (isPolicyStale) {
     await deliverPolicy(context, peer, credentials);
   }
@@ -128,7 +129,7 @@ export async function maintainGate(
     await renewGrants(context, peer, gate);
   }
 
-  if (gate.role === 'owner' && !isOnline) {
+  if (gate.role === 'owner' && !isReachable) {
     await collectReports(context, peer, gate, isControllerAhead);
   }
 }
