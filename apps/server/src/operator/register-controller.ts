@@ -40,7 +40,7 @@ export async function registerController(
   // New storage also restarts the controller's claim epoch.
   await executor
     .update(controllers)
-    .set({ ...keys, claimEpoch: null })
+    .set({ ...keys, claimEpoch: null, connectedClaimEpoch: null })
     .where(eq(controllers.id, id));
   // Closes any socket that authenticated with the previous key.
   const connectionSeq = Number.MAX_SAFE_INTEGER;
