@@ -3,7 +3,12 @@ import {
   enterGateDetails,
   submitWifi,
 } from './support/add-gate-actions.ts';
-import { expect, test, WIFI_NETWORK } from './support/fixtures.ts';
+import {
+  expect,
+  saveScreenshots,
+  test,
+  WIFI_NETWORK,
+} from './support/fixtures.ts';
 import { expectTapOpens } from './support/open-overlay.ts';
 import {
   closeDialog,
@@ -14,9 +19,9 @@ import {
   tapButton,
 } from './support/screen-actions.ts';
 
-async function startAddGate(stack, phoneOptions) {
+async function startAddGate(stack, phoneOptions, hardware) {
   const owner = await stack.addPhone(phoneOptions);
-  const controller = await stack.addController();
+  const controller = await stack.addController(hardware);
   await owner.launchApp();
   await tapButton(owner.page, 'Add gate');
   return { owner, controller, page: owner.page };
@@ -124,15 +129,30 @@ test("another account's controller is refused", async ({ stack }) => {
   ).toBeVisible();
 });
 
-test('a wrong setup code is refused at its own step', async ({ stack }) => {
+test('a wrong setup code is refused at its own step, and a lockout counts down', async ({
+  stack,
+}) => {
   const { controller, page } = await startAddGate(stack);
   const codeField = page.getByLabel('Setup code');
   await tapButton(page, /^New controller/);
   const code = await controller.waitForSetupCode();
 
-  await codeField.fill(code === '000000' ? '000001' : '000000');
-  await expect(codeField).toHaveAccessibleDescription(/isn't the code/);
-  await codeField.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  for (let tryIndex = 0; tryIndex < 4; tryIndex += 1) {
+    await codeField.fill(wrongCode);
+    await expect(codeField).toHaveAccessibleDescription(/isn't the code/);
+    await codeField.fill('0');
+    await expect(page.getByRole('alert')).toHaveCount(0);
+  }
+  await codeField.fill(wrongCode);
+  await expect(page.getByText(/Wait (30|2\d) seconds/)).toBeVisible();
+  await saveScreenshots(page, 'add-gate-lockout');
+  await expect(page.getByText(/Wait (2[0-7]|1\d) seconds/)).toBeVisible();
+
+  await controller.setPower(false);
+  await controller.setPower(true);
+  const newCode = await controller.waitForSetupCode();
+  await codeField.fill(`${newCode.slice(0, 3)} ${newCode.slice(3)}`);
   await expect(page.getByLabel('Gate name')).toBeVisible();
 });
 
@@ -246,3 +266,137 @@ test('leaving with a typed name asks first', async ({ stack }) => {
 
   await expect(page.getByText('Add your first gate')).toBeVisible();
 });
+
+test('a controller is chosen by its serial, and its label code needs a button press', async ({
+  stack,
+}) => {
+  const otherController = await stack.addController();
+  const { owner, controller, page } = await startAddGate(
+    stack,
+    {},
+    { hasDisplay: false }
+  );
+  await expect(
+    page.getByText(`Serial ends ${otherController.id.slice(-4)}`)
+  ).toBeVisible();
+  await saveScreenshots(page, 'add-gate-serials');
+  await page.getByText(`Serial ends ${controller.id.slice(-4)}`).click();
+  await expect(page.getByText('on the label')).toBeVisible();
+
+  await page.getByLabel('Setup code').fill(controller.board.labelCode);
+  await expect(page.getByRole('alert')).toContainText('within 10 minutes');
+  controller.board.tapButton();
+  await tapButton(page, 'Continue');
+  await enterGateDetails(page);
+  await tapButton(page, new RegExp(`^${WIFI_NETWORK.ssid}`));
+  await page.keyboard.type(WIFI_NETWORK.password);
+  await saveScreenshots(page, 'add-gate-networks');
+  await tapButton(page, 'Finish');
+
+  await expectGateOpens(owner, controller);
+});
+
+test('a claim that the server has not received finishes once the phone is online', async ({
+  stack,
+}) => {
+  const { owner, page } = await reachWifiStep(stack);
+  await owner.setResponseFault({
+    routeName: 'createClaimTicket',
+    isDelivered: true,
+    nextFault: 'server_unreachable',
+  });
+
+  await tapButton(page, 'Finish without Wi-Fi');
+  await expect(
+    getVisibleText(page, 'Setup will finish by itself')
+  ).toBeVisible();
+  await saveScreenshots(page, 'add-gate-pending');
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('group')).toContainText(
+    'Setup will finish by itself'
+  );
+  await saveScreenshots(page, 'cards-pending-claim');
+
+  await owner.setNetworkFault('none');
+  await owner.restartApp();
+  await expect(page.getByRole('group')).toHaveText([/^Front gateNearby/]);
+});
+
+test('a gate opens although the network ends with the response to Finish', async ({
+  stack,
+}) => {
+  const { owner, controller, page } = await reachWifiStep(stack);
+  await owner.setResponseFault({
+    routeName: 'completeClaim',
+    isDelivered: true,
+    nextFault: 'server_unreachable',
+  });
+
+  await tapButton(page, 'Finish without Wi-Fi');
+
+  await expectGateOpens(owner, controller);
+});
+
+test("a deleted place stays in the form, and another account's claim ends the setup at once", async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const otherOwner = await stack.addPhone();
+  const controller = await stack.addController();
+  const { page } = owner;
+  const { place } = await owner.sendRequest('createPlace', {
+    body: { name: 'Farm' },
+  });
+  await owner.synchronizeState();
+  for (const phone of [owner, otherOwner]) {
+    await phone.launchApp();
+    await tapButton(phone.page, 'Add gate');
+    await chooseController(phone.page, controller);
+  }
+
+  await owner.sendRequest('deletePlace', { params: { id: place.id } });
+  await expect(page.getByLabel('Place', { exact: true })).toHaveValue('Farm');
+  await enterGateDetails(otherOwner.page);
+  await tapButton(otherOwner.page, 'Finish without Wi-Fi');
+
+  await expect(page.getByRole('alert')).toContainText(
+    'belongs to another account'
+  );
+  await expect(page.getByLabel('Step 1 of 4')).toBeVisible();
+});
+
+for (const [phoneZone, expectedZone] of [
+  ['GMT+05:30', '+05:30'],
+  ['Etc/Unknown', 'Asia/Kolkata'],
+]) {
+  test(`a phone in ${phoneZone} adds a gate in ${expectedZone}`, async ({
+    stack,
+  }) => {
+    const owner = await stack.addPhone();
+    const controller = await stack.addController();
+    const { page } = owner;
+    await owner.launchApp();
+    await page.evaluate((timeZone) => {
+      Intl.DateTimeFormat.prototype.resolvedOptions = () => ({ timeZone });
+    }, phoneZone);
+    await tapButton(page, 'Add gate');
+    await chooseController(page, controller);
+    await enterGateDetails(page);
+
+    if (phoneZone === 'Etc/Unknown') {
+      await expect(page.getByRole('alert')).toContainText('Choose a time zone');
+      await saveScreenshots(page, 'add-gate-zone');
+      await tapButton(page, /^Time zone/);
+      await page.getByLabel('Search').fill('Delhi');
+      await page.getByRole('radio', { name: 'Kolkata' }).click();
+      await expect(page.getByRole('alert')).toHaveCount(0);
+      await tapButton(page, 'Continue');
+    }
+    await tapButton(page, 'Finish without Wi-Fi');
+
+    await expectGateOpens(owner, controller);
+    expect((await owner.sendRequest('listGates')).gates).toMatchObject([
+      { timeZone: expectedZone },
+    ]);
+  });
+}

@@ -2,7 +2,7 @@ import {
   chooseController,
   enterGateDetails,
 } from './support/add-gate-actions.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect, saveScreenshots, test } from './support/fixtures.ts';
 import { expectOverlayTitle, expectTapOpens } from './support/open-overlay.ts';
 import {
   closeDialog,
@@ -13,10 +13,10 @@ import {
   tapButton,
 } from './support/screen-actions.ts';
 
-async function resetSharedGate(stack) {
+async function resetSharedGate(stack, setup) {
   const owner = await stack.addPhone();
   const member = await stack.addPhone();
-  const gate = await stack.addGate(owner);
+  const gate = await stack.addGate(owner, setup);
   await gate.shareWith(member);
   await gate.controller.pressResetButton();
   return { owner, member, gate };
@@ -43,6 +43,38 @@ test('the owner learns of a reset, and adding the gate again keeps its shares', 
   await member.launchApp();
   await expectTapOpens(member, 'Open Yard gate');
   expect(gate.getPulseCount()).toBe(1);
+});
+
+test('Wi-Fi leads to adding a reset gate again, with its settings and without its shares', async ({
+  stack,
+}) => {
+  const settings = {
+    type: 'garage',
+    relayMs: 7000,
+    timeZone: 'Asia/Tokyo',
+    placeName: 'Farm',
+  };
+  const { owner, member, gate } = await resetSharedGate(stack, settings);
+  const { page } = owner;
+  await member.updateSettings({ isAirplaneMode: true });
+  await openGateScreen(owner, gate, 'Settings', /^Wi-Fi/);
+  await expect(getVisibleText(page, 'Add it again')).toBeVisible();
+  await saveScreenshots(page, 'wifi-reset');
+
+  await tapButton(page, 'Add gate');
+  await chooseController(page, gate.controller);
+  await expect(page.getByLabel('Gate name')).toHaveValue('Front gate');
+  await page.getByRole('radio', { name: 'Revoke' }).click();
+  await saveScreenshots(page, 'add-gate-again');
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Finish without Wi-Fi');
+
+  await expect(getVisibleText(page, 'Firmware')).toBeVisible();
+  await gate.waitForState(settings);
+  await member.launchApp();
+  await tapButton(member.page, 'Open Front gate');
+  await expectOverlayTitle(member, 'Your access was removed');
+  expect(gate.getPulseCount()).toBe(0);
 });
 
 test("another account's claim removes the gate from its previous owner", async ({

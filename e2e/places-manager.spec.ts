@@ -74,6 +74,7 @@ test('a refused name stays in its sheet, and a failed move is undone', async ({
   for (const [name, expectedMessage] of [
     ['   ', 'Enter a name'],
     ['x'.repeat(31), 'Use at most 30 characters'],
+    ['all gates', 'The menu already uses this name. Choose another'],
     ['HOME', 'You already have a place with this name.'],
   ]) {
     await nameField.fill(name);
@@ -83,6 +84,8 @@ test('a refused name stays in its sheet, and a failed move is undone', async ({
   await page.mouse.click(200, 20);
   await page.keyboard.press('Escape');
   await expect(nameField).toHaveValue('HOME');
+  await nameField.fill('Homestead');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await closeDialog(page, 'Cancel');
 
   await owner.updateSettings({ isAirplaneMode: true });

@@ -103,7 +103,9 @@ test('a member is asked for Bluetooth, and then finds the gate Nearby', async ({
   await expect(getCard(member.page, 'Front gate')).toContainText('Nearby');
 });
 
-test('Nearby survives ten changes of screen on Android', async ({ stack }) => {
+test('Nearby persists across ten changes of screen on Android', async ({
+  stack,
+}) => {
   const owner = await stack.addPhone({ platform: 'android' });
   await stack.addGate(owner);
   await owner.launchApp();
@@ -244,7 +246,7 @@ test('after a screen crashes, Retry leads back to a working Open button', async 
   await owner.launchApp();
   // Gate detail calls this method to format the time of the last contact.
   await owner.page.evaluate(() => {
-    Date.prototype.getHours = () => {
+    Intl.DateTimeFormat.prototype.formatToParts = () => {
       throw new Error('injected render error');
     };
   });

@@ -115,13 +115,65 @@ test('a resumed claim needs no code, and delivers Wi-Fi that was left out before
 test('a stored receipt completes the claim without the user', async () => {
   const { target } = await identifyController();
   INTERRUPTIONS['the completion request']();
-  await claimGate(target);
+  expect(await claimGate(target)).toMatchObject({
+    reason: 'completion_pending',
+  });
+  expect(Object.values(owner.getState().pendingClaims)).toEqual([
+    { gateName: 'Front gate', gateType: 'gate' },
+  ]);
   await owner.stopApp();
   owner.network.interceptRequest = undefined;
 
   await owner.restartApp();
 
   await expectOneWorkingGate();
+  expect(owner.getState().pendingClaims).toEqual({});
+});
+
+test("the code step does not report the user's own claim as another account's", async () => {
+  const { target } = await identifyController();
+  INTERRUPTIONS['the receipt']();
+  await claimGate(target);
+
+  expect(await verifySetupCode(target, '000000')).toEqual({
+    status: 'verified',
+  });
+});
+
+test("an unused ticket does not make another account's claim look resumable", async () => {
+  const { target } = await identifyController();
+  INTERRUPTIONS['the claim command']();
+  await claimGate(target);
+  await system.installGate({ controller });
+
+  const expectedFailure = { status: 'failed', reason: 'already_claimed' };
+  expect(await identifyController()).toEqual(expectedFailure);
+  expect(await verifySetupCode(target, '000000')).toEqual(expectedFailure);
+});
+
+test('concurrent setup calls for one controller all succeed', async () => {
+  const { gate } = await system.installGate({
+    owner,
+    controller,
+    hasWifi: true,
+  });
+  const { client } = owner;
+
+  const results = await system.clock.runUntilSettled(
+    Promise.all([
+      client.readControllerId(controller.controllerId),
+      client.scanWifiNetworks({ gateId: gate.id }),
+      client.updateWifi(gate.id, { ...HOME_WIFI, ssid: 'Hone' }),
+      client.readWifiReport(gate.id),
+    ])
+  );
+
+  expect(results).toMatchObject([
+    controller.controllerId,
+    { networks: [{ ssid: HOME_WIFI.ssid, isSecured: true }] },
+    { wifiStatus: 'network_not_found' },
+    { report: { network: { ssid: HOME_WIFI.ssid }, update: { ssid: 'Hone' } } },
+  ]);
 });
 
 test('the code is checked as people type it, and five wrong codes lock it', async () => {
@@ -241,8 +293,14 @@ test('a wrong password and an absent network differ, and the gate works without 
   await expectOneWorkingGate();
 });
 
-test('a Wi-Fi update names what keeps it from the controller', async () => {
+test('a Wi-Fi update reports why the controller did not receive it', async () => {
   const { gate } = await system.installGate({ owner, controller });
+  controller.pressResetButton();
+  expect(await updateWifi(gate, HOME_WIFI)).toEqual({
+    status: 'failed',
+    reason: 'controller_reset',
+  });
+
   owner.central.setRssi(null);
   await system.clock.advanceTime(3100);
   expect(await updateWifi(gate, HOME_WIFI)).toEqual({

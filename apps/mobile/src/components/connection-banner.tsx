@@ -49,3 +49,11 @@ export function useConnectionBanner(
     />
   );
 }
+
+export function ConnectionBanner({
+  gate,
+}: {
+  gate: Gate;
+}): ReactElement | null {
+  return useConnectionBanner([gate]);
+}

@@ -6,6 +6,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClientState } from '../hooks/use-client-state.ts';
 import { useGate } from '../hooks/use-gate.ts';
+import { useTimedClientState } from '../hooks/use-timed-client-state.ts';
+import { getEndedAccessText } from '../messages/ended-access-message.ts';
 import { InitialLoadState } from './initial-load-state.tsx';
 import { StackScreen } from './stack-screen.tsx';
 
@@ -24,7 +26,14 @@ export function GateRoute({
   isOwnerOnly = false,
 }: GateRouteProps): ReactElement {
   const { t } = useTranslation();
-  const gate = useGate(useLocalSearchParams<{ id: string }>().id);
+  const gateId = useLocalSearchParams<{ id: string }>().id;
+  const gate = useGate(gateId);
+  const endedAccessText = useTimedClientState(({ endedAccess }, timeMs) => {
+    const record = endedAccess[gateId];
+    return record && record.gate.role !== 'owner'
+      ? getEndedAccessText(record, timeMs)
+      : null;
+  });
   const hasGateList = useClientState((state) => state.hasGateList);
 
   if (gate && (!isOwnerOnly || gate.role === 'owner')) {
@@ -38,6 +47,7 @@ export function GateRoute({
           tone="neutral"
           title={t('gateUnavailable.title')}
           message={t('gateUnavailable.message')}
+          {...endedAccessText}
           action={{
             label: t('goToGates'),
             onPress: () => router.dismissTo('/'),

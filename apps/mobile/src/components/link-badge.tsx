@@ -6,7 +6,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-const APPEARANCES: Record<LinkStatus, Pick<BadgeProps, 'tone' | 'icon'>> = {
+export const LINK_APPEARANCES: Record<
+  LinkStatus,
+  Required<Pick<BadgeProps, 'tone' | 'icon'>>
+> = {
   nearby: { tone: 'success', icon: Bluetooth },
   online: { tone: 'info', icon: Globe },
   unreachable: { tone: 'neutral', icon: CloudOff },
@@ -18,5 +21,7 @@ export interface LinkBadgeProps {
 
 export function LinkBadge({ status }: LinkBadgeProps): ReactElement {
   const { t } = useTranslation();
-  return <Badge {...APPEARANCES[status]} label={t(`linkStatus.${status}`)} />;
+  return (
+    <Badge {...LINK_APPEARANCES[status]} label={t(`linkStatus.${status}`)} />
+  );
 }

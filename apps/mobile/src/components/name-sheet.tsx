@@ -1,9 +1,13 @@
-import { Button, Sheet } from '@gatepost/ui';
+import { Button, Fieldset, Sheet } from '@gatepost/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import {
+  useResetOnEdit,
+  type ResettableMutation,
+} from '../hooks/use-reset-on-edit.ts';
 import { ApiErrorBanner } from './api-error-banner.tsx';
 import type { MutationStatus } from './confirm-mutation-sheet.tsx';
 import { FormTextField } from './form-text-field.tsx';
@@ -14,10 +18,10 @@ export interface NameSheetProps {
   hint?: string;
   initialName?: string;
   schema: z.ZodString;
-  mutation: MutationStatus;
+  mutation: MutationStatus & ResettableMutation;
   onSave: (name: string) => void;
   onClose: () => void;
-  /** Further actions, below Save. */
+  /** Additional actions, below Save. */
   children?: ReactNode;
 }
 
@@ -38,6 +42,7 @@ export function NameSheet({
     resolver: zodResolver(z.object({ name: schema })),
     defaultValues: { name: initialName },
   });
+  useResetOnEdit(form, mutation);
 
   function submitForm(): void {
     void form.handleSubmit(({ name }) => onSave(name))();
@@ -53,15 +58,18 @@ export function NameSheet({
       onOpened={() => initialName === '' && form.setFocus('name')}
       onClose={onClose}
     >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label={label}
-        hint={hint}
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
+      <Fieldset isReadOnly={mutation.isPending}>
+        {' '}
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={label}
+          hint={hint}
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={submitForm}
+        />
+      </Fieldset>{' '}
       <ApiErrorBanner error={mutation.error} />
       <Button
         label={t('save')}

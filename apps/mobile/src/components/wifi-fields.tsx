@@ -1,4 +1,5 @@
-import type { WifiCredentials } from '@gatepost/protocol';
+import type { WifiScanSource } from '@gatepost/client';
+import type { WifiCredentials, WifiNetwork } from '@gatepost/protocol';
 import { IconButton } from '@gatepost/ui';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -6,10 +7,13 @@ import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from './form-text-field.tsx';
+import { WifiNetworkList } from './wifi-network-list.tsx';
 
 export interface WifiFieldsProps {
   /** A form that validates with `wifiCredentialsSchema`. */
   form: UseFormReturn<WifiCredentials, unknown, WifiCredentials>;
+  /** Null if the controller cannot be asked for its networks. */
+  scanSource: WifiScanSource | null;
   onSubmit: () => void;
 }
 
@@ -26,10 +30,21 @@ const VERBATIM_INPUT_PROPS = {
 // for a field that accepts any script. Either form can be the network's name.
 const CURLY_QUOTE = /[‘’“”]/;
 
-export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
+export function WifiFields({
+  form,
+  scanSource,
+  onSubmit,
+}: WifiFieldsProps): ReactElement {
   const { t } = useTranslation('setup');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const ssid = useWatch({ control: form.control, name: 'ssid' });
+
+  function selectNetwork(network: WifiNetwork): void {
+    form.setValue('ssid', network.ssid, { shouldValidate: true });
+    if (network.isSecured) form.setFocus('password');
+    else form.setValue('password', '', { shouldValidate: true });
+  }
+
   return (
     <>
       <FormTextField
@@ -66,6 +81,13 @@ export function WifiFields({ form, onSubmit }: WifiFieldsProps): ReactElement {
           />
         }
       />
+      {scanSource && (
+        <WifiNetworkList
+          source={scanSource}
+          selectedSsid={ssid}
+          onSelect={selectNetwork}
+        />
+      )}
     </>
   );
 }

@@ -2,56 +2,139 @@ import type { Gate } from '@gatepost/api-schema';
 import {
   getAccessStatus,
   getOfflineAccessWarning,
+  type AccessStatus,
   type ClientState,
 } from '@gatepost/client';
-import { isBiometricRequiredForRole } from '@gatepost/protocol';
+import { DAY_MS, isBiometricRequiredForRole } from '@gatepost/protocol';
 import { i18n } from '../i18n/i18n.ts';
-import { formatRelativeTime } from '../time/format-relative-time.ts';
+import { formatRelativeGateTime } from '../time/gate-time.ts';
+import {
+  getUndeliveredMessage,
+  listUnsupportedChanges,
+} from './delivery-message.ts';
 import { getOpenFailureMessage } from './open-outcome-message.ts';
 
-/** What the user should know before arriving at the gate. Null: nothing. */
-export interface GateNoticeMessages {
-  access: string | null;
-  face: string | null;
-  offlineAccess: string | null;
+export type GateNoticeName =
+  | 'access'
+  | 'lastDay'
+  | 'nearbyOnly'
+  | 'face'
+  | 'offlineAccess'
+  | 'undelivered'
+  | 'needsUpdate';
+
+function getAccessMessage(access: AccessStatus, timeMs: number): string | null {
+  if (access.status === 'allowed') return null;
+  const { denial } = access;
+  return denial.reason === 'not_started' || denial.reason === 'outside_window'
+    ? getOpenFailureMessage(denial, timeMs)
+    : i18n.t(`open:failures.${denial.reason}.title`);
 }
 
+/** When the shares that cover `timeMs` without a gap end; `timeMs` if none does. */
+function getAccessEndMs({ shares }: Gate, timeMs: number): number {
+  const periods = shares
+    .map(({ startsAt, endsAt }) => ({
+      startMs: startsAt === null ? 0 : Date.parse(startsAt),
+      endMs: endsAt === null ? Infinity : Date.parse(endsAt),
+    }))
+    .sort((first, second) => first.startMs - second.startMs);
+  return periods.reduce(
+    (accessEndMs, { startMs, endMs }) =>
+      startMs <= accessEndMs ? Math.max(accessEndMs, endMs) : accessEndMs,
+    timeMs
+  );
+}
+
+function getLastDayMessage(gate: Gate, timeMs: number): string | null {
+  const endMs = getAccessEndMs(gate, timeMs);
+  if (endMs === timeMs || endMs - timeMs > DAY_MS) return null;
+  return i18n.t('notices.lastDay', {
+    time: formatRelativeGateTime(endMs, gate.timeZone, timeMs),
+  });
+}
+
+function getOfflineAccessMessage(
+  state: ClientState,
+  gate: Gate,
+  timeMs: number
+): string | null {
+  const credentials = state.credentials[gate.id];
+  const formatTime = (endMs: number): string =>
+    formatRelativeGateTime(endMs, gate.timeZone, timeMs);
+  if (credentials?.grantRefusal) {
+    return i18n.t('notices.grantRefused', {
+      time: formatTime(Date.parse(credentials.grantRefusal.until)),
+    });
+  }
+
+  const warning = getOfflineAccessWarning(gate, credentials, timeMs);
+  // The client renews through the server, or through a controller that is online.
+  const canRenew =
+    (state.isOnline && state.isServerReachable) ||
+    (gate.online && gate.capabilities.includes('renewal'));
+  if (!warning || canRenew) return null;
+  return warning.type === 'expired'
+    ? i18n.t('notices.offlineAccessExpired')
+    : i18n.t('notices.offlineAccessExpiring', {
+        time: formatTime(warning.endsAtMs),
+      });
+}
+
+function getUpdateMessage(gate: Gate): string | null {
+  if (listUnsupportedChanges(gate).includes('narrowing'))
+    return i18n.t('notices.narrowingUnsupported');
+  const isMotorUnsupported =
+    gate.motorInput === 'toggle' && !gate.capabilities.includes('toggle_motor');
+  return gate.role === 'owner' && isMotorUnsupported
+    ? i18n.t('notices.motorUnsupported')
+    : null;
+}
+
+/** What the user should know before arriving at the gate. A null value is omitted. */
 export function getGateNoticeMessages(
   state: ClientState,
   gate: Gate,
   timeMs: number
-): GateNoticeMessages {
-  const credentials = state.credentials[gate.id];
-  const messages: GateNoticeMessages = {
-    access: null,
-    face: null,
-    offlineAccess: null,
-  };
-
-  const access = getAccessStatus(gate, credentials, timeMs);
-  if (access.status === 'denied') {
-    const { denial } = access;
-    messages.access =
-      denial.reason === 'not_started' || denial.reason === 'outside_window'
-        ? getOpenFailureMessage(denial, timeMs)
-        : i18n.t(`open:failures.${denial.reason}.title`);
-  }
-
-  const needsBiometric =
+): Record<GateNoticeName, string | null> {
+  const access = getAccessStatus(gate, state.credentials[gate.id], timeMs);
+  const { needsBiometric, isBluetoothOnly } =
     access.status === 'allowed'
-      ? access.needsBiometric
-      : isBiometricRequiredForRole(gate.role, gate.guestBiometric);
-  if (needsBiometric) messages.face = i18n.t('notices.faceRequired');
+      ? access
+      : {
+          needsBiometric: isBiometricRequiredForRole(
+            gate.role,
+            gate.guestBiometric
+          ),
+          isBluetoothOnly: gate.shares[0]?.isBluetoothOnly,
+        };
+  const hasEnded =
+    access.status === 'denied' &&
+    access.denial.reason !== 'not_started' &&
+    access.denial.reason !== 'outside_window';
+  return {
+    access: getAccessMessage(access, timeMs),
+    lastDay: hasEnded ? null : getLastDayMessage(gate, timeMs),
+    nearbyOnly:
+      isBluetoothOnly && !hasEnded ? i18n.t('notices.nearbyOnly') : null,
+    face: needsBiometric && !hasEnded ? i18n.t('notices.faceRequired') : null,
+    offlineAccess: hasEnded
+      ? null
+      : getOfflineAccessMessage(state, gate, timeMs),
+    undelivered: getUndeliveredMessage(state, gate),
+    needsUpdate: getUpdateMessage(gate),
+  };
+}
 
-  const warning = getOfflineAccessWarning(gate, credentials, timeMs);
-  // While the server is reachable, the client is already renewing the grants.
-  if (warning && !(state.isOnline && state.isServerReachable)) {
-    messages.offlineAccess =
-      warning.type === 'expired'
-        ? i18n.t('notices.offlineAccessExpired')
-        : i18n.t('notices.offlineAccessExpiring', {
-            time: formatRelativeTime(warning.endsAtMs, timeMs),
-          });
-  }
-  return messages;
+/** Whether any of `gates` may be opened now, and each of those has a valid grant. */
+export function canOpenOffline(
+  state: ClientState,
+  gates: readonly Gate[],
+  timeMs: number
+): boolean {
+  const grants = gates.flatMap((gate) => {
+    const access = getAccessStatus(gate, state.credentials[gate.id], timeMs);
+    return access.status === 'allowed' ? [access.grant] : [];
+  });
+  return grants.length > 0 && !grants.includes(null);
 }

@@ -1,35 +1,61 @@
 import {
   gateNameSchema,
   gateTypeSchema,
-  placeNameSchema,
+  motorInputSchema,
   relayMsSchema,
+  timeZoneSchema,
+  travelTimeMsSchema,
   type NewGate,
 } from '@gatepost/api-schema';
+import type { ClientState } from '@gatepost/client';
 import { z } from 'zod';
+import {
+  findGateNameError,
+  unreservedPlaceNameSchema,
+} from '../../messages/name-conflicts.ts';
 
-/** The `placeId` that selects `placeName` instead of an existing place. */
-export const NEW_PLACE_ID = 'new';
+const fieldsSchema = z.object({
+  name: gateNameSchema,
+  /** An id that is not in `places`, such as a deleted one, selects `placeName`. */
+  placeId: z.string(),
+  placeName: z.string().trim(),
+  timeZone: timeZoneSchema,
+  type: gateTypeSchema,
+  motorInput: motorInputSchema,
+  travelTimeMs: travelTimeMsSchema,
+  relayMs: relayMsSchema,
+  shouldKeepShares: z.boolean(),
+});
 
-export type GateDetails = Omit<NewGate, 'timeZone'>;
+export type GateDetails = z.input<typeof fieldsSchema>;
 
-export const gateDetailsSchema = z
-  .object({
-    name: gateNameSchema,
-    type: gateTypeSchema,
-    relayMs: relayMsSchema,
-    placeId: z.string(),
-    placeName: z.string().trim(),
-  })
-  .superRefine(({ placeId, placeName }, context) => {
-    if (placeId !== NEW_PLACE_ID) return;
-    for (const { message } of placeNameSchema.safeParse(placeName).error
-      ?.issues ?? []) {
-      context.addIssue({ code: 'custom', path: ['placeName'], message });
-    }
-  })
-  .transform(({ placeId, placeName, ...fields }): GateDetails => ({
-    ...fields,
-    place: placeId === NEW_PLACE_ID ? { name: placeName } : { id: placeId },
-  }));
-
-export type GateDetailsInput = z.input<typeof gateDetailsSchema>;
+export function createGateDetailsSchema(
+  { gates, places }: Pick<ClientState, 'gates' | 'places'>,
+  controllerId: string
+): z.ZodType<NewGate, GateDetails> {
+  const namesByPlaceId = new Map(places.map(({ id, name }) => [id, name]));
+  return fieldsSchema
+    .superRefine(({ name, placeId, placeName }, context) => {
+      const errors = {
+        name: findGateNameError(gates, {
+          controllerId,
+          name,
+          placeName: namesByPlaceId.get(placeId) ?? placeName,
+        }),
+        placeName: namesByPlaceId.has(placeId)
+          ? null
+          : unreservedPlaceNameSchema.safeParse(placeName).error?.issues[0]
+              ?.message,
+      };
+      for (const [field, message] of Object.entries(errors)) {
+        if (message)
+          context.addIssue({ code: 'custom', path: [field], message });
+      }
+    })
+    .transform(({ placeId, placeName, ...fields }) => ({
+      ...fields,
+      place: namesByPlaceId.has(placeId)
+        ? { id: placeId }
+        : { name: placeName },
+    }));
+}

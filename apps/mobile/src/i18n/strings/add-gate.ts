@@ -16,16 +16,13 @@ export const addGateStrings = {
       'Was your setup interrupted? Choose the same controller to finish it.',
     unclaimed: 'New controller',
     claimed: 'Already set up',
-    signal: {
-      weak: 'Weak signal',
-      fair: 'Fair signal',
-      good: 'Good signal',
-      strong: 'Strong signal',
-    },
+    description: 'Serial ends {{suffix}} · {{signal}}',
   },
   code: {
     title: 'Enter the code',
     message: "Type the 6 digits on the controller's display.",
+    labelMessage:
+      "Press the button on the controller's board, then type the 6 digits on the label inside its box.",
     label: 'Setup code',
   },
   details: {
@@ -37,10 +34,20 @@ export const addGateStrings = {
     firstPlaceLabel: 'Place',
     newPlaceLabel: 'New place name',
     placePlaceholder: 'Such as Home',
-    typeLabel: 'Type',
-    wiringAdvice:
-      "Wire the controller to the motor's open-only input if it has one. On a push-button input, a second Open stops or closes the gate.",
   },
+  existingGate: {
+    title: 'Add it again',
+    message:
+      'This controller was reset. Check its saved settings; its Activity stays.',
+    shares_one: 'Keep its share?',
+    shares_other: 'Keep its {{count}} shares?',
+    keep: { label: 'Keep', description: 'Everyone opens it as before.' },
+    revoke: {
+      label: 'Revoke',
+      description: 'Only you can open it, until you share it again.',
+    },
+  },
+  pending: 'Almost done',
   wifi: {
     title: 'Connect to Wi-Fi',
     message:
@@ -48,6 +55,8 @@ export const addGateStrings = {
     submit: 'Finish',
     skip: 'Finish without Wi-Fi',
     progress: 'Setting up. Stay next to the controller.',
+    goToGate: 'Go to the gate',
+    unconfirmed: 'Gate added; Wi-Fi unconfirmed',
     gateAdded: 'Gate added, but not on Wi-Fi yet',
   },
 } as const;

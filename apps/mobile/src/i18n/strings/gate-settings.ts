@@ -3,26 +3,49 @@ export const gateSettingsStrings = {
   nameLabel: 'Gate name',
   saved: 'Settings saved',
   controller: 'Controller',
-  undelivered:
-    "The gate hasn't received your latest changes. It will when it reconnects, or when you open Gatepost beside it.",
-  timeZone: {
-    label: 'Time zone',
-    hint: 'The days and hours of shares follow this time zone.',
-    search: 'Search',
-    searchPlaceholder: 'City',
-    phoneZone: "This phone's time zone",
-    noMatches:
-      'No match. Try the capital, or the largest city in your time zone.',
+  alerts: {
+    title: 'E-mail alerts',
+    recipient: 'Sent to {{email}}, once each time it happens.',
+    needsWifi: 'Alerts start once the controller is connected to Wi-Fi.',
+    leftOpen: 'Left open',
+    leftOpenPicker: 'When left open for',
+    needsSensor: 'Needs a position sensor',
+    off: 'Off',
+    offline: 'Controller offline',
+    offlineDelay: 'After 30 minutes',
   },
   wifi: {
     title: 'Wi-Fi',
     description: 'Set or change its network',
-    introduction:
-      'With Wi-Fi, the gate opens from anywhere. Stand next to the controller to change its network.',
-    notNearby: "The controller isn't in Bluetooth range. Move closer.",
+    currentNetwork: 'Current network',
+    noNetwork: 'No Wi-Fi network',
+    unnamedNetwork: 'Saved network',
+    unknownNetwork: 'Not known',
+    reading: 'Asking the controller…',
+    unreadable: "The controller can't be asked right now",
+    joiningNetwork: 'Joining {{ssid}}…',
+    failedNetwork: "Couldn't change to {{ssid}}",
+    states: {
+      unconfigured: 'Not connected',
+      connecting: 'Connecting',
+      connected: 'Connected',
+      wrong_password: 'Wrong password',
+      network_not_found: 'Network not found',
+      failed: "Couldn't connect",
+    },
+    outdatedFirmware:
+      'Until then it lists no networks, and a wrong password takes it offline.',
+    notNearby:
+      "The controller isn't in Bluetooth range. Move closer to change its network.",
     submit: 'Update Wi-Fi',
     joining: 'Waiting for the controller to join the network…',
-    updated: 'Wi-Fi updated',
+    results: { connected: 'Wi-Fi updated', unconfirmed: 'Change unconfirmed' },
+    reset: {
+      title: 'The controller was reset',
+      message:
+        'Add it again to give it Wi-Fi. You can keep its settings, shares and Activity.',
+      action: 'Add gate',
+    },
   },
   remove: {
     action: 'Remove gate',
@@ -30,9 +53,11 @@ export const gateSettingsStrings = {
     title: 'Remove {{gateName}}?',
     message:
       "Every share is revoked, and its Activity is deleted after 30 days. This can't be undone.",
-    reachable: 'The controller resets now, ready to be added again.',
+    nearby: 'The controller resets now, ready to be added again.',
+    online:
+      'The controller resets when it receives this. Your list of gates shows it until then.',
     unreachable:
-      "The controller can't be reached. It resets when it reconnects, or when you open Gatepost beside it. Until then, people with a share may still open it over Bluetooth, for up to 7 days.",
+      "The controller can't be reached. It resets when it reconnects, or when you open Gatepost beside it. Until then, people with a share may still open it over Bluetooth, for up to 7 days from now or from the start of their share.",
     done: 'Gate removed',
   },
 } as const;

@@ -9,6 +9,20 @@ export const placesStrings = {
     voiceAssistant: 'Voice assistant',
     account: 'Account',
   },
+  inactiveGate: '{{gateName}}: {{status}}',
+  dismiss: 'Dismiss {{gateName}}',
+  unfinished: {
+    title: 'Not finished yet',
+    claim: {
+      status: 'Being added',
+      message: "Setup will finish by itself once you're online.",
+    },
+    removal: {
+      status: 'Removed',
+      message:
+        'Not yet received by the gate, so its shares may still open it over Bluetooth. {{advice}}',
+    },
+  },
   empty: {
     all: {
       title: 'Add your first gate',

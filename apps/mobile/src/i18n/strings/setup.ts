@@ -4,6 +4,58 @@ export const setupStrings = {
     label: 'Place',
     placeholder: 'Choose a place',
     newPlace: 'New place',
+    reserved: 'The menu already uses this name. Choose another',
+    deleted: 'That place was deleted. Choose another',
+  },
+  duplicateName: '{{placeName}} already has a gate with this name',
+  timeZone: {
+    label: 'Time zone',
+    hint: 'The days and hours of shares follow this time zone.',
+    placeholder: "Choose the gate's time zone",
+    search: 'Search',
+    searchPlaceholder: 'City or country',
+    phoneZone: "This phone's time zone",
+    noMatches: 'No match. Try your country, or its largest city.',
+  },
+  typeLabel: 'Type',
+  motor: {
+    label: 'What does one press do?',
+    hint: "Wire the controller to the motor's open-only input if it has one.",
+    open_only: {
+      label: 'Only opens',
+      description: 'It closes by itself, or with another button.',
+    },
+    toggle: {
+      label: 'Opens, stops or closes',
+      description: 'One button does all three, as on most garages.',
+    },
+    unsupported:
+      'Until then it ignores this setting, so a second tap can stop or close the door.',
+  },
+  travelTime: {
+    label: 'Travel time',
+    hint: "How long it takes to open fully. During that time, another person's tap doesn't stop it.",
+    decrease: 'Decrease travel time',
+    increase: 'Increase travel time',
+  },
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  signal: {
+    weak: 'Weak signal',
+    fair: 'Fair signal',
+    good: 'Good signal',
+    strong: 'Strong signal',
+  },
+  networks: {
+    title: 'Networks the controller sees',
+    open: 'No password · {{signal}}',
+    scan: 'Search again',
+    scanning: 'Searching',
+    empty: 'It sees no network from where it is.',
+    failed: "Couldn't get the list from the controller.",
+    hidden: 'For a hidden network, type its name.',
   },
   relay: {
     label: 'Relay duration',
@@ -30,7 +82,7 @@ export const setupStrings = {
       "The controller can't see that network. Check its name, and that its signal reaches the controller.",
     failed: "The controller couldn't join that network. Try again.",
     unconfirmed:
-      'The controller saved the network but has not joined it yet. The gate shows Online once it has.',
+      "The controller has the network, but hasn't said whether it could join. If it can't, the gate's page says so once the controller is online or nearby.",
   },
   failures: {
     offline:
@@ -47,12 +99,20 @@ export const setupStrings = {
       "This controller isn't registered with Gatepost. Contact its supplier.",
     already_claimed:
       'This controller belongs to another account; reset it with the button on the board.',
-    wrong_code: "That isn't the code on the controller. Check its display.",
+    wrong_code:
+      "That isn't the code on the controller. Check it and try again.",
+    button_press_required:
+      "Press the button on the controller's board, then continue within 10 minutes.",
+    completion_pending:
+      "The controller is ready, but the server hasn't confirmed it. Setup will finish by itself once you're online.",
+    controller_reset: 'The controller was reset. Add it again.',
+    grant_expired:
+      'Your offline access has expired. Go online to renew it, then try again.',
+    storage_failure:
+      "The controller can't save anything. Replace its memory card.",
     controller_refused:
       "The controller didn't accept the settings. Turn it off and on, then try again.",
-    code_locked_one:
-      'Too many wrong codes. Wait {{count}} second, then enter the new code.',
-    code_locked_other:
-      'Too many wrong codes. Wait {{count}} seconds, then enter the new code.',
+    code_locked:
+      'Too many wrong codes. Wait {{delay}}, then read the code again.',
   },
 } as const;

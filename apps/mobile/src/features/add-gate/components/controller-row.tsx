@@ -1,13 +1,15 @@
 import type { DiscoveredController } from '@gatepost/client';
-import { createThemedStyles, ListRow, RADIUS, Spinner } from '@gatepost/ui';
+import { SECOND_MS } from '@gatepost/protocol';
+import { ListRow, SignalBars, Spinner } from '@gatepost/ui';
+import { useQuery } from '@tanstack/react-query';
 import Cpu from 'lucide-react-native/icons/cpu';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useClient } from '../../../hooks/use-client.ts';
+import { getSignalLabel } from '../../../messages/setup-message.ts';
 
-/** Indexed by `signalLevel` minus 1. */
-const SIGNAL_NAMES = ['weak', 'fair', 'good', 'strong'] as const;
-const BAR_HEIGHT_STEP = 5;
+const SERIAL_SUFFIX_LENGTH = 4;
+const SERIAL_RETRY_INTERVAL_MS = 3 * SECOND_MS;
 
 export interface ControllerRowProps {
   controller: DiscoveredController;
@@ -17,26 +19,21 @@ export interface ControllerRowProps {
 }
 
 export function ControllerRow({
-  controller: { isClaimed, signalLevel },
+  controller: { peripheralId, isClaimed, signalLevel },
   isBusy,
   ...rowProps
 }: ControllerRowProps): ReactElement {
   const { t } = useTranslation('addGate');
-  const styles = useStyles();
-  const signalBars = (
-    <View aria-hidden style={styles.bars}>
-      {SIGNAL_NAMES.map((signalName, barIndex) => (
-        <View
-          key={signalName}
-          style={[
-            styles.bar,
-            barIndex < signalLevel && styles.activeBar,
-            { height: (barIndex + 1) * BAR_HEIGHT_STEP },
-          ]}
-        />
-      ))}
-    </View>
-  );
+  const client = useClient();
+  const { data: controllerId } = useQuery({
+    queryKey: ['controllerId', peripheralId],
+    queryFn: () => client.readControllerId(peripheralId),
+    // A neighbour's gate in use needs its connections for its own phones.
+    enabled: !isClaimed,
+    staleTime: 'static',
+    refetchInterval: ({ state }) => !state.data && SERIAL_RETRY_INTERVAL_MS,
+  });
+  const signal = getSignalLabel(signalLevel);
 
   return (
     <ListRow
@@ -44,16 +41,15 @@ export function ControllerRow({
       icon={Cpu}
       tone={isClaimed ? 'neutral' : 'accent'}
       title={t(isClaimed ? 'controller.claimed' : 'controller.unclaimed')}
-      description={t(
-        `controller.signal.${SIGNAL_NAMES[signalLevel - 1] ?? 'weak'}`
-      )}
-      trailing={isBusy ? <Spinner /> : signalBars}
+      description={
+        controllerId
+          ? t('controller.description', {
+              suffix: controllerId.slice(-SERIAL_SUFFIX_LENGTH),
+              signal,
+            })
+          : signal
+      }
+      trailing={isBusy ? <Spinner /> : <SignalBars level={signalLevel} />}
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-  bar: { width: 4, borderRadius: RADIUS.full, backgroundColor: colors.border },
-  activeBar: { backgroundColor: colors.textPrimary },
-}));

@@ -1,5 +1,5 @@
 import type { Gate } from '@gatepost/api-schema';
-import type { ClaimTarget } from '@gatepost/client';
+import type { ClaimTarget, SetupFailure } from '@gatepost/client';
 import {
   Banner,
   EmptyState,
@@ -22,6 +22,8 @@ import { SetupFailureBanner } from './setup-failure-banner.tsx';
 import { WizardStep } from './wizard-step.tsx';
 
 export interface ControllerStepProps {
+  /** Why a later step returned to this one. */
+  initialFailure?: SetupFailure;
   onIdentified: (target: ClaimTarget) => void;
   /** The controller held the user's interrupted claim, which is now complete. */
   onFinished: (gate: Gate) => void;
@@ -59,6 +61,7 @@ export function ControllerStep(stepProps: ControllerStepProps): ReactElement {
 }
 
 function ControllerList({
+  initialFailure,
   onIdentified,
   onFinished,
 }: ControllerStepProps): ReactElement {
@@ -81,7 +84,15 @@ function ControllerList({
         title={t('controller.title')}
         message={t('controller.message')}
       />
-      {isOnline && <SetupFailureBanner mutation={identification} />}
+      {isOnline && (
+        <SetupFailureBanner
+          mutation={
+            identification.isIdle
+              ? { data: initialFailure, error: null }
+              : identification
+          }
+        />
+      )}
       {controllers.length > 0 && (
         <ListGroup>
           {controllers.map((controller) => (

@@ -1,45 +1,40 @@
-import { GATE_TYPES } from '@gatepost/protocol';
-import { Banner, Button, SegmentedControl } from '@gatepost/ui';
-import Cable from 'lucide-react-native/icons/cable';
+import type { ClaimTarget } from '@gatepost/client';
+import { Button, RadioGroup } from '@gatepost/ui';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form-text-field.tsx';
-import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
-import { PlaceField } from '../../../components/place-field.tsx';
-import { RelayDurationField } from '../../../components/relay-duration-field.tsx';
+import { HardwareFields } from '../../../components/hardware-fields.tsx';
+import { NEW_PLACE_ID, PlaceField } from '../../../components/place-field.tsx';
 import { StepHeading } from '../../../components/step-heading.tsx';
+import { TimeZoneField } from '../../../components/time-zone-field.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
-import { NEW_PLACE_ID, type GateDetails } from '../gate-details-schema.ts';
+import { usePhoneZone } from '../../../hooks/use-phone-zone.ts';
 import type { GateDetailsForm } from '../hooks/use-gate-details-form.ts';
 import { WizardStep } from './wizard-step.tsx';
 
 export interface DetailsStepProps {
   form: GateDetailsForm;
-  onSubmit: (details: GateDetails) => void;
+  target: ClaimTarget;
+  onSubmit: () => void;
   onBack: () => void;
 }
 
 export function DetailsStep({
   form,
+  target,
   onSubmit,
   onBack,
 }: DetailsStepProps): ReactElement {
   const { t } = useTranslation(['addGate', 'common']);
   const { control } = form;
-  const hasPlaces = useClientState(({ places }) => places.length > 0);
-  const { value: placeId, onChange: setPlaceId } = useController({
+  const { existingGate, shareCount, capabilities } = target;
+  const hasPhoneZone = usePhoneZone() !== null;
+  const shouldKeepShares = useController({
     control,
-    name: 'placeId',
+    name: 'shouldKeepShares',
   }).field;
-  const { value: gateType, onChange: setGateType } = useController({
-    control,
-    name: 'type',
-  }).field;
-  const { value: relayMs, onChange: setRelayMs } = useController({
-    control,
-    name: 'relayMs',
-  }).field;
+  const headingKey = existingGate ? 'existingGate' : 'details';
 
   return (
     <WizardStep
@@ -52,23 +47,66 @@ export function DetailsStep({
         />
       }
     >
-      <StepHeading title={t('details.title')} message={t('details.message')} />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('details.nameLabel')}
-        placeholder={t('details.namePlaceholder')}
-        autoComplete="off"
-        enterKeyHint="done"
-      />
+      <FormProvider {...form}>
+        <StepHeading
+          title={t(`${headingKey}.title`)}
+          message={t(`${headingKey}.message`)}
+        />
+        {shareCount > 0 && (
+          <RadioGroup
+            label={t('existingGate.shares', { count: shareCount })}
+            options={(['keep', 'revoke'] as const).map((choice) => ({
+              value: choice === 'keep',
+              label: t(`existingGate.${choice}.label`),
+              description: t(`existingGate.${choice}.description`),
+            }))}
+            value={shouldKeepShares.value}
+            onChange={shouldKeepShares.onChange}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('details.nameLabel')}
+          placeholder={t('details.namePlaceholder')}
+          autoComplete="off"
+          enterKeyHint="done"
+        />
+        <PlaceFields form={form} />
+        {(existingGate !== null || !hasPhoneZone) && <TimeZoneField />}
+        <HardwareFields capabilities={capabilities} />
+      </FormProvider>
+    </WizardStep>
+  );
+}
+
+function PlaceFields({ form }: Pick<DetailsStepProps, 'form'>): ReactElement {
+  const { t } = useTranslation('addGate');
+  const { control } = form;
+  const places = useClientState((state) => state.places);
+  const placeId = useController({ control, name: 'placeId' }).field;
+  const hasPlaces = places.length > 0;
+  const isNewPlace = !places.some(({ id }) => id === placeId.value);
+
+  function selectPlace(selectedId: string): void {
+    placeId.onChange(selectedId);
+    // If another phone deletes the place, its name becomes that of a new one.
+    form.setValue(
+      'placeName',
+      places.find(({ id }) => id === selectedId)?.name ?? ''
+    );
+    form.clearErrors(['name', 'placeName']);
+  }
+
+  return (
+    <>
       {hasPlaces && (
         <PlaceField
-          value={placeId}
-          newPlaceValue={NEW_PLACE_ID}
-          onChange={setPlaceId}
+          value={isNewPlace ? NEW_PLACE_ID : placeId.value}
+          onChange={selectPlace}
         />
       )}
-      {placeId === NEW_PLACE_ID && (
+      {isNewPlace && (
         <FormTextField
           control={control}
           name="placeName"
@@ -78,22 +116,9 @@ export function DetailsStep({
           placeholder={t('details.placePlaceholder')}
           autoComplete="off"
           enterKeyHint="done"
+          onChangeText={() => form.clearErrors('name')}
         />
       )}
-      <SegmentedControl
-        label={t('details.typeLabel')}
-        options={GATE_TYPES.map((type) => ({
-          value: type,
-          label: t(`common:gateTypes.${type}`),
-          icon: GATE_TYPE_ICONS[type],
-        }))}
-        value={gateType}
-        onChange={setGateType}
-      />
-      <RelayDurationField value={relayMs} onChange={setRelayMs} />
-      {gateType !== 'door' && (
-        <Banner tone="info" icon={Cable} message={t('details.wiringAdvice')} />
-      )}
-    </WizardStep>
+    </>
   );
 }

@@ -1,7 +1,12 @@
 import type { Gate } from '@gatepost/api-schema';
-import type { ClaimRequest, ClaimResult, SetupFailure } from '@gatepost/client';
+import type {
+  ClaimRequest,
+  ClaimResult,
+  ClaimTarget,
+  SetupFailure,
+} from '@gatepost/client';
 import type { WifiCredentials } from '@gatepost/protocol';
-import { Banner, Button } from '@gatepost/ui';
+import { Banner, Button, Fieldset } from '@gatepost/ui';
 import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,35 +15,49 @@ import { StepHeading } from '../../../components/step-heading.tsx';
 import { WifiFields } from '../../../components/wifi-fields.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
 import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
+import { useResetOnEdit } from '../../../hooks/use-reset-on-edit.ts';
 import { getWifiStatusMessage } from '../../../messages/setup-message.ts';
+import type { GateDetailsForm } from '../hooks/use-gate-details-form.ts';
 import { SetupFailureBanner } from './setup-failure-banner.tsx';
 import { WizardStep } from './wizard-step.tsx';
 
 export interface WifiStepProps {
   form: UseFormReturn<WifiCredentials>;
-  claim: Omit<ClaimRequest, 'wifi'>;
+  detailsForm: GateDetailsForm;
+  target: ClaimTarget;
+  setupCode: string;
   onFinished: (gate: Gate) => void;
-  /** The controller has replaced its setup code, as it does at a restart. */
-  onCodeRejected: (failure: SetupFailure) => void;
+  /** The step shows `failure` unless this callback selects another step. */
+  onFailed: (failure: SetupFailure) => void;
   onBack: () => void;
 }
 
+type SetupInput = Pick<ClaimRequest, 'gate' | 'wifi'>;
+
 export function WifiStep({
   form,
-  claim,
+  detailsForm,
+  target,
+  setupCode,
   onFinished,
-  onCodeRejected,
+  onFailed,
   onBack,
 }: WifiStepProps): ReactElement {
   const { t } = useTranslation('addGate');
   const client = useClient();
   // Set if the claim succeeded but Wi-Fi failed: only Wi-Fi is then repeated.
   const [claimedGate, setClaimedGate] = useState<Gate | null>(null);
+  const scanSource = claimedGate
+    ? { gateId: claimedGate.id }
+    : { target, setupCode };
+  // A resumed claim has neither a setup code nor a grant to authorise a scan.
+  const canScan =
+    target.capabilities.includes('wifi_scan') &&
+    (target.needsSetupCode || claimedGate !== null);
 
-  async function applySetup(
-    wifi: WifiCredentials | null
-  ): Promise<ClaimResult> {
-    if (!claimedGate) return client.claimGate({ ...claim, wifi });
+  async function applySetup({ gate, wifi }: SetupInput): Promise<ClaimResult> {
+    if (!claimedGate)
+      return client.claimGate({ target, setupCode, gate, wifi });
     const result = wifi && (await client.updateWifi(claimedGate.id, wifi));
     if (result?.status === 'failed') return result;
     return {
@@ -50,8 +69,7 @@ export function WifiStep({
 
   function handleResult(result: ClaimResult): void {
     if (result.status === 'failed') {
-      if (result.reason === 'wrong_code' || result.reason === 'code_locked')
-        onCodeRejected(result);
+      onFailed(result);
     } else if (
       result.wifiStatus === null ||
       result.wifiStatus === 'connected'
@@ -66,14 +84,19 @@ export function WifiStep({
     mutationFn: applySetup,
     onSuccess: handleResult,
   });
-  const isSkipping = setup.isPending && setup.variables === null;
+  useResetOnEdit(form, setup);
+  const isSkipping = setup.isPending && setup.variables.wifi === null;
   const isJoining = setup.isPending && !isSkipping;
   const wifiStatus =
     setup.data?.status === 'claimed' ? setup.data.wifiStatus : null;
 
   function startSetup(wifi: WifiCredentials | null): void {
     Keyboard.dismiss();
-    setup.mutate(wifi);
+    // The places and gates can have changed since the details were validated.
+    void detailsForm.handleSubmit(
+      (gate) => setup.mutate({ gate, wifi }),
+      leaveStep
+    )();
   }
 
   function submitForm(): void {
@@ -91,32 +114,48 @@ export function WifiStep({
       name="wifi"
       onBack={leaveStep}
       footer={
-        <Button
-          label={t('wifi.submit')}
-          isBusy={isJoining}
-          isDisabled={isSkipping}
-          onPress={submitForm}
-        />
+        <>
+          {setup.isPending && (
+            <Banner tone="info" message={t('wifi.progress')} />
+          )}
+          <SetupFailureBanner mutation={setup} />
+          {wifiStatus !== null && (
+            <Banner
+              tone={wifiStatus === 'unconfirmed' ? 'warning' : 'danger'}
+              title={t(
+                wifiStatus === 'unconfirmed'
+                  ? 'wifi.unconfirmed'
+                  : 'wifi.gateAdded'
+              )}
+              message={getWifiStatusMessage(wifiStatus)}
+            />
+          )}
+          <Button
+            label={t('wifi.submit')}
+            isBusy={isJoining}
+            isDisabled={isSkipping}
+            onPress={submitForm}
+          />
+          <Button
+            label={t(
+              wifiStatus === 'unconfirmed' ? 'wifi.goToGate' : 'wifi.skip'
+            )}
+            variant="ghost"
+            isBusy={isSkipping}
+            isDisabled={isJoining}
+            onPress={() => startSetup(null)}
+          />
+        </>
       }
     >
       <StepHeading title={t('wifi.title')} message={t('wifi.message')} />
-      {setup.isPending && <Banner tone="info" message={t('wifi.progress')} />}
-      <SetupFailureBanner mutation={setup} />
-      {wifiStatus !== null && (
-        <Banner
-          tone={wifiStatus === 'unconfirmed' ? 'warning' : 'danger'}
-          title={t('wifi.gateAdded')}
-          message={getWifiStatusMessage(wifiStatus)}
+      <Fieldset isReadOnly={setup.isPending}>
+        <WifiFields
+          form={form}
+          scanSource={canScan ? scanSource : null}
+          onSubmit={submitForm}
         />
-      )}
-      <WifiFields form={form} onSubmit={submitForm} />
-      <Button
-        label={t('wifi.skip')}
-        variant="ghost"
-        isBusy={isSkipping}
-        isDisabled={isJoining}
-        onPress={() => startSetup(null)}
-      />
+      </Fieldset>
     </WizardStep>
   );
 }

@@ -14,35 +14,51 @@ import { useRuntime } from '../../../runtime/runtime-context.ts';
 import { AddedGateRedirect } from '../components/added-gate-redirect.tsx';
 import { ControllerStep } from '../components/controller-step.tsx';
 import { DetailsStep } from '../components/details-step.tsx';
+import { PendingStep } from '../components/pending-step.tsx';
 import { SetupCodeStep } from '../components/setup-code-step.tsx';
 import { WifiStep } from '../components/wifi-step.tsx';
-import type { GateDetails } from '../gate-details-schema.ts';
+import { useClaimMonitor } from '../hooks/use-claim-monitor.ts';
 import { useGateDetailsForm } from '../hooks/use-gate-details-form.ts';
 
-/** Each step holds the results of the steps before it. */
+type StepName = 'controller' | 'code' | 'details' | 'wifi' | 'pending';
+
 type Step =
-  | { name: 'controller' }
-  | { name: 'code'; target: ClaimTarget; failure?: SetupFailure }
-  | { name: 'details'; target: ClaimTarget; setupCode: string }
-  | {
-      name: 'wifi';
-      target: ClaimTarget;
-      setupCode: string;
-      details: GateDetails;
-    }
-  | { name: 'finished'; gate: Gate };
+  { name: StepName; failure?: SetupFailure } | { name: 'finished'; gate: Gate };
+
+/** The step that resolves a failure, where it is not the one that failed. */
+const RECOVERY_STEPS: Partial<Record<SetupFailure['reason'], StepName>> = {
+  already_claimed: 'controller',
+  controller_reset: 'controller',
+  // A controller replaces its code at a restart.
+  wrong_code: 'code',
+  code_locked: 'code',
+  button_press_required: 'code',
+  completion_pending: 'pending',
+};
 
 export function AddGateScreen(): ReactElement {
   const { t } = useTranslation('addGate');
   const { adapters, client } = useRuntime();
   const [step, setStep] = useState<Step>({ name: 'controller' });
+  const [target, setTarget] = useState<ClaimTarget | null>(null);
+  const [setupCode, setSetupCode] = useState('');
   // The forms outlive their steps, so going back loses no input.
-  const detailsForm = useGateDetailsForm();
+  const detailsForm = useGateDetailsForm(target);
   const wifiForm = useForm({
     resolver: zodResolver(wifiCredentialsSchema),
     defaultValues: { ssid: '', password: '' },
   });
+  const isClaimed = step.name === 'pending' || step.name === 'finished';
   useEffect(() => client.startDiscovery(), [client]);
+  useClaimMonitor(
+    isClaimed || step.name === 'controller' ? null : target,
+    recoverFromFailure
+  );
+
+  function recoverFromFailure(failure: SetupFailure): void {
+    const name = RECOVERY_STEPS[failure.reason];
+    if (name) setStep({ name, failure });
+  }
 
   function finishSetup(gate: Gate): void {
     adapters.haptics.playSuccess();
@@ -51,28 +67,31 @@ export function AddGateScreen(): ReactElement {
   }
 
   function renderStep(): ReactElement {
+    if (step.name === 'finished') return <AddedGateRedirect gate={step.gate} />;
+    if (step.name === 'controller' || !target) {
+      return (
+        <ControllerStep
+          initialFailure={step.failure}
+          onIdentified={(identifiedTarget) => {
+            setTarget(identifiedTarget);
+            setStep({
+              name: identifiedTarget.needsSetupCode ? 'code' : 'details',
+            });
+          }}
+          onFinished={finishSetup}
+        />
+      );
+    }
     switch (step.name) {
-      case 'controller':
-        return (
-          <ControllerStep
-            onIdentified={(target) =>
-              setStep(
-                target.needsSetupCode
-                  ? { name: 'code', target }
-                  : { name: 'details', target, setupCode: '' }
-              )
-            }
-            onFinished={finishSetup}
-          />
-        );
       case 'code':
         return (
           <SetupCodeStep
-            target={step.target}
+            target={target}
             initialFailure={step.failure}
-            onVerified={(setupCode) =>
-              setStep({ name: 'details', target: step.target, setupCode })
-            }
+            onVerified={(verifiedCode) => {
+              setSetupCode(verifiedCode);
+              setStep({ name: 'details' });
+            }}
             onBack={() => setStep({ name: 'controller' })}
           />
         );
@@ -80,13 +99,10 @@ export function AddGateScreen(): ReactElement {
         return (
           <DetailsStep
             form={detailsForm}
-            onSubmit={(details) => setStep({ ...step, name: 'wifi', details })}
+            target={target}
+            onSubmit={() => setStep({ name: 'wifi' })}
             onBack={() =>
-              setStep(
-                step.target.needsSetupCode
-                  ? { name: 'code', target: step.target }
-                  : { name: 'controller' }
-              )
+              setStep({ name: target.needsSetupCode ? 'code' : 'controller' })
             }
           />
         );
@@ -94,31 +110,34 @@ export function AddGateScreen(): ReactElement {
         return (
           <WifiStep
             form={wifiForm}
-            claim={{
-              target: step.target,
-              setupCode: step.setupCode,
-              gate: {
-                ...step.details,
-                timeZone: adapters.deviceInfo.getTimeZone(),
-              },
-            }}
+            detailsForm={detailsForm}
+            target={target}
+            setupCode={setupCode}
             onFinished={finishSetup}
-            onCodeRejected={(failure) =>
-              setStep({ ...step, name: 'code', failure })
-            }
-            onBack={() => setStep({ ...step, name: 'details' })}
+            onFailed={recoverFromFailure}
+            onBack={() => setStep({ name: 'details' })}
           />
         );
-      case 'finished':
-        return <AddedGateRedirect gate={step.gate} />;
+      case 'pending':
+        return (
+          <PendingStep
+            target={target}
+            onSettled={(gate) =>
+              gate
+                ? finishSetup(gate)
+                : recoverFromFailure({
+                    status: 'failed',
+                    reason: 'controller_reset',
+                  })
+            }
+          />
+        );
     }
   }
 
   return (
     <>
-      <DiscardGuard
-        isDirty={detailsForm.formState.isDirty && step.name !== 'finished'}
-      />
+      <DiscardGuard isDirty={detailsForm.formState.isDirty && !isClaimed} />
       {renderStep()}
     </>
   );

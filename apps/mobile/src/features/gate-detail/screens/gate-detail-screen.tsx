@@ -3,12 +3,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ConnectionBanners } from '../../../components/connection-banners.tsx';
+import { ConnectionBanner } from '../../../components/connection-banner.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
 import { RecentEvents } from '../../activity/components/recent-events.tsx';
 import { GateOpenButton } from '../../open/components/gate-open-button.tsx';
+import { ControllerDetails } from '../components/controller-details.tsx';
+import { FaultBanners } from '../components/fault-banners.tsx';
 import { LeaveButton } from '../components/leave-button.tsx';
 import { MemberAccess } from '../components/member-access.tsx';
 import { OwnerLinks } from '../components/owner-links.tsx';
@@ -43,14 +45,16 @@ export function GateDetailScreen({ gate }: GateProps): ReactElement {
         </View>
       }
     >
-      <ConnectionBanners />
       <StatusCard gate={gate} />
+      <ConnectionBanner gate={gate} />
+      <FaultBanners gate={gate} />
       {gate.role === 'owner' ? (
         <>
           <OwnerLinks gate={gate} />
           <Section title={t('gateDetail:recentActivity')}>
             <RecentEvents gate={gate} />
           </Section>
+          <ControllerDetails gate={gate} />
         </>
       ) : (
         <>

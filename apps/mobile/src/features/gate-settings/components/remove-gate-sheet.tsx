@@ -17,9 +17,7 @@ export function RemoveGateSheet({
   onClose,
 }: RemoveGateSheetProps): ReactElement {
   const { t } = useTranslation('gateSettings', { keyPrefix: 'remove' });
-  const isReachable = useClientState(
-    (state) => getLinkStatus(state, gate.id) !== 'unreachable'
-  );
+  const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
   const mutation = useApiMutation('removeGate', {
     onSuccess() {
       router.dismissTo('/');
@@ -36,8 +34,8 @@ export function RemoveGateSheet({
       onClose={onClose}
     >
       <Banner
-        tone={isReachable ? 'neutral' : 'warning'}
-        message={t(isReachable ? 'reachable' : 'unreachable')}
+        tone={linkStatus === 'unreachable' ? 'warning' : 'neutral'}
+        message={t(linkStatus)}
       />
     </ConfirmMutationSheet>
   );

@@ -1,33 +1,46 @@
-import { Banner, Button, ListGroup, ListRow, Section } from '@gatepost/ui';
+import {
+  Banner,
+  Button,
+  Fieldset,
+  ListGroup,
+  ListRow,
+  Section,
+} from '@gatepost/ui';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { DiscardGuard } from '../../../components/discard-guard.tsx';
 import { FormTextField } from '../../../components/form-text-field.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
-import { PlaceField } from '../../../components/place-field.tsx';
+import { HardwareFields } from '../../../components/hardware-fields.tsx';
+import { NEW_PLACE_ID, PlaceField } from '../../../components/place-field.tsx';
 import { OfflineEditBanner } from '../../../components/query-status.tsx';
-import { RelayDurationField } from '../../../components/relay-duration-field.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
+import { TimeZoneField } from '../../../components/time-zone-field.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
+import { getUndeliveredMessage } from '../../../messages/delivery-message.ts';
 import { NewPlaceSheet } from '../../places-manager/components/new-place-sheet.tsx';
+import { AlertFields } from '../components/alert-fields.tsx';
 import { RemoveGateSheet } from '../components/remove-gate-sheet.tsx';
-import { TimeZoneField } from '../components/time-zone-field.tsx';
 import { useGateSettingsForm } from '../hooks/use-gate-settings-form.ts';
-
-const NEW_PLACE_VALUE = 'new';
 
 export function GateSettingsScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation(['gateSettings', 'common']);
   const { form, mutation, saveSettings } = useGateSettingsForm(gate);
   const { control } = form;
-  const { isDirty } = form.formState;
-  const placeId = useController({ control, name: 'placeId' }).field;
-  const timeZone = useController({ control, name: 'timeZone' }).field;
-  const relayMs = useController({ control, name: 'relayMs' }).field;
+  const { isDirty, errors } = form.formState;
+  const placeId = useController({
+    control,
+    name: 'placeId',
+    rules: { deps: 'name' },
+  }).field;
+  const undeliveredMessage = useClientState((state) =>
+    getUndeliveredMessage(state, gate)
+  );
   const [openSheet, setOpenSheet] = useState<'newPlace' | 'remove' | null>(
     null
   );
@@ -37,7 +50,7 @@ export function GateSettingsScreen({ gate }: GateProps): ReactElement {
       title={t('title')}
       subtitle={gate.name}
       footer={
-        isDirty && (
+        isDirty ? (
           <>
             <ApiErrorBanner error={mutation.error} />
             <Button
@@ -46,31 +59,35 @@ export function GateSettingsScreen({ gate }: GateProps): ReactElement {
               onPress={saveSettings}
             />
           </>
+        ) : (
+          undeliveredMessage !== null && <Banner message={undeliveredMessage} />
         )
       }
     >
       <OfflineEditBanner />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('nameLabel')}
-        autoComplete="off"
-        enterKeyHint="done"
-      />
-      <PlaceField
-        value={placeId.value}
-        newPlaceValue={NEW_PLACE_VALUE}
-        onChange={(value) =>
-          value === NEW_PLACE_VALUE
-            ? setOpenSheet('newPlace')
-            : placeId.onChange(value)
-        }
-      />
-      <TimeZoneField value={timeZone.value} onChange={timeZone.onChange} />
-      <RelayDurationField value={relayMs.value} onChange={relayMs.onChange} />
-      {!gate.online && !gate.isPolicyDelivered && (
-        <Banner message={t('undelivered')} />
-      )}
+      <FormProvider {...form}>
+        <Fieldset isReadOnly={mutation.isPending}>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('nameLabel')}
+            autoComplete="off"
+            enterKeyHint="done"
+          />
+          <PlaceField
+            value={placeId.value}
+            error={errors.placeId?.message}
+            onChange={(value) =>
+              value === NEW_PLACE_ID
+                ? setOpenSheet('newPlace')
+                : placeId.onChange(value)
+            }
+          />
+          <TimeZoneField />
+          <HardwareFields capabilities={gate.capabilities} />
+          <AlertFields gate={gate} />
+        </Fieldset>
+      </FormProvider>
       <Section title={t('controller')}>
         <ListGroup>
           <ListRow

@@ -1,15 +1,13 @@
-import {
-  getLinkStatus,
-  wifiCredentialsSchema,
-  type WifiUpdateResult,
-} from '@gatepost/client';
-import type { WifiCredentials } from '@gatepost/protocol';
-import { Banner, Button, EmptyState, Text } from '@gatepost/ui';
+import { wifiCredentialsSchema } from '@gatepost/client';
+import { Banner, Button, EmptyState, Fieldset } from '@gatepost/ui';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { DiscardGuard } from '../../../components/discard-guard.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
@@ -19,49 +17,58 @@ import {
 } from '../../../components/stack-screen.tsx';
 import { WifiFields } from '../../../components/wifi-fields.tsx';
 import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
-import { useClientState } from '../../../hooks/use-client-state.ts';
-import { useClient } from '../../../hooks/use-client.ts';
-import { useExclusiveMutation } from '../../../hooks/use-exclusive-mutation.ts';
+import { useResetOnEdit } from '../../../hooks/use-reset-on-edit.ts';
 import {
   getSetupFailureMessage,
   getWifiStatusMessage,
 } from '../../../messages/setup-message.ts';
+import { CurrentNetwork } from '../components/current-network.tsx';
+import { useWifiReport } from '../hooks/use-wifi-report.ts';
+import { useWifiUpdate } from '../hooks/use-wifi-update.ts';
 
-function describeResult(result: WifiUpdateResult): {
-  isSaved: boolean;
-  message: string;
-} {
-  if (result.status === 'failed')
-    return { isSaved: false, message: getSetupFailureMessage(result) };
-  const { wifiStatus } = result;
-  return {
-    isSaved: wifiStatus === 'connected' || wifiStatus === 'unconfirmed',
-    message: getWifiStatusMessage(wifiStatus),
-  };
+function navigateToAddGate(): void {
+  router.dismissTo('/');
+  router.navigate('/add-gate');
 }
 
 export function WifiScreen({ gate }: GateProps): ReactElement {
   const { t } = useTranslation(['gateSettings', 'common']);
-  const client = useClient();
   const bluetoothNotice = useBluetoothNotice();
-  const isNearby = useClientState(
-    (state) => getLinkStatus(state, gate.id) === 'nearby'
-  );
   const form = useForm({
     resolver: zodResolver(wifiCredentialsSchema),
     defaultValues: { ssid: '', password: '' },
   });
-  const mutation = useExclusiveMutation({
-    mutationFn: (credentials: WifiCredentials) =>
-      client.updateWifi(gate.id, credentials).then(describeResult),
-  });
+  const reportState = useWifiReport(gate);
+  const { mutation, wifiStatus, failure } = useWifiUpdate(gate, reportState);
+  useResetOnEdit(form, mutation);
   const headerProps = { title: t('wifi.title'), subtitle: gate.name };
+  const isFirmwareCurrent = gate.capabilities.includes('wifi_scan');
 
   function submitForm(): void {
-    void form.handleSubmit((credentials) => mutation.mutate(credentials))();
+    void form.handleSubmit((credentials) => {
+      Keyboard.dismiss();
+      mutation.mutate(credentials);
+    })();
   }
 
-  if (mutation.data?.isSaved) {
+  if ((failure ?? reportState.failure)?.reason === 'controller_reset') {
+    return (
+      <StackScreen
+        {...headerProps}
+        footer={
+          <Button label={t('wifi.reset.action')} onPress={navigateToAddGate} />
+        }
+      >
+        <EmptyState
+          icon={RotateCcw}
+          tone="warning"
+          title={t('wifi.reset.title')}
+          message={t('wifi.reset.message')}
+        />
+      </StackScreen>
+    );
+  }
+  if (wifiStatus === 'connected' || wifiStatus === 'unconfirmed') {
     return (
       <StackScreen
         {...headerProps}
@@ -69,9 +76,9 @@ export function WifiScreen({ gate }: GateProps): ReactElement {
       >
         <EmptyState
           icon={Wifi}
-          tone="success"
-          title={t('wifi.updated')}
-          message={mutation.data.message}
+          tone={wifiStatus === 'connected' ? 'success' : 'warning'}
+          title={t(`wifi.results.${wifiStatus}`)}
+          message={getWifiStatusMessage(wifiStatus)}
         />
       </StackScreen>
     );
@@ -81,11 +88,17 @@ export function WifiScreen({ gate }: GateProps): ReactElement {
       {...headerProps}
       footer={
         <>
+          {mutation.isIdle && !reportState.isNearby && (
+            <Banner message={t('wifi.notNearby')} {...bluetoothNotice} />
+          )}
           {mutation.isPending && (
             <Banner tone="info" icon={Wifi} message={t('wifi.joining')} />
           )}
-          {mutation.data && (
-            <Banner tone="danger" message={mutation.data.message} />
+          {failure && (
+            <Banner tone="danger" message={getSetupFailureMessage(failure)} />
+          )}
+          {wifiStatus && (
+            <Banner tone="danger" message={getWifiStatusMessage(wifiStatus)} />
           )}
           <ApiErrorBanner error={mutation.error} />
           <Button
@@ -96,12 +109,25 @@ export function WifiScreen({ gate }: GateProps): ReactElement {
         </>
       }
     >
-      <Text color="textSecondary">{t('wifi.introduction')}</Text>
-      <WifiFields form={form} onSubmit={submitForm} />
-      {!isNearby && (
-        <Banner message={t('wifi.notNearby')} {...bluetoothNotice} />
+      <CurrentNetwork {...reportState} />
+      {!isFirmwareCurrent && (
+        <Banner
+          title={t('common:notices.needsUpdate')}
+          message={t('wifi.outdatedFirmware')}
+        />
       )}
-      <DiscardGuard isDirty={form.formState.isDirty} />
+      <Fieldset isReadOnly={mutation.isPending}>
+        <WifiFields
+          form={form}
+          scanSource={
+            isFirmwareCurrent && reportState.isNearby
+              ? { gateId: gate.id }
+              : null
+          }
+          onSubmit={submitForm}
+        />
+      </Fieldset>
+      <DiscardGuard isDirty={form.formState.isDirty && !mutation.isPending} />
     </StackScreen>
   );
 }

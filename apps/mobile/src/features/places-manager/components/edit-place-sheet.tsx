@@ -1,4 +1,4 @@
-import { placeNameSchema, type Place } from '@gatepost/api-schema';
+import type { Place } from '@gatepost/api-schema';
 import { Button, showToast, Text } from '@gatepost/ui';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiErrorBanner } from '../../../components/api-error-banner.tsx';
 import { NameSheet } from '../../../components/name-sheet.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { unreservedPlaceNameSchema } from '../../../messages/name-conflicts.ts';
 
 export interface EditPlaceSheetProps {
   place: Place;
@@ -32,7 +33,7 @@ export function EditPlaceSheet({
       title={t('editPlace')}
       label={t('nameLabel')}
       initialName={place.name}
-      schema={placeNameSchema}
+      schema={unreservedPlaceNameSchema}
       mutation={renameMutation}
       onSave={(name) => renameMutation.mutate({ params, body: { name } })}
       onClose={onClose}

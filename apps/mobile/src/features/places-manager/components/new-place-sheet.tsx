@@ -1,8 +1,9 @@
-import { placeNameSchema, type Place } from '@gatepost/api-schema';
+import type { Place } from '@gatepost/api-schema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NameSheet } from '../../../components/name-sheet.tsx';
 import { useApiMutation } from '../../../hooks/use-api-mutation.ts';
+import { unreservedPlaceNameSchema } from '../../../messages/name-conflicts.ts';
 
 export interface NewPlaceSheetProps {
   onCreated?: (place: Place) => void;
@@ -24,7 +25,7 @@ export function NewPlaceSheet({
     <NameSheet
       title={t('newPlace')}
       label={t('nameLabel')}
-      schema={placeNameSchema}
+      schema={unreservedPlaceNameSchema}
       mutation={mutation}
       onSave={(name) => mutation.mutate({ body: { name } })}
       onClose={onClose}

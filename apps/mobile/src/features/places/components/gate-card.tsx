@@ -1,6 +1,6 @@
-import { getLinkStatus } from '@gatepost/client';
 import {
   Card,
+  IconLabel,
   IconTile,
   RADIUS,
   SPACING,
@@ -9,6 +9,7 @@ import {
   useWrappingStyle,
 } from '@gatepost/ui';
 import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +17,10 @@ import { GateNotices } from '../../../components/gate-notices.tsx';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { GATE_TYPE_ICONS } from '../../../components/gate-type-icons.ts';
 import { LinkBadge } from '../../../components/link-badge.tsx';
-import { useClientState } from '../../../hooks/use-client-state.ts';
+import { PositionBadge } from '../../../components/position-badge.tsx';
+import { useLinkStatus } from '../../../hooks/use-link-status.ts';
 import { GateOpenButton } from '../../open/components/gate-open-button.tsx';
+import { MinimizedAttempt } from '../../open/components/minimized-attempt.tsx';
 
 /** With less width than this at the default text size, Open wraps below. */
 const MIN_SUMMARY_WIDTH = 160;
@@ -25,8 +28,9 @@ const MIN_SUMMARY_WIDTH = 160;
 export const GateCard = memo(function GateCard({
   gate,
 }: GateProps): ReactElement {
-  const { t } = useTranslation();
-  const linkStatus = useClientState((state) => getLinkStatus(state, gate.id));
+  const { t } = useTranslation(['common', 'gateDetail']);
+  const linkStatus = useLinkStatus(gate);
+  const [firstFault] = gate.faults;
   const wrappingStyle = useWrappingStyle(MIN_SUMMARY_WIDTH);
 
   return (
@@ -46,14 +50,24 @@ export const GateCard = memo(function GateCard({
                 {t('sharedBy', { ownerName: gate.ownerName })}
               </Text>
             )}
-            <View style={styles.badge}>
+            <View style={styles.badges}>
               <LinkBadge status={linkStatus} />
+              <PositionBadge gate={gate} />
             </View>
           </View>
         </Touchable>
         <GateOpenButton gate={gate} />
       </View>
-      <GateNotices gate={gate} />
+      <MinimizedAttempt gateId={gate.id} />
+      <GateNotices gate={gate}>
+        {firstFault && (
+          <IconLabel
+            icon={TriangleAlert}
+            color="warning"
+            label={t(`gateDetail:faults.${firstFault}.title`)}
+          />
+        )}
+      </GateNotices>
     </Card>
   );
 });
@@ -74,5 +88,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   text: { flex: 1 },
-  badge: { marginTop: SPACING[1] },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING[1],
+    marginTop: SPACING[1],
+  },
 });

@@ -1,4 +1,4 @@
-import { Button, EmptyState } from '@gatepost/ui';
+import { Button, EmptyState, SPACING } from '@gatepost/ui';
 import { router } from 'expo-router';
 import Fence from 'lucide-react-native/icons/fence';
 import Link from 'lucide-react-native/icons/link';
@@ -6,18 +6,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { InitialLoadState } from '../../../components/initial-load-state.tsx';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { SHARED_GROUP_ID } from '../gate-list-rows.ts';
 
 export interface GateListPlaceholderProps {
   groupId: string | undefined;
+  /** The list shows a gate that is no longer shared with the user. */
+  hasEndedAccess: boolean;
   onAddGate: () => void;
 }
 
 /** The loading, error and empty states of the gate list. */
 export function GateListPlaceholder({
   groupId,
+  hasEndedAccess,
   onAddGate,
 }: GateListPlaceholderProps): ReactElement {
   const { t } = useTranslation('places');
@@ -29,6 +33,15 @@ export function GateListPlaceholder({
     icon: Link,
     onPress: () => router.navigate('/add-link'),
   };
+  const addAction = { label: t('addGate'), icon: Plus, onPress: onAddGate };
+  if (hasEndedAccess) {
+    return (
+      <View style={styles.actions}>
+        <Button {...linkAction} variant="secondary" />
+        <Button {...addAction} variant="ghost" />
+      </View>
+    );
+  }
   if (groupId === SHARED_GROUP_ID) {
     return (
       <EmptyState
@@ -46,9 +59,18 @@ export function GateListPlaceholder({
         icon={Fence}
         title={t(`empty.${scope}.title`)}
         message={t(`empty.${scope}.message`)}
-        action={{ label: t('addGate'), icon: Plus, onPress: onAddGate }}
+        action={addAction}
       />
       {scope === 'all' && <Button {...linkAction} variant="ghost" />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING[2],
+    paddingTop: SPACING[6],
+  },
+});

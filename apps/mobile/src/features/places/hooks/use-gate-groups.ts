@@ -5,10 +5,10 @@ import { groupGates, type GateGroup } from '../gate-list-rows.ts';
 
 export function useGateGroups(): GateGroup[] {
   const { t } = useTranslation();
-  const gates = useClientState((state) => state.gates);
-  const places = useClientState((state) => state.places);
-  return useMemo(
-    () => groupGates(gates, places, t('sharedWithMe')),
-    [gates, places, t]
-  );
+  const state = useClientState(({ gates, places, endedAccess }) => ({
+    gates,
+    places,
+    endedAccess,
+  }));
+  return useMemo(() => groupGates(state, t('sharedWithMe')), [state, t]);
 }

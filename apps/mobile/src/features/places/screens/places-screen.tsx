@@ -1,38 +1,36 @@
-import { IconButton, ScreenList, Section } from '@gatepost/ui';
+import { IconButton } from '@gatepost/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnectionBanners } from '../../../components/connection-banners.tsx';
+import { useConnectionBanner } from '../../../components/connection-banner.tsx';
 import { DrawerScreen } from '../../../components/drawer-screen.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
-import { GateCard } from '../components/gate-card.tsx';
 import { GateListPlaceholder } from '../components/gate-list-placeholder.tsx';
-import {
-  createGateRows,
-  createGroupedRows,
-  type GateListRow,
-} from '../gate-list-rows.ts';
+import { GateList } from '../components/gate-list.tsx';
+import { createGroupedRows, groupUnfinishedGates } from '../gate-list-rows.ts';
 import { useGateGroups } from '../hooks/use-gate-groups.ts';
-
-function renderRow({ item }: { item: GateListRow }): ReactElement {
-  return item.type === 'heading' ? (
-    <Section title={item.name} />
-  ) : (
-    <GateCard gate={item.gate} />
-  );
-}
 
 export function PlacesScreen(): ReactElement {
   const { t } = useTranslation('places');
   const client = useClient();
   const params = useLocalSearchParams<{ group?: string }>();
-  const banners = useConnectionBanners();
   const groups = useGateGroups();
+  const unfinishedGroup = groupUnfinishedGates(
+    useClientState(({ pendingClaims, removedGates }) => ({
+      pendingClaims,
+      removedGates,
+    })),
+    t('unfinished.title')
+  );
   // A deleted place matches no group, so the screen returns to all gates.
   const group = groups.find(({ id }) => id === params.group);
-  const rows = group ? createGateRows(group) : createGroupedRows(groups);
-  const hasRows = rows.length > 0;
+  const rows = group?.rows ?? createGroupedRows([...groups, unfinishedGroup]);
+  const gates =
+    group?.gates ?? groups.flatMap((listedGroup) => listedGroup.gates);
+  const hasGates = gates.length > 0;
+  const banner = useConnectionBanner(gates);
 
   function openAddGate(): void {
     router.navigate({
@@ -46,20 +44,25 @@ export function PlacesScreen(): ReactElement {
       title={group?.name ?? t('allGates')}
       isScrollable={false}
       // Above the list, a new banner would move another gate's Open under a tap.
-      footer={hasRows && banners.length > 0 && banners}
+      footer={hasGates && banner}
       headerActions={
-        hasRows && (
+        hasGates && (
           <IconButton icon={Plus} label={t('addGate')} onPress={openAddGate} />
         )
       }
     >
-      <ScreenList
+      <GateList
         key={group?.id}
-        data={rows}
-        renderItem={renderRow}
+        rows={rows}
         onRefresh={client.synchronizeState}
-        ListEmptyComponent={
-          <GateListPlaceholder groupId={group?.id} onAddGate={openAddGate} />
+        placeholder={
+          hasGates ? undefined : (
+            <GateListPlaceholder
+              groupId={group?.id}
+              hasEndedAccess={rows.some(({ type }) => type === 'ended')}
+              onAddGate={openAddGate}
+            />
+          )
         }
       />
     </DrawerScreen>

@@ -1,1 +1,0 @@
-export { createSetupFlow as createClaimFlow } from './setup-flow.ts';
