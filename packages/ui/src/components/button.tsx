@@ -13,9 +13,6 @@ const LABEL_COLORS = {
   ghost: 'accentText',
   destructive: 'onDanger',
   destructiveGhost: 'danger',
-  // The two overlay variants are for the fills of `ResultOverlay`.
-  overlayPrimary: 'onStatusButton',
-  overlaySecondary: 'onStatusFill',
 } as const satisfies Record<string, ColorName>;
 
 export type ButtonVariant = keyof typeof LABEL_COLORS;
@@ -112,6 +109,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ghost: {},
   destructive: { backgroundColor: colors.danger },
   destructiveGhost: {},
-  overlayPrimary: { backgroundColor: colors.onStatusFill },
-  overlaySecondary: { borderWidth: 1, borderColor: colors.onStatusFill },
 }));

@@ -20,8 +20,6 @@ import { IsInSheetContext } from './sheet.tsx';
 export interface TextFieldProps
   extends FieldText, Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
-  /** `code` is large, centred and widely spaced, for a 6-digit code. */
-  variant?: 'regular' | 'code';
   /** A control inside the outline, after the text. */
   trailing?: ReactNode;
 }
@@ -37,7 +35,6 @@ export function TextField({
   label,
   hint,
   error,
-  variant = 'regular',
   trailing,
   onFocus,
   onBlur,
@@ -83,7 +80,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, styles[variant]]}
+          style={styles.input}
         />
         {trailing}
       </TapArea>
@@ -101,15 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.textPrimary,
     outlineStyle: 'solid',
     outlineWidth: 0,
-  },
-  regular: {
     fontFamily: TEXT_VARIANTS.body.fontFamily,
     fontSize: TEXT_VARIANTS.body.fontSize,
-  },
-  code: {
-    fontFamily: TEXT_VARIANTS.title.fontFamily,
-    fontSize: TEXT_VARIANTS.title.fontSize,
-    letterSpacing: SPACING[2],
-    textAlign: 'center',
   },
 }));

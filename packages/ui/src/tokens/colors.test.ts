@@ -75,9 +75,6 @@ describe.each(Object.values(THEMES))('$scheme scheme', ({ colors, tones }) => {
   test.each([
     ['onAccent', 'accent', MIN_TEXT_CONTRAST],
     ['onDanger', 'danger', MIN_TEXT_CONTRAST],
-    ['onStatusFill', 'successFill', MIN_TEXT_CONTRAST],
-    ['onStatusFill', 'dangerFill', MIN_TEXT_CONTRAST],
-    ['onStatusButton', 'onStatusFill', MIN_TEXT_CONTRAST],
     ['qrCodeForeground', 'qrCodeBackground', MIN_TEXT_CONTRAST],
     ['switchThumb', 'accent', MIN_CONTROL_CONTRAST],
     ['switchThumb', 'borderInput', MIN_CONTROL_CONTRAST],

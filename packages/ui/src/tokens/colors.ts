@@ -9,10 +9,6 @@ export interface ToneColors {
 }
 
 const SHARED_COLORS = {
-  successFill: '#22c55e',
-  dangerFill: '#ef4444',
-  onStatusFill: '#0c0d10',
-  onStatusButton: '#f1f5f9',
   switchThumb: '#ffffff',
   logoBackground: '#ed4b00',
   logoForeground: '#ffffff',
