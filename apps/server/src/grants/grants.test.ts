@@ -1,10 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { devices, grants } from '@gatepost/db';
-import {
-  createGate,
-  shareGate,
-  signInAccount,
-} from '@gatepost/dev-server/fixtures';
+import { createGate, signInAccount } from '@gatepost/dev-server/fixtures';
 import { raceAtControllerLock } from '@gatepost/dev-server/inspect-database';
 import { setUpTestServer } from '@gatepost/dev-server/set-up-test-server';
 import {
