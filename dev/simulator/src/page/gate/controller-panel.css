@@ -66,7 +66,7 @@
   }
 
   &.is-on::before {
-    background: var(--successFill);
-    box-shadow: 0 0 10px var(--successFill);
+    background: var(--success);
+    box-shadow: 0 0 10px var(--success);
   }
 }
