@@ -104,3 +104,13 @@ test('an extension replaces the grant, and restores an ended gate with its phras
     { [gate.id]: VOICE_SETTING },
   ]);
 });
+
+test('an end that is first synchronised after 30 days gets no record', async () => {
+  const { member } = await installSharedGate();
+  system.clock.setTimeMs(ENDS_AT_MS + 31 * DAY_MS);
+
+  await member.client.synchronizeState();
+
+  const { gates, endedAccess } = member.getState();
+  expect([gates, endedAccess]).toEqual([[], {}]);
+});

@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 afterEach(() => system.stopSystem());
 
-test('a guest who accepted three weeks earlier arrives without signal', async () => {
+test('a grant issued three weeks before its share starts opens offline', async () => {
   const startsAtMs = START_TIME_MS + 21 * DAY_MS;
   const { addMember, openGate } = await system.installGate();
   const { member } = await addMember({

@@ -15,7 +15,7 @@ function getAgeMs(isoTime) {
   return system.clock.getTimeMs() - Date.parse(isoTime);
 }
 
-test('a visit with no signal updates the last seen and last collected times', async () => {
+test('offline maintenance updates the last seen and last collected times', async () => {
   const { owner, gate, listEvents } = await system.installGate();
   await listEvents();
   await owner.stopApp();
@@ -32,7 +32,7 @@ test('a visit with no signal updates the last seen and last collected times', as
   ).toBeLessThan(MINUTE_MS);
 });
 
-test('each short visit at MTU 23 collects more of the log, and no entry twice', async () => {
+test('each short connection at MTU 23 collects more of the log, and no entry twice', async () => {
   const entryCount = 60;
   const { owner, addMember, openGate } = await system.installGate();
   const { member } = await addMember(
@@ -65,7 +65,7 @@ test('each short visit at MTU 23 collects more of the log, and no entry twice', 
 });
 
 test.each([true, false])(
-  'a member sees the position change (hasWifi: %s)',
+  'a member receives a position change (hasWifi: %s)',
   async (hasWifi) => {
     const controller = await system.addController({ motor: SENSOR_MOTOR });
     const { gate, addMember } = await system.installGate({
@@ -96,7 +96,7 @@ test.each([true, false])(
   }
 );
 
-test('deleting the account resets the gates in range, and tells its other phone', async () => {
+test('deleting the account resets the gates in range, and its other phone gets the cause', async () => {
   const { owner, controller } = await system.installGate();
   const otherPhone = await system.addPhone({
     email: owner.getState().session.user.email,
@@ -110,4 +110,40 @@ test('deleting the account resets the gates in range, and tells its other phone'
   await otherPhone.waitForState(({ session }) => session.cause);
   await otherPhone.restartApp({ isAirplaneMode: true });
   expect(otherPhone.getState().session.cause).toBe('account_deleted');
+});
+
+test("an online guest's open corrects a slow clock, and Activity has the true time", async () => {
+  const { owner, controller, addMember, openGate, listEvents } =
+    await system.installGate();
+  const { member } = await addMember();
+  await owner.stopApp();
+  system.clock.setTimeMs(START_TIME_MS + DAY_MS / 2);
+  controller.cutPower();
+  controller.rtc.setSkew(-10 * MINUTE_MS);
+  controller.restorePower();
+
+  expect(await openGate(member)).toMatchObject({ status: 'opened' });
+  await system.clock.advanceTime(3000);
+  expect(system.clock.getTimeMs() - controller.rtc.readTimeMs()).toBeLessThan(
+    1000
+  );
+
+  await owner.restartApp();
+  await system.clock.advanceTime(3000);
+  const events = await listEvents();
+  expect(events).toMatchObject([{ source: 'controller' }]);
+  expect(Math.abs(getAgeMs(events[0].occurredAt))).toBeLessThan(MINUTE_MS);
+});
+
+test('an offline owner receives a storage fault over Bluetooth', async () => {
+  const { owner, controller, openGate } = await system.installGate();
+  await system.clock.advanceTime(3000);
+  owner.changeSettings({ isAirplaneMode: true });
+  controller.injectStorageFault = () => 'io_error';
+
+  await openGate(owner);
+  await system.clock.advanceTime(3000);
+  await owner.restartApp({ isBluetoothOn: false });
+
+  expect(owner.getState().gates[0].faults).toEqual(['storage']);
 });

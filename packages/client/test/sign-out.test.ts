@@ -60,16 +60,16 @@ test('an offline sign-out leaves no account data in the database files', async (
   const database = new DatabaseSync(join(directory, 'gatepost.db'));
   try {
     const { owner, gate, openGate } = await installGate({ database });
-    const listTraces = () =>
+    const listRetainedTexts = () =>
       [EMAIL, gate.name, gate.id].filter((text) => readFiles().includes(text));
     owner.changeSettings({ isAirplaneMode: true });
     await openGate(owner);
-    expect(listTraces()).toHaveLength(3);
+    expect(listRetainedTexts()).toHaveLength(3);
 
     await owner.client.signOut();
     await system.clock.advanceTime(5000);
 
-    expect(listTraces()).toEqual([]);
+    expect(listRetainedTexts()).toEqual([]);
     expect(owner.secureItems.size).toBe(0);
     expect(owner.central.getOpenLinkCount()).toBe(0);
     expect(JSON.stringify(owner.getState())).not.toContain(gate.id);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useClientState } from '../hooks/use-client-state.ts';
 import { useClient } from '../hooks/use-client.ts';
 
-/** Stands for the gates while `hasGateList` is false: a skeleton, or an error. */
+/** Replaces the gate list while `hasGateList` is false: a skeleton, or an error. */
 export function InitialLoadState(): ReactElement {
   const { t } = useTranslation();
   const client = useClient();

@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.stopServer());
 
-test('slow holds the chosen routes until the mode changes', async () => {
+test('mode slow holds the chosen routes until the mode changes', async () => {
   server.setMode('slow', ['updateAccount']);
   const update = account.sendRequest('updateAccount', {
     body: { displayName: 'Grace' },
@@ -33,7 +33,7 @@ test('slow holds the chosen routes until the mode changes', async () => {
   expect((await update).user.displayName).toBe('Grace');
 });
 
-test('down gives no response', async () => {
+test('mode down gives no response', async () => {
   server.setMode('down');
   await expect(account.tryRequest('checkHealth')).rejects.toThrow(
     'fetch failed'
@@ -42,7 +42,7 @@ test('down gives no response', async () => {
   expect(await account.tryRequest('checkHealth')).toEqual({ status: 204 });
 });
 
-test('refusing answers 403 and stays reachable', async () => {
+test('mode refusing answers 403 and stays reachable', async () => {
   server.setMode('refusing');
   expect(await account.tryRequest('listGates')).toMatchObject({
     status: 403,

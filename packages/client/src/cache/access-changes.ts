@@ -34,13 +34,16 @@ function updateEndedAccess(
 ): ByGateId<EndedAccessRecord> {
   const records = { ...state.endedAccess };
   for (const gate of state.gates) {
+    // The server lists no end that is older than the retention period.
+    const refreshedAtMs = state.credentials[gate.id]?.refreshedAtMs ?? 0;
+    const isRecent = timeMs - refreshedAtMs < ENDED_ACCESS_RETENTION_MS;
     // An owner needs no card for a removal on their other phone.
     const isOwner = gate.role === 'owner';
     const reason = isOwner ? 'gate_removed' : 'ended';
     records[gate.id] = {
       gate,
       reason,
-      endedAtMs: timeMs,
+      endedAtMs: isRecent ? timeMs : refreshedAtMs,
       isDismissed: isOwner,
     };
   }
@@ -68,7 +71,7 @@ function replaceGates(
   );
   const gateById = new Map(gates.map((gate) => [gate.id, gate]));
   const endedAccess = updateEndedAccess(state, update);
-  // A list that is being rebuilt does not show which gates are gone.
+  // A list that is being rebuilt does not show which gates are inaccessible.
   const isListed = (gateId: string): boolean =>
     gateById.has(gateId) || !state.hasGateList;
   return {

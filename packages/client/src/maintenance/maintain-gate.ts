@@ -1,9 +1,5 @@
 import type { Gate } from '@gatepost/api-schema';
-import {
-  MAX_CLOCK_DRIFT_MS,
-  MINUTE_MS,
-  type Challenge,
-} from '@gatepost/protocol';
+import { MAX_CLOCK_DRIFT_MS, type Challenge } from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
 import type { ClientState } from '../state/client-state.ts';
 import { findGate, isReachableOverInternet } from '../state/selectors.ts';
@@ -24,8 +20,6 @@ import {
   type TimeDependencies,
 } from './time-delivery.ts';
 
-const STATUS_INTERVAL_MS = 5 * MINUTE_MS;
-
 export type MaintenanceDependencies = DeliveryDependencies &
   TimeDependencies & { synchronizer: Pick<Synchronizer, 'synchronizeGates'> };
 
@@ -45,40 +39,23 @@ function hasClockDrift(
   return Math.abs(driftMs) > MAX_CLOCK_DRIFT_MS;
 }
 
-function needsStatusReport(
-  { getState, serverClock }: MaintenanceDependencies,
-  gateId: string
-): boolean {
-  const gate = findGate(getState(), gateId);
-  const receivedAtMs =
-    getState().observations[gateId]?.acknowledgement?.receivedAtMs ?? 0;
-  return (
-    !gate?.isPolicyDelivered ||
-    gate.faults.length > 0 ||
-    Math.abs(serverClock.estimateTimeMs() - receivedAtMs) > STATUS_INTERVAL_MS
-  );
-}
-
-function isFirstVisitSinceRestore(
+function isUnacknowledgedSinceRestore(
   { observations }: ClientState,
   gate: Gate
 ): boolean {
-  const visitedAtMs = observations[gate.id]?.acknowledgement?.receivedAtMs ?? 0;
-  return gate.restoredAt !== null && visitedAtMs < Date.parse(gate.restoredAt);
+  const receivedAtMs =
+    observations[gate.id]?.acknowledgement?.receivedAtMs ?? 0;
+  return gate.restoredAt !== null && receivedAtMs < Date.parse(gate.restoredAt);
 }
 
 /** Reads what a controller with Wi-Fi would send to the server. */
 async function collectReports(
   context: MaintenanceDependencies,
   peer: Peer,
-  gate: Gate,
-  isControllerAhead: boolean
+  gate: Gate
 ): Promise<void> {
-  // The server reissues its policy when it learns of a `seq` that a restore lost.
-  if (isControllerAhead || needsStatusReport(context, gate.id)) {
-    const response = await sendCommand(context, peer, { type: 'get_status' });
-    await enqueueAcknowledgement(context, response);
-  }
+  const status = await sendCommand(context, peer, { type: 'get_status' });
+  await enqueueAcknowledgement(context, status);
   const deliveryKey = getDeliveryKey(context.getState(), gate);
   const controllerTimeMs = await collectEvents(
     context,
@@ -93,7 +70,7 @@ async function collectReports(
 
 /**
  * Does over Bluetooth what the server connection does for a controller with
- * Wi-Fi. Revocations go first, since the phone can leave at any moment.
+ * Wi-Fi. Revocations go first, since the link can fail at any time.
  */
 export async function maintainGate(
   context: MaintenanceDependencies,
@@ -114,7 +91,7 @@ export async function maintainGate(
   const mayHoldLostPolicy =
     isControllerAhead ||
     ((isPolicyStale || gate.role === 'owner') &&
-      isFirstVisitSinceRestore(context.getState(), gate));
+      isUnacknowledgedSinceRestore(context.getState(), gate));
 
   await deliverOfflineRevocations(context, peer, gate);
   if (mayHoldLostPolicy && !isReachable)
@@ -130,6 +107,6 @@ export async function maintainGate(
   }
 
   if (gate.role === 'owner' && !isReachable) {
-    await collectReports(context, peer, gate, isControllerAhead);
+    await collectReports(context, peer, gate);
   }
 }

@@ -100,7 +100,7 @@ const preferencesSchema = z.object({
 export type Preferences = z.infer<typeof preferencesSchema>;
 
 /**
- * The state that survives a restart; each field is one row of `documents`. A
+ * The state that persists across restarts; each field is one row of `documents`. A
  * new field needs a default, and any other change a migration.
  */
 export const storedStateSchema = z.object({
@@ -132,7 +132,7 @@ export const storedStateSchema = z.object({
   removedGates: defineList(
     removedGateSchema.extend({ isDismissed: z.boolean().default(false) })
   ),
-  /** Claims that a controller has taken, and whose receipt awaits upload. */
+  /** Claims that a controller has stored, and whose receipt awaits upload. */
   pendingClaims: defineByGateId(
     removedGateSchema.pick({ gateName: true, gateType: true })
   ),
