@@ -41,7 +41,7 @@ function restrictImports(directory, patterns) {
   ];
   return {
     files: [`${directory}/**/*.{ts,tsx}`],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, '**/test/**'],
     rules: { 'no-restricted-imports': ['error', { paths, patterns }] },
   };
 }
