@@ -121,6 +121,12 @@ export function createController(adapters: ControllerAdapters): Controller {
     wifi.forgetNetwork();
   }
 
+  // An erasure that is not stored is undone by a restart. The server then needs
+  // the network to deliver the removal again.
+  function completeReset(): void {
+    if (claimStore.getStoredClaim() === null) wifi.forgetNetwork();
+  }
+
   function updateServerConnection(change: ClaimChange): void {
     const session = serverClient.getSession();
     switch (change.type) {
@@ -134,7 +140,8 @@ export function createController(adapters: ControllerAdapters): Controller {
         session.sendMessage({ ...change, type: 'policy_acknowledged' });
         return lingerTimer.startTimer(REMOVAL_LINGER_MS);
       case 'reset':
-        return leaveNetwork();
+        serverClient.disconnectFromServer();
+        return completeReset();
     }
   }
 
@@ -156,7 +163,10 @@ export function createController(adapters: ControllerAdapters): Controller {
 
   positionTracker.subscribeToChanges(reportChanges);
   context.wallClock.subscribeToChanges(reportChanges);
-  context.storageMonitor.subscribeToFault(reportChanges);
+  context.storageMonitor.subscribeToFault(() => {
+    if (!lingerTimer.isPending()) completeReset();
+    reportChanges();
+  });
 
   return {
     registration: context.identity.registration,
@@ -172,8 +182,8 @@ export function createController(adapters: ControllerAdapters): Controller {
         wifi.subscribeToState(handleWifiChange),
         positionTracker.startTracking()
       );
-      // Completes a reset that a power cut interrupted.
-      if (claimStore.getClaim() === null) wifi.forgetNetwork();
+      // A power cut may have interrupted a reset.
+      completeReset();
       serverClient.connectToServer();
       const handleRequest = createRequestHandler({
         ...context,

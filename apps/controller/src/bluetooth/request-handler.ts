@@ -72,7 +72,14 @@ export function createRequestHandler(
     }
 
     const claim = claimStore.getClaim();
-    if (claim === null) return createRefusal('not_claimed');
+    if (claim === null) {
+      // A phone takes `not_claimed` as proof that its removal has been stored.
+      const isRemovalUnstored =
+        command.type === 'deliver_policy' && !claimStore.flushClaim();
+      return createRefusal(
+        isRemovalUnstored ? 'storage_failure' : 'not_claimed'
+      );
+    }
     // These two have the server's signature, so any phone may deliver them.
     if (command.type === 'deliver_policy') {
       return claimManager.acceptPolicy(claim, command.policy);

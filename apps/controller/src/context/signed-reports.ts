@@ -1,4 +1,4 @@
-// The documents that a controller signs. Either transport carries them.
+// The documents that a controller signs, for either transport.
 import {
   CAPABILITIES,
   CLAIM_RECEIPT_FORMAT,

@@ -75,7 +75,7 @@ describe('revocation', () => {
     expect(sendOpen(guest)).toEqual(createRefusal('revoked'));
   });
 
-  test('it survives a policy that arrives while the clock is wrongly ahead', () => {
+  test('it persists after a policy that arrives while the clock is wrongly ahead', () => {
     const { controller, guest, sendOpen, sendPolicy } = createRevokedGuest();
     controller.rtc.setSkew(8 * DAY_MS);
     sendPolicy({ seq: 6 });
@@ -119,7 +119,7 @@ describe('face confirmation', () => {
       test.each([
         ['a current grant', true, { seq: 5, requireBiometric: true }],
         [
-          'a grant older than the toggle',
+          'a grant older than the guestBiometric change',
           true,
           { seq: 4, requireBiometric: false },
         ],
@@ -168,7 +168,7 @@ describe('face confirmation', () => {
         }
       );
 
-      test('a pass gives the next open no grace period', async () => {
+      test('userVerified is required again for the next open', async () => {
         const fixture = createFixture(true);
         const guest = fixture.issuer.issueGrant('guest');
         sendRequest(fixture, guest, { userVerified: true });

@@ -82,7 +82,7 @@ test('a batch without a valid acknowledgement is sent again', async () => {
   expect(listEntryCounts()).toEqual([2, 2]);
 });
 
-test('a requestId outlives its acknowledged entry', async () => {
+test('a requestId is retained after its entry is acknowledged', async () => {
   const requestId = createRandomId();
   const response = fixture.sendOpen(fixture.owner, { requestId });
   server.acceptConnection();

@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 describe('handshake', () => {
-  test('carries the proof, the receipt and the current acknowledgement', () => {
+  test('sends the proof, the receipt and the current acknowledgement', () => {
     const { issuer, sendPolicy, verifyReport } = fixture;
     sendPolicy({ seq: 2 });
 
@@ -132,7 +132,7 @@ describe('reconnection', () => {
     return server.getLatestSocket().openedAtMs - closedAtMs;
   }
 
-  test('backs off up to a limit, and starts again after a session', async () => {
+  test('the backoff grows to a limit, and resets after a session', async () => {
     const delaysMs = [];
     for (let index = 0; index < 20; index++)
       delaysMs.push(await measureReconnectDelayMs(fixture));
@@ -144,7 +144,7 @@ describe('reconnection', () => {
     expect(await measureReconnectDelayMs(fixture)).toBeLessThan(500);
   });
 
-  test('controllers that lose the server together return at different times', async () => {
+  test('controllers that disconnect together reconnect with different delays', async () => {
     const delaysMs = new Set();
     for (let index = 0; index < 10; index++) {
       const options = { controllerId: `GP-TEST-${index}`, hasEthernet: true };
@@ -156,7 +156,7 @@ describe('reconnection', () => {
     expect(delaysMs.size).toBe(10);
   });
 
-  test('is immediate when Wi-Fi returns', async () => {
+  test('is immediate when Wi-Fi reconnects', async () => {
     const { clock, controller, owner, server, sendCommand } =
       createClaimedFixture();
     sendCommand({ type: 'update_wifi', wifi: HOME_WIFI }, owner);

@@ -85,7 +85,7 @@ describe('open', () => {
     expect(controller.pulses).toHaveLength(0);
   });
 
-  test('a command that a revocation overtook is refused', () => {
+  test('a command that arrives after a later revocation is refused', () => {
     const command = socket.signOpen(owner.fields);
     sendPolicy({
       seq: 2,
@@ -214,7 +214,26 @@ describe('policy', () => {
     expect(controller.network.getStoredCredentials()).toBeNull();
   });
 
-  test('a claim straight after a removal keeps its own Wi-Fi and connection', async () => {
+  test('a removal that cannot be stored is not confirmed, and keeps the Wi-Fi credentials until it is', async () => {
+    const removal = { seq: 2, isRemoved: true };
+    fixture.sendCommand({ type: 'update_wifi', wifi: HOME_WIFI }, owner);
+    controller.injectStorageFault = () => 'io_error';
+
+    sendPolicy(removal);
+    await clock.advanceTime(REMOVAL_LINGER_MS);
+
+    expect(listAcknowledgedSeqs()).not.toContain(2);
+    expect(fixture.sendOpen(owner).reason).toBe('not_claimed');
+    expect(fixture.sendPolicy(removal).reason).toBe('storage_failure');
+    expect(controller.network.getStoredCredentials()).toEqual(HOME_WIFI);
+
+    controller.injectStorageFault = null;
+    expect(fixture.sendPolicy(removal).reason).toBe('not_claimed');
+    await clock.advanceTime(0);
+    expect(controller.network.getStoredCredentials()).toBeNull();
+  });
+
+  test('a claim immediately after a removal keeps its own Wi-Fi and connection', async () => {
     sendPolicy({ seq: 2, isRemoved: true });
     const gateId = createRandomId();
 

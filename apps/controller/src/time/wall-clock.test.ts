@@ -52,7 +52,7 @@ test('an RTC that was never set is detected without a bound', () => {
 });
 
 describe('while the clock is unset', () => {
-  test('the owner gets in, and neither an expired nor a current guest does', async () => {
+  test('the owner is allowed, and both an expired and a current guest are refused', async () => {
     const { controller, issuer, owner, sendOpen } = await createUnsetFixture();
     const window = {
       notBeforeMs: START_TIME_MS,
@@ -116,7 +116,7 @@ describe('while the clock is unset', () => {
     ['before the bound', 2 * HOUR_MS - 1, false],
     ["after its own grant's expiry", 8 * DAY_MS, false],
   ])(
-    "the owner's phone offers a time %s",
+    "the owner's phone sends a time %s",
     async (_name, offsetMs, isAccepted) => {
       const { owner, sendCommand, readChallenge } = await createUnsetFixture();
 

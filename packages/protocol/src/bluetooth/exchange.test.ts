@@ -134,7 +134,7 @@ test('the worked example in docs/protocol.md matches the implementation', () => 
   );
 });
 
-test('both sides recover what the other sent', () => {
+test('a request and its response round-trip', () => {
   const { encrypted, decrypted, responseMessage } = runExchange();
   expect(protocol.decodeChallenge(protocol.encodeChallenge(challenge))).toEqual(
     challenge

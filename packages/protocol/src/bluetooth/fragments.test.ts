@@ -14,7 +14,7 @@ function reassembleFragments(fragments) {
   return fragments.map((fragment) => reassembler.addFragment(fragment)).at(-1);
 }
 
-test('a message survives every MTU from 23 to 517', () => {
+test('a message is reassembled at every MTU from 23 to 517', () => {
   for (let mtu = 23; mtu <= 517; mtu++) {
     for (const byteCount of [1, mtu - 4, mtu - 3, 1400]) {
       const message = createMessage(byteCount);

@@ -3,7 +3,7 @@ import type { Capability } from '../enums.ts';
 import { CAPABILITY_SET } from './acknowledgement.ts';
 import { defineDocument } from './signed-document.ts';
 
-/** A hardware serial. It is short because every grant carries it. */
+/** A hardware serial. It is short because every grant contains it. */
 export const CONTROLLER_ID_PATTERN = /^[A-Z0-9][A-Z0-9-]{3,19}$/;
 
 interface Claim {

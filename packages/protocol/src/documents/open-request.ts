@@ -34,7 +34,7 @@ export interface RequestAge {
   requestAgeMs?: number;
 }
 
-/** Signed by the phone; the HTTP body carries the fields and the signature. */
+/** Signed by the phone; the HTTP body contains the fields and the signature. */
 export interface InternetRequest extends OpenParameters, RequestAge {
   gateId: string;
   /** In server time. */

@@ -77,7 +77,7 @@ export function listOutcomeChecks(
           outcome.transport === 'bluetooth' ||
           outcome.effect === undefined ||
           (outcome.effect === 'toggled' && !options.isVoice),
-        '7: the internet carried a phrase of unknown direction, a stop or a close',
+        '7: a stop, a close or a phrase of unknown direction used the internet',
       ],
     ];
   }
