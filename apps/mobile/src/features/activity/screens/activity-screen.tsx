@@ -36,7 +36,6 @@ import {
 } from '../activity-filter.ts';
 import {
   createActivityListItems,
-  getDayIndex,
   getEventKey,
 } from '../activity-list-items.ts';
 import { ActivityFilters } from '../components/activity-filters.tsx';
