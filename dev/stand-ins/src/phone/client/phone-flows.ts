@@ -4,7 +4,7 @@ import type { TestPhone } from './create-test-phone.ts';
 
 /** Signs in as a user would, and waits for the gates and grants. */
 export async function signInPhone(
-  { client }: TestPhone,
+  { client }: Pick<TestPhone, 'client'>,
   options: {
     email: string;
     displayName?: string;
@@ -23,7 +23,7 @@ export async function signInPhone(
 
 /** Runs Add gate. @throws If a step fails. */
 export async function claimController(
-  { client }: TestPhone,
+  { client }: Pick<TestPhone, 'client'>,
   options: {
     /** As `discoveredControllers` lists it on this phone. */
     peripheralId: string;
