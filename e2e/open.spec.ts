@@ -7,11 +7,15 @@ import {
   recordOverlayTitles,
 } from './support/open-overlay.ts';
 import {
+  checkScreen,
   closeDialog,
+  getButton,
   getCard,
   getVisibleText,
   openGateScreen,
+  openMenuItem,
   tapButton,
+  tapDialogButton,
 } from './support/screen-actions.ts';
 
 for (const platform of ['ios', 'android']) {
@@ -124,9 +128,12 @@ test('a tap with no transport is not replayed when the network returns', async (
   expect(gate.getPulseCount()).toBe(0);
 });
 
-test('a second tap within 3 s gives only a haptic tick', async ({ stack }) => {
+test('a second tap within 3 s gives only a haptic tick, on either phone of the account', async ({
+  stack,
+}) => {
   const owner = await stack.addPhone();
-  const gate = await stack.addGate(owner);
+  const gate = await stack.addGate(owner, { hasWifi: false });
+  const otherPhone = await stack.addPhone({ email: owner.email });
   await owner.launchApp();
   await expect(getCard(owner.page, 'Front gate')).toContainText('Nearby');
   // With the phone's wall clock stopped, both taps fall within the interval.
@@ -140,6 +147,16 @@ test('a second tap within 3 s gives only a haptic tick', async ({ stack }) => {
 
   await expect.poll(owner.listHaptics).toEqual(['success', 'tick']);
   await expect(owner.page.getByRole('dialog')).toHaveCount(0);
+
+  // The controller's clock is set back to the pulse when the next request arrives.
+  const { pulses, rtc } = gate.controller.board;
+  otherPhone.central.conditions.injectFault = () =>
+    void rtc.setSkew(pulses[0].startedAtMs - stack.getTimeMs());
+  await otherPhone.launchApp();
+  await expect(getCard(otherPhone.page, 'Front gate')).toContainText('Nearby');
+  await tapButton(otherPhone.page, 'Open Front gate');
+  await expect.poll(otherPhone.listHaptics).toEqual(['tick']);
+  await expect(otherPhone.page.getByRole('dialog')).toHaveCount(0);
   expect(gate.getPulseCount()).toBe(1);
 });
 
@@ -159,7 +176,91 @@ test('a lost result warns that the gate may have opened, and Retry adds no pulse
   expect(gate.getPulseCount()).toBe(1);
 
   owner.central.conditions.injectFault = undefined;
-  await expectTapOpens(owner, 'Retry');
+  await tapButton(owner.page, 'Retry');
+  await expectOverlayTitle(owner, /^Opened \d+ seconds ago$/);
+  await checkScreen(owner.page, 'open-earlier', 'Open again');
+  expect(gate.getPulseCount()).toBe(1);
+
+  await expectTapOpens(owner, 'Open again');
+  expect(gate.getPulseCount()).toBe(2);
+});
+
+test('a range failure becomes an Open button when the gate is Nearby, and waits for its tap', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner, { hasWifi: false });
+  const { page } = owner;
+  await owner.updateSettings({ isBluetoothOn: false });
+  await owner.launchApp();
+
+  await tapButton(page, 'Open Front gate');
+  await checkScreen(
+    page,
+    'open-bluetooth-only',
+    'opens only over Bluetooth. Turn Bluetooth on'
+  );
+  const closeButtonBox = await getButton(page, 'Close').boundingBox();
+
+  await owner.updateSettings({ isBluetoothOn: true });
+  await checkScreen(page, 'open-now-nearby', 'Now nearby');
+  expect(await getButton(page, 'Close').boundingBox()).toEqual(closeButtonBox);
+  expect(gate.getPulseCount()).toBe(0);
+
+  await closeDialog(page, 'Open Front gate');
+  expect(gate.getPulseCount()).toBe(1);
+  expect(owner.countRequests('openGate')).toBe(0);
+});
+
+test('a hidden attempt continues on its card, and blocks no other gate', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const frontGate = await stack.addGate(owner);
+  const sideGate = await stack.addGate(owner, { name: 'Side gate' });
+  const { page } = owner;
+  const card = getCard(page, 'Front gate');
+  await frontGate.controller.setPower(false);
+  await owner.launchApp();
+
+  await tapButton(page, 'Open Front gate');
+  await closeDialog(page, 'Hide');
+  await expect(card).toContainText('Request sent');
+  await expectTapOpens(owner, 'Open Side gate');
+
+  await expect(card).toContainText('Controller not responding');
+  await checkScreen(page, 'open-minimized', 'Controller not responding');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(sideGate.getPulseCount()).toBe(1);
+});
+
+test('a distant tap asks first if the user chose that, and a tap dismisses success', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  const gate = await stack.addGate(owner);
+  const { page } = owner;
+  await owner.setRssi(null);
+  await openMenuItem(owner, 'Account');
+  await page.getByRole('switch', { name: /^Ask before opening/ }).click();
+  await openGateScreen(owner, gate);
+
+  await tapButton(page, 'Open Front gate');
+  await checkScreen(page, 'open-confirmation', 'Open from a distance?');
+  await closeDialog(page, 'Cancel');
+  expect(owner.countRequests('openGate')).toBe(0);
+
+  // Without its timers, only a tap can dismiss the result.
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs) =>
+      delayMs > 1000 ? 0 : startTimer(callback, delayMs);
+  });
+  await tapButton(page, 'Open Front gate');
+  await tapDialogButton(page, 'Open');
+  await checkScreen(page, 'open-success', 'Over the internet');
+  await page.getByRole('dialog').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   expect(gate.getPulseCount()).toBe(1);
 });
 
@@ -202,11 +303,11 @@ test('a deep link shows the gate and waits for a tap', async ({ stack }) => {
   await expect(getCard(owner.page, 'Front gate')).toBeVisible();
 });
 
-test('a failure survives a short absence, but not a long one', async ({
+test('the failure overlay persists across a short background period, but not a long one or a link', async ({
   stack,
 }) => {
   const owner = await stack.addPhone();
-  await stack.addGate(owner);
+  const gate = await stack.addGate(owner);
   await owner.updateSettings({ isAirplaneMode: true, isBluetoothOn: false });
   await owner.launchApp();
   await tapButton(owner.page, 'Open Front gate');
@@ -223,4 +324,9 @@ test('a failure survives a short absence, but not a long one', async ({
       expectedDialogCount
     );
   }
+
+  await tapButton(owner.page, 'Open Front gate');
+  await expectOverlayTitle(owner, 'Bluetooth is off');
+  await owner.openLink(`gatepost://gates/${gate.id}`);
+  await expect(owner.page.getByRole('dialog')).toHaveCount(0);
 });

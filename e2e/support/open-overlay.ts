@@ -21,7 +21,7 @@ export async function expectTapOpens(
 
 export async function expectOverlayTitle(
   { page }: PhoneDriver,
-  title: string
+  title: string | RegExp
 ): Promise<void> {
   await expect(page.getByRole('dialog').getByRole('heading')).toHaveText(title);
 }

@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@gatepost/protocol';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createFakePushChannel } from '@gatepost/dev-stand-ins/phone/client/fake-push-channel';
 import { injectFaults } from './link-faults.ts';
-import { startTestSystem } from './test-system.ts';
+import { START_TIME_MS, startTestSystem } from './test-system.ts';
 
 const REASON_BY_BIOMETRIC_RESULT = {
   cancel: 'biometric_cancelled',
@@ -97,11 +98,15 @@ test.each(
       role === 'guest' && (guestBiometric || cachedToggle);
     const countPrompts = trackPrompts(phone, gate);
     const expectedEvents = [];
+    // Without a prompt, one failing result shows that none is consulted.
+    const biometricResults = isPromptExpected
+      ? Object.keys(REASON_BY_BIOMETRIC_RESULT)
+      : ['cancel'];
 
     for (const row of listCombinations({
       transport: ['bluetooth', 'internet'],
       isVoice: [false, true],
-      biometricResult: Object.keys(REASON_BY_BIOMETRIC_RESULT),
+      biometricResult: biometricResults,
     })) {
       const { transport, isVoice, biometricResult } = row;
       phone.changeSettings({
@@ -152,7 +157,7 @@ test.each(
   }
 );
 
-test('a cancelled prompt causes no connection, request, pulse or event', async () => {
+test('a cancelled prompt causes no request, pulse or event', async () => {
   const { guest, controller, openGate, listEvents } =
     await installGateWithGuest();
   guest.changeSettings({ biometricResult: 'cancel' });
@@ -169,7 +174,7 @@ test('a cancelled prompt causes no connection, request, pulse or event', async (
       message: expect.stringContaining('Front gate'),
     },
   ]);
-  expect(guest.central.counters.connectionCount).toBe(0);
+  expect(guest.central.counters.writeCount).toBe(0);
   expect(guest.network.sentRouteNames).not.toContain('openGate');
   expect(controller.pulses).toEqual([]);
   expect(await listEvents()).toEqual([]);
@@ -193,8 +198,8 @@ test('one pass covers the fallback, a rate-limited tap gets no prompt, and the n
 });
 
 test.each([
-  { promptDurationMs: 30_000, expectedOutcome: { status: 'opened' } },
-  { promptDurationMs: 60_000, expectedOutcome: { reason: 'outside_window' } },
+  { promptDurationMs: 25_000, expectedOutcome: { status: 'opened' } },
+  { promptDurationMs: 45_000, expectedOutcome: { reason: 'outside_window' } },
 ])(
   'access is checked again after a prompt of $promptDurationMs ms',
   async ({ promptDurationMs, expectedOutcome }) => {
@@ -205,6 +210,7 @@ test.each([
     guest.changeSettings({ biometricResult: 'ask' });
     const countPrompts = trackPrompts(guest, gate);
 
+    system.clock.setTimeMs(START_TIME_MS + 20_000);
     const outcome = guest.client.openGate(gate.id);
     await system.clock.advanceTime(promptDurationMs);
     guest.device.sendInput({ type: 'biometric_answer', result: 'pass' });
@@ -250,4 +256,60 @@ test('a tap that joins a voice attempt shows the prompt that the voice attempt c
 
   expect(await openGate(guest)).toMatchObject({ status: 'opened' });
   expect(await voiceOutcome).toEqual({ status: 'requires_foreground' });
+});
+
+test('the link is ready when the prompt passes, and nothing is written before', async () => {
+  const { guest, gate, controller } = await installGateWithGuest();
+  guest.changeSettings({ biometricResult: 'ask' });
+  await system.clock.advanceTime(10_000);
+
+  const outcome = guest.client.openGate(gate.id);
+  await system.clock.advanceTime(3000);
+  expect(guest.central.counters.writeCount).toBe(0);
+  const passTimeMs = system.clock.getTimeMs();
+  guest.device.sendInput({ type: 'biometric_answer', result: 'pass' });
+  await system.clock.runUntilSettled(outcome);
+
+  expect(controller.pulses[0].startedAtMs - passTimeMs).toBeLessThan(100);
+  expect(guest.network.sentRouteNames).not.toContain('openGate');
+});
+
+test.each([true, false])(
+  'a prompt that passes after an hour of sleep opens nothing (isVoice: %s)',
+  async (isVoice) => {
+    const { guest, gate, controller } = await installGateWithGuest();
+    guest.changeSettings({ biometricResult: 'ask' });
+    const outcome = guest.client.openGate(gate.id, { isVoice });
+    await system.clock.advanceTime(1000);
+
+    system.clock.setTimeMs(system.clock.getTimeMs() + HOUR_MS);
+    guest.device.sendInput({ type: 'biometric_answer', result: 'pass' });
+
+    expect(await system.clock.runUntilSettled(outcome)).toMatchObject({
+      reason: 'request_expired',
+    });
+    expect(controller.pulses).toEqual([]);
+  }
+);
+
+test('a hand-off after a refusal keeps its requestId across a restart, and gives one event', async () => {
+  const installation = await system.installGate({ hasWifi: true });
+  const { addMember, openGate, listEvents } = installation;
+  const { member: guest } = await addMember();
+  await guest.restartApp({ isAirplaneMode: true, isAppInForeground: false });
+  await setGuestBiometric(installation, true);
+
+  expect(await openGate(guest, { isVoice: true })).toEqual({
+    status: 'requires_foreground',
+  });
+  await system.clock.advanceUntil(async () => (await listEvents()).length > 0);
+  await guest.restartApp({ isAppInForeground: true });
+  await openGate(guest, { isVoice: true });
+
+  await system.clock.advanceUntil(
+    async () => (await listEvents())[0].result === 'opened'
+  );
+  expect(await listEvents()).toMatchObject([
+    { method: 'voice', userVerified: true },
+  ]);
 });

@@ -81,8 +81,7 @@ test("the controller enforces the window against a guest who sets the phone's cl
   shift.wallMs = -5 * HOUR_MS;
 
   expect(await openGate(member)).toMatchObject({
-    reason: 'outside_window',
-    schedules: [OFFICE_HOURS],
+    reason: 'controller_clock_wrong',
   });
   expect(member.central.counters.writeCount).toBeGreaterThan(0);
   expect(controller.pulses).toEqual([]);
@@ -158,7 +157,9 @@ test("after the controller's clock resets, the owner gets in and an expired gues
   await system.clock.advanceTime(100);
   expect(await openGate(owner)).toMatchObject({ status: 'opened' });
   await system.clock.advanceTime(3000);
-  expect(await openGate(expiredGuest)).toMatchObject({ reason: 'share_ended' });
+  expect(await openGate(expiredGuest)).toMatchObject({
+    reason: 'controller_clock_wrong',
+  });
   expect(await openGate(currentGuest)).toMatchObject({ status: 'opened' });
   expect(controller.pulses).toHaveLength(2);
 });
@@ -195,5 +196,37 @@ test.each([
     });
     expect(member.network.sentRouteNames).toContain('createTimeToken');
     expect(controller.pulses).toHaveLength(1);
+  }
+);
+
+test("an offline owner is told about a controller's clock that is a year ahead", async () => {
+  const { owner, controller, openGate } = await system.installGate();
+  owner.changeSettings({ isAirplaneMode: true });
+  controller.rtc.setSkew(365 * DAY_MS);
+  expect(await openGate(owner)).toMatchObject({
+    reason: 'controller_clock_wrong',
+  });
+
+  owner.changeSettings({ isAirplaneMode: false });
+  expect(await openGate(owner)).toMatchObject({ status: 'opened' });
+});
+
+test.each([{}, { endsAt: new Date(START_TIME_MS + 3 * DAY_MS).toISOString() }])(
+  'an offline phone whose clock is past its grant still asks the controller: %j',
+  async (share) => {
+    const shift = { wallMs: 0, monotonicMs: 0 };
+    const { addMember, openGate } = await system.installGate();
+    const { member } = await addMember(share, {
+      clock: createShiftedClock(system.clock, () => shift),
+    });
+    member.changeSettings({ isAirplaneMode: true });
+    shift.wallMs = 30 * DAY_MS;
+    expect(await openGate(member)).toMatchObject({ status: 'opened' });
+
+    shift.wallMs = 0;
+    system.clock.setTimeMs(START_TIME_MS + 20 * DAY_MS);
+    expect(await openGate(member)).toMatchObject({
+      reason: share.endsAt ? 'share_ended' : 'grant_expired',
+    });
   }
 );

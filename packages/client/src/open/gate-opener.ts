@@ -149,7 +149,8 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
       return { status: 'rate_limited' };
     }
 
-    display.startAttempt(gate, { action, isVoice: options.isVoice });
+    const { isNewRequest, isVoice } = options;
+    display.startAttempt(gate, { action, isNewRequest, isVoice });
     const attempt = createAttempt(gate, options);
     const outcome = completeAttempt(attempt);
     pendingOpens.set(gateId, { attempt, outcome });

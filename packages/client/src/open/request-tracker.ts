@@ -88,7 +88,7 @@ export function createRequestTracker(
       previousRequest.durationMs -
       (previousRequest.elapsedMs ?? REQUEST_ID_REUSE_MS)
     : null;
-  let isIdSaved = false;
+  let storageStatus: 'unsaved' | 'saved' | 'resolved' = 'unsaved';
 
   function getRequestAgeMs(): number {
     return firstSentAtMs === null
@@ -112,9 +112,11 @@ export function createRequestTracker(
   return {
     requestId,
     isVerificationDemanded: reusedRequest?.status === 'unverified',
-    saveRequestId() {
-      isIdSaved = true;
-      return saveRequest('unanswered', INTERNET_OPEN_TIMEOUT_MS);
+    async saveRequestId() {
+      // A route can still be running when the other one has ended the attempt.
+      if (storageStatus === 'resolved') return;
+      storageStatus = 'saved';
+      await saveRequest('unanswered', INTERNET_OPEN_TIMEOUT_MS);
     },
     addRequest(transport, lifetimeMs) {
       const request: SentRequest = {
@@ -141,7 +143,9 @@ export function createRequestTracker(
       previousRequest !== null ||
       requests.some(({ status }) => status !== 'answered'),
     async saveResolution({ isOpened, isVerificationDemanded }) {
-      if (!isIdSaved) return;
+      const isSaved = storageStatus === 'saved';
+      storageStatus = 'resolved';
+      if (!isSaved) return;
       if (isOpened) return store.saveRequest(gateId, null);
       const isUnknown = requests.some(
         ({ status }) => status === 'outcome_unknown'

@@ -37,7 +37,9 @@ async function runTasks(
   dependencies: OpenDependencies,
   attempt: AttemptMachine
 ): Promise<void> {
-  startRefresh(dependencies, attempt);
+  void startRefresh(dependencies, attempt)?.then(() =>
+    enforceCachedAccess(dependencies, attempt)
+  );
   // Without a valid grant, the prompt waits until a route has a use for it.
   const authorization = checkAccess(dependencies, attempt).isGrantValid
     ? authorizeRequest(dependencies, attempt)

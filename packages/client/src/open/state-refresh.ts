@@ -45,20 +45,20 @@ export async function refreshAccess(
 export function startRefresh(
   dependencies: OpenDependencies,
   attempt: AttemptMachine
-): void {
+): Promise<boolean> | null {
   const { getState, serverClock, synchronizer } = dependencies;
   const { denial, isGrantValid } = checkAccess(dependencies, attempt);
-  if (!getState().isOnline || (denial && !isDateDenial(denial))) return;
+  if (!getState().isOnline || (denial && !isDateDenial(denial))) return null;
 
   const isCurrent = synchronizer.isCurrent();
   // An offline controller enforces only the changes that this phone brings.
   if (!isGrantValid || !(isCurrent || attempt.getGate().online)) {
-    void refreshAccess(dependencies, attempt);
-  } else if (!isCurrent || serverClock.getLowerBoundMs() === null) {
-    const options = { timeoutMs: REFRESH_TIMEOUT_MS };
-    const refresh = dependencies.sendRequest('listGates', {}, options);
-    void trackRefresh(dependencies, attempt, refresh);
+    return refreshAccess(dependencies, attempt);
   }
+  if (isCurrent && serverClock.getLowerBoundMs() !== null) return null;
+  const options = { timeoutMs: REFRESH_TIMEOUT_MS };
+  const refresh = dependencies.sendRequest('listGates', {}, options);
+  return trackRefresh(dependencies, attempt, refresh);
 }
 
 export async function waitBrieflyForRefresh(

@@ -1,0 +1,187 @@
+import { DAY_MS, HOUR_MS } from '@gatepost/protocol';
+import { afterEach, beforeEach, describe, expect, test } from '@jest/globals';
+import { createRenewalTrackingOpener } from './renewal-tracking.ts';
+import { START_TIME_MS, startTestSystem } from './test-system.ts';
+
+const OPENED_OVER_BLUETOOTH = { status: 'opened', transport: 'bluetooth' };
+
+let system;
+beforeEach(async () => {
+  system = await startTestSystem();
+});
+afterEach(() => system.stopSystem());
+
+function formatDay(dayCount) {
+  return new Date(START_TIME_MS + dayCount * DAY_MS).toISOString();
+}
+
+/** A guest whose app is closed, and an owner who is away from the gate. */
+async function installWithClosedApp({
+  hasWifi,
+  isAirplaneMode = false,
+  share,
+}) {
+  const installation = await system.installGate({
+    hasWifi,
+    controller: await system.addController({
+      openServerSocket: createRenewalTrackingOpener(system.clock),
+    }),
+  });
+  const { owner, gate, addMember, openGate } = installation;
+  const { member: guest, shareId } = await addMember(share);
+  const { user, deviceId } = guest.getState().session;
+  owner.changeSettings({ isBluetoothOn: false });
+  await guest.restartApp({ isAppInForeground: false, isAirplaneMode });
+  const sendAsOwner = (name, id, body) =>
+    owner.client.sendRequest(name, { params: { id }, body });
+
+  return {
+    ...installation,
+    guest,
+    sayPhrase: () => openGate(guest, { isVoice: true }),
+    updateGate: (body) => sendAsOwner('updateGate', gate.id, body),
+    updateShare: (body) => sendAsOwner('updateShare', shareId, body),
+    revokeShare: () => sendAsOwner('revokeShare', shareId),
+    removeGate: () => sendAsOwner('removeGate', gate.id),
+    async revokeDevice() {
+      // A second sign-in code for one address needs an interval.
+      system.clock.setTimeMs(system.clock.getTimeMs() + HOUR_MS);
+      const { client } = await system.addPhone({
+        email: user.email,
+        settings: { isBluetoothOn: false },
+      });
+      await client.sendRequest('revokeDevice', { params: { id: deviceId } });
+    },
+  };
+}
+
+describe('an online phone at a gate without Wi-Fi', () => {
+  const install = (share) => installWithClosedApp({ hasWifi: false, share });
+
+  test.each([
+    ['updateGate', { status: 'requires_foreground' }],
+    ['revokeShare', { reason: 'access_revoked' }],
+    ['removeGate', { reason: 'gate_removed' }],
+    ['revokeDevice', { reason: 'device_revoked' }],
+  ])(
+    'applies %s before it writes a request',
+    async (change, expectedOutcome) => {
+      const installation = await install();
+      const { guest, sayPhrase } = installation;
+      await installation[change]({ guestBiometric: true });
+
+      expect(await sayPhrase()).toMatchObject(expectedOutcome);
+      expect(await sayPhrase()).toMatchObject(expectedOutcome);
+      expect(guest.central.counters.writeCount).toBe(0);
+    }
+  );
+
+  test('waits at most 500 ms for a refresh that hangs', async () => {
+    const { guest, controller, sayPhrase } = await install();
+    guest.network.interceptRequest = () => new Promise(() => {});
+    const phraseTimeMs = system.clock.getTimeMs();
+
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+    expect(controller.pulses[0].startedAtMs - phraseTimeMs).toBeLessThan(1200);
+  });
+
+  test('refreshes an end date before it refuses', async () => {
+    const { sayPhrase, updateShare } = await install({ endsAt: formatDay(1) });
+    system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
+    expect(await sayPhrase()).toMatchObject({ reason: 'share_ended' });
+
+    await updateShare({ endsAt: formatDay(3) });
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+  });
+
+  test('makes no request outside its cached hours', async () => {
+    const { guest, sayPhrase } = await install({ dayStart: 60, dayEnd: 120 });
+    const requestCount = guest.network.sentRouteNames.length;
+
+    expect(await sayPhrase()).toMatchObject({ reason: 'outside_window' });
+    expect(guest.network.sentRouteNames).toHaveLength(requestCount);
+  });
+
+  test('delivers a new relay time before the open', async () => {
+    const { controller, sayPhrase, updateGate } = await install();
+    await updateGate({ relayMs: 5000 });
+
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+    expect(controller.pulses).toMatchObject([{ durationMs: 5000 }]);
+  });
+});
+
+describe('an offline phone at an online gate', () => {
+  const install = (share) =>
+    installWithClosedApp({ hasWifi: true, isAirplaneMode: true, share });
+
+  test('renews an expired grant inside the open', async () => {
+    const { sayPhrase, listEvents } = await install();
+    system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
+
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+    await system.clock.advanceUntil(
+      async () => (await listEvents()).length > 0
+    );
+    expect(await listEvents()).toMatchObject([{ result: 'opened' }]);
+  });
+
+  test('renews a grant older than a day after the open', async () => {
+    const { controller, sayPhrase } = await install();
+    system.clock.setTimeMs(START_TIME_MS + 5 * DAY_MS);
+    await sayPhrase();
+    await system.clock.advanceTime(3000);
+    controller.network.setAvailable(false);
+
+    system.clock.setTimeMs(START_TIME_MS + 11 * DAY_MS);
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+    system.clock.setTimeMs(START_TIME_MS + 13 * DAY_MS);
+    expect(await sayPhrase()).toMatchObject({ reason: 'grant_expired' });
+  });
+
+  test('learns that its share was extended, and later that it has ended', async () => {
+    const { sayPhrase, updateShare } = await install({ endsAt: formatDay(1) });
+    await updateShare({ endsAt: formatDay(3) });
+
+    system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+    system.clock.setTimeMs(START_TIME_MS + 4 * DAY_MS);
+    expect(await sayPhrase()).toMatchObject({ reason: 'share_ended' });
+  });
+
+  test('replaces a superseded grant, and follows its new hours', async () => {
+    const { owner, sayPhrase, updateShare } = await install();
+    await updateShare({ dayStart: 14 * 60, dayEnd: 18 * 60 });
+    await system.clock.advanceUntil(
+      () => owner.getState().gates[0].isPolicyDelivered
+    );
+
+    expect(await sayPhrase()).toMatchObject({
+      reason: 'outside_window',
+      schedules: [{ dayStart: 14 * 60 }],
+    });
+    system.clock.setTimeMs(START_TIME_MS + 3 * HOUR_MS);
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+  });
+
+  test.each([
+    ['revokeShare', 'access_revoked'],
+    ['revokeDevice', 'device_revoked'],
+  ])(
+    'after %s is told %s, with a valid or an expired grant',
+    async (change, reason) => {
+      const installation = await install();
+      const { owner, controller, sayPhrase } = installation;
+      await installation[change]();
+      await owner.client.synchronizeState();
+      await system.clock.advanceUntil(
+        () => owner.getState().gates[0].isPolicyDelivered
+      );
+
+      expect(await sayPhrase()).toMatchObject({ reason });
+      system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
+      expect(await sayPhrase()).toMatchObject({ reason });
+      expect(controller.pulses).toEqual([]);
+    }
+  );
+});
