@@ -10,7 +10,7 @@ const MAX_SCAN_DURATION_MS = 10 * SECOND_MS;
 interface WirelessProperties {
   AccessPoints: string[];
   /** Milliseconds since boot. */
-  LastScan: number;
+  LastScan: bigint;
 }
 
 interface AccessPointProperties {
@@ -26,7 +26,7 @@ export function listScannedNetworks(
   watcher: ServiceWatcher,
   devicePath: string
 ): WifiNetwork[] {
-  const { AccessPoints = [], LastScan = 0 } =
+  const { AccessPoints = [], LastScan = 0n } =
     watcher.getProperties<WirelessProperties>(devicePath, 'Device.Wireless');
   const networks = AccessPoints.flatMap((path) => {
     const {
@@ -35,7 +35,8 @@ export function listScannedNetworks(
       Flags = 0,
       LastSeen = 0,
     } = watcher.getProperties<AccessPointProperties>(path, 'AccessPoint');
-    const isStale = LastScan - LastSeen * SECOND_MS > MAX_SCAN_DURATION_MS;
+    const isStale =
+      Number(LastScan) - LastSeen * SECOND_MS > MAX_SCAN_DURATION_MS;
     // Credentials carry the SSID as UTF-8, so no other SSID can be joined.
     if (isStale || !Ssid?.length || !isUtf8(Ssid)) return [];
     const isSecured = (Flags & PRIVACY_FLAG) !== 0;
