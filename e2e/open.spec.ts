@@ -243,7 +243,7 @@ test('a distant tap asks first if the user chose that, and a tap dismisses succe
   await owner.setRssi(null);
   await openMenuItem(owner, 'Account');
   await page.getByRole('switch', { name: /^Ask before opening/ }).click();
-  await openGateScreen(owner, gate);
+  await openMenuItem(owner, 'Home');
 
   await tapButton(page, 'Open Front gate');
   await checkScreen(page, 'open-confirmation', 'Open from a distance?');

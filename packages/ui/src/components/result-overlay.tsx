@@ -45,8 +45,7 @@ export interface ResultOverlayProps {
   icon?: IconComponent;
   /** A control that replaces the icon. */
   control?: ReactElement;
-  /** At the top: resolves the cause of a failure. */
-  remedyAction?: Action;
+  topAction?: Action;
   /** In the middle. */
   mainAction?: Action;
   /** At the bottom. Without it, any tap or a timeout dismisses the overlay. */
@@ -93,7 +92,7 @@ export function ResultOverlay({
   warning,
   icon = STATUS_SYMBOLS[status].icon,
   control,
-  remedyAction,
+  topAction,
   mainAction,
   dismissLabel,
   onDismiss,
@@ -155,13 +154,15 @@ export function ResultOverlay({
           ) : null}
         </View>
         <View style={styles.actions}>
-          {remedyAction && <Button {...remedyAction} />}
-          {mainAction && (
-            <Button
-              {...mainAction}
-              variant={remedyAction ? 'secondary' : 'primary'}
-            />
-          )}
+          {topAction && <Button {...topAction} />}
+          <View style={styles.actionSlot}>
+            {mainAction && (
+              <Button
+                {...mainAction}
+                variant={topAction ? 'secondary' : 'primary'}
+              />
+            )}
+          </View>
           {dismissLabel ? (
             <Button
               label={dismissLabel}
@@ -211,9 +212,10 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: tones.warning.background,
   },
+  actionSlot: { minHeight: SIZES.control },
   actions: {
     justifyContent: 'flex-end',
     gap: SPACING[3],
-    minHeight: 2 * SIZES.control + SPACING[3],
+    minHeight: 3 * SIZES.control + 2 * SPACING[3],
   },
 }));

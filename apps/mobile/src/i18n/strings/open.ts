@@ -176,8 +176,6 @@ const failures = {
 >;
 
 export const openStrings = {
-  open: 'Open',
-  openGate: 'Open {{gateName}}',
   prompt: "Confirm it's you to open {{gateName}}",
   stages: {
     checking: 'Checking access',
@@ -202,7 +200,7 @@ export const openStrings = {
     seconds: '{{seconds}} seconds ago',
     minutes: '{{minutes}} minutes ago',
   },
-  earlierEffectMessage: 'Your first try worked, so it was not repeated.',
+  earlierEffectMessage: 'An earlier try worked, so it was not repeated.',
   unchanged: {
     already_open: {
       title: 'Already open',
@@ -248,19 +246,12 @@ export const openStrings = {
     bluetooth_denied: 'Allow Gatepost to use Bluetooth.',
   },
   inRange: 'Now nearby',
-  actions: {
-    open: 'Open',
-    toggle: 'Open / close',
-    stop: 'Stop',
-    close: 'Close it',
-  },
-  repeatedActions: {
+  followUpActions: {
     open: 'Open again',
     toggle: 'Open / close again',
     stop: 'Stop',
     close: 'Close it',
   },
-  actionOnGate: '{{action}} {{gateName}}',
   dismissals: { hide: 'Hide', done: 'Done', dismiss: 'Dismiss' },
   storageDelay: 'Try again in {{minutes}} min. The card must be replaced.',
   transports: { bluetooth: 'Over Bluetooth', internet: 'Over the internet' },

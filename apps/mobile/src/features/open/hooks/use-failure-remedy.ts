@@ -3,7 +3,7 @@ import type { Action } from '@gatepost/ui';
 import { useTranslation } from 'react-i18next';
 import { useBluetoothNotice } from '../../../hooks/use-bluetooth-notice.ts';
 import { useOpenSettings } from '../../../hooks/use-open-settings.ts';
-import { canBluetoothHelp } from '../next-steps.ts';
+import { canBluetoothHelp } from '../failure-kinds.ts';
 
 /** The button that leads to the phone setting behind a failure, if there is one. */
 export function useFailureRemedy(

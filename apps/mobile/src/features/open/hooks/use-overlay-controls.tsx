@@ -1,5 +1,6 @@
 import {
   findGate,
+  getAccessStatus,
   getGateControl,
   type GateControl,
   type OpenAttempt,
@@ -9,7 +10,7 @@ import { OpenButton, type Action, type ResultOverlayProps } from '@gatepost/ui';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
-import { canBluetoothHelp, canRetryHelp } from '../next-steps.ts';
+import { canBluetoothHelp, canRetryHelp } from '../failure-kinds.ts';
 import { useFailureRemedy } from './use-failure-remedy.ts';
 import { useOpenGate } from './use-open-gate.ts';
 
@@ -24,16 +25,20 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
   const remedyAction = useFailureRemedy(
     attempt.stage === 'failed' ? attempt.outcome.reason : null
   );
-  const { gateControl, isNearby, isToggleMotor } = useTimedClientState(
-    (state, timeMs) => {
+  const { gateControl, isNearby, isToggleMotor, ...conditions } =
+    useTimedClientState((state, timeMs) => {
       const gate = findGate(state, gateId);
       return {
         gateControl: gate && getGateControl(state, gate, timeMs),
+        isAccessAllowed:
+          gate !== undefined &&
+          getAccessStatus(gate, state.credentials[gateId], timeMs).status ===
+            'allowed',
+        isBluetoothOn: state.bluetoothState === 'on',
         isNearby: state.nearbyGateIds.includes(gateId),
         isToggleMotor: gate?.motorInput === 'toggle',
       };
-    }
-  );
+    });
   const { action = 'open' } = intent;
   const repeatedControl: GateControl =
     action === 'open' && gateControl === 'toggle' ? gateControl : action;
@@ -42,8 +47,9 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
     return { label, onPress: () => openGate(gateId, options) };
   }
 
+  // It avoids the position of Retry, where a repeated tap would add a pulse.
   const newRequestAction = createAction(
-    t(`repeatedActions.${repeatedControl}`),
+    t(`followUpActions.${repeatedControl}`),
     { action, isNewRequest: true }
   );
 
@@ -52,7 +58,7 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
       if (attempt.outcome.ageMs === undefined) return { status: 'success' };
       return {
         status: 'success',
-        mainAction: action === 'open' ? newRequestAction : undefined,
+        topAction: action === 'open' ? newRequestAction : undefined,
         dismissLabel: t('dismissals.done'),
       };
     case 'unchanged':
@@ -61,7 +67,9 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
         mainAction:
           gateControl === 'stop' ||
           (gateControl === 'close' && attempt.outcome.reason === 'already_open')
-            ? createAction(t(`actions.${gateControl}`), { action: gateControl })
+            ? createAction(t(`followUpActions.${gateControl}`), {
+                action: gateControl,
+              })
             : undefined,
         dismissLabel: t('dismissals.done'),
       };
@@ -82,7 +90,7 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
       );
       if (isNearby && canBluetoothHelp(outcome.reason)) {
         const { label, onPress } = isRetrySafe
-          ? createAction(t(`actions.${repeatedControl}`), { action })
+          ? createAction(t(`common:controls.${repeatedControl}`), { action })
           : newRequestAction;
         return {
           status: 'info',
@@ -92,8 +100,8 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
             <OpenButton
               size="large"
               label={label}
-              accessibilityLabel={t('actionOnGate', {
-                action: label,
+              accessibilityLabel={t('common:controlName', {
+                label,
                 gateName,
               })}
               onPress={onPress}
@@ -102,14 +110,15 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
           dismissLabel,
         };
       }
-      const retryAction = isRetrySafe
+      const nextAction = isRetrySafe
         ? createAction(t('common:retry'), { ...intent, isNewRequest: false })
         : newRequestAction;
+      const position = isRetrySafe || remedyAction ? 'mainAction' : 'topAction';
       return {
         status: 'failure',
         icon: outcome.reason.startsWith('biometric_') ? ScanFace : undefined,
-        remedyAction,
-        mainAction: canRetryHelp(outcome.reason) ? retryAction : undefined,
+        topAction: remedyAction,
+        ...(canRetryHelp(outcome, conditions) && { [position]: nextAction }),
         dismissLabel,
       };
     }

@@ -1,10 +1,14 @@
-import type { OpenFailureReason } from '@gatepost/client';
+import type { OpenFailure, OpenFailureReason } from '@gatepost/client';
 
-/** Another attempt would fail in the same way. */
-const FINAL_REASONS: readonly OpenFailureReason[] = [
+/** These end with time, or when the owner edits the share. */
+const TIME_REASONS: readonly OpenFailureReason[] = [
   'outside_window',
   'not_started',
   'share_ended',
+];
+
+/** Another attempt would fail in the same way. */
+const FINAL_REASONS: readonly OpenFailureReason[] = [
   'access_revoked',
   'gate_removed',
   'unknown_gate',
@@ -26,8 +30,16 @@ const RANGE_REASONS: readonly OpenFailureReason[] = [
   'server_unreachable',
 ];
 
-export function canRetryHelp(reason: OpenFailureReason): boolean {
-  return !FINAL_REASONS.includes(reason);
+export function canRetryHelp(
+  failure: OpenFailure,
+  {
+    isAccessAllowed,
+    isBluetoothOn,
+  }: { isAccessAllowed: boolean; isBluetoothOn: boolean }
+): boolean {
+  if (TIME_REASONS.includes(failure.reason)) return isAccessAllowed;
+  if ('restriction' in failure) return isBluetoothOn;
+  return !FINAL_REASONS.includes(failure.reason);
 }
 
 export function canBluetoothHelp(reason: OpenFailureReason): boolean {
