@@ -130,3 +130,29 @@ test.each([0, 3])(
     expect(await isMemberRevoked()).toBe(true);
   }
 );
+
+test("a lost policy's higher seq does not mark a new change as received", async () => {
+  takeBackup();
+  await owner.stopApp();
+  const phone = await system.addPhone({ email: EMAIL });
+  for (const relayMs of [2000, 3000]) {
+    await phone.client.sendRequest('updateGate', {
+      params: { id: gate.id },
+      body: { relayMs },
+    });
+  }
+  await system.clock.advanceUntil(
+    () => phone.getState().gates[0].isPolicyDelivered
+  );
+  await restoreBackup(phone);
+  await owner.restartApp();
+  await revokeShare(owner);
+
+  await owner.restartApp({ isAirplaneMode: true, isBluetoothOn: true });
+  await system.clock.advanceTime(3000);
+
+  expect(owner.getState().gates[0]).toMatchObject({
+    isPolicyDelivered: false,
+    undeliveredChanges: [{ kind: 'revocation' }],
+  });
+});

@@ -1,7 +1,15 @@
 import type { Gate } from '@gatepost/api-schema';
-import { MINUTE_MS, type PolicyAcknowledgement } from '@gatepost/protocol';
+import {
+  decodeBase64Url,
+  areBytesEqual,
+  hashPolicy,
+  MINUTE_MS,
+  type PolicyAcknowledgement,
+} from '@gatepost/protocol';
 import type { ServerClock } from '../api/server-clock.ts';
 import { replaceEntry } from '../state/by-gate-id.ts';
+import type { ClientState } from '../state/client-state.ts';
+import { findGate } from '../state/selectors.ts';
 import type { StateContainer } from '../state/state-container.ts';
 import type { Observation } from '../state/stored-state.ts';
 
@@ -37,6 +45,18 @@ export function applyObservation(
   };
 }
 
+/** After a restore, only the held policy's hash proves what a `seq` includes. */
+function getAcknowledgedSeq(
+  state: ClientState,
+  { gateId, seq, policyHash }: PolicyAcknowledgement
+): number {
+  const policy = state.credentials[gateId]?.policy;
+  if (!policy || !findGate(state, gateId)?.restoredAt) return seq;
+  return areBytesEqual(hashPolicy(decodeBase64Url(policy)), policyHash)
+    ? seq
+    : 0;
+}
+
 /** Records an authenticated exchange with the controller of `gateId`. */
 export function recordObservation(
   context: ObservationDependencies,
@@ -56,7 +76,7 @@ export function recordObservation(
     ...(isLogCollected && { collectedAtMs: minuteMs }),
     ...(acknowledgement && {
       acknowledgement: {
-        seq: acknowledgement.seq,
+        seq: getAcknowledgedSeq(context.getState(), acknowledgement),
         firmware: acknowledgement.firmware,
         capabilities: acknowledgement.capabilities ?? [],
         faults: acknowledgement.faults ?? [],
