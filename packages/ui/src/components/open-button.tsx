@@ -75,6 +75,7 @@ export function OpenButton({
           variant={isLabelShort ? short : long}
           color={color}
           isCentered
+          style={!isLabelShort && styles.longLabel}
           maxFontSizeMultiplier={isLabelShort ? MAX_FONT_SCALE : 1}
         >
           {label}
@@ -92,6 +93,7 @@ const useStyles = createThemedStyles(({ colors, tones, shadows }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
+  longLabel: { paddingHorizontal: SPACING[4] },
   icon: { justifyContent: 'center' },
   regular: { width: SIZES.openButton, height: SIZES.openButton },
   large: {

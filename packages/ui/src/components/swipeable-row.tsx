@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -23,11 +23,14 @@ export function SwipeableRow({
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => {
         swipeableRef.current?.close();
         action.onPress();
@@ -43,13 +46,15 @@ export function SwipeableRow({
         </View>
       )}
     >
-      {children}
+      {/* The release that ends a swipe must not press the row. */}
+      <View style={isSwiping && styles.swipingRow}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { overflow: 'visible' },
+  swipingRow: { pointerEvents: 'none' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',
