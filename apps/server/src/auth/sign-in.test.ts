@@ -203,6 +203,21 @@ test('repeated requests give one mail, one device and one session', async () => 
   });
 });
 
+test('a second code with the same device key lists no second phone', async () => {
+  const { user, deviceSigner, device } = await signInAccount(server);
+  const otherPhone = await signInAccount(server, { email: user.email });
+  const code = await server.createSignInCode(user.email);
+
+  expect(await verifyCode(user.email, code, deviceSigner.publicKey)).toEqual({
+    status: 200,
+  });
+
+  const { devices } = await otherPhone.sendRequest('listDevices');
+  expect(new Set(devices.map(({ id }) => id))).toEqual(
+    new Set([device.id, otherPhone.device.id])
+  );
+});
+
 test.each([
   ['ann@bücher.example', 'ann@xn--bcher-kva.example'],
   ['bob@XN--BCHER-KVA.example', 'bob@BÜCHER.example'],

@@ -9,7 +9,7 @@ import {
   type UserRow,
 } from '@gatepost/db';
 import { decodeBase64Url, isAcceptablePublicKey } from '@gatepost/protocol';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { serializeUser } from '../account/account.ts';
 import { serializeDevice } from '../account/devices.ts';
 import { createApiError, createFieldError } from '../core/errors.ts';
@@ -49,6 +49,7 @@ function createUser(
     .then(getOnlyRow);
 }
 
+/** A phone that lost the response and asked for a new code keeps its device. */
 async function registerDevice(
   transaction: Transaction,
   email: string,
@@ -57,9 +58,20 @@ async function registerDevice(
   const user =
     (await findUserByEmail(transaction, email)) ??
     (await createUser(transaction, email, values.createdAt));
+  const [existingDevice] = await transaction
+    .select({ id: devices.id })
+    .from(devices)
+    .where(
+      and(
+        eq(devices.userId, user.id),
+        eq(devices.publicKey, values.publicKey),
+        isNull(devices.revokedAt)
+      )
+    );
   const device = await transaction
     .insert(devices)
-    .values({ ...values, userId: user.id })
+    .values({ ...values, ...existingDevice, userId: user.id })
+    .onConflictDoUpdate({ target: devices.id, set: values })
     .returning()
     .then(getOnlyRow);
   await publishPushMessages(transaction, [
