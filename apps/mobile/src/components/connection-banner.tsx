@@ -24,7 +24,21 @@ export function useConnectionBanner(
   const hasOfflineAccess = useTimedClientState(
     (state, timeMs) => !hasInternet && canOpenOffline(state, gates, timeMs)
   );
-  if (hasInternet) return bluetoothNotice && <Banner {...bluetoothNotice} />;
+  if (hasInternet) {
+    if (!bluetoothNotice) return null;
+    const { condition, message } = bluetoothNotice;
+    const isBluetoothRequired =
+      condition !== 'location_off' &&
+      gates.some(({ hasConnected }) => !hasConnected);
+    return (
+      <Banner
+        {...bluetoothNotice}
+        message={
+          isBluetoothRequired ? t('connection.bluetoothRequired') : message
+        }
+      />
+    );
+  }
 
   const cause = t(isOnline ? 'errors.serverUnreachable' : 'connection.offline');
   if (bluetoothNotice) {

@@ -7,6 +7,7 @@ import {
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
+import History from 'lucide-react-native/icons/history';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -20,6 +21,7 @@ import {
 import type { GateProps } from './gate-route.tsx';
 
 const APPEARANCES: Record<GateNoticeName, Omit<IconLabelProps, 'label'>> = {
+  position: { icon: History },
   access: { icon: Clock },
   lastDay: { icon: CalendarClock, color: 'warning' },
   nearbyOnly: { icon: Bluetooth },

@@ -1,5 +1,6 @@
 import type { Gate } from '@gatepost/api-schema';
 import {
+  getOfflineAccessWarning,
   isReachableOverInternet,
   listUndeliveredChanges,
   type ClientState,
@@ -18,10 +19,28 @@ export function getDeliveryAdvice({
   );
 }
 
+function getGateAdvice(state: ClientState, gate: Gate, timeMs: number): string {
+  if (isReachableOverInternet(state, gate.id)) return '';
+  const hasUnsentRevocation = state.offlineRevocations.some(
+    ({ gateId, isReceivedByServer, isReceivedByGate }) =>
+      gateId === gate.id && !isReceivedByServer && !isReceivedByGate
+  );
+  const canRevokeOffline =
+    gate.capabilities.includes('owner_revocation') &&
+    getOfflineAccessWarning(gate, state.credentials[gate.id], timeMs)?.type !==
+      'expired';
+  if (hasUnsentRevocation && !canRevokeOffline)
+    return i18n.t('delivery.needsServer');
+  return state.nearbyGateIds.includes(gate.id)
+    ? i18n.t('delivery.nearby')
+    : getDeliveryAdvice(state);
+}
+
 /** Names the changes that the owner's gate has not received. Null if there are none. */
 export function getUndeliveredMessage(
   state: ClientState,
-  gate: Gate
+  gate: Gate,
+  timeMs: number
 ): string | null {
   const changes = listUndeliveredChanges(state, gate.id)
     .filter((kind) => !listUnsupportedChanges(gate).includes(kind))
@@ -31,14 +50,8 @@ export function getUndeliveredMessage(
   // A controller with a failing card applies a change, but cannot acknowledge it.
   if (gate.faults.includes('storage'))
     return i18n.t('delivery.unsaved', { changes });
-  return i18n.t('delivery.undelivered', {
-    changes,
-    advice:
-      state.nearbyGateIds.includes(gate.id) ||
-      isReachableOverInternet(state, gate.id)
-        ? i18n.t('delivery.inProgress')
-        : getDeliveryAdvice(state),
-  });
+  const advice = getGateAdvice(state, gate, timeMs);
+  return i18n.t('delivery.undelivered', { changes, advice }).trim();
 }
 
 /** The kinds of change that no policy can carry until the controller is updated. */

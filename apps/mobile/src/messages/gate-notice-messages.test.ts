@@ -103,14 +103,21 @@ test.each([
   [{}, 'Open Gatepost beside it.'],
   [{ bluetoothState: 'denied' }, 'Allow Bluetooth, then go to the gate.'],
   [{ isLocationOff: true }, 'Location is off; turn it on beside the gate.'],
-  [{ nearbyGateIds: ['gate-id'] }, 'Sending…'],
+  [{ nearbyGateIds: ['gate-id'] }, 'Stay beside it.'],
+  [
+    { nearbyGateIds: ['gate-id'], offlineRevocations: [{ gateId: 'gate-id' }] },
+    'Go online to send it.',
+  ],
 ])(
   'with %j, the advice on an undelivered change is %j',
   (state, expectedAdvice) => {
     expect(
-      listNotices({ undeliveredChanges: [{ kind: 'sign_out', seq: 1 }] }, state)
+      listNotices(
+        { undeliveredChanges: [{ kind: 'revocation', seq: 1 }] },
+        state
+      )
     ).toEqual([
-      `Not yet received by the gate: a phone's sign-out. ${expectedAdvice}`,
+      `Not yet received by the gate: a revoked share. ${expectedAdvice}`,
     ]);
   }
 );

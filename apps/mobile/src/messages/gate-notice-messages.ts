@@ -1,6 +1,7 @@
 import type { Gate } from '@gatepost/api-schema';
 import {
   getAccessStatus,
+  getGatePosition,
   getOfflineAccessWarning,
   type AccessStatus,
   type ClientState,
@@ -15,6 +16,7 @@ import {
 import { getOpenFailureMessage } from './open-outcome-message.ts';
 
 export type GateNoticeName =
+  | 'position'
   | 'access'
   | 'lastDay'
   | 'nearbyOnly'
@@ -22,6 +24,18 @@ export type GateNoticeName =
   | 'offlineAccess'
   | 'undelivered'
   | 'needsUpdate';
+
+function getStalePositionMessage(
+  state: ClientState,
+  gate: Gate,
+  timeMs: number
+): string | null {
+  const reading = getGatePosition(state, gate.id, timeMs);
+  if (!reading || reading.isLive || reading.position === 'unknown') return null;
+  return i18n.t(`stalePositions.${reading.position}`, {
+    time: formatRelativeGateTime(reading.observedAtMs, gate.timeZone, timeMs),
+  });
+}
 
 function getAccessMessage(access: AccessStatus, timeMs: number): string | null {
   if (access.status === 'allowed') return null;
@@ -113,6 +127,7 @@ export function getGateNoticeMessages(
     access.denial.reason !== 'not_started' &&
     access.denial.reason !== 'outside_window';
   return {
+    position: getStalePositionMessage(state, gate, timeMs),
     access: getAccessMessage(access, timeMs),
     lastDay: hasEnded ? null : getLastDayMessage(gate, timeMs),
     nearbyOnly:
@@ -121,7 +136,7 @@ export function getGateNoticeMessages(
     offlineAccess: hasEnded
       ? null
       : getOfflineAccessMessage(state, gate, timeMs),
-    undelivered: getUndeliveredMessage(state, gate),
+    undelivered: getUndeliveredMessage(state, gate, timeMs),
     needsUpdate: getUpdateMessage(gate),
   };
 }

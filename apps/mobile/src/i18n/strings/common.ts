@@ -60,7 +60,8 @@ export const commonStrings = {
       sign_out: "a phone's sign-out",
       setting: 'a setting',
     },
-    inProgress: 'Sending…',
+    nearby: 'Stay beside it.',
+    needsServer: 'Go online to send it.',
     advice: {
       on: 'Open Gatepost beside it.',
       off: 'Bluetooth is off; turn it on beside the gate.',
@@ -78,6 +79,7 @@ export const commonStrings = {
     offlineStale: "You're offline. This may be out of date.",
     offlineEdit: "You're offline. Changes need the internet.",
     refreshFailed: "Couldn't refresh. This may be out of date.",
+    bluetoothRequired: 'A gate without Wi-Fi opens only over Bluetooth.',
     noTransport: '{{cause}}, so nothing opens without Bluetooth.',
     bluetoothAvailable: 'Nearby gates still open over Bluetooth.',
   },

@@ -20,7 +20,7 @@ export const setupStrings = {
   typeLabel: 'Type',
   motor: {
     label: 'What does one press do?',
-    hint: "Wire the controller to the motor's open-only input if it has one.",
+    hint: 'If the motor has an open-only input, wire to that one.',
     open_only: {
       label: 'Only opens',
       description: 'It closes by itself, or with another button.',

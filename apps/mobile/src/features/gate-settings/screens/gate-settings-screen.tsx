@@ -21,7 +21,7 @@ import { NEW_PLACE_ID, PlaceField } from '../../../components/place-field.tsx';
 import { OfflineEditBanner } from '../../../components/query-status.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { TimeZoneField } from '../../../components/time-zone-field.tsx';
-import { useClientState } from '../../../hooks/use-client-state.ts';
+import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
 import { getUndeliveredMessage } from '../../../messages/delivery-message.ts';
 import { NewPlaceSheet } from '../../places-manager/components/new-place-sheet.tsx';
 import { AlertFields } from '../components/alert-fields.tsx';
@@ -38,8 +38,8 @@ export function GateSettingsScreen({ gate }: GateProps): ReactElement {
     name: 'placeId',
     rules: { deps: 'name' },
   }).field;
-  const undeliveredMessage = useClientState((state) =>
-    getUndeliveredMessage(state, gate)
+  const undeliveredMessage = useTimedClientState((state, timeMs) =>
+    getUndeliveredMessage(state, gate, timeMs)
   );
   const [openSheet, setOpenSheet] = useState<'newPlace' | 'remove' | null>(
     null

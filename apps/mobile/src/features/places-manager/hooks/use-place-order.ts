@@ -4,7 +4,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useClient } from '../../../hooks/use-client.ts';
-import { getApiErrorMessage } from '../../../messages/api-error-message.ts';
+import {
+  getApiErrorMessage,
+  isOutcomeUnknown,
+} from '../../../messages/api-error-message.ts';
 
 export interface PlaceOrder {
   /** In the requested order while a move is being saved. */
@@ -26,7 +29,9 @@ export function usePlaceOrder(): PlaceOrder {
     onError: (error) =>
       showToast(
         'error',
-        t('reorderFailed', { reason: getApiErrorMessage(error) })
+        isOutcomeUnknown(error)
+          ? getApiErrorMessage(error)
+          : t('reorderFailed', { reason: getApiErrorMessage(error) })
       ),
   });
   const places = mutation.isPending ? mutation.variables : savedPlaces;

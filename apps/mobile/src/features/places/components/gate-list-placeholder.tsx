@@ -13,15 +13,15 @@ import { SHARED_GROUP_ID } from '../gate-list-rows.ts';
 
 export interface GateListPlaceholderProps {
   groupId: string | undefined;
-  /** The list shows a gate that is no longer shared with the user. */
-  hasEndedAccess: boolean;
+  /** Shows only the actions, below a card that explains why the list has no gate. */
+  isCompact: boolean;
   onAddGate: () => void;
 }
 
 /** The loading, error and empty states of the gate list. */
 export function GateListPlaceholder({
   groupId,
-  hasEndedAccess,
+  isCompact,
   onAddGate,
 }: GateListPlaceholderProps): ReactElement {
   const { t } = useTranslation('places');
@@ -34,7 +34,7 @@ export function GateListPlaceholder({
     onPress: () => router.navigate('/add-link'),
   };
   const addAction = { label: t('addGate'), icon: Plus, onPress: onAddGate };
-  if (hasEndedAccess) {
+  if (isCompact) {
     return (
       <View style={styles.actions}>
         <Button {...linkAction} variant="secondary" />

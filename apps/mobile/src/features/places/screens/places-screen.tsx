@@ -59,7 +59,9 @@ export function PlacesScreen(): ReactElement {
           hasGates ? undefined : (
             <GateListPlaceholder
               groupId={group?.id}
-              hasEndedAccess={rows.some(({ type }) => type === 'ended')}
+              isCompact={rows.some(
+                ({ type }) => type === 'ended' || type === 'claim'
+              )}
               onAddGate={openAddGate}
             />
           )
