@@ -9,6 +9,7 @@ import { createSharedGate } from '@gatepost/dev-server/shared-gate';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gatepost/protocol';
 import { beforeEach, expect, test } from '@jest/globals';
 import { storeControllerReports } from './store-controller-reports.ts';
+import { recordServerFailure } from './store-phone-reports.ts';
 
 const SHARE_AGE_MS = 100 * DAY_MS;
 
@@ -144,6 +145,35 @@ test.each([
     expect((await fetchPage()).events).toMatchObject([
       { count: 3, isConfirmed: true },
     ]);
+  }
+);
+
+test.each([
+  ['a later retry', 0, ['opened', 'timeout']],
+  ['that request', 59_000, ['opened']],
+])(
+  'a timeout is listed only if it fired no relay: pulse by %s',
+  async (_name, pulseAgeMs, expectedResults) => {
+    const opened = createEvent(pulseAgeMs);
+    for (const ageMs of [60_000, 30_000]) {
+      const timeout = createEvent(ageMs, {
+        id: opened.id,
+        result: 'timeout',
+        shareId,
+      });
+      await uploadEvents([timeout]);
+      await recordServerFailure(
+        server.context,
+        member.user.id,
+        timeout,
+        timeMs - ageMs + 8000
+      );
+    }
+    await storeEntries([createEntry(opened)]);
+
+    expect((await fetchPage()).events).toMatchObject(
+      expectedResults.map((result) => ({ result, isConfirmed: true }))
+    );
   }
 );
 

@@ -87,6 +87,15 @@ test.each([
     ['controller a opened'],
   ],
   [
+    "a controller's fast clock does not make one attempt a retry",
+    [
+      createReport('phone', 'a', 0, 'timeout'),
+      createReport('phone', 'a', 2000),
+      createReport('controller', 'a', 22_000),
+    ],
+    ['controller a opened'],
+  ],
+  [
     "the server's deadline decides whether a pulse belongs to a retry",
     [
       createReport('phone', 'a', 0, 'timeout', {

@@ -82,11 +82,15 @@ function selectVisibleReports(request: RequestReports): MergedReport[] {
     preferred.source === 'phone' && preferred.pairedId !== null;
   const visibleReports = isReplaced ? [] : [preferred];
   const timeout = request.find(({ result }) => result === 'timeout');
-  return timeout &&
+  // Each source must agree, because a controller's clock can be ahead.
+  const isRetried =
+    timeout !== undefined &&
     timeout !== preferred &&
-    hasExpiredBefore(timeout, preferred)
-    ? [...visibleReports, timeout]
-    : visibleReports;
+    request.every(
+      (report) =>
+        report.result !== preferred.result || hasExpiredBefore(timeout, report)
+    );
+  return isRetried ? [...visibleReports, timeout] : visibleReports;
 }
 
 function wasEverVisible({ visibleUntil }: MergedReport): boolean {

@@ -60,7 +60,7 @@ export function checkAllowsOpening(
 
 /**
  * Refuses to make `newShares`, at most one per gate, pending or active at a gate
- * that has its limit of those. The caller has locked the gates.
+ * that has its limit of those. The caller holds the owner's account lock.
  */
 export async function checkShareCount(
   transaction: Transaction,

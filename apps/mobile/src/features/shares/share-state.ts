@@ -39,7 +39,9 @@ export function canEditShare(share: Share, timeMs: number): boolean {
 }
 
 export function canRevokeShare(share: Share, timeMs: number): boolean {
-  return share.revocation === null && !hasPassed(share.endsAt, timeMs);
+  const mayOpen =
+    !hasPassed(share.endsAt, timeMs) || share.narrowing?.isDelivered === false;
+  return share.revocation === null && mayOpen;
 }
 
 /** Returns the delivery state of access that the owner withdrew, if any. */
