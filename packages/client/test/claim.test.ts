@@ -133,7 +133,9 @@ test('a stored receipt completes the claim without the user', async () => {
 test("the code step does not report the user's own claim as another account's", async () => {
   const { target } = await identifyController();
   INTERRUPTIONS['the receipt']();
-  await claimGate(target);
+  expect(await claimGate(target)).toMatchObject({
+    reason: 'claim_unconfirmed',
+  });
 
   expect(await verifySetupCode(target, '000000')).toEqual({
     status: 'verified',

@@ -5,10 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 export interface DiscardGuardProps {
   isDirty: boolean;
+  /** Replaces the statement that nothing has been saved. */
+  message?: string;
 }
 
 /** Asks for confirmation before navigation removes a screen with unsaved input. */
-export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({
+  isDirty,
+  message,
+}: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const [blockedNavigation, setBlockedNavigation] = useState<{
     repeat: () => void;
@@ -32,7 +37,7 @@ export function DiscardGuard({ isDirty }: DiscardGuardProps): ReactElement {
     <ConfirmSheet
       isOpen={isFocused && blockedNavigation !== null}
       title={t('discard.title')}
-      message={t('discard.message')}
+      message={message ?? t('discard.message')}
       closeLabel={t('discard.keepEditing')}
       confirmLabel={t('discard.confirm')}
       isDestructive

@@ -2,6 +2,7 @@ import type { Gate } from '@gatepost/api-schema';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { findOwnerGrant } from '../access/decode-credentials.ts';
 import { ApiError, isPermanentRefusal } from '../api/api-error.ts';
+import { LinkError } from '../bluetooth/controller-link.ts';
 import type { Peer } from '../bluetooth/exchange.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
 import {
@@ -80,7 +81,21 @@ export async function claimGate(
     'createClaimTicket',
     { params: { id: controllerId }, body: newGate }
   );
-  const response = await sendClaim(context, peer, documents, setupCode, wifi);
+  const response = await sendClaim(
+    context,
+    peer,
+    documents,
+    setupCode,
+    wifi
+  ).catch((error: unknown) => {
+    if (
+      error instanceof LinkError &&
+      context.getState().bluetoothState === 'on'
+    )
+      return null;
+    throw error;
+  });
+  if (!response) return { status: 'failed', reason: 'claim_unconfirmed' };
   if (response.type !== 'claimed') return describeSetupRefusal(response);
 
   const document = encodeBase64Url(response.receipt);

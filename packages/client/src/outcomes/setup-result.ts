@@ -45,6 +45,7 @@ export type PlainSetupFailureReason =
   | 'already_claimed'
   | 'wrong_code'
   | 'button_press_required' // The code is on a label.
+  | 'claim_unconfirmed' // The link failed, and the controller may hold the claim.
   | 'completion_pending' // The controller holds the claim; its receipt is queued.
   | 'controller_reset'
   | 'grant_expired'

@@ -47,6 +47,8 @@ export const addGateStrings = {
       description: 'Only you can open it, until you share it again.',
     },
   },
+  discardUnconfirmed:
+    'The controller may already be set up. If so, the gate appears once it is online, or when you choose it here again.',
   pending: 'Almost done',
   wifi: {
     title: 'Connect to Wi-Fi',

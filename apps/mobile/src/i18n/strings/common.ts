@@ -135,6 +135,7 @@ export const commonStrings = {
   discard: {
     title: 'Discard changes?',
     message: "What you entered hasn't been saved.",
+    unconfirmed: 'What you entered may not have been saved.',
     keepEditing: 'Keep editing',
     confirm: 'Discard',
   },

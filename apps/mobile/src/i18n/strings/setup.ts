@@ -103,6 +103,8 @@ export const setupStrings = {
       "That isn't the code on the controller. Check it and try again.",
     button_press_required:
       "Press the button on the controller's board, then continue within 10 minutes.",
+    claim_unconfirmed:
+      'The connection was lost before the controller confirmed its setup. Move closer and try again.',
     completion_pending:
       "The controller is ready, but the server hasn't confirmed it. Setup will finish by itself once you're online.",
     controller_reset: 'The controller was reset. Add it again.',

@@ -131,12 +131,6 @@ export function WifiStep({
             />
           )}
           <Button
-            label={t('wifi.submit')}
-            isBusy={isJoining}
-            isDisabled={isSkipping}
-            onPress={submitForm}
-          />
-          <Button
             label={t(
               wifiStatus === 'unconfirmed' ? 'wifi.goToGate' : 'wifi.skip'
             )}
@@ -144,6 +138,12 @@ export function WifiStep({
             isBusy={isSkipping}
             isDisabled={isJoining}
             onPress={() => startSetup(null)}
+          />
+          <Button
+            label={t('wifi.submit')}
+            isBusy={isJoining}
+            isDisabled={isSkipping}
+            onPress={submitForm}
           />
         </>
       }

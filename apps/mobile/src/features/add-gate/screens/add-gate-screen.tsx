@@ -42,6 +42,7 @@ export function AddGateScreen(): ReactElement {
   const [step, setStep] = useState<Step>({ name: 'controller' });
   const [target, setTarget] = useState<ClaimTarget | null>(null);
   const [setupCode, setSetupCode] = useState('');
+  const [isClaimUnconfirmed, setIsClaimUnconfirmed] = useState(false);
   // The forms outlive their steps, so going back loses no input.
   const detailsForm = useGateDetailsForm(target);
   const wifiForm = useForm({
@@ -56,6 +57,7 @@ export function AddGateScreen(): ReactElement {
   );
 
   function recoverFromFailure(failure: SetupFailure): void {
+    if (failure.reason === 'claim_unconfirmed') setIsClaimUnconfirmed(true);
     const name = RECOVERY_STEPS[failure.reason];
     if (name) setStep({ name, failure });
   }
@@ -137,7 +139,10 @@ export function AddGateScreen(): ReactElement {
 
   return (
     <>
-      <DiscardGuard isDirty={detailsForm.formState.isDirty && !isClaimed} />
+      <DiscardGuard
+        isDirty={detailsForm.formState.isDirty && !isClaimed}
+        message={isClaimUnconfirmed ? t('discardUnconfirmed') : undefined}
+      />
       {renderStep()}
     </>
   );

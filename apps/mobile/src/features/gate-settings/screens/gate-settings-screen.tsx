@@ -22,6 +22,7 @@ import { OfflineEditBanner } from '../../../components/query-status.tsx';
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { TimeZoneField } from '../../../components/time-zone-field.tsx';
 import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
+import { isOutcomeUnknown } from '../../../messages/api-error-message.ts';
 import { getUndeliveredMessage } from '../../../messages/delivery-message.ts';
 import { NewPlaceSheet } from '../../places-manager/components/new-place-sheet.tsx';
 import { AlertFields } from '../components/alert-fields.tsx';
@@ -114,7 +115,14 @@ export function GateSettingsScreen({ gate }: GateProps): ReactElement {
       {openSheet === 'remove' && (
         <RemoveGateSheet gate={gate} onClose={() => setOpenSheet(null)} />
       )}
-      <DiscardGuard isDirty={isDirty} />
+      <DiscardGuard
+        isDirty={isDirty}
+        message={
+          isOutcomeUnknown(mutation.error)
+            ? t('common:discard.unconfirmed')
+            : undefined
+        }
+      />
     </StackScreen>
   );
 }
