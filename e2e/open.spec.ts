@@ -292,9 +292,7 @@ test('a deep link shows the gate and waits for a tap', async ({ stack }) => {
   const gate = await stack.addGate(owner);
 
   await owner.openLink(`gatepost://gates/${gate.id}/open`);
-  await expect(
-    getVisibleText(owner.page, 'Opens over Bluetooth')
-  ).toBeVisible();
+  await expect(getVisibleText(owner.page, 'In Bluetooth range')).toBeVisible();
   expect(gate.getPulseCount()).toBe(0);
 
   await expectTapOpens(owner, 'Open Front gate');

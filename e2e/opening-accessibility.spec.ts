@@ -71,7 +71,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
 
     await phone.updateSettings({ isBluetoothOn: true, isAirplaneMode: true });
     await stack.advanceClock(6 * DAY_MS);
-    await openMenuItem(phone, 'Home');
+    await openMenuItem(phone, 'Farm');
     await checkScreen(page, 'places-offline', 'Offline access ends');
   });
 
@@ -123,7 +123,7 @@ test.describe('accessibility', { tag: '@accessibility' }, () => {
     });
 
     await openGateScreen(member, gate);
-    await checkScreen(member.page, 'gate-member', 'Opens over Bluetooth');
+    await checkScreen(member.page, 'gate-member', 'In Bluetooth range');
     await expectTapOpens(member, `Open ${LONG_NAME}`);
     await tapButton(member.page, 'Leave');
     await checkScreen(member.page, 'gate-leave', 'Leave gate');

@@ -1,4 +1,3 @@
-import type { Gate } from '@gatepost/api-schema';
 import { isBiometricRequiredForRole } from '@gatepost/protocol';
 import { getAccessStatus, type AccessStatus } from '../access/access-status.ts';
 import type { CachedGrant } from '../access/decode-credentials.ts';

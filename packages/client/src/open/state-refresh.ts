@@ -5,6 +5,11 @@ import type { AttemptMachine } from './attempt-machine.ts';
 import { checkAccess, isDateDenial } from './check-access.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
 
+type RefreshDependencies = Pick<
+  OpenDependencies,
+  'getState' | 'reportError' | 'sendRequest' | 'serverClock' | 'synchronizer'
+>;
+
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
 /** The longest time by which a refresh may delay an open or a failure. */
 const MAX_REFRESH_DELAY_MS = 500;
@@ -28,7 +33,7 @@ async function trackRefresh(
 
 /** Fetches the gate, its grants and its policy. Resolves with whether it did. */
 export async function refreshAccess(
-  dependencies: OpenDependencies,
+  dependencies: RefreshDependencies,
   attempt: AttemptMachine
 ): Promise<boolean> {
   if (!dependencies.getState().isOnline) return false;
@@ -43,7 +48,7 @@ export async function refreshAccess(
  * connection and samples the server's time for the internet route.
  */
 export function startRefresh(
-  dependencies: OpenDependencies,
+  dependencies: RefreshDependencies,
   attempt: AttemptMachine
 ): Promise<boolean> | null {
   const { getState, serverClock, synchronizer } = dependencies;

@@ -115,17 +115,14 @@ export function ResultOverlay({
 
   return (
     <OverlayWindow label={subject} onDismiss={onDismiss}>
-      <ScrollView
-        style={[styles.surface, isHidden && styles.hidden]}
-        contentContainerStyle={[
-          styles.content,
-          {
-            paddingTop: insets.top + SPACING[6],
-            paddingBottom: insets.bottom + SPACING[6],
-          },
+      <View
+        style={[
+          styles.surface,
+          { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING[6] },
+          isHidden && styles.hidden,
         ]}
       >
-        <View style={styles.body}>
+        <ScrollView contentContainerStyle={[styles.column, styles.body]}>
           <View style={styles.symbol}>{control ?? symbol}</View>
           <View role="alert" style={styles.text}>
             <Text variant="subheading" color="textSecondary" isCentered>
@@ -152,8 +149,8 @@ export function ResultOverlay({
               </Text>
             </View>
           ) : null}
-        </View>
-        <View style={styles.actions}>
+        </ScrollView>
+        <View style={[styles.column, styles.actions]}>
           {topAction && <Button {...topAction} />}
           <View style={styles.actionSlot}>
             {mainAction && (
@@ -171,7 +168,7 @@ export function ResultOverlay({
             />
           ) : null}
         </View>
-      </ScrollView>
+      </View>
       {isTransient && (
         <Pressable
           aria-hidden
@@ -185,12 +182,10 @@ export function ResultOverlay({
 }
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
-  surface: { backgroundColor: colors.surface },
+  surface: { flex: 1, backgroundColor: colors.surface },
   hidden: { opacity: 0 },
-  content: {
-    flexGrow: 1,
+  column: {
     alignSelf: 'center',
-    gap: SPACING[6],
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
     paddingHorizontal: SPACING[5],
@@ -200,6 +195,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING[5],
+    paddingVertical: SPACING[4],
   },
   symbol: { minHeight: ICON_AREA_HEIGHT, justifyContent: 'center' },
   text: { alignSelf: 'stretch', gap: SPACING[2] },
@@ -213,9 +209,5 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: tones.warning.background,
   },
   actionSlot: { minHeight: SIZES.control },
-  actions: {
-    justifyContent: 'flex-end',
-    gap: SPACING[3],
-    minHeight: 3 * SIZES.control + 2 * SPACING[3],
-  },
+  actions: { gap: SPACING[3] },
 }));
