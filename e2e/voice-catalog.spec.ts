@@ -109,6 +109,9 @@ test.describe('the voice catalog', { tag: '@voice' }, () => {
     expect(await member.speakPhrase(PHRASE)).toEqual(OPENED_REPLY);
     await member.synchronizeState();
     await member.closeApp();
+    await expect
+      .poll(gate.controller.board.getSnapshot)
+      .toMatchObject({ isRelayEnergized: false });
     await stack.advanceClock(4000);
     expect(await member.speakPhrase(PHRASE)).toEqual(OPENED_REPLY);
 
@@ -126,6 +129,7 @@ test.describe('the voice catalog', { tag: '@voice' }, () => {
       }
 
       await confirmAction(owner, actionLabel);
+      await expect(owner.page.getByText('Sign in to Gatepost')).toBeVisible();
       await expect.poll(owner.getVoiceCatalog).toEqual([]);
       await owner.closeApp();
 
