@@ -285,7 +285,8 @@ test.each([true, false])(
     system.clock.setTimeMs(system.clock.getTimeMs() + HOUR_MS);
     guest.device.sendInput({ type: 'biometric_answer', result: 'pass' });
 
-    expect(await system.clock.runUntilSettled(outcome)).toMatchObject({
+    // No timer runs, as on a phone that has slept.
+    expect(await outcome).toMatchObject({
       reason: 'request_expired',
     });
     expect(controller.pulses).toEqual([]);

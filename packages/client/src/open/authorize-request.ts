@@ -45,7 +45,9 @@ async function verifyUser(
     deadline: createDeadline(clock, PROMPT_TIMEOUT_MS, deadlineMs),
   });
   const outcome = await biometrics.verifyUser(attempt.getGate().name);
-  if (!attempt.isRunning()) return;
+  if (!attempt.isRunning()) {
+    return attempt.stopAttempt(createOpenFailure('request_expired'));
+  }
   if (outcome !== 'passed') {
     return attempt.stopAttempt(createOpenFailure(`biometric_${outcome}`));
   }

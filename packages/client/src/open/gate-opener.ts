@@ -59,7 +59,7 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
     }
   );
 
-  /** The conditions that attempts wait for also read the state and the scan. */
+  /** The conditions that attempts wait for also read the state, the scan and the wall clock. */
   function notifyAttempts(): void {
     for (const { attempt } of pendingOpens.values()) attempt.updateState({});
   }
@@ -159,6 +159,7 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
 
   dependencies.subscribeToState(notifyAttempts);
   addCleanup(nearby.subscribeToPeripherals(notifyAttempts));
+  addCleanup(appState.subscribeToForeground(notifyAttempts));
   addCleanup(() => sessionClock.closeScope());
   addCleanup(notifyAttempts);
 
