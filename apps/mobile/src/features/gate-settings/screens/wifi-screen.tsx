@@ -88,7 +88,7 @@ export function WifiScreen({ gate }: GateProps): ReactElement {
       {...headerProps}
       footer={
         <>
-          {mutation.isIdle && !reportState.isNearby && (
+          {!mutation.isPending && !failure && !reportState.isNearby && (
             <Banner message={t('wifi.notNearby')} {...bluetoothNotice} />
           )}
           {mutation.isPending && (
