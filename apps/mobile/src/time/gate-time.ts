@@ -45,7 +45,7 @@ export function createGateDate(timeMs: number, timeZone: string): Date {
 export function formatGateDateTime(
   timeMs: number,
   timeZone: string,
-  currentTimeMs: number = timeMs
+  currentTimeMs: number
 ): string {
   const date = createGateDate(timeMs, timeZone);
   const patternKey = isSameYear(date, createGateDate(currentTimeMs, timeZone))
