@@ -16,6 +16,8 @@ fi
 
 {
   printf '%s\n' "interface=$interface" hw_mode=g channel=1
+  # A new BSSID, so that no cached scan result describes this access point.
+  printf 'bssid=02:00:00:01:%02x:%02x\n' $((RANDOM % 256)) $((RANDOM % 256))
   cat
 } >"/run/hostapd-$interface.conf"
 systemctl stop "access-point-$interface" 2>/dev/null || true

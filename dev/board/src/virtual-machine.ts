@@ -9,7 +9,7 @@ import { runProgram } from './run-program.ts';
 
 // Without the CMOS clock, the emulated DS3231 is rtc0, as on the board.
 const KERNEL_PARAMETERS =
-  'root=/dev/vda rw console=ttyS0 quiet net.ifnames=0 mitigations=off no_timer_check initcall_blacklist=cmos_init';
+  'root=/dev/vda rw console=ttyS0 quiet net.ifnames=0 mitigations=off no_timer_check systemd.ssh_auto=no initcall_blacklist=cmos_init';
 
 async function findFreePort(): Promise<number> {
   await using server = createServer();
