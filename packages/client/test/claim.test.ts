@@ -316,3 +316,13 @@ test('a Wi-Fi update reports why the controller did not receive it', async () =>
     reason: 'bluetooth_off',
   });
 });
+
+test('a controller that gives no valid response to get_capabilities can be claimed', async () => {
+  injectFaults(owner, 'read_response', 'lose_request', 3);
+
+  const { target } = await identifyController();
+  await claimGate(target);
+
+  expect(target.capabilities).toEqual([]);
+  await expectOneWorkingGate();
+});
