@@ -160,14 +160,14 @@ export function createNetworkManagerWifi({
     if (password === undefined) return;
     // The profile's signals can precede the reply.
     network.uuid = createProfileUuid(profiles.at(-1)?.uuid);
-    const isAccepted = await client.addProfile(network.uuid, {
-      ssid,
-      password,
-    });
+    let isAccepted = false;
+    try {
+      isAccepted = await client.addProfile(network.uuid, { ssid, password });
+    } finally {
+      if (!isAccepted) network.uuid = null;
+    }
     delete network.password;
-    if (isAccepted) return;
-    network.uuid = null;
-    network.state = 'wrong_password';
+    if (!isAccepted) network.state = 'wrong_password';
   }
 
   async function reconcileProfiles(): Promise<void> {
@@ -178,11 +178,10 @@ export function createNetworkManagerWifi({
       if (networks.some(({ uuid }) => uuid === profile.uuid)) continue;
       await client.deleteProfile(profile);
     }
+    activationQueue = activationQueue.filter((item) => networks.includes(item));
     const network = isActivationDue ? activationQueue.shift() : undefined;
     isActivationDue = false;
-    if (network && networks.includes(network)) {
-      await activateNetwork(network, profiles);
-    }
+    if (network) await activateNetwork(network, profiles);
     publishReport();
   }
 
