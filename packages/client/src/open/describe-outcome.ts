@@ -46,9 +46,9 @@ const CAUSE_BY_REFUSAL: Partial<Record<Refusal['reason'], OpenFailureCause>> = {
 
 /** The outcome of an open without a signed-in session. */
 export function describeSessionFailure(session: Session): OpenFailure {
-  if (session.status === 'locked' || session.status === 'loading') {
-    return createOpenFailure('phone_locked');
-  }
+  if (session.status === 'loading')
+    return createOpenFailure('deadline_exceeded');
+  if (session.status === 'locked') return createOpenFailure('phone_locked');
   const isRevoked =
     session.status === 'signed_out' && session.cause === 'session_ended';
   return createOpenFailure(isRevoked ? 'device_revoked' : 'signed_out');
