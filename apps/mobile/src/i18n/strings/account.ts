@@ -16,7 +16,7 @@ export const accountStrings = {
     signOutLabel: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
     confirmMessage:
-      'It can no longer open your gates over the internet, and each gate refuses it as soon as that gate is told.',
+      'It stops opening your gates over the internet at once, and over Bluetooth as soon as each gate is told.',
     offlineGates_one:
       '{{gateNames}} is offline, so that phone may still open it over Bluetooth. The gate is told when it reconnects, or when you open it from this phone.',
     offlineGates_other:
@@ -58,8 +58,7 @@ export const accountStrings = {
     confirmTitle: "Ask before opening a gate that isn't nearby",
     confirmDescription: 'For taps only. A spoken phrase never asks.',
     reminderTitle: 'E-mail me before offline access expires',
-    reminderDescription:
-      "For gates without Wi-Fi, if Gatepost hasn't been online for six days.",
+    reminderDescription: 'A day ahead, for gates without Wi-Fi.',
   },
   privacyPage: {
     title: 'Privacy',
