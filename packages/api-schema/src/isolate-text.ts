@@ -1,3 +1,4 @@
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const ISOLATE_CONTROL = /[\u2066-\u2069]/g;
@@ -20,7 +21,9 @@ export function isolateText(text: string): string {
     depth += isClosing ? -1 : 1;
     return control;
   });
+  // HTML's dir="auto" takes a sentence's direction from inside a leading isolate.
   return (
+    LEFT_TO_RIGHT_MARK +
     FIRST_STRONG_ISOLATE +
     balancedText +
     POP_DIRECTIONAL_ISOLATE.repeat(depth + 1)
