@@ -7,7 +7,12 @@ import type { OpenDependencies } from './open-dependencies.ts';
 
 type RefreshDependencies = Pick<
   OpenDependencies,
-  'getState' | 'reportError' | 'sendRequest' | 'serverClock' | 'synchronizer'
+  | 'clock'
+  | 'getState'
+  | 'reportError'
+  | 'sendRequest'
+  | 'serverClock'
+  | 'synchronizer'
 >;
 
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
