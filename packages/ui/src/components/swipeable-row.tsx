@@ -6,6 +6,7 @@ import ReanimatedSwipeable, {
 import { createThemedStyles } from '../theme/use-theme.ts';
 import { RADIUS, SIZES, SPACING } from '../tokens/index.ts';
 import type { Action } from './button.tsx';
+import { IsReadOnlyContext } from './fieldset.tsx';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 
@@ -47,14 +48,13 @@ export function SwipeableRow({
       )}
     >
       {/* The release that ends a swipe must not press the row. */}
-      <View style={isSwiping && styles.swipingRow}>{children}</View>
+      <IsReadOnlyContext value={isSwiping}>{children}</IsReadOnlyContext>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { overflow: 'visible' },
-  swipingRow: { pointerEvents: 'none' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',
