@@ -41,31 +41,21 @@ function ShareDetail({ gate, share }: ShareProps): ReactElement {
   const { timeZone } = gate;
   const sheetProps = { gate, share, onClose: () => setSheetName(null) };
 
-  const footer = (
-    <>
-      <Button
-        label={t(state === 'expired' ? 'edit.extend' : 'edit.action')}
-        icon={Pencil}
-        onPress={() =>
-          router.navigate(`/gates/${gate.id}/shares/${share.id}/edit`)
-        }
-      />
-      {canRevoke && (
-        <Button
-          label={t('revoke.action')}
-          icon={UserRoundX}
-          variant="destructiveGhost"
-          onPress={() => setSheetName('revoke')}
-        />
-      )}
-    </>
+  const editButton = (
+    <Button
+      label={t(state === 'expired' ? 'edit.extend' : 'edit.action')}
+      icon={Pencil}
+      onPress={() =>
+        router.navigate(`/gates/${gate.id}/shares/${share.id}/edit`)
+      }
+    />
   );
 
   return (
     <StackScreen
       title={t('detail.title')}
       subtitle={gate.name}
-      footer={canEdit ? footer : undefined}
+      footer={canEdit ? editButton : undefined}
       onRefresh={query.refetch}
     >
       <StaleDataBanner query={query} />
@@ -98,6 +88,14 @@ function ShareDetail({ gate, share }: ShareProps): ReactElement {
             )
           }
         />
+        {canRevoke && (
+          <ListRow
+            icon={UserRoundX}
+            tone="danger"
+            title={t('revoke.action')}
+            onPress={() => setSheetName('revoke')}
+          />
+        )}
       </ListGroup>
       {sheetName === 'revoke' && <RevokeShareSheet {...sheetProps} />}
       {sheetName === 'replaceLink' && <ReplaceLinkSheet {...sheetProps} />}
