@@ -15,7 +15,8 @@ export function createLossGap(
   gateId: string,
   counters: { lastSequence: number; timeBoundMs: number }
 ): StoredGap {
-  const timeMs = Math.max(rtc.readTimeMs() ?? 0, counters.timeBoundMs);
+  const rtcTimeMs = Math.floor(rtc.readTimeMs() ?? 0);
+  const timeMs = Math.max(rtcTimeMs, counters.timeBoundMs, SEQUENCE_EPOCH_MS);
   const timeBasedSequence = Math.min(
     Math.floor((timeMs - SEQUENCE_EPOCH_MS) / SECOND_MS),
     MAX_TIME_BASED_SEQUENCE
@@ -28,5 +29,6 @@ export function createLossGap(
     occurredAtMs: timeMs,
     count: UNKNOWN_GAP_COUNT,
     isUnreported: true,
+    ...(timeMs !== rtcTimeMs && { isTimeUncertain: true }),
   };
 }
