@@ -11,7 +11,10 @@ function resolveEntryTime(
   entry: LogEntry
 ): Pick<EventReport, 'occurredAt' | 'loggedAt' | 'isTimeUncertain'> {
   const { occurredAtMs, correctedAtMs } = entry;
-  const timeMs = correctedAtMs ?? occurredAtMs;
+  // A controller that lost both its journal and its clock has no lower bound.
+  const isUndatedGap = entry.type === 'gap' && entry.isTimeUncertain;
+  const timeMs =
+    correctedAtMs ?? (isUndatedGap ? clock.getTimeMs() : occurredAtMs);
   const occurredAt = limitToPresent(clock, timeMs);
   // A controller without the `isTimeUncertain` extension reports only the reason.
   const isClockUnset =
