@@ -21,8 +21,9 @@ import { defineDocument } from './signed-document.ts';
 
 interface LogEntryHeader {
   /**
-   * The log sequence number, from 1. It is never reused, also after a reset. An
-   * entry that changes takes a new one, so an older acknowledgement keeps it.
+   * The log sequence number, from 1. Unless storage fails it is never reused,
+   * also after a reset. An entry that changes takes a new one, so an older
+   * acknowledgement keeps it.
    */
   sequence: number;
   /** The controller's time at the event. It never changes. */
