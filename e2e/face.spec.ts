@@ -150,7 +150,7 @@ test.describe('face confirmation', { tag: '@face' }, () => {
     expect(gate.getPulseCount()).toBe(0);
   });
 
-  test('an offline guest whose grant predates the toggle is prompted and gets in', async ({
+  test('an offline guest whose grant predates the toggle is prompted, and the gate opens', async ({
     stack,
   }) => {
     const gate = await stack.addGate(await stack.addPhone());

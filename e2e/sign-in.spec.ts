@@ -144,7 +144,7 @@ test('a share link is held through a restart and sign-in', async ({
   ).toBeVisible();
 });
 
-test('after a restore from a backup, signing in brings the gates back', async ({
+test('after a restore from a backup, a new sign-in restores the gates', async ({
   stack,
 }) => {
   const owner = await stack.addPhone({ platform: 'android' });

@@ -21,7 +21,7 @@ async function confirmAction({ page }, actionLabel) {
 }
 
 test.describe('the voice catalog', { tag: '@voice' }, () => {
-  test('loses a gate that the member leaves, also if it is shared again', async ({
+  test('omits a gate that the member leaves, also if it is shared again', async ({
     stack,
   }) => {
     const { member, gate } = await createMemberScenario(stack);

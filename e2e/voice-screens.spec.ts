@@ -168,7 +168,7 @@ test.describe('voice screens', { tag: ['@voice', '@accessibility'] }, () => {
       .toMatchObject([{ isAllowedWhileLocked: false }]);
   });
 
-  test('Accept share offers it to a guest, who is told its limits', async ({
+  test('Accept share offers it to a guest, and the screen states its limits', async ({
     stack,
   }) => {
     const owner = await stack.addPhone();

@@ -101,7 +101,7 @@ describe('the data of release 1.0.0', () => {
       const selectOutbox = () =>
         database.prepare('SELECT kind, key, json FROM outbox').all();
       const recordedOutbox = selectOutbox();
-      const recordedState = Object.fromEntries(
+      const { heldShareToken, ...recordedState } = Object.fromEntries(
         database
           .prepare('SELECT key, json FROM documents')
           .all()
@@ -117,7 +117,10 @@ describe('the data of release 1.0.0', () => {
           [system.gateId]: { isAllowedWhileLocked: phoneName === 'owner' },
         },
       });
-      expect(phone.getState()).toMatchObject(recordedState);
+      expect(phone.getState()).toMatchObject({
+        ...recordedState,
+        heldShareTokens: heldShareToken ? [heldShareToken] : [],
+      });
       expect(recordedOutbox).toHaveLength(outboxCount);
       expect(selectOutbox()).toEqual(recordedOutbox);
     }

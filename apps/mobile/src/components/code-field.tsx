@@ -49,7 +49,7 @@ function extractDigits(text: string): string {
 
 /**
  * One invisible input covers the six cells, so that paste, autofill and screen
- * readers meet an ordinary field. It has no `maxLength`, which would truncate
+ * readers use an ordinary field. It has no `maxLength`, which would truncate
  * a pasted "123 456".
  */
 export function CodeField({
