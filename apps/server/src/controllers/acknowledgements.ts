@@ -69,7 +69,7 @@ async function recordDelivery(
   now: Date
 ): Promise<boolean> {
   if (!isNewDelivery(match)) return false;
-  const { gateId, seq, capabilities } = match.acknowledgement;
+  const { gateId, seq } = match.acknowledgement;
   await transaction
     .update(gatePolicies)
     .set({ acknowledgedSeq: seq })
@@ -95,7 +95,7 @@ async function recordDelivery(
       eq(revocations.gateId, gateId),
       isNull(revocations.seq),
       gt(revocations.expiresAt, now),
-      capabilities?.includes('narrowing')
+      match.policy.controller.capabilities.includes('narrowing')
         ? undefined
         : ne(revocations.kind, 'narrowing')
     )

@@ -14,7 +14,9 @@ function getPriority(
 ): number {
   if (seq === null || seq > acknowledgedSeq) return isVoluntary ? 1 : 0;
   // The controller holds one from the owner's phone until a policy lists it.
-  return seq === 0 ? 2 : 3;
+  if (seq === 0) return 2;
+  // An acknowledged entry is listed so that a restored server can recover it.
+  return isVoluntary ? 4 : 3;
 }
 
 /**
