@@ -105,7 +105,7 @@ test("another owner keeps a deleted member's Activity under the share's label", 
   const { owner, member, gate, params, shareId } = sharedGate;
   await fetchGrants(member);
   await member.sendRequest('uploadEvents', {
-    body: { events: [createPhoneEvent(gate.id, 0)] },
+    body: { events: [createPhoneEvent(gate.id, server.clock.getTimeMs())] },
   });
 
   await member.sendRequest('deleteAccount');
@@ -128,7 +128,9 @@ test('accounts that share gates with each other can all act at once without a de
     const memberGate = await createGate(server, member);
     await shareGate(member, memberGate.id, owner);
     await Promise.all([owner, member].map(fetchGrants));
-    const events = [gate, memberGate].map(({ id }) => createPhoneEvent(id, 0));
+    const events = [gate, memberGate].map(({ id }) =>
+      createPhoneEvent(id, server.clock.getTimeMs())
+    );
 
     const outcomes = await Promise.all(
       [

@@ -27,7 +27,7 @@ const server = setUpTestServer();
 test("a higher claimEpoch retires the previous owner's gate", async () => {
   const { owner, member, controller, gate } = await createSharedGate(server);
   await member.sendRequest('uploadEvents', {
-    body: { events: [createPhoneEvent(gate.id, 0)] },
+    body: { events: [createPhoneEvent(gate.id, server.clock.getTimeMs())] },
   });
   const newOwner = await signInAccount(server);
 
@@ -72,7 +72,7 @@ test('after a button reset the same owner keeps the id, shares, revocations and 
   await fetchGrants(lostPhone);
   await lostPhone.sendRequest('endSession');
   await member.sendRequest('uploadEvents', {
-    body: { events: [createPhoneEvent(gate.id, 0)] },
+    body: { events: [createPhoneEvent(gate.id, server.clock.getTimeMs())] },
   });
   await owner.sendRequest('updateGate', {
     params,

@@ -5,7 +5,7 @@ import { readConfiguration, VARIABLE_NAMES } from './configuration.ts';
 
 const example = {
   ...parseEnv(
-    readFileSync(new URL('../../../.env.example', import.meta.url), 'utf8')
+    readFileSync(new URL('../../../../.env.example', import.meta.url), 'utf8')
   ),
   SIGNING_KEY: 'A'.repeat(43),
 };
