@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/find-chromium.ts';
@@ -30,7 +32,8 @@ export default defineConfig({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // The tests mostly wait. More workers could exceed PostgreSQL's connection limit.
+  workers: Math.min(availableParallelism(), 4),
   retries: 0,
   reporter: 'list',
   // Generous, because they only bound a failure on a loaded 2-core machine.

@@ -56,7 +56,8 @@ async function installWithClosedApp({
 }
 
 describe('an online phone at a gate without Wi-Fi', () => {
-  const install = (share) => installWithClosedApp({ hasWifi: false, share });
+  const installSharedGate = (share) =>
+    installWithClosedApp({ hasWifi: false, share });
 
   test.each([
     ['updateGate', { status: 'requires_foreground' }],
@@ -66,7 +67,7 @@ describe('an online phone at a gate without Wi-Fi', () => {
   ])(
     'applies %s before it writes a request',
     async (change, expectedOutcome) => {
-      const installation = await install();
+      const installation = await installSharedGate();
       const { guest, sayPhrase } = installation;
       await installation[change]({ guestBiometric: true });
 
@@ -77,7 +78,7 @@ describe('an online phone at a gate without Wi-Fi', () => {
   );
 
   test('waits at most 500 ms for a refresh that hangs', async () => {
-    const { guest, controller, sayPhrase } = await install();
+    const { guest, controller, sayPhrase } = await installSharedGate();
     guest.network.interceptRequest = () => new Promise(() => {});
     const phraseTimeMs = system.clock.getTimeMs();
 
@@ -86,7 +87,9 @@ describe('an online phone at a gate without Wi-Fi', () => {
   });
 
   test('refreshes an end date before it refuses', async () => {
-    const { sayPhrase, updateShare } = await install({ endsAt: formatDay(1) });
+    const { sayPhrase, updateShare } = await installSharedGate({
+      endsAt: formatDay(1),
+    });
     system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
     expect(await sayPhrase()).toMatchObject({ reason: 'share_ended' });
 
@@ -95,7 +98,10 @@ describe('an online phone at a gate without Wi-Fi', () => {
   });
 
   test('makes no request outside its cached hours', async () => {
-    const { guest, sayPhrase } = await install({ dayStart: 60, dayEnd: 120 });
+    const { guest, sayPhrase } = await installSharedGate({
+      dayStart: 60,
+      dayEnd: 120,
+    });
     const requestCount = guest.network.sentRouteNames.length;
 
     expect(await sayPhrase()).toMatchObject({ reason: 'outside_window' });
@@ -103,7 +109,7 @@ describe('an online phone at a gate without Wi-Fi', () => {
   });
 
   test('delivers a new relay time before the open', async () => {
-    const { controller, sayPhrase, updateGate } = await install();
+    const { controller, sayPhrase, updateGate } = await installSharedGate();
     await updateGate({ relayMs: 5000 });
 
     expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
@@ -112,11 +118,11 @@ describe('an online phone at a gate without Wi-Fi', () => {
 });
 
 describe('an offline phone at an online gate', () => {
-  const install = (share) =>
+  const installSharedGate = (share) =>
     installWithClosedApp({ hasWifi: true, isAirplaneMode: true, share });
 
   test('renews an expired grant inside the open', async () => {
-    const { sayPhrase, listEvents } = await install();
+    const { sayPhrase, listEvents } = await installSharedGate();
     system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
 
     expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
@@ -127,7 +133,7 @@ describe('an offline phone at an online gate', () => {
   });
 
   test('renews a grant older than a day after the open', async () => {
-    const { controller, sayPhrase } = await install();
+    const { controller, sayPhrase } = await installSharedGate();
     system.clock.setTimeMs(START_TIME_MS + 5 * DAY_MS);
     await sayPhrase();
     await system.clock.advanceTime(3000);
@@ -140,7 +146,9 @@ describe('an offline phone at an online gate', () => {
   });
 
   test('learns that its share was extended, and later that it has ended', async () => {
-    const { sayPhrase, updateShare } = await install({ endsAt: formatDay(1) });
+    const { sayPhrase, updateShare } = await installSharedGate({
+      endsAt: formatDay(1),
+    });
     await updateShare({ endsAt: formatDay(3) });
 
     system.clock.setTimeMs(START_TIME_MS + 2 * DAY_MS);
@@ -150,7 +158,7 @@ describe('an offline phone at an online gate', () => {
   });
 
   test('replaces a superseded grant, and follows its new hours', async () => {
-    const { owner, sayPhrase, updateShare } = await install();
+    const { owner, sayPhrase, updateShare } = await installSharedGate();
     await updateShare({ dayStart: 14 * 60, dayEnd: 18 * 60 });
     await system.clock.advanceUntil(
       () => owner.getState().gates[0].isPolicyDelivered
@@ -170,7 +178,7 @@ describe('an offline phone at an online gate', () => {
   ])(
     'after %s is told %s, with a valid or an expired grant',
     async (change, reason) => {
-      const installation = await install();
+      const installation = await installSharedGate();
       const { owner, controller, sayPhrase } = installation;
       await installation[change]();
       await owner.client.synchronizeState();
