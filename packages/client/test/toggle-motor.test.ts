@@ -1,5 +1,7 @@
 import { getGateControl } from '@gatepost/client';
+import { createConnectionError } from '@gatepost/dev-stand-ins/phone/client/simulated-network';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { injectFaults } from './link-faults.ts';
 import { startTestSystem } from './test-system.ts';
 
 const TRAVEL_TIME_MS = 10_000;
@@ -147,3 +149,21 @@ test.each([true, false])(
     expect(controller.pulses).toHaveLength(1);
   }
 );
+
+test('already_moving is not reported while an internet request is unanswered', async () => {
+  const { owner, addMember, openGate } = await installGarage({
+    hasSensor: false,
+  });
+  const { member } = await addMember();
+  await openGate(owner);
+  injectFaults(member, 'write_request', 'lose_request');
+  member.network.interceptRequest = (name, forwardRequest) =>
+    name === 'openGate'
+      ? Promise.reject(createConnectionError(name))
+      : forwardRequest();
+
+  expect(await openGate(member)).toMatchObject({
+    status: 'failed',
+    mayHaveOpened: true,
+  });
+});

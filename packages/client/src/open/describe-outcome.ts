@@ -15,7 +15,6 @@ import type { AttemptMachine } from './attempt-machine.ts';
 import { checkAccess } from './check-access.ts';
 import { findBluetoothRestriction } from './internet-availability.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
-import { isUnanswered } from './request-tracker.ts';
 import type { PulseResult, Refusal, RouteResult } from './route-result.ts';
 
 type OutcomeDependencies = Pick<
@@ -189,6 +188,29 @@ function describeNoAnswer(
   return describeNoTransport(dependencies, attempt, restriction);
 }
 
+function describeNoPulse(
+  dependencies: OutcomeDependencies,
+  attempt: AttemptMachine,
+  result: RouteResult | undefined
+): OpenOutcome {
+  if (attempt.state.localOutcome) return attempt.state.localOutcome;
+  if (result?.type !== 'refused') {
+    return createOpenFailure(describeNoAnswer(dependencies, attempt, result));
+  }
+  const { reason } = result;
+  switch (reason) {
+    case 'rate_limited':
+      return { status: reason };
+    case 'already_open':
+    case 'already_closed':
+    case 'already_moving':
+    case 'not_moving':
+      return { status: 'unchanged', reason };
+    default:
+      return createOpenFailure(describeRefusal(dependencies, attempt, result));
+  }
+}
+
 /** Turns the selected `result` of a stopped attempt into what the user is told. */
 export function describeOutcome(
   dependencies: OutcomeDependencies & Pick<OpenDependencies, 'isActive'>,
@@ -199,23 +221,15 @@ export function describeOutcome(
   if (!dependencies.isActive()) {
     return describeSessionFailure(dependencies.getState().session);
   }
-  if (attempt.state.localOutcome) return attempt.state.localOutcome;
-  if (result?.type !== 'refused') {
-    return createOpenFailure(describeNoAnswer(dependencies, attempt, result));
-  }
-  const { reason } = result;
-  switch (reason) {
-    case 'rate_limited':
-      // A haptic tick alone would hide that the other route may have opened.
-      return attempt.requests.listRequests().some(isUnanswered)
-        ? createOpenFailure('controller_not_responding')
-        : { status: reason };
-    case 'already_open':
-    case 'already_closed':
-    case 'already_moving':
-    case 'not_moving':
-      return { status: 'unchanged', reason };
-    default:
-      return createOpenFailure(describeRefusal(dependencies, attempt, result));
-  }
+  const outcome = describeNoPulse(dependencies, attempt, result);
+  const unresolvedRequest = attempt.requests
+    .listRequests()
+    .find(({ status }) => status !== 'answered');
+  if (!unresolvedRequest || outcome.status === 'failed') return outcome;
+  // Only a failure can warn that another request may have fired the relay.
+  return createOpenFailure(
+    unresolvedRequest.transport === 'internet'
+      ? 'server_unreachable'
+      : 'bluetooth_failed'
+  );
 }
