@@ -134,6 +134,25 @@ describe('a toggle motor without a sensor', () => {
     ]);
   });
 
+  test('a copy of a refused request that arrives after the travel gives no pulse', async () => {
+    const { clock, controller, socket, owner, partner, sendTap } = createGarage(
+      { hasSensor: false }
+    );
+    sendTap(owner);
+    await clock.advanceTime(TRAVEL_TIME_MS - 1000);
+    const delayedCopy = socket.signOpen(partner.fields, {
+      requestId,
+      allowsToggle: true,
+    });
+    expect(sendTap(partner, { requestId }).reason).toBe('already_moving');
+    await clock.advanceTime(7000);
+
+    expect(socket.sendOpen(delayedCopy).reason).toBe('already_moving');
+    expect(controller.pulses).toHaveLength(1);
+    await clock.advanceTime(1000);
+    expect(sendTap(partner, { requestId }).action).toBe('toggle');
+  });
+
   test('a phone that sends no extension receives none, and only base reasons', () => {
     const { clock, owner, partner, sendOpen } = createGarage({
       hasSensor: false,

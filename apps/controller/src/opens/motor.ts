@@ -1,5 +1,6 @@
 import {
   createRefusal,
+  INTERNET_OPEN_TIMEOUT_MS,
   MAX_TRAVEL_TIME_MS,
   MOVEMENT_TIMEOUT_MS,
   PULSE_COALESCING_MS,
@@ -51,6 +52,7 @@ export function createMotor(
   reportNoMovement: (attempt: StoredAttempt) => void
 ): Motor {
   const { clock, relay, eventLog, claimStore, positionTracker } = context;
+  const recentRefusals = new Map<string, RefusedResponse>();
   // A pulse from before a restart may have been cut short, so it covers no open.
   let pulseStartedAtMs = -Infinity;
   let relayReadyAtMs = -Infinity;
@@ -117,6 +119,25 @@ export function createMotor(
     return { type: isCovered ? 'coalesced' : 'pulse' };
   }
 
+  // A copy of a refused request can still be in transit on the other transport.
+  // It must not close the door after its user was told that it is moving.
+  function planOrRepeatRefusal(
+    request: MotorRequest
+  ): PlannedPulse | RefusedResponse {
+    const key = `${request.userId}/${request.requestId}`;
+    const recentRefusal = recentRefusals.get(key);
+    if (recentRefusal) return recentRefusal;
+    const plan = planTogglePulse(request, getState());
+    if (plan.type === 'refused' && plan.reason !== 'confirmation_required') {
+      recentRefusals.set(key, plan);
+      clock.setTimer(
+        () => recentRefusals.delete(key),
+        INTERNET_OPEN_TIMEOUT_MS
+      );
+    }
+    return plan;
+  }
+
   positionTracker.subscribeToChanges(handlePositionChange);
 
   return {
@@ -129,7 +150,7 @@ export function createMotor(
           ? createRefusal('action_not_allowed')
           : planOpenOnlyPulse(policy);
       }
-      const plan = planTogglePulse(request, getState());
+      const plan = planOrRepeatRefusal(request);
       const delayMs = getRemainingMs(relayReadyAtMs);
       return plan.type === 'pulse' && (delayMs > 0 || relay.isEnergized())
         ? createRefusal('rate_limited', delayMs)

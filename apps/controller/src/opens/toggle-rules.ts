@@ -8,6 +8,7 @@ import {
 
 export interface MotorRequest {
   userId: string;
+  requestId: string;
   /** Absent for an open. */
   action?: RequestedAction;
   /** The sender is at the gate, or has confirmed a pulse of unknown direction. */
