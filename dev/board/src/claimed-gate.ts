@@ -6,11 +6,13 @@ import {
   type TestAccount,
 } from '@gatepost/dev-server/fixtures';
 import type { PhoneCredentials } from '@gatepost/dev-stand-ins/controller/direct-connection';
+import { createOpenCommand } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   decodeBase64Url,
   decodeDocument,
   encodeBase64Url,
   POLICY_ACKNOWLEDGEMENT_FORMAT,
+  type BluetoothOpenCommand,
   type PolicyAcknowledgement,
 } from '@gatepost/protocol';
 import { readDisplay } from './board.ts';
@@ -27,6 +29,11 @@ export interface ClaimedGate {
   fetchGate: () => Promise<Gate | undefined>;
   /** The controller's own report, over Bluetooth. */
   readStatus: () => Promise<PolicyAcknowledgement | null>;
+}
+
+/** States its age, so it also opens just after another test damaged the journal. */
+export function createFirstOpenCommand(): BluetoothOpenCommand {
+  return createOpenCommand({ requestAgeMs: 0 });
 }
 
 export async function claimGate(

@@ -1,6 +1,5 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import { shareGate } from '@gatepost/dev-server/fixtures';
-import { createOpenCommand } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import {
   afterAll,
   beforeAll,
@@ -15,7 +14,7 @@ import {
   readUnitProperty,
   takePulseDurationsMs,
 } from '../src/board.ts';
-import { claimGate } from '../src/claimed-gate.ts';
+import { claimGate, createFirstOpenCommand } from '../src/claimed-gate.ts';
 import { pollUntil, retryOperation } from '../src/guest.ts';
 import { setUpSite } from '../src/set-up-site.ts';
 
@@ -32,7 +31,11 @@ beforeAll(async () => {
 });
 
 async function expectOnePulse(mtu) {
-  const response = await site.sendCommand(createOpenCommand(), gate.owner, mtu);
+  const response = await site.sendCommand(
+    createFirstOpenCommand(),
+    gate.owner,
+    mtu
+  );
   expect(response.type).toBe('opened');
   expect(await takePulseDurationsMs()).toHaveLength(1);
 }
@@ -65,7 +68,7 @@ test('advertises every 100 ms, and is not pairable', async () => {
 });
 
 test('a fifth phone opens while four are connected, and idle links close', async () => {
-  const command = createOpenCommand();
+  const command = createFirstOpenCommand();
   const links = await retryOperation(async () => {
     await site.removePhones();
     const links = [];

@@ -1,4 +1,3 @@
-import { createOpenCommand } from '@gatepost/dev-stand-ins/controller/testing/controller-fixture';
 import { beforeAll, expect, test } from '@jest/globals';
 import {
   guest,
@@ -7,7 +6,7 @@ import {
   restartService,
   writeParameter,
 } from '../src/board.ts';
-import { claimGate } from '../src/claimed-gate.ts';
+import { claimGate, createFirstOpenCommand } from '../src/claimed-gate.ts';
 import { pollUntil } from '../src/guest.ts';
 import { setUpSite } from '../src/set-up-site.ts';
 
@@ -20,7 +19,7 @@ beforeAll(async () => {
 });
 
 function sendMemberOpen() {
-  return site.sendCommand(createOpenCommand(), member);
+  return site.sendCommand(createFirstOpenCommand(), member);
 }
 
 function waitForPosition(expectedPosition) {
@@ -33,10 +32,8 @@ function waitForPosition(expectedPosition) {
   });
 }
 
-test('the reed switch is read at start-up, after a bouncing change, and after its driver reloads', async () => {
+test('the reed switch is read after a bouncing change, after its driver reloads, and at start-up', async () => {
   const driverDirectory = '/sys/bus/platform/drivers/gpio-keys';
-  await waitForPosition('closed');
-
   await writeParameter('sensor_level', 1, 0, 1, 0, 1);
   await waitForPosition('not_closed');
 
@@ -47,6 +44,9 @@ test('the reed switch is read at start-up, after a bouncing change, and after it
   await waitForPosition('not_closed');
 
   await writeParameter('sensor_level', 0);
+  await waitForPosition('closed');
+
+  await restartService();
   await waitForPosition('closed');
 });
 
