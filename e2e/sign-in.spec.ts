@@ -82,7 +82,8 @@ test('a wrong or expired code is explained, and a new code works', async ({
   await expect(codeField).toHaveAccessibleDescription(/isn't right/);
   expect(phone.countRequests('verifySignInCode')).toBe(1);
   await checkScreen(phone.page, 'sign-in-wrong-code', /isn't right/);
-  await codeField.pressSequentially('42');
+  await codeField.click({ position: { x: 20, y: 20 } });
+  await phone.page.keyboard.type('42');
   await expect(phone.page.getByTestId('code-cell')).toHaveText([
     '4',
     '2',

@@ -68,6 +68,7 @@ export function CodeField({
     formState: { submitCount },
   } = useController({ control: form.control, name: 'code' });
   const [isFocused, setIsFocused] = useState(false);
+  const [selection, setSelection] = useState({ start: 0, end: 0 });
   const [submitCountAtEdit, setSubmitCountAtEdit] = useState(-1);
   const error =
     getFieldErrorMessage(fieldState.error) ??
@@ -121,6 +122,15 @@ export function CodeField({
           inputMode="numeric"
           autoFocus
           caretHidden
+          // A tap must not move the invisible caret before a digit.
+          selection={
+            selection.start === selection.end
+              ? { start: code.length, end: code.length }
+              : undefined
+          }
+          onSelectionChange={({ nativeEvent }) =>
+            setSelection(nativeEvent.selection)
+          }
           onChangeText={changeText}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
