@@ -68,7 +68,7 @@ test('new capabilities cause no new policy for a gate that uses none of them', a
   ).toMatchObject({ seq: 1, capabilities: ['narrowing'] });
 });
 
-test('only the owner learns of faults and of the Wi-Fi state', async () => {
+test('only the owner receives the faults and the Wi-Fi state', async () => {
   const gate = await createOnlineGate(server);
   const member = await signInAccount(server);
   await shareGate(gate.owner, gate.gateId, member);

@@ -22,7 +22,7 @@ import { runAccountTransaction, type Session } from '../core/sessions.ts';
 import { consumeRateLimits } from '../limits/rate-limits.ts';
 import { issueAccess } from './issue-access.ts';
 
-/** Per phone and gate, so that no phone can use up another's renewals. */
+/** Per phone and gate, so that no phone can exhaust another's renewals. */
 export const MAX_RENEWALS_PER_WINDOW = 10;
 export const RENEWAL_WINDOW_MS = MINUTE_MS;
 /** With the largest policy, these still fit in one message. */

@@ -93,7 +93,7 @@ test.each([
   ['refuse', 8],
   ['freeze', 1],
 ])(
-  'an SMTP server in mode %s gives 503 and uses up no codes',
+  'an SMTP server in mode %s gives 503 and consumes no code quota',
   async (mode, requestCount) => {
     const input = { body: { email: createRandomEmail() } };
     smtpProxy.setMode(mode);

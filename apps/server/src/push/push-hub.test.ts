@@ -85,7 +85,7 @@ test('presence reaches the owner and active members, and nobody else', async () 
   ).toEqual([2, 2, 0, 0, 0]);
 });
 
-test('members learn of a new setting, and only the owner of events and acknowledgements', async () => {
+test('members are notified of a new setting, and only the owner of events and acknowledgements', async () => {
   const { gateId, owner, controller, connection } =
     await createOnlineGate(server);
   const member = await signInAccount(server);

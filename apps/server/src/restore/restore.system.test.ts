@@ -269,7 +269,7 @@ test("a later revocation reaches a controller without a network, through the own
   await relayAcknowledgement({ type: 'deliver_policy', policy });
 
   expect(openOverBluetooth(member)).toMatchObject(REVOKED);
-  // The backup recorded the controller as online, on an instance that is gone.
+  // The backup recorded the controller as online, on an instance that no longer exists.
   expect(await waitForGate(owner, { id: gateId, online: false })).toMatchObject(
     {
       isPolicyDelivered: true,
