@@ -47,7 +47,7 @@ test('sends the bearer token, and encodes params and query', async () => {
   expect(await output).toEqual(expectedOutput);
 });
 
-test("a refusal carries the server's code, message and time", async () => {
+test("a refusal includes the server's code, message and time", async () => {
   answerRequests(400, {
     error: {
       code: 'invalid_deadline',

@@ -59,7 +59,7 @@ export function createHttpApiClient(options: {
       return config;
     },
     null,
-    // A request must carry the token of the session that made it.
+    // A request must send the token of the session that made it.
     { synchronous: true }
   );
 

@@ -26,7 +26,7 @@ function readServerTimeMs(output: unknown): number | undefined {
   return serverTime === undefined ? undefined : Date.parse(serverTime);
 }
 
-/** Wraps `api` to learn the server's time, reachability and session state. */
+/** Wraps `api` to record the server's time, reachability and session state. */
 export function createSessionRequestSender(
   options: Pick<ClientDependencies, 'api' | 'clock'> & {
     state: Pick<StateContainer, 'getState' | 'setState'>;
