@@ -17,7 +17,7 @@ export interface NetInfoLibrary {
 }
 
 // `isInternetReachable` is ignored: it stays false for seconds after one lost
-// probe, and would refuse an open that a weak signal can still carry.
+// probe, and would refuse an open that can still succeed on a weak signal.
 function isOnline({ type, isConnected }: NetworkState): boolean {
   // Android reports `unknown` as disconnected until its first reading, which can
   // follow a voice request that started the process.

@@ -33,6 +33,7 @@ function createPhone(gates, initialState) {
   const store = createStore(() => ({
     session: { status: 'signed_in' },
     gates,
+    hasGateList: true,
     endedAccess: {},
     voiceSettings: {},
     ...initialState,
@@ -348,6 +349,18 @@ describe('the native catalog', () => {
     expect(phone.setGateCatalog.mock.calls).toEqual([
       [[], expect.stringContaining(expectedText)],
     ]);
+  });
+
+  test('is kept until a damaged gate list has been fetched again', () => {
+    const phone = createPhone([], {
+      hasGateList: false,
+      voiceSettings: { barn: RELEASED_SETTING },
+    });
+    expect(phone.setGateCatalog).not.toHaveBeenCalled();
+
+    phone.store.setState({ gates: [barn], hasGateList: true });
+
+    expect(phone.listPhrases()).toEqual(['Barn']);
   });
 
   test('is not written for a change that leaves it equal', () => {

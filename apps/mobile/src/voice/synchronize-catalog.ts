@@ -7,6 +7,7 @@ import { getEmptyCatalogMessage } from './voice-result.ts';
 const SOURCE_FIELDS = [
   'session',
   'gates',
+  'hasGateList',
   'endedAccess',
   'voiceSettings',
 ] as const;
@@ -40,11 +41,13 @@ export function synchronizeCatalog(
   }
 
   function publishCatalog(state: ClientState): void {
-    // In any other status the stored gates are unread, not absent.
-    const { session } = state;
-    if (session.status !== 'signed_in' && session.status !== 'signed_out') {
-      return;
-    }
+    // In any other state the gates are unread or being rebuilt, not absent.
+    const { session, hasGateList } = state;
+    const isComplete =
+      session.status === 'signed_out' ||
+      (session.status === 'signed_in' && hasGateList);
+    if (!isComplete) return;
+
     const voiceGates = listVoiceGates(state);
     storeSettings(state, voiceGates);
 

@@ -73,7 +73,7 @@ export const accountStrings = {
     },
     noSignal: {
       title: 'There is no signal',
-      text: 'A nearby gate opens over Bluetooth without the internet. For a gate without Wi-Fi, open Gatepost while online at least once a week.',
+      text: 'A nearby gate opens over Bluetooth without the internet. For a gate without Wi-Fi, open Gatepost while online at least every 6 days.',
     },
     sharing: {
       title: 'Letting someone in',
