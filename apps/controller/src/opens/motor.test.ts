@@ -195,6 +195,7 @@ describe('a toggle motor with a sensor', () => {
     const close = { action: 'close', userVerified: true };
     expect(sendTap(guest, close).reason).toBe('already_closed');
     motor.pressWallButton();
+    expect(sendTap(guest, close).reason).toBe('already_moving');
     await clock.advanceTime(TRAVEL_TIME_MS / 2);
     expect(sendTap(guest, close).reason).toBe('already_moving');
     await clock.advanceTime(TRAVEL_TIME_MS);

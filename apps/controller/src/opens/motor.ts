@@ -10,7 +10,10 @@ import {
 } from '@gatepost/protocol';
 import type { ControllerContext } from '../context/controller-context.ts';
 import type { StoredAttempt } from '../storage/entry-table.ts';
-import type { PositionTracker } from './position-tracker.ts';
+import {
+  SENSOR_DEBOUNCE_MS,
+  type PositionTracker,
+} from './position-tracker.ts';
 import {
   planTogglePulse,
   type MotorRequest,
@@ -75,9 +78,13 @@ export function createMotor(
 
   function getState(): MotorState {
     const travelRemainingMs = getRemainingMs(travel.endsAtMs);
+    const position = positionTracker.readPosition();
+    // A contact that has opened within the debounce time shows a moving door.
+    const minRemainingMs =
+      position === positionTracker.getPosition() ? 0 : SENSOR_DEBOUNCE_MS;
     return {
-      position: positionTracker.readPosition(),
-      travelRemainingMs,
+      position,
+      travelRemainingMs: Math.max(travelRemainingMs, minRemainingMs),
       travelUserId: travelRemainingMs > 0 ? (travel.userId ?? null) : null,
       wasCloseStopped,
     };
