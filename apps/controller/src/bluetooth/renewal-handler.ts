@@ -34,7 +34,7 @@ export type HandleRenewal = (
 /**
  * Relays a request that is bound to this exchange; the server verifies its
  * signature. A phone that proves an earlier grant has its own token bucket,
- * which no stranger can empty. All other senders share one.
+ * which no unauthenticated sender can exhaust. All other senders share one.
  */
 export function createRenewalHandler({
   clock,

@@ -96,7 +96,11 @@ export function openServerConnection(
       throw new Error(`received "${message.type}" during the handshake`);
     }
     const proof = verifyServerProof(sessionContext, handshake, message.proof);
-    if (proof === null) throw new Error('server proof is invalid');
+    if (proof === null) {
+      throw new Error(
+        `server proof (${message.proof.length} bytes) must be signed by the claimed server key for this connection's nonces`
+      );
+    }
     cancelHandshakeTimeout();
     checkHeartbeat();
     session = startServerSession(

@@ -106,7 +106,11 @@ export function createUnclaimedFixture(
   function verifyReport<T>(format: DocumentFormat<T>, document: Uint8Array): T {
     const verifier = nodePrimitives.createVerifier(publicKey);
     const report = verifyDocument(format, document, verifier);
-    if (report === null) throw new Error('controller report is invalid');
+    if (report === null) {
+      throw new Error(
+        `document (${document.length} bytes) must have type tag ${format.typeTag} and the controller's signature`
+      );
+    }
     return report;
   }
 
