@@ -13,7 +13,7 @@ export function normalizeDigits(text: string): string {
   return text.replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
 }
 
-/** Removes white space and the format characters that pasted text carries. */
+/** Removes white space and the format characters that pasted text contains. */
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(/[\s\p{Cf}]/gu, '');
 }

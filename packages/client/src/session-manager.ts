@@ -89,7 +89,7 @@ export function createSessionManager(
       },
       onStaleKey,
     }).sendRequest,
-    dependencies.random
+    dependencies.getRandomBytes
   );
 
   function startSession(

@@ -39,7 +39,10 @@ export function startSessionServices(context: SessionContext): SessionServices {
   const nearby = startNearbyTracker(context);
   const links = createLinkPool(context);
   const synchronizer = startSynchronizer(context);
-  const sendRequest = repeatLostMutations(context.sendRequest, context.random);
+  const sendRequest = repeatLostMutations(
+    context.sendRequest,
+    context.getRandomBytes
+  );
   const dependencies = { ...context, nearby, links, synchronizer, sendRequest };
   const maintenance = startMaintenanceScheduler(dependencies);
   startPushSubscription(context);

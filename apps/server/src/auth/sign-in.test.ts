@@ -114,7 +114,7 @@ test('no response reveals whether an account exists', async () => {
   );
 });
 
-test("a stranger's requests and guesses never lock the mailbox's reader out", async () => {
+test("a third party's requests and guesses never lock the mailbox's reader out", async () => {
   const email = createRandomEmail();
   for (let windowIndex = 0; windowIndex < 24 * 6; windowIndex += 1) {
     let outcome;

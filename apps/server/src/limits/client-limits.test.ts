@@ -91,7 +91,7 @@ test('a refused code request stores no counter', async () => {
 test('sessions and controllers behind one address have their own limits', async () => {
   const { owner, controller } = await createOfflineGate(server);
   const neighbor = await signInAccount(server);
-  const stranger = createApiCaller(server.url, 'unknown-token');
+  const unauthenticatedCaller = createApiCaller(server.url, 'unknown-token');
   server.clock.shiftTime(MINUTE_MS);
   const listStatuses = (caller) =>
     Array.fromAsync(
@@ -100,7 +100,9 @@ test('sessions and controllers behind one address have their own limits', async 
     );
 
   expect(await listStatuses(neighbor)).toEqual([200, 200, 200, 200, 200, 429]);
-  expect(await listStatuses(stranger)).toEqual([401, 401, 401, 401, 401, 429]);
+  expect(await listStatuses(unauthenticatedCaller)).toEqual([
+    401, 401, 401, 401, 401, 429,
+  ]);
 
   expect(await owner.tryRequest('getAccount')).toEqual({ status: 200 });
   expect(await owner.tryRequest('checkHealth')).toEqual({ status: 204 });

@@ -128,7 +128,7 @@ export function createVirtualGate(options: {
       overrides: {
         api: createModelApi(server, account),
         pushChannel: createFakePushChannel(),
-        random: random.getBytes,
+        getRandomBytes: random.getBytes,
         primitives,
       },
     });

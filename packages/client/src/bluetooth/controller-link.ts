@@ -24,7 +24,7 @@ export class LinkError extends Error {
 
 export type LinkDependencies = Pick<
   SessionContext,
-  'bluetooth' | 'clock' | 'getDeviceSigner' | 'primitives' | 'random'
+  'bluetooth' | 'clock' | 'getDeviceSigner' | 'primitives' | 'getRandomBytes'
 >;
 
 export interface ControllerIdentity {
@@ -64,7 +64,7 @@ export function openControllerLink(
   peripheralId: string,
   previousLinkClosure: Promise<void>
 ): ControllerLink {
-  const { bluetooth, clock, primitives, random } = context;
+  const { bluetooth, clock, primitives, getRandomBytes } = context;
   const closure = new AbortController();
   let isSending = false;
   let lastExchange: Promise<unknown> = Promise.resolve();
@@ -135,7 +135,9 @@ export function openControllerLink(
     encryptionPublicKey: key,
   }: ControllerIdentity): PreparedEnvelope {
     if (prepared?.key !== key) {
-      const ephemeralKey = primitives.createKeyAgreement(random(KEY_BYTES));
+      const ephemeralKey = primitives.createKeyAgreement(
+        getRandomBytes(KEY_BYTES)
+      );
       prepared = {
         key,
         envelope: prepareEnvelope(ephemeralKey, decodeBase64Url(key)),

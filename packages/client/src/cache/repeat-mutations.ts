@@ -14,7 +14,7 @@ import { CACHE_RULES } from './cache-rules.ts';
  */
 export function repeatLostMutations(
   forwardRequest: SendRequest,
-  random: RandomSource
+  getRandomBytes: RandomSource
 ): SendRequest {
   let unresolved: { request: string; idempotencyKey: string } | undefined;
 
@@ -24,7 +24,8 @@ export function repeatLostMutations(
     }
     const request = JSON.stringify([name, input]);
     const retried = unresolved?.request === request ? unresolved : undefined;
-    const idempotencyKey = retried?.idempotencyKey ?? createUuid(random);
+    const idempotencyKey =
+      retried?.idempotencyKey ?? createUuid(getRandomBytes);
     let mayHaveSucceeded = retried !== undefined;
     unresolved = undefined;
 

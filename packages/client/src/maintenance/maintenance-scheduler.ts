@@ -38,7 +38,7 @@ type SchedulerDependencies = JobDependencies &
     | 'clock'
     | 'createSessionTimer'
     | 'isActive'
-    | 'random'
+    | 'getRandomBytes'
     | 'reportError'
     | 'subscribeToState'
   > & { links: LinkPool; nearby: NearbyTracker };
@@ -53,7 +53,7 @@ interface JobRun {
 export function startMaintenanceScheduler(
   context: SchedulerDependencies
 ): MaintenanceScheduler {
-  const { appState, clock, links, nearby, random } = context;
+  const { appState, clock, links, nearby, getRandomBytes } = context;
   const lastRunByKey = new Map<string, JobRun>();
   const timer = context.createSessionTimer(() => void runDueJobs());
   let postOpenWork: Promise<unknown> = Promise.resolve();
@@ -90,7 +90,11 @@ export function startMaintenanceScheduler(
     run.failureCount = isDone ? 0 : run.failureCount + 1;
     const delayMs = isDone
       ? job.intervalMs
-      : computeBackoffMs(run.failureCount, MAINTENANCE_INTERVAL_MS, random);
+      : computeBackoffMs(
+          run.failureCount,
+          MAINTENANCE_INTERVAL_MS,
+          getRandomBytes
+        );
     run.dueAtMs = clock.getMonotonicMs() + delayMs;
   }
 

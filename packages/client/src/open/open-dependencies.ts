@@ -16,7 +16,7 @@ export interface OpenDependencies extends Pick<
   | 'isActive'
   | 'outbox'
   | 'pushChannel'
-  | 'random'
+  | 'getRandomBytes'
   | 'reportError'
   | 'saveState'
   | 'sendRequest'

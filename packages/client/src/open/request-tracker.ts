@@ -68,9 +68,9 @@ export function isUnanswered({ status }: SentRequest): boolean {
 export function createRequestTracker(
   {
     clock,
-    random,
+    getRandomBytes,
     serverClock,
-  }: Pick<OpenDependencies, 'clock' | 'random' | 'serverClock'>,
+  }: Pick<OpenDependencies, 'clock' | 'getRandomBytes' | 'serverClock'>,
   store: RequestStore,
   gateId: string,
   { action, isNewRequest }: OpenOptions & { action: OpenAction }
@@ -78,7 +78,7 @@ export function createRequestTracker(
   const requests: SentRequest[] = [];
   const storedRequest = isNewRequest ? null : store.findReusableRequest(gateId);
   const reusedRequest = storedRequest?.action === action ? storedRequest : null;
-  const requestId = reusedRequest?.requestId ?? createUuid(random);
+  const requestId = reusedRequest?.requestId ?? createUuid(getRandomBytes);
   /** An earlier attempt's request that may have fired the relay. */
   let previousRequest =
     reusedRequest?.status === 'unverified' ? null : reusedRequest;

@@ -84,7 +84,7 @@ export interface ClientDependencies {
   appState: AppState;
   biometrics: BiometricPrompt;
   clock: Clock;
-  random: RandomSource;
+  getRandomBytes: RandomSource;
   primitives: CryptoPrimitives;
   /** Identifies this phone in the account's list of signed-in phones. */
   deviceName: string;

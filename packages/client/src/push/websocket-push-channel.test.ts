@@ -30,7 +30,7 @@ beforeEach(() => {
     getSessionToken: () => 'token',
     openSocket,
     clock,
-    random: createSeededRandom(1).getBytes,
+    getRandomBytes: createSeededRandom(1).getBytes,
   });
   channel.onMessage((message) => messages.push(message));
   unregisterDevice = channel.register('device');

@@ -43,7 +43,7 @@ export interface WebSocketPushOptions {
   getSessionToken: () => string | null;
   openSocket: (url: string) => PushSocket;
   clock: Clock;
-  random: RandomSource;
+  getRandomBytes: RandomSource;
 }
 
 /** Returns undefined for a malformed frame, or one that a newer server added. */
@@ -60,7 +60,8 @@ function maintainSocket(
   options: WebSocketPushOptions,
   emitMessage: (message: PushChannelMessage) => void
 ): () => void {
-  const { serverUrl, getSessionToken, openSocket, clock, random } = options;
+  const { serverUrl, getSessionToken, openSocket, clock, getRandomBytes } =
+    options;
   const reconnectTimer = createTimer(clock, connectSocket);
   const silenceTimer = createTimer(clock, scheduleReconnect);
   let currentSocket: PushSocket | null = null;
@@ -79,7 +80,7 @@ function maintainSocket(
     emitMessage({ type: 'interrupted' });
     failureCount += 1;
     reconnectTimer.restartTimer(
-      computeBackoffMs(failureCount, MAX_RECONNECT_DELAY_MS, random)
+      computeBackoffMs(failureCount, MAX_RECONNECT_DELAY_MS, getRandomBytes)
     );
   }
 

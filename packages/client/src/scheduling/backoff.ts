@@ -9,12 +9,12 @@ const INITIAL_DELAY_MS = SECOND_MS;
 export function computeBackoffMs(
   failureCount: number,
   maxDelayMs: number,
-  random: RandomSource
+  getRandomBytes: RandomSource
 ): number {
   const delayMs = Math.min(
     INITIAL_DELAY_MS * 2 ** (failureCount - 1),
     maxDelayMs
   );
-  const [randomByte = 0] = random(1);
+  const [randomByte = 0] = getRandomBytes(1);
   return Math.round(delayMs * (1 - randomByte / 512));
 }

@@ -15,7 +15,7 @@ export interface SignInCredentials {
 
 interface RegistrationDependencies extends Pick<
   ClientDependencies,
-  'deviceName' | 'primitives' | 'random'
+  'deviceName' | 'primitives' | 'getRandomBytes'
 > {
   keychain: Keychain;
   sendRequest: SendRequest;
@@ -26,14 +26,14 @@ interface RegistrationDependencies extends Pick<
  * or a restart registers the same device instead of a second one.
  */
 async function prepareDeviceSeed(
-  { keychain, random }: RegistrationDependencies,
+  { keychain, getRandomBytes }: RegistrationDependencies,
   email: string
 ): Promise<string> {
   const item = await keychain.readSecrets();
   if (typeof item === 'object' && 'email' in item && item.email === email) {
     return item.deviceSeed;
   }
-  const deviceSeed = encodeBase64Url(random(KEY_BYTES));
+  const deviceSeed = encodeBase64Url(getRandomBytes(KEY_BYTES));
   await keychain.writeSecrets({ email, deviceSeed });
   return deviceSeed;
 }

@@ -35,7 +35,7 @@ type SynchronizerDependencies = UploadDependencies &
     | 'appState'
     | 'createSessionTimer'
     | 'hasDebouncedKeys'
-    | 'random'
+    | 'getRandomBytes'
     | 'reportError'
     | 'sendRequest'
     | 'serverClock'
@@ -50,7 +50,7 @@ type SynchronizerDependencies = UploadDependencies &
 export function startSynchronizer(
   context: SynchronizerDependencies
 ): Synchronizer {
-  const { appState, getState, random, sendRequest } = context;
+  const { appState, getState, getRandomBytes, sendRequest } = context;
   const syncTimer = context.createSessionTimer(() => void synchronizeGates());
   const uploadTimer = context.createSessionTimer(() => void uploadOutbox());
   let syncFailureCount = 0;
@@ -66,7 +66,11 @@ export function startSynchronizer(
 
   function scheduleSyncRetry(): void {
     syncTimer.restartTimer(
-      computeBackoffMs(syncFailureCount + 1, MAX_SYNC_RETRY_DELAY_MS, random)
+      computeBackoffMs(
+        syncFailureCount + 1,
+        MAX_SYNC_RETRY_DELAY_MS,
+        getRandomBytes
+      )
     );
   }
 
@@ -123,7 +127,7 @@ export function startSynchronizer(
         : MAX_UPLOAD_RETRY_DELAY_MS;
     const failureCount = Math.max(uploadFailureCount, storedCount || 0);
     uploadTimer.restartTimer(
-      computeBackoffMs(failureCount, maxDelayMs, random)
+      computeBackoffMs(failureCount, maxDelayMs, getRandomBytes)
     );
   }
 

@@ -62,7 +62,7 @@ export const devices = pgTable(
   ]
 );
 
-/** Lets the other phones of a deleted account learn why their sessions ended. */
+/** Lets the other phones of a deleted account read why their sessions ended. */
 export const deletedAccountSessions = pgTable('deleted_account_sessions', {
   sessionTokenHash: bytea().primaryKey(),
   expiresAt: createTimestampColumn().notNull(),
@@ -74,7 +74,7 @@ export const signInCodes = pgTable(
   {
     codeHash: bytea().notNull(),
     emailHash: bytea().notNull(),
-    /** The codes of one mail share it, and are used up together. */
+    /** The codes of one mail share it, and are consumed together. */
     mailId: uuid().notNull().defaultRandom(),
     /** Null for a long code, which cannot be guessed. */
     attemptCount: integer(),

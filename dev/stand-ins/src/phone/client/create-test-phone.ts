@@ -53,7 +53,7 @@ export interface TestPhoneOptions<
   /** Storage that outlives the app. The default is empty and in memory. */
   database?: DatabaseSync;
   secureItems?: Map<string, SecureItem>;
-  /** Replaces dependencies, such as `api`, `pushChannel` or `random`. */
+  /** Replaces dependencies, such as `api`, `pushChannel` or `getRandomBytes`. */
   overrides?: Partial<ClientDependencies>;
 }
 
@@ -107,7 +107,7 @@ export function createTestPhone<Central extends RadioCentral>(
         getSessionToken: api.getSessionToken,
         openSocket: (url) => new WebSocket(url),
         clock,
-        random: getRandomBytes,
+        getRandomBytes,
       }),
       bluetooth: createBluetoothAdapter(bluetoothLibrary, clock),
       openDatabase: () => Promise.resolve(wrapNodeDatabase(database)),
@@ -123,7 +123,7 @@ export function createTestPhone<Central extends RadioCentral>(
         platform
       ),
       clock,
-      random: getRandomBytes,
+      getRandomBytes,
       primitives: noblePrimitives,
       deviceName: platform === 'ios' ? 'iPhone' : 'Android phone',
       reportError: (error) => reportedErrors.push(error),

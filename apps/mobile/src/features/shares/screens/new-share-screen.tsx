@@ -58,10 +58,10 @@ function NewShareForm({
   const form = useShareForm(defaultValues, gate.timeZone);
   const { control, handleSubmit, formState } = form;
   const otherGates = useOwnedGates().filter(({ id }) => id !== gate.id);
-  const { random } = useAdapters();
+  const { getRandomBytes } = useAdapters();
   // A retry after a lost response must not create a second share, also if a
   // field or a preset's end has changed since.
-  const [idempotencyKey] = useState(() => createUuid(random));
+  const [idempotencyKey] = useState(() => createUuid(getRandomBytes));
   const mutation = useApiMutation('createShare');
   useResetOnEdit(form, mutation);
   const submitForm = handleSubmit((body) =>
