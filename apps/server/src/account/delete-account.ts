@@ -72,11 +72,15 @@ async function recordDeletedSessions(
     await transaction.insert(deletedAccountSessions).values(rows);
 }
 
-/** The caller holds the account's lock. */
+/**
+ * The caller holds the account's lock. Only the phone `callerDeviceId` is known
+ * to erase its grants; any other may be lost or stolen.
+ */
 export async function eraseAccount(
   context: SigningDependencies,
   transaction: Transaction,
-  userId: string
+  userId: string,
+  callerDeviceId?: string
 ): Promise<void> {
   const now = getCurrentDate(context);
   const isHeldShare = and(eq(shares.recipientId, userId), isShareActiveAt(now));
@@ -105,7 +109,9 @@ export async function eraseAccount(
     ...(await retireGates(transaction, ownedGateIds, now)),
     ...(await revokeShares(transaction, shareIds, now, 'account_deleted')),
     ...(await signOutDevices(transaction, userId, deviceIds, now, {
-      isVoluntary: true,
+      isVoluntary: deviceRows.every(
+        ({ id, sessionTokenHash }) => id === callerDeviceId || !sessionTokenHash
+      ),
     })),
   ]);
   await recordDeletedSessions(transaction, deviceRows, now);
@@ -118,6 +124,6 @@ export function deleteAccount(
   { session }: HandlerRequest<'deleteAccount'>
 ): HandlerResult<'deleteAccount'> {
   return runAccountTransaction(context, session, (transaction) =>
-    eraseAccount(context, transaction, session.userId)
+    eraseAccount(context, transaction, session.userId, session.deviceId)
   );
 }
