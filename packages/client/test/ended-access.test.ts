@@ -32,6 +32,13 @@ test.each([
     ({ owner, gate: { id } }) =>
       owner.client.sendRequest('removeGate', { params: { id } }),
   ],
+  [
+    'gate_removed',
+    async ({ owner }) => {
+      await owner.restartApp({ isBluetoothOn: false });
+      await owner.client.deleteAccount();
+    },
+  ],
 ])(
   'the reason %s is kept for 30 days, also once dismissed',
   async (reason, endAccess) => {

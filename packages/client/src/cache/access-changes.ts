@@ -7,6 +7,7 @@ import type {
 import { encodeBase64Url } from '@gatepost/protocol';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { decodeCredentials } from '../access/decode-credentials.ts';
+import { listEntitlements } from '../access/entitlements.ts';
 import { filterByGateId, type ByGateId } from '../state/by-gate-id.ts';
 import type { ClientState } from '../state/client-state.ts';
 import {
@@ -28,26 +29,45 @@ interface GateUpdate {
   timeMs: number;
 }
 
+/**
+ * Applies unless the server lists a reason. It lists none after the retention
+ * period, to an owner, or once the owner has deleted their account.
+ */
+function inferEndedAccess(
+  { credentials }: ClientState,
+  gate: Gate,
+  timeMs: number
+): EndedAccessRecord {
+  const endsAtMs = Math.max(
+    ...listEntitlements(gate, undefined).map(
+      (entitlement) => entitlement.endsAtMs
+    )
+  );
+  if (endsAtMs <= timeMs) {
+    return { gate, reason: 'ended', endedAtMs: endsAtMs, isDismissed: false };
+  }
+  const refreshedAtMs = credentials[gate.id]?.refreshedAtMs ?? 0;
+  const isRecent = timeMs - refreshedAtMs < ENDED_ACCESS_RETENTION_MS;
+  return {
+    gate,
+    reason: 'gate_removed',
+    endedAtMs: isRecent ? timeMs : refreshedAtMs,
+    // An owner needs no card for a removal on their other phone.
+    isDismissed: gate.role === 'owner',
+  };
+}
+
 function updateEndedAccess(
   state: ClientState,
   { gates, endedAccess, timeMs }: GateUpdate
 ): ByGateId<EndedAccessRecord> {
   const records = { ...state.endedAccess };
+  const listedIds = new Set(gates.map(({ id }) => id));
   for (const gate of state.gates) {
-    // The server lists no end that is older than the retention period.
-    const refreshedAtMs = state.credentials[gate.id]?.refreshedAtMs ?? 0;
-    const isRecent = timeMs - refreshedAtMs < ENDED_ACCESS_RETENTION_MS;
-    // An owner needs no card for a removal on their other phone.
-    const isOwner = gate.role === 'owner';
-    const reason = isOwner ? 'gate_removed' : 'ended';
-    records[gate.id] = {
-      gate,
-      reason,
-      endedAtMs: isRecent ? timeMs : refreshedAtMs,
-      isDismissed: isOwner,
-    };
+    if (!listedIds.has(gate.id))
+      records[gate.id] = inferEndedAccess(state, gate, timeMs);
   }
-  for (const { id } of gates) delete records[id];
+  for (const id of listedIds) delete records[id];
   for (const { gateId, reason, endedAt } of endedAccess) {
     const record = records[gateId];
     if (reason === 'left') delete records[gateId];
