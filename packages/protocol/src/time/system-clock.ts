@@ -4,7 +4,7 @@ export const systemClock: Clock = {
   getTimeMs: () => Date.now(),
   getMonotonicMs: () => performance.now(),
   setTimer(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
+    const timer = setTimeout(callback, Math.max(delayMs, 0));
     return () => clearTimeout(timer);
   },
 };
