@@ -22,7 +22,7 @@ async function resetSharedGate(stack, setup) {
   return { owner, member, gate };
 }
 
-test('the owner learns of a reset, and adding the gate again keeps its shares', async ({
+test('the app reports a reset to the owner, and adding the gate again keeps its shares', async ({
   stack,
 }) => {
   const { owner, member, gate } = await resetSharedGate(stack);

@@ -82,7 +82,7 @@ test.describe('garage doors', { tag: '@garage' }, () => {
     expect(controller.getPulseCount()).toBe(2);
   });
 
-  test('a second person 5 s later causes no pulse, and nobody is told a direction', async ({
+  test('a second person 5 s later causes no pulse, and no result states a direction', async ({
     stack,
   }) => {
     const { owner, member, gate, motor } = await createHousehold(stack, {

@@ -97,6 +97,10 @@ test('the owner sees what a gate has not received, until it acknowledges with no
     getVisibleText(page, 'Offline access has expired')
   ).toBeVisible();
   await expect(getVisibleText(page, 'Nearby gates still open')).toHaveCount(0);
+  await expect(getButton(page, 'Open Front gate')).toHaveCSS(
+    'box-shadow',
+    'none'
+  );
 });
 
 test('a hidden attempt shows on its card, and the card that it moves ignores touches', async ({

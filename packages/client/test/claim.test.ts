@@ -242,7 +242,7 @@ test('a removed gate can be added again at once', async () => {
   await expectOneWorkingGate();
 });
 
-test('an offline phone is told before it connects', async () => {
+test('an offline phone fails before it connects', async () => {
   owner.changeSettings({ isAirplaneMode: true });
 
   expect(await identifyController()).toEqual({

@@ -54,7 +54,7 @@ export function getUndeliveredMessage(
   return i18n.t('delivery.undelivered', { changes, advice }).trim();
 }
 
-/** The kinds of change that no policy can carry until the controller is updated. */
+/** The kinds of change that no policy can encode until the controller is updated. */
 export function listUnsupportedChanges(gate: Gate): string[] {
   const { capabilities, undeliveredChanges } = gate;
   return undeliveredChanges

@@ -68,6 +68,14 @@ function getLastDayMessage(gate: Gate, timeMs: number): string | null {
   });
 }
 
+/** The client renews through the server, or through a controller that is online. */
+export function canRenewGrants(state: ClientState, gate: Gate): boolean {
+  return (
+    (state.isOnline && state.isServerReachable) ||
+    (gate.online && gate.capabilities.includes('renewal'))
+  );
+}
+
 function getOfflineAccessMessage(
   state: ClientState,
   gate: Gate,
@@ -83,11 +91,7 @@ function getOfflineAccessMessage(
   }
 
   const warning = getOfflineAccessWarning(gate, credentials, timeMs);
-  // The client renews through the server, or through a controller that is online.
-  const canRenew =
-    (state.isOnline && state.isServerReachable) ||
-    (gate.online && gate.capabilities.includes('renewal'));
-  if (!warning || canRenew) return null;
+  if (!warning || canRenewGrants(state, gate)) return null;
   return warning.type === 'expired'
     ? i18n.t('notices.offlineAccessExpired')
     : i18n.t('notices.offlineAccessExpiring', {
