@@ -207,7 +207,7 @@ test.describe('garage doors', { tag: '@garage' }, () => {
 
     await member.setRssi(null);
     await stack.setClock('2030-01-16T12:00:00Z');
-    await expectBadge(member, /^Was not closed today, 10:0\d$/);
+    await expectBadge(member, /^Last known: not closed \(today, 10:0\d\)$/);
     await saveScreenshots(member.page, 'garage-stale');
 
     await stack.setClock('2030-01-16T19:00:00Z');

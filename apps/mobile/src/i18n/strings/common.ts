@@ -33,8 +33,8 @@ export const commonStrings = {
     unknown: 'Position unknown',
   },
   stalePositions: {
-    closed: 'Was closed {{time}}',
-    not_closed: 'Was not closed {{time}}',
+    closed: 'Last known: closed ({{time}})',
+    not_closed: 'Last known: not closed ({{time}})',
   },
   endedAccess: {
     ended: {
