@@ -97,6 +97,14 @@ describe('an online phone at a gate without Wi-Fi', () => {
     expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
   });
 
+  test('fetches a gate list that its database has lost', async () => {
+    const { guest, sayPhrase } = await installSharedGate();
+    guest.database.exec("UPDATE documents SET json = '{' WHERE key = 'gates'");
+    await guest.restartApp();
+
+    expect(await sayPhrase()).toEqual(OPENED_OVER_BLUETOOTH);
+  });
+
   test('makes no request outside its cached hours', async () => {
     const { guest, sayPhrase } = await installSharedGate({
       dayStart: 60,

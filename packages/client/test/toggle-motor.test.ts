@@ -140,6 +140,7 @@ test.each([true, false])(
       outcome: { reason: 'did_not_move' },
       isRetrySafe: false,
     });
+    expect(owner.getState().movingGateIds).toEqual([]);
 
     await leaveRange(owner);
     await owner.restartApp({ isAppInForeground: false });

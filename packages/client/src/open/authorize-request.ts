@@ -28,6 +28,20 @@ export function canShowPrompt(
   return options.canPrompt ?? appState.isInForeground();
 }
 
+/** A refresh or the other route can make this true after `authorizeRequest`. */
+export function isPromptDue(
+  dependencies: Pick<OpenDependencies, 'clock' | 'getState' | 'serverClock'>,
+  attempt: AttemptMachine
+): boolean {
+  const { phase, verification } = attempt.state;
+  return (
+    phase === 'prompting' ||
+    verification === 'demanded' ||
+    (verification === 'none' &&
+      checkAccess(dependencies, attempt).needsBiometric)
+  );
+}
+
 /** Shows the face prompt, and stops the attempt unless it passes in time. */
 async function verifyUser(
   dependencies: AuthorizationDependencies,
@@ -121,10 +135,7 @@ export async function authorizeRequest(
       );
     } else if (reason) {
       attempt.stopAttempt({ status: 'requires_confirmation', reason });
-    } else if (
-      state.verification === 'demanded' ||
-      (state.verification === 'none' && access.needsBiometric)
-    ) {
+    } else if (isPromptDue(dependencies, attempt)) {
       await verifyUser(dependencies, attempt);
     } else {
       return access;

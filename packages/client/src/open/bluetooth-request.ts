@@ -7,6 +7,7 @@ import {
 } from '@gatepost/protocol';
 import { beginExchange, type Peer } from '../bluetooth/exchange.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
+import { isPromptDue } from './authorize-request.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
 import type { RouteResult } from './route-result.ts';
 
@@ -56,14 +57,14 @@ function parseResponse(
 
 /**
  * Writes one open command and records its result. Resolves with null if the
- * attempt stopped first.
+ * attempt stopped first, or must be authorized again.
  *
  * @throws `LinkError` or `TimeoutError` if no authenticated response arrives.
  */
 export async function sendBluetoothRequest(
   dependencies: Pick<
     OpenDependencies,
-    'clock' | 'getDeviceSigner' | 'serverClock'
+    'clock' | 'getDeviceSigner' | 'getState' | 'serverClock'
   >,
   attempt: AttemptMachine,
   peer: Peer
@@ -73,7 +74,7 @@ export async function sendBluetoothRequest(
     beginExchange(dependencies, peer),
     requests.saveRequestId(),
   ]);
-  if (!attempt.isRunning()) return null;
+  if (!attempt.isRunning() || isPromptDue(dependencies, attempt)) return null;
 
   const remainingMs = state.deadline.getRemainingMs();
   const lifetimeMs = Math.min(REQUEST_LIFETIME_MS, remainingMs);

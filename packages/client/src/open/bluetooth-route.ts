@@ -63,7 +63,8 @@ async function performExchange(
   if (await remedies.prepareController(peer, challenge)) return true;
 
   const result = await sendBluetoothRequest(dependencies, attempt, peer);
-  if (result?.type !== 'refused') return false;
+  if (!result) return attempt.isRunning();
+  if (result.type !== 'refused') return false;
   const { reason } = result;
   if (reason === 'nonce_expired' || reason === 'deadline_exceeded') {
     throw new TimeoutError(`open command was refused with ${reason}`);

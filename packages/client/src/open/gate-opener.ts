@@ -8,6 +8,7 @@ import {
 import { findGate } from '../state/selectors.ts';
 import { createAttemptDisplay } from './attempt-display.ts';
 import {
+  ATTEMPT_TIMEOUT_MS,
   createAttemptMachine,
   type AttemptMachine,
 } from './attempt-machine.ts';
@@ -130,6 +131,18 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
     return canContinue ? openGate(gateId, options) : outcome;
   }
 
+  /** The assistant's catalog outlasts a gate list that was lost with a damaged database. */
+  async function openAfterRebuild(
+    gateId: string,
+    options: OpenOptions
+  ): Promise<OpenOutcome> {
+    const { deadlineMs = clock.getTimeMs() + ATTEMPT_TIMEOUT_MS } = options;
+    await dependencies.synchronizer.synchronizeGates();
+    return getState().hasGateList
+      ? openGate(gateId, { ...options, deadlineMs })
+      : createOpenFailure('server_unreachable');
+  }
+
   async function openGate(
     gateId: string,
     { action = 'open', ...otherOptions }: OpenOptions = {}
@@ -140,6 +153,7 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
 
     const state = getState();
     const gate = findGate(state, gateId) ?? state.endedAccess[gateId]?.gate;
+    if (!gate && !state.hasGateList) return openAfterRebuild(gateId, options);
     if (!gate) return createOpenFailure('unknown_gate');
     const lastPulseMs = lastPulseTimesMs.get(gateId) ?? null;
     if (

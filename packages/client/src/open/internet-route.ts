@@ -1,7 +1,7 @@
 import { INTERNET_OPEN_TIMEOUT_MS, SECOND_MS } from '@gatepost/protocol';
 import { createDeadline, type Deadline } from './attempt-deadline.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
-import { authorizeRequest } from './authorize-request.ts';
+import { authorizeRequest, isPromptDue } from './authorize-request.ts';
 import { isInternetAvailable } from './internet-availability.ts';
 import { sendInternetRequest, SERVER_UNREACHABLE } from './internet-request.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
@@ -83,7 +83,11 @@ async function deliverRequest(
   let canResendImmediately = true;
   while (deadline.getRemainingMs() > 0) {
     await attempt.requests.saveRequestId();
-    if (!attempt.isRunning() || !isInternetAvailable(dependencies, attempt)) {
+    if (
+      !attempt.isRunning() ||
+      !isInternetAvailable(dependencies, attempt) ||
+      isPromptDue(dependencies, attempt)
+    ) {
       return;
     }
     const { resend } = await sendInternetRequest(
@@ -111,7 +115,7 @@ export async function runInternetRoute(
   attempt.updateState({ activeRoutes: [...state.activeRoutes, 'internet'] });
 
   while (await authorizeRequest(dependencies, attempt)) {
-    const wasVerified = state.verification === 'passed';
+    const { verification } = state;
     await deliverRequest(dependencies, attempt);
     const result = state.results.internet;
     const reason = result?.type === 'refused' ? result.reason : null;
@@ -125,9 +129,14 @@ export async function runInternetRoute(
         reason: 'unknown_direction',
       });
     }
-    if (reason !== 'biometric_required' || wasVerified) return;
-    if (state.verification === 'none') {
+    if (reason === 'biometric_required' && state.verification === 'none') {
       attempt.updateState({ verification: 'demanded' });
     }
+    // Only the face prompt makes another delivery worthwhile.
+    if (
+      state.verification === verification &&
+      !isPromptDue(dependencies, attempt)
+    )
+      return;
   }
 }

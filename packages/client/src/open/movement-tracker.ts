@@ -7,8 +7,8 @@ import {
 } from '@gatepost/protocol';
 import type { CachedGrant } from '../access/decode-credentials.ts';
 import { LinkError } from '../bluetooth/controller-link.ts';
-import { sendCommand } from '../bluetooth/exchange.ts';
 import { getGatePosition, isPositionPushed } from '../cache/gate-position.ts';
+import { readPosition } from '../maintenance/read-position.ts';
 import { createDeadline, type Deadline } from './attempt-deadline.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
 import type { PulseResult } from './route-result.ts';
@@ -76,6 +76,12 @@ export function createMovementTracker(
     if (remainingMs > 0) sessionClock.setTimer(publishTravels, remainingMs);
   }
 
+  function reportNoMovement(gate: Gate): void {
+    travelEnds.set(gate.id, createDeadline(sessionClock, 0));
+    publishTravels();
+    onNoMovement(gate);
+  }
+
   /** Resolves with null if the controller gives no answer. */
   async function checkNoMovement(pulse: Pulse): Promise<boolean | null> {
     const { gate, grant, requestId } = pulse;
@@ -83,15 +89,9 @@ export function createMovementTracker(
     if (!peripheral || isPositionPushed(getState(), gate.id)) return null;
     const lease = links.acquireLease(peripheral.peripheralId, 'maintenance');
     try {
-      const response = await sendCommand(
-        dependencies,
-        { lease, controller: gate, grant },
-        { type: 'get_gate_state' }
-      );
-      return (
-        response.type === 'gate_state' &&
-        response.unmovedRequestId === requestId
-      );
+      const peer = { lease, controller: gate, grant };
+      const response = await readPosition(dependencies, peer, gate.id);
+      return response?.unmovedRequestId === requestId;
     } catch (error) {
       if (error instanceof LinkError) return null;
       throw error;
@@ -115,7 +115,7 @@ export function createMovementTracker(
       await waitForDelay(sessionClock, REPORT_POLL_INTERVAL_MS);
       isUnmoved = await checkNoMovement(pulse);
     }
-    if (isUnmoved && isRelevant()) onNoMovement(pulse.gate);
+    if (isUnmoved && isRelevant()) reportNoMovement(pulse.gate);
   }
 
   // Timers do not run in the background.
@@ -125,7 +125,7 @@ export function createMovementTracker(
     pushChannel.onMessage((message) => {
       if (message.type !== 'gate_not_moved') return;
       const pulse = latestPulses.get(message.gateId);
-      if (pulse?.requestId === message.requestId) onNoMovement(pulse.gate);
+      if (pulse?.requestId === message.requestId) reportNoMovement(pulse.gate);
     })
   );
 

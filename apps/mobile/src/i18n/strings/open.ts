@@ -11,7 +11,7 @@ const failures = {
   },
   share_ended: {
     title: 'Your access has ended',
-    message: 'Ask the owner for a new link.',
+    message: 'Ask the owner if you still need to get in.',
   },
   access_revoked: {
     title: 'Your access was removed',

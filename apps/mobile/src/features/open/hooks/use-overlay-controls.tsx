@@ -58,7 +58,10 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
       if (attempt.outcome.ageMs === undefined) return { status: 'success' };
       return {
         status: 'success',
-        topAction: action === 'open' ? newRequestAction : undefined,
+        topAction:
+          action === 'open' || action === gateControl
+            ? newRequestAction
+            : undefined,
         dismissLabel: t('dismissals.done'),
       };
     case 'unchanged':
