@@ -62,7 +62,7 @@ test('the offer lists the limits, and ends with the voice assistant', async ({
 });
 
 test(
-  'a guest with nothing enrolled is told at acceptance',
+  'a guest with nothing enrolled gets a warning at acceptance',
   { tag: '@face' },
   async ({ stack }) => {
     const { guest, gate, page, link } = await createInvitation(

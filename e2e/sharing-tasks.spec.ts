@@ -203,6 +203,9 @@ test.describe('sharing tasks', { tag: '@sharing' }, () => {
 
     expect(task.tapCount).toBeLessThanOrEqual(6);
     await expect(getVisibleText(owner.page, '4 shares revoked')).toBeVisible();
+    await expect(
+      getVisibleText(owner.page, "Yard, Store and Office haven't yet received")
+    ).toBeVisible();
     expect((await employee.sendRequest('listGates')).gates).toEqual([]);
   });
 

@@ -84,6 +84,8 @@ test.each([
   '1/2',
   '1e5',
   'TRUE',
+  '5 May',
+  'March 2027',
 ])('the label %s stays text', async (label) => {
   const sharedGate = await createSharedGate(server, { label });
   const events = [createPhoneEvent(sharedGate.gate.id, timeMs)];

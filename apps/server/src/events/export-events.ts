@@ -57,9 +57,14 @@ const OUTCOME_LABELS: Record<EventOutcome, string> = {
 /** What a spreadsheet would convert to a number, a date or a boolean. */
 const CONVERTIBLE_TEXT =
   /^(?:[\d\s.,:/%()$£€-]+(?:e[+-]?\d+|[ap]m)?|true|false)$/i;
+const DATE_WITH_MONTH_NAME =
+  /^(?=.*\d)[\d\s.,/-]*(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?[\d\s.,:/-]*$/i;
 
 function formatName(name: string | null): string | null {
-  return name !== null && CONVERTIBLE_TEXT.test(name) ? `'${name}` : name;
+  if (name === null) return null;
+  return CONVERTIBLE_TEXT.test(name) || DATE_WITH_MONTH_NAME.test(name)
+    ? `'${name}`
+    : name;
 }
 
 /** Returns "2030-07-01 14:05:09" and "UTC+01:00". */

@@ -5,7 +5,7 @@ import type { RefusalReason } from '@gatepost/protocol';
 const reasons = {
   outside_window: 'Outside the allowed hours',
   not_started: "Access hadn't started",
-  expired: 'Access had expired',
+  expired: 'The share or its offline access had expired',
   share_ended: 'Access had ended',
   grant_expired: 'Offline access had expired',
   revoked: 'Access was revoked',
@@ -46,6 +46,7 @@ export const activityStrings = {
   title: 'Activity',
   today: 'Today',
   yesterday: 'Yesterday',
+  nothingStored: 'Nothing to show yet',
   notLoaded: 'Not loaded yet',
   export: { action: 'Export', actionLabel: 'Export as CSV' },
   loadMore: 'Show earlier activity',

@@ -98,7 +98,7 @@ export const sharesStrings = {
     phone_only: {
       title: 'Not yet received by the gate',
       message:
-        "The server hasn't confirmed it either, so this share may still open the gate. Open Gatepost beside the gate, or go online.",
+        "The server hasn't confirmed it either, so this share may still open the gate. Open Gatepost beside the gate to stop that. If the gate is online, going online also does.",
     },
     relay_unsupported: {
       title: 'Not yet received by the gate',
@@ -127,6 +127,10 @@ export const sharesStrings = {
       message:
         'Bluetooth may still open it under the old limits until {{time}}. Open Gatepost beside the gate to stop that now.',
     },
+    otherGates_one:
+      "{{gateNames}} hasn't yet received a revoked or reduced share. Open Gatepost beside it.",
+    otherGates_other:
+      "{{gateNames}} haven't yet received a revoked or reduced share. Open Gatepost beside each.",
     narrowing_received: 'New limits received by the gate',
   },
   revoke: {
@@ -186,7 +190,7 @@ export const sharesStrings = {
     role: 'Role',
     roleHints: {
       exempt: 'Family and staff are never asked for face recognition.',
-      faceRequired: 'Guests of this gate confirm with face recognition.',
+      faceRequired: 'Guests confirm with face recognition at {{gateNames}}.',
       faceOptional: 'You can require guests to confirm with face recognition.',
     },
     alsoShare: 'Also share',

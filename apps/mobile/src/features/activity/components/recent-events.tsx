@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateProps } from '../../../components/gate-route.tsx';
 import { QueryPlaceholder } from '../../../components/query-status.tsx';
+import { useClientState } from '../../../hooks/use-client-state.ts';
 import { useFirstActivityPage } from '../../../hooks/use-first-activity-page.ts';
 import { useFormatGateTime } from '../../../hooks/use-format-gate-time.ts';
 import { isConnectionError } from '../../../messages/api-error-message.ts';
@@ -17,6 +18,9 @@ export function RecentEvents({ gate }: GateProps): ReactElement {
   const { t } = useTranslation('activity');
   const formatTime = useFormatGateTime(gate.timeZone);
   const query = useFirstActivityPage(gate.id);
+  const emptyKey = useClientState((state) =>
+    state.isOnline ? 'empty.title' : 'nothingStored'
+  );
   if (!query.data && !isConnectionError(query.error))
     return <QueryPlaceholder query={query} isCompact />;
   const events = query.data?.events.slice(0, RECENT_EVENT_COUNT) ?? [];
@@ -25,7 +29,7 @@ export function RecentEvents({ gate }: GateProps): ReactElement {
       {events.length === 0 && (
         <ListRow
           icon={History}
-          title={t(query.data ? 'empty.title' : 'notLoaded')}
+          title={t(query.data ? emptyKey : 'notLoaded')}
         />
       )}
       {events.map((event) => (

@@ -113,7 +113,9 @@ export function ActivityScreen({ gate }: GateProps): ReactElement {
   ) : (
     <EmptyState
       icon={History}
-      title={t('empty.title')}
+      title={t(
+        collectedAt && !isServerReachable ? 'nothingStored' : 'empty.title'
+      )}
       message={t('empty.message')}
     />
   );

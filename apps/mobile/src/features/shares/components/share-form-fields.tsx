@@ -13,6 +13,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form-text-field.tsx';
 import { useClient } from '../../../hooks/use-client.ts';
+import { formatList } from '../../../messages/format-list.ts';
 import { formatZoneName } from '../../../time/gate-time.ts';
 import {
   LIMIT_RULES,
@@ -59,7 +60,11 @@ export function ShareFormFields({
     convertToNewShare(values, timeMs),
     timeMs
   );
-  const guestHintKey = gate.guestBiometric ? 'faceRequired' : 'faceOptional';
+  const faceGateNames = selectedGates
+    .filter(({ guestBiometric }) => guestBiometric)
+    .map(({ name }) => name);
+  const guestHintKey =
+    faceGateNames.length > 0 ? 'faceRequired' : 'faceOptional';
 
   return (
     <Fieldset isReadOnly={isReadOnly}>
@@ -76,7 +81,8 @@ export function ShareFormFields({
       <SegmentedControl
         label={t('form.role')}
         hint={t(
-          `form.roleHints.${values.role === 'guest' ? guestHintKey : 'exempt'}`
+          `form.roleHints.${values.role === 'guest' ? guestHintKey : 'exempt'}`,
+          { gateNames: formatList(faceGateNames) }
         )}
         options={SHARE_ROLES.map((value) => ({
           value,

@@ -13,13 +13,19 @@ import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useShareList } from '../../../hooks/use-share-list.ts';
 import { useTimedClientState } from '../../../hooks/use-timed-client-state.ts';
 import { DeliveryStatus } from '../components/delivery-status.tsx';
+import { OtherGatesNotice } from '../components/other-gates-notice.tsx';
 import { ReplaceLinkSheet } from '../components/replace-link-sheet.tsx';
 import { RevokeShareSheet } from '../components/revoke-share-sheet.tsx';
 import { ShareLimitLabels } from '../components/share-limit-labels.tsx';
 import { ShareRoute, type ShareProps } from '../components/share-route.tsx';
 import { ShareSummary } from '../components/share-summary.tsx';
 import { useOwnedGates } from '../hooks/use-owned-gates.ts';
-import { canEditShare, canRevokeShare, getShareState } from '../share-state.ts';
+import {
+  canEditShare,
+  canRevokeShare,
+  getShareState,
+  getWithdrawal,
+} from '../share-state.ts';
 
 export function ShareDetailScreen({ gate }: GateProps): ReactElement {
   return <ShareRoute gate={gate} screen={ShareDetail} />;
@@ -63,6 +69,7 @@ function ShareDetail({ gate, share }: ShareProps): ReactElement {
         <ShareSummary share={share} state={state} timeZone={timeZone} />
         <DeliveryStatus share={share} timeZone={timeZone} />
       </Card>
+      {getWithdrawal(share) && <OtherGatesNotice gate={gate} />}
       <Section title={t(canRevoke ? 'detail.limits' : 'detail.formerLimits')}>
         <Card>
           <ShareLimitLabels limits={share} timeZone={timeZone} />

@@ -14,6 +14,7 @@ import {
 import { StackScreen } from '../../../components/stack-screen.tsx';
 import { useShareList } from '../../../hooks/use-share-list.ts';
 import { FaceConfirmationSetting } from '../components/face-confirmation-setting.tsx';
+import { OtherGatesNotice } from '../components/other-gates-notice.tsx';
 import { RevocationNote } from '../components/revocation-note.tsx';
 import { RevokeShareSheet } from '../components/revoke-share-sheet.tsx';
 import { ShareRow } from '../components/share-row.tsx';
@@ -35,6 +36,7 @@ export function ShareScreen({ gate }: GateProps): ReactElement {
   const header = (
     <>
       <StaleDataBanner query={query} />
+      <OtherGatesNotice gate={gate} />
       {/* During a search, the results need the space above the keyboard. */}
       {searchText === '' && <FaceConfirmationSetting gate={gate} />}
       {(shares.length >= MIN_SEARCHABLE_SHARE_COUNT || searchText !== '') && (
