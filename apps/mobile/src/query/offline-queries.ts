@@ -19,10 +19,8 @@ export function getOfflineQueryOptions(
   return {
     queryKey: [routeName, gateId, 'stored'],
     async queryFn() {
-      await client.sendRequest(routeName, {
-        params: { id: gateId },
-        query: {},
-      });
+      const input = { params: { id: gateId }, query: {} };
+      await client.sendRequest(routeName, input);
       return null;
     },
   };
