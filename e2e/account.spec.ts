@@ -133,7 +133,9 @@ test("deletion removes owned gates and leaves other owners' Activity", async ({
     otherPhone.page.getByText('Your account was deleted')
   ).toBeVisible();
   await neighbour.launchApp();
-  await expect(neighbour.page.getByRole('group')).toHaveText([/^Front gate/]);
+  await expect(
+    getCard(neighbour.page, 'Back gate: This gate was removed')
+  ).toBeVisible();
   await openGateScreen(neighbour, neighbourGate);
   await expect(neighbour.page.getByRole('article')).toHaveText([
     /^Next door.*Opened/,
