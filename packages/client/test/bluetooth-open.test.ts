@@ -53,7 +53,7 @@ test('a pre-connection sends nothing, and leaves the tap no connection or key ag
   expect(member.central.getOpenLinkCount()).toBe(0);
 });
 
-test('a pre-connection ends in the background, and by itself', async () => {
+test('a pre-connection ends in the background, and at its timeout', async () => {
   const { member } = await installGateForOfflineMember();
   const countLinksAfter = async (isAppInForeground, delayMs) => {
     member.changeSettings({ isAppInForeground });

@@ -153,7 +153,7 @@ describe('an offline phone at an online gate', () => {
     expect(await sayPhrase()).toMatchObject({ reason: 'grant_expired' });
   });
 
-  test('learns that its share was extended, and later that it has ended', async () => {
+  test("receives its share's extension, and later its end", async () => {
     const { sayPhrase, updateShare } = await installSharedGate({
       endsAt: formatDay(1),
     });
@@ -184,7 +184,7 @@ describe('an offline phone at an online gate', () => {
     ['revokeShare', 'access_revoked'],
     ['revokeDevice', 'device_revoked'],
   ])(
-    'after %s is told %s, with a valid or an expired grant',
+    'after %s fails with %s, with a valid or an expired grant',
     async (change, reason) => {
       const installation = await installSharedGate();
       const { owner, controller, sayPhrase } = installation;
@@ -201,3 +201,28 @@ describe('an offline phone at an online gate', () => {
     }
   );
 });
+
+test.each([
+  { hasWifi: false, isAirplaneMode: false, rssiDbm: -60 },
+  { hasWifi: true, isAirplaneMode: true, rssiDbm: -60 },
+  { hasWifi: true, isAirplaneMode: false, rssiDbm: null },
+])(
+  'a locked phone stops opening once its share becomes a guest share: %j',
+  async ({ rssiDbm, ...options }) => {
+    const { guest, controller, openGate, updateShare, owner } =
+      await installWithClosedApp({ ...options, share: { role: 'family' } });
+    const openLocked = () =>
+      openGate(guest, { isVoice: true, isPhoneLocked: true });
+    guest.central.setRssi(rssiDbm);
+    expect(await openLocked()).toMatchObject({ status: 'opened' });
+    await system.clock.advanceTime(3100);
+
+    await updateShare({ role: 'guest' });
+    await system.clock.advanceUntil(
+      () => !options.hasWifi || owner.getState().gates[0].isPolicyDelivered
+    );
+
+    expect(await openLocked()).toMatchObject({ reason: 'phone_locked' });
+    expect(controller.pulses).toHaveLength(1);
+  }
+);

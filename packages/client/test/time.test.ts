@@ -129,7 +129,7 @@ test('an offline phone whose clock was reset to the year 2000 still opens', asyn
   expect(await openGate(owner)).toMatchObject({ status: 'opened' });
 });
 
-test("after the controller's clock resets, the owner gets in and an expired guest does not", async () => {
+test("after the controller's clock resets, the owner opens and an expired guest is refused", async () => {
   const shift = { wallMs: 0, monotonicMs: 0 };
   const { owner, controller, addMember, openGate } = await system.installGate();
   const endsAt = new Date(START_TIME_MS + DAY_MS).toISOString();
@@ -199,7 +199,7 @@ test.each([
   }
 );
 
-test("an offline owner is told about a controller's clock that is a year ahead", async () => {
+test("an offline owner's failure names a controller's clock that is a year ahead", async () => {
   const { owner, controller, openGate } = await system.installGate();
   owner.changeSettings({ isAirplaneMode: true });
   controller.rtc.setSkew(365 * DAY_MS);

@@ -38,7 +38,7 @@ export interface ReceivedChallenge extends Challenge {
   receivedAtMs: number;
 }
 
-/** One connection from set-up to disconnect. A failure closes it for good. */
+/** One connection from set-up to disconnect. A failure closes it permanently. */
 export interface ControllerLink {
   /** Resolves with true before service discovery, or with false on failure. */
   waitForConnection: () => Promise<boolean>;

@@ -25,7 +25,7 @@ export type RenewalResult =
   'renewed' | 'access_ended' | 'signed_out' | 'limit_reached' | 'unavailable';
 
 /**
- * `hasConnected` is not consulted: an offline phone cannot learn that it has
+ * `hasConnected` is not consulted: an offline phone cannot detect that it has
  * changed, and an offline controller answers at once.
  */
 export function canRenewGrants(gate: Gate): boolean {
@@ -46,7 +46,7 @@ export function needsRenewal(
   );
 }
 
-/** A renewal brings no gate list, so edits of a share show only in its grant. */
+/** A renewal returns no gate list, so edits of a share show only in its grant. */
 function deriveShares(gate: Gate, grants: readonly Grant[]): Gate['shares'] {
   return grants.flatMap(({ shareId, role, accessWindow, issuedAtMs }) => {
     if (shareId === null || role === 'owner') return [];

@@ -4,7 +4,7 @@ import { beginExchange } from '../bluetooth/exchange.ts';
 import type { LinkLease } from '../bluetooth/link-pool.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
 import { authorizeRequest, enforceCachedAccess } from './authorize-request.ts';
-import { createRemedies, type Remedies } from './bluetooth-remedies.ts';
+import { createRecovery, type Recovery } from './bluetooth-recovery.ts';
 import { sendBluetoothRequest } from './bluetooth-request.ts';
 import {
   startBluetoothSearch,
@@ -17,7 +17,7 @@ import { waitBrieflyForRefresh } from './state-refresh.ts';
 interface RouteParts {
   attempt: AttemptMachine;
   search: BluetoothSearch;
-  remedies: Remedies;
+  recovery: Recovery;
 }
 
 /** Connects and reads the challenge, which needs no grant and no passed prompt. */
@@ -41,7 +41,7 @@ async function prepareLink(
  */
 async function performExchange(
   dependencies: OpenDependencies,
-  { attempt, search, remedies }: RouteParts,
+  { attempt, search, recovery }: RouteParts,
   lease: LinkLease
 ): Promise<boolean> {
   const controller = attempt.getGate();
@@ -50,7 +50,7 @@ async function performExchange(
   if (!cachedAccess.isGrantValid) {
     const { grant } = cachedAccess;
     search.reportProgress();
-    if (await remedies.renewGrant({ lease, controller, grant })) return true;
+    if (await recovery.renewGrant({ lease, controller, grant })) return true;
     if (!grant) return false;
   }
 
@@ -60,7 +60,7 @@ async function performExchange(
   search.reportProgress();
   const peer = { lease, controller, grant: access.grant };
   const { challenge } = await beginExchange(dependencies, peer);
-  if (await remedies.prepareController(peer, challenge)) return true;
+  if (await recovery.prepareController(peer, challenge)) return true;
 
   const result = await sendBluetoothRequest(dependencies, attempt, peer);
   if (!result) return attempt.isRunning();
@@ -70,7 +70,7 @@ async function performExchange(
     throw new TimeoutError(`open command was refused with ${reason}`);
   }
   search.reportProgress();
-  return remedies.overcomeRefusal(peer, result);
+  return recovery.recoverFromRefusal(peer, result);
 }
 
 /** Reconnects after each transport failure, for as long as the search allows. */
@@ -79,8 +79,8 @@ export async function runBluetoothRoute(
   attempt: AttemptMachine
 ): Promise<void> {
   const search = startBluetoothSearch(dependencies, attempt);
-  const remedies = createRemedies(dependencies, attempt);
-  const parts = { attempt, search, remedies };
+  const recovery = createRecovery(dependencies, attempt);
+  const parts = { attempt, search, recovery };
   try {
     for (;;) {
       const lease = await search.acquireNextLease();

@@ -1,3 +1,4 @@
+import type { Gate } from '@gatepost/api-schema';
 import { isBiometricRequiredForRole } from '@gatepost/protocol';
 import { getAccessStatus, type AccessStatus } from '../access/access-status.ts';
 import type { CachedGrant } from '../access/decode-credentials.ts';
@@ -16,7 +17,7 @@ type AccessDependencies = Pick<
 export interface CachedAccess {
   denial: OpenFailureCause | null;
   /**
-   * The grant for a Bluetooth request. An expired one is used for want of a
+   * The grant for a Bluetooth request. An expired one is used if there is no
    * valid one, because the phone's clock can be wrong.
    */
   grant: CachedGrant | null;
@@ -61,18 +62,11 @@ function findLastExpiredGrant(
   return grant ?? null;
 }
 
-export function checkAccess(
+function checkShares(
   dependencies: AccessDependencies,
-  attempt: AttemptMachine
+  gate: Gate
 ): CachedAccess {
   const state = dependencies.getState();
-  const cachedGate = attempt.getGate();
-  const gate = {
-    ...cachedGate,
-    shares: cachedGate.shares.filter(
-      ({ id }) => !attempt.state.revokedShareIds.includes(id)
-    ),
-  };
   const deniedAccess = {
     grant: null,
     isGrantValid: false,
@@ -111,6 +105,25 @@ export function checkAccess(
     grant: access.grant ?? expiredGrant,
     isGrantValid: access.grant !== null,
   };
+}
+
+export function checkAccess(
+  dependencies: AccessDependencies,
+  attempt: AttemptMachine
+): CachedAccess {
+  const gate = attempt.getGate();
+  const shares = gate.shares.filter(
+    ({ id }) => !attempt.state.revokedShareIds.includes(id)
+  );
+  const access = checkShares(dependencies, { ...gate, shares });
+  if (!attempt.options.isPhoneLocked) return access;
+  const lockedAccess = checkShares(dependencies, {
+    ...gate,
+    shares: shares.filter(({ role }) => role !== 'guest'),
+  });
+  return lockedAccess.denial
+    ? { ...lockedAccess, denial: access.denial ?? { reason: 'phone_locked' } }
+    : lockedAccess;
 }
 
 /** Whether the owner may have changed the dates behind `denial` since the last refresh. */

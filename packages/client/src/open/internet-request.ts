@@ -30,7 +30,7 @@ type RequestDependencies = Pick<
 const RESPONSE_TIMEOUT_MS = SECOND_MS;
 /** Refusals that cause no pulse, and that an immediate resend can overcome. */
 const RETRYABLE_CODES: readonly (string | undefined)[] = [
-  'invalid_deadline', // It carries the server's time, which becomes the sample.
+  'invalid_deadline', // It includes the server's time, which becomes the sample.
   'service_unavailable', // Another server instance may be available.
 ];
 
@@ -118,7 +118,7 @@ export async function sendInternetRequest(
   const remainingMs = state.deadline.getRemainingMs();
   const lifetimeMs = Math.min(deadline.getRemainingMs(), remainingMs);
   let answer: InternetAnswer = { result: SERVER_UNREACHABLE };
-  if (serverTimeMs === null || lifetimeMs === 0) {
+  if (serverTimeMs === null || lifetimeMs === 0 || !attempt.isRunning()) {
     attempt.recordResult(answer.result);
     return answer;
   }

@@ -1,7 +1,11 @@
 import { INTERNET_OPEN_TIMEOUT_MS, SECOND_MS } from '@gatepost/protocol';
 import { createDeadline, type Deadline } from './attempt-deadline.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
-import { authorizeRequest, isPromptDue } from './authorize-request.ts';
+import {
+  authorizeRequest,
+  enforceCachedAccess,
+  isPromptDue,
+} from './authorize-request.ts';
 import { isInternetAvailable } from './internet-availability.ts';
 import { sendInternetRequest, SERVER_UNREACHABLE } from './internet-request.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
@@ -84,7 +88,7 @@ async function deliverRequest(
   while (deadline.getRemainingMs() > 0) {
     await attempt.requests.saveRequestId();
     if (
-      !attempt.isRunning() ||
+      !(await enforceCachedAccess(dependencies, attempt)) ||
       !isInternetAvailable(dependencies, attempt) ||
       isPromptDue(dependencies, attempt)
     ) {

@@ -61,7 +61,7 @@ export function startRefresh(
   if (!getState().isOnline || (denial && !isDateDenial(denial))) return null;
 
   const isCurrent = synchronizer.isCurrent();
-  // An offline controller enforces only the changes that this phone brings.
+  // An offline controller enforces only the changes that this phone delivers.
   if (!isGrantValid || !(isCurrent || attempt.getGate().online)) {
     return refreshAccess(dependencies, attempt);
   }

@@ -127,6 +127,8 @@ export interface OpenIntent {
 export interface OpenOptions extends OpenIntent {
   /** The user has accepted a `ConfirmationRequest`. Default: false. */
   isConfirmed?: boolean;
+  /** Excludes guest shares, which need an unlocked phone. Default: false. */
+  isPhoneLocked?: boolean;
   /** Wall-clock time on the phone after which the relay must not fire. */
   deadlineMs?: number;
   /** Default: whether the app is in the foreground. */

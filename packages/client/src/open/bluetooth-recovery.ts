@@ -9,10 +9,12 @@ import type { OpenDependencies } from './open-dependencies.ts';
 import type { Refusal } from './route-result.ts';
 import { refreshAccess } from './state-refresh.ts';
 
-type Remedy = 'policy' | 'time' | 'refresh' | 'renewal';
+type RecoveryStep = 'policy' | 'time' | 'refresh' | 'renewal';
 
-/** What can overcome or explain each refusal, in the order of use. */
-const REMEDIES_BY_REFUSAL: Partial<Record<Refusal['reason'], Remedy[]>> = {
+/** What can resolve or explain each refusal, in the order of use. */
+const RECOVERY_STEPS_BY_REFUSAL: Partial<
+  Record<Refusal['reason'], RecoveryStep[]>
+> = {
   clock_unset: ['time'],
   not_started: ['time', 'refresh', 'renewal'],
   expired: ['time', 'refresh', 'renewal'],
@@ -25,25 +27,25 @@ const REMEDIES_BY_REFUSAL: Partial<Record<Refusal['reason'], Remedy[]>> = {
 
 /**
  * Updates the phone's grants, or the controller's policy or clock, during one
- * attempt. Each remedy completes at most once. Each method resolves with
+ * attempt. Each step completes at most once. Each method resolves with
  * whether it changed anything, and rejects with `LinkError`.
  */
-export interface Remedies {
+export interface Recovery {
   renewGrant: (peer: Peer) => Promise<boolean>;
   /** Delivers what `challenge` shows to be missing, if it affects this open. */
   prepareController: (peer: Peer, challenge: Challenge) => Promise<boolean>;
-  overcomeRefusal: (peer: Peer, refusal: Refusal) => Promise<boolean>;
+  recoverFromRefusal: (peer: Peer, refusal: Refusal) => Promise<boolean>;
 }
 
-export function createRemedies(
+export function createRecovery(
   dependencies: OpenDependencies,
   attempt: AttemptMachine
-): Remedies {
+): Recovery {
   const { state } = attempt;
   const gateId = attempt.getGate().id;
-  const completedRemedies = new Set<Remedy>();
+  const completedSteps = new Set<RecoveryStep>();
 
-  const operations: Record<Remedy, (peer: Peer) => Promise<boolean>> = {
+  const operations: Record<RecoveryStep, (peer: Peer) => Promise<boolean>> = {
     async policy(peer) {
       const credentials = dependencies.getState().credentials[gateId];
       if (!credentials) return false;
@@ -68,15 +70,15 @@ export function createRemedies(
     },
   };
 
-  async function applyRemedy(remedy: Remedy, peer: Peer): Promise<boolean> {
-    if (completedRemedies.has(remedy) || !attempt.isRunning()) return false;
-    const isChanged = await operations[remedy](peer);
-    completedRemedies.add(remedy);
+  async function runStep(step: RecoveryStep, peer: Peer): Promise<boolean> {
+    if (completedSteps.has(step) || !attempt.isRunning()) return false;
+    const isChanged = await operations[step](peer);
+    completedSteps.add(step);
     return isChanged;
   }
 
   return {
-    renewGrant: (peer) => applyRemedy('renewal', peer),
+    renewGrant: (peer) => runStep('renewal', peer),
     async prepareController(peer, { policySeq, isClaimed, isClockSet }) {
       if (!isClaimed) return false;
       const { openSettingsSeq, role } = attempt.getGate();
@@ -85,11 +87,11 @@ export function createRemedies(
       // An unset clock refuses only members.
       const needsTime = !isClockSet && role !== 'owner';
       return (
-        (needsPolicy && (await applyRemedy('policy', peer))) ||
-        (needsTime && (await applyRemedy('time', peer)))
+        (needsPolicy && (await runStep('policy', peer))) ||
+        (needsTime && (await runStep('time', peer)))
       );
     },
-    async overcomeRefusal(peer, { reason }) {
+    async recoverFromRefusal(peer, { reason }) {
       if (reason === 'biometric_required' && state.verification !== 'passed') {
         attempt.updateState({ verification: 'demanded' });
         return true;
@@ -104,8 +106,8 @@ export function createRemedies(
         if (hasOtherShare) attempt.updateState({ revokedShareIds });
         return hasOtherShare;
       }
-      for (const remedy of REMEDIES_BY_REFUSAL[reason] ?? []) {
-        if (await applyRemedy(remedy, peer)) return true;
+      for (const step of RECOVERY_STEPS_BY_REFUSAL[reason] ?? []) {
+        if (await runStep(step, peer)) return true;
       }
       return false;
     },
