@@ -75,5 +75,8 @@ test("a stopped RTC is reported, and is set from the server's time", async () =>
   );
   expect(Math.abs(await readParameter('rtc_offset_seconds'))).toBeLessThan(30);
   expect(await sendMemberOpen()).toMatchObject({ type: 'opened' });
-  await pollUntil(async () => (await gate.fetchGate()).faults.length === 0);
+  await pollUntil(async () => {
+    const { online, faults } = await gate.fetchGate();
+    return online && !faults.includes('clock');
+  });
 });

@@ -105,7 +105,7 @@ function decodeClaim(
   };
 }
 
-/** @throws StorageError If a file has a newer format. */
+/** @throws StorageError For a newer format, or if no file can be read. */
 export function openClaimStore(
   adapters: Pick<ControllerAdapters, 'storage' | 'primitives' | 'rtc'>,
   monitor: StorageMonitor,

@@ -19,6 +19,7 @@ import * as fc from 'fast-check';
 import { DEFAULT_REQUEST_AGE_MS } from '../opens/open-handler.ts';
 import { UNKNOWN_GAP_COUNT } from './entry-table.ts';
 import { WRITE_RETRY_INTERVAL_MS } from './storage-monitor.ts';
+import { STORAGE_FAULT_RETENTION_MS } from './stored-state.ts';
 
 /** Longer than the rate limit and the coalescing interval. */
 const OPEN_INTERVAL_MS = 4000;
@@ -272,6 +273,40 @@ describe('the second copy', () => {
       expect(fixture.sendOpen(fixture.owner).type).toBe('opened');
     }
   );
+});
+
+test.each(['identity', 'claim'])(
+  'read errors on both copies of %s leave them for the next start',
+  (name) => {
+    const { storage, owner, sendOpen, cyclePower } = createClaimedFixture();
+    const { readFile } = storage;
+    const readSpy = jest
+      .spyOn(storage, 'readFile')
+      .mockImplementation((fileName) => {
+        if (fileName.startsWith(name)) throw new Error('EIO');
+        return readFile(fileName);
+      });
+    expect(cyclePower).toThrow(`file "${name}" has no readable copy`);
+
+    readSpy.mockRestore();
+    cyclePower();
+
+    expect(sendOpen(owner).type).toBe('opened');
+  }
+);
+
+test('repaired damage is reported after each restart within the retention period', async () => {
+  const fixture = createClaimedFixture();
+  restartWithDamage(fixture, ['claim'], 'emptied');
+  fixture.cyclePower('lost');
+  expect(readAcknowledgement(fixture).faults).toEqual(['storage']);
+
+  fixture.controller.cutPower();
+  await fixture.clock.advanceTime(STORAGE_FAULT_RETENTION_MS);
+  fixture.controller.restorePower();
+
+  const owner = fixture.issuer.issueGrant('owner');
+  expect(readAcknowledgement({ ...fixture, owner }).faults).toBeUndefined();
 });
 
 describe('while every write fails', () => {

@@ -30,6 +30,8 @@ export interface JournalCounters {
   isSensorSuspect: boolean;
   /** Whether a phone may still repeat a request that the file does not hold. */
   hasLostRequests: boolean;
+  /** Wall time until which a start reports an earlier start's storage fault. */
+  storageFaultUntilMs: number;
 }
 
 /** One record of the journal. It is applied completely or not at all. */
@@ -97,6 +99,7 @@ export function openJournal(
     travelEndsAtMs: 0,
     isSensorSuspect: false,
     hasLostRequests: false,
+    storageFaultUntilMs: 0,
   };
   const startedAtMs = clock.getMonotonicMs();
   const flushTimer = createTimer(clock, flushChanges);

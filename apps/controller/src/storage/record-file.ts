@@ -7,6 +7,7 @@ import type { FileStorage } from '../ports/file-storage.ts';
 const STORAGE_FORMAT_VERSION = 1;
 
 const CHECKSUM_LENGTH = 8;
+const READ_ATTEMPT_COUNT = 3;
 
 interface Header {
   formatVersion: number;
@@ -19,8 +20,8 @@ export class StorageError extends Error {
 }
 
 export interface FileContent<T> {
-  /** `damaged` includes an unreadable file, but not a torn append. */
-  status: 'intact' | 'missing' | 'damaged';
+  /** A torn append does not count as damage. */
+  status: 'intact' | 'missing' | 'damaged' | 'unreadable';
   /** Every record with a valid checksum. */
   records: T[];
 }
@@ -28,7 +29,7 @@ export interface FileContent<T> {
 export interface RecordFile<T> {
   /** @throws StorageError If the file has another format version. */
   readContent(): FileContent<T>;
-  /** First appends `.damaged` to the name of a file that was read as damaged. */
+  /** First appends `.damaged` to the name of a damaged or unreadable file. */
   replaceRecords(records: T[]): void;
   appendRecords(records: T[], options: { isDurable: boolean }): void;
 }
@@ -86,12 +87,14 @@ export function openRecordFile<T>(
 ): RecordFile<T> {
   let isDamaged = false;
 
-  function readFile(): FileContent<T> {
+  function readFile(attemptCount: number): FileContent<T> {
     let content: Uint8Array | null;
     try {
       content = storage.readFile(fileName);
     } catch {
-      return { status: 'damaged', records: [] };
+      return attemptCount > 1
+        ? readFile(attemptCount - 1)
+        : { status: 'unreadable', records: [] };
     }
     return content
       ? decodeFile(fileName, content)
@@ -100,8 +103,9 @@ export function openRecordFile<T>(
 
   return {
     readContent() {
-      const content = readFile();
-      isDamaged = content.status === 'damaged';
+      const content = readFile(READ_ATTEMPT_COUNT);
+      isDamaged =
+        content.status === 'damaged' || content.status === 'unreadable';
       return content;
     },
 

@@ -1,7 +1,7 @@
 import { createTimer, MINUTE_MS } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 
-/** `damaged`: a file was corrupt or missing at start-up. */
+/** `damaged`: a file was corrupt or missing at a recent start. */
 export type StorageFaultType = 'write_failed' | 'damaged';
 
 /** Retries failed writes, and tracks the condition of the medium. */
@@ -12,6 +12,8 @@ export interface StorageMonitor {
    */
   attemptWrite(writeName: string, runWrite: () => void): boolean;
   reportDamage(fileName: string): void;
+  /** Sets the fault that an earlier start found. */
+  restoreDamageFault(): void;
   getFault(): StorageFaultType | null;
   /**
    * `listener` runs from a timer after a write starts or stops failing, so it
@@ -69,6 +71,10 @@ export function createStorageMonitor({
     reportDamage(fileName) {
       hasDamage = true;
       logger.error({ fileName }, 'state file is damaged or missing');
+    },
+
+    restoreDamageFault() {
+      hasDamage = true;
     },
 
     getFault() {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@gatepost/protocol';
 import type { ControllerAdapters } from '../ports/controller-adapters.ts';
 import { openClaimStore, type ClaimStore } from './claim-store.ts';
 import { openIdentity, type Identity } from './identity.ts';
@@ -6,6 +7,9 @@ import {
   createStorageMonitor,
   type StorageMonitor,
 } from './storage-monitor.ts';
+
+/** The owner of a gate without Wi-Fi learns of a fault only at their next visit. */
+export const STORAGE_FAULT_RETENTION_MS = 30 * DAY_MS;
 
 export interface StoredState {
   identity: Identity;
@@ -17,7 +21,7 @@ export interface StoredState {
 /**
  * Loads the state files, and creates or repairs those that need it.
  *
- * @throws StorageError If a file has a newer format.
+ * @throws StorageError For a newer format, or unreadable keys or claim.
  */
 export function openStoredState(
   adapters: Pick<
@@ -36,5 +40,12 @@ export function openStoredState(
   const claimStore = openClaimStore(adapters, storageMonitor, isFirstStart);
   const gateId = claimStore.getClaim()?.ticket.gateId ?? null;
   const journal = openJournal(adapters, storageMonitor, gateId);
+  const timeMs = adapters.rtc.readTimeMs() ?? journal.counters.timeBoundMs;
+  if (storageMonitor.getFault() === 'damaged') {
+    const storageFaultUntilMs = timeMs + STORAGE_FAULT_RETENTION_MS;
+    journal.commitChange({ counters: { storageFaultUntilMs } });
+  } else if (timeMs < journal.counters.storageFaultUntilMs) {
+    storageMonitor.restoreDamageFault();
+  }
   return { identity, claimStore, journal, storageMonitor };
 }
