@@ -15,12 +15,16 @@ test('the distance, controller and clock controls take effect', async ({
   await panel.getByRole('slider').press('End');
   await expect(card).toContainText('Online');
 
-  for (const name of ['Wi-Fi', 'Power']) {
-    await page.getByRole('switch', { name }).click();
-    await expect(card).toContainText('Unreachable');
-    await page.getByRole('switch', { name }).click();
-    await expect(card).toContainText('Online');
-  }
+  const flipSwitch = (name) => page.getByRole('switch', { name }).click();
+  await flipSwitch('Wi-Fi');
+  await expect(card).toContainText('Unreachable');
+  await flipSwitch('Wi-Fi');
+  await expect(card).toContainText('Online');
+  await flipSwitch('Power');
+  await expect(page.getByText('Unplugged')).toBeVisible();
+  await expect(card).toContainText('Online');
+  await flipSwitch('Power');
+  await expect(page.locator('.controller-status')).toHaveText('Online');
 
   await page.getByLabel('Date and time').fill('2030-01-10T19:00');
   await tapButton(page, 'Set');
@@ -96,3 +100,20 @@ for (const buttonName of ['Garage shortcut', 'Quick Settings tile']) {
     await expect(screen).toContainText('Running with no screen');
   });
 }
+
+test(
+  "the garage's drawing opens, stops and closes at the wall button",
+  { tag: '@garage' },
+  async ({ page }) => {
+    await tapButton(page, /^Garage/);
+    const getDrawing = (state) =>
+      page.getByRole('img', { name: `Garage door, ${state}`, exact: true });
+
+    for (const state of ['opening', 'stopped']) {
+      await tapButton(page, 'Press wall button');
+      await expect(getDrawing(state)).toBeVisible();
+    }
+    await tapButton(page, 'Press wall button');
+    await expect(getDrawing('closed')).toBeVisible();
+  }
+);

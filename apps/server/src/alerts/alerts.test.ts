@@ -42,6 +42,7 @@ async function createGateWithAlert(
   const gate = await createScriptedGate(server, {
     name: 'Garage',
     timeZone: 'Asia/Kolkata',
+    capabilities: ['position_sensor'],
   });
   await gate.owner.sendRequest('updateGate', {
     params: { id: gate.gateId },
@@ -105,6 +106,37 @@ describe('the offline alert', () => {
     expect(await listMailsAfter(29 * MINUTE_MS, gate.owner)).toEqual([]);
     expect(await listMailsAfter(MINUTE_MS, gate.owner)).toHaveLength(1);
   });
+});
+
+test('the left-open alert is sent once for each opening, and only for a current position', async () => {
+  const gate = await createGateWithAlert({ leftOpenAlertMs: 10 * MINUTE_MS });
+  const { owner, connection } = gate;
+  async function reportPositions(...positions) {
+    for (const position of positions) {
+      connection.sendMessage({
+        type: 'position',
+        position,
+        changedAtMs: server.clock.getTimeMs(),
+      });
+      await waitUntil(
+        async () => (await waitForGate(owner, {})).position?.state === position
+      );
+    }
+  }
+
+  await reportPositions('not_closed');
+  expect(await listMailsAfter(9 * MINUTE_MS, owner)).toEqual([]);
+  expect(await listMailsAfter(MINUTE_MS, owner)).toMatchObject([
+    { subject: 'Garage at Home was left open' },
+  ]);
+  expect(await listMailsAfter(HOUR_MS, owner)).toHaveLength(1);
+
+  await reportPositions('closed', 'not_closed');
+  expect(await listMailsAfter(10 * MINUTE_MS, owner)).toHaveLength(2);
+
+  await reportPositions('closed', 'not_closed');
+  await disconnectController(gate);
+  expect(await listMailsAfter(HOUR_MS, owner)).toHaveLength(2);
 });
 
 describe('an outage of the reverse proxy', () => {
