@@ -121,9 +121,9 @@ export function checkAccess(
     ...gate,
     shares: shares.filter(({ role }) => role !== 'guest'),
   });
-  return lockedAccess.denial
-    ? { ...lockedAccess, denial: access.denial ?? { reason: 'phone_locked' } }
-    : lockedAccess;
+  if (!lockedAccess.denial) return lockedAccess;
+  const denial = access.denial ?? { reason: 'phone_locked' };
+  return { ...lockedAccess, denial, grant: null };
 }
 
 /** Whether the owner may have changed the dates behind `denial` since the last refresh. */
