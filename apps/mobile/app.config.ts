@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   name: 'Gatepost',
   slug: 'gatepost',
   scheme: 'gatepost',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
