@@ -7,7 +7,6 @@ import {
   type VoiceRequest,
   type VoiceResult,
 } from '../ports/voice-module.ts';
-import { isGuestShareInUse } from './locked-opening.ts';
 import { synchronizeCatalog } from './synchronize-catalog.ts';
 import { listVoiceGates } from './voice-gates.ts';
 import { createVoiceResult } from './voice-result.ts';
@@ -39,16 +38,10 @@ async function runRequest(
   client: Client,
   { gateId, createdAtMs, isPhoneLocked }: VoiceRequest
 ): Promise<VoiceResult> {
-  if (isPhoneLocked) {
-    await client.waitUntilLoaded();
-    const timeMs = client.getServerTimeMs();
-    if (isGuestShareInUse(client.store.getState(), gateId, timeMs)) {
-      return { status: 'failed', message: i18n.t('voice:results.guestLocked') };
-    }
-  }
   const outcome = await client.openGate(gateId, {
     isVoice: true,
     canPrompt: false,
+    isPhoneLocked,
     deadlineMs: createdAtMs + VOICE_REQUEST_TIMEOUT_MS - COMPLETION_MARGIN_MS,
   });
   const state = client.store.getState();

@@ -39,6 +39,10 @@ function describeFailure(
   if (hasSignOutCause && !failure.mayHaveOpened) {
     return getEmptyCatalogMessage(session);
   }
+  // With readable storage, only a guest share needs the phone unlocked.
+  if (failure.reason === 'phone_locked' && session.status === 'signed_in') {
+    return i18n.t('voice:results.guestLocked');
+  }
   const { title, message, warning } = getOpenFailureText(failure, timeMs);
   // If the gate may be moving, the warning replaces any advice to retry.
   return i18n.t('voice:results.failed', { title, details: warning ?? message });
