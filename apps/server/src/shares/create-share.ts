@@ -1,4 +1,4 @@
-import { createShareLink, type NewShare } from '@gatepost/api-schema';
+import { type NewShare } from '@gatepost/api-schema';
 import {
   isAnyOf,
   shares,
@@ -25,12 +25,8 @@ import {
   parseShareLimits,
 } from './check-limits.ts';
 import { publishShareChanges } from './publish-share-changes.ts';
-import {
-  getChangedShares,
-  getOwnedShare,
-  hasSameLink,
-  writeShares,
-} from './share-queries.ts';
+import { getOwnedShare, hasSameLink, writeShares } from './share-queries.ts';
+import { createLinkResponse } from './share-responses.ts';
 
 type LinkDependencies = Pick<
   ServerContext,
@@ -135,15 +131,8 @@ export function createShare(
   return runAccountTransaction(context, session, async (transaction) => {
     const now = getCurrentDate(context);
     const shareIds = (await storeShares(transaction, now)).map(({ id }) => id);
-    return {
-      ...(await getChangedShares(
-        transaction,
-        userId,
-        { shareId, shareIds },
-        now
-      )),
-      link: createShareLink(context.configuration.publicUrl, token),
-    };
+    const change = { session, shareId, shareIds };
+    return createLinkResponse(context, transaction, change, token);
   });
 }
 
@@ -185,14 +174,7 @@ export function replaceShareLink(
       }))
     );
     await publishShareChanges(transaction, userId, changedShares);
-    return {
-      ...(await getChangedShares(
-        transaction,
-        userId,
-        { shareId, shareIds },
-        now
-      )),
-      link: createShareLink(context.configuration.publicUrl, token),
-    };
+    const change = { session, shareId, shareIds };
+    return createLinkResponse(context, transaction, change, token);
   });
 }

@@ -4,13 +4,13 @@ import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { createApiError } from '../core/errors.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { runAccountTransaction } from '../core/sessions.ts';
-import { issueAccess } from '../grants/issue-access.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
 import { revokeGrants } from '../policies/revoke-grants.ts';
 import { publishPushMessages } from '../push/publish-push-message.ts';
 import { getShareStatus } from '../share-state/share-status.ts';
-import { getChangedShares, getOwnedShare } from './share-queries.ts';
+import { getOwnedShare } from './share-queries.ts';
+import { issueShareResponse } from './share-responses.ts';
 
 type RevocationDependencies = Pick<
   ServerContext,
@@ -86,15 +86,8 @@ export function revokeShare(
       transaction,
       await revokeShares(transaction, shareIds, now)
     );
-    return {
-      ...(await getChangedShares(
-        transaction,
-        userId,
-        { shareId, shareIds },
-        now
-      )),
-      access: await issueAccess(context, transaction, session, [gateId]),
-    };
+    const change = { session, shareId, shareIds };
+    return issueShareResponse(context, transaction, change);
   });
 }
 

@@ -157,24 +157,6 @@ export async function findShares(
   );
 }
 
-/** The response of a route that changed `shareIds`, of which `shareId` is one. */
-export async function getChangedShares(
-  executor: Executor,
-  ownerId: string,
-  { shareId, shareIds }: { shareId: string; shareIds: string[] },
-  now: Date
-): Promise<{ share: Share; shares: Share[] }> {
-  const changedShares = await findShares(
-    executor,
-    ownerId,
-    isAnyOf(shares.id, shareIds),
-    now
-  );
-  const share = changedShares.find(({ id }) => id === shareId);
-  if (share === undefined) throw createApiError('forbidden');
-  return { share, shares: changedShares };
-}
-
 const EXCLUDED_VALUES = Object.fromEntries(
   Object.keys(getTableColumns(shares))
     .filter((key) => key !== 'id')

@@ -4,7 +4,6 @@ import { isAnyOf, shares, type ShareRow, type Transaction } from '@gatepost/db';
 import { createApiError } from '../core/errors.ts';
 import { getCurrentDate, type ServerContext } from '../core/server-context.ts';
 import { runAccountTransaction } from '../core/sessions.ts';
-import { issueAccess } from '../grants/issue-access.ts';
 import { describeIssue } from '../http/parse-request.ts';
 import type { HandlerRequest, HandlerResult } from '../http/route-handler.ts';
 import { issuePolicies, lockControllers } from '../policies/issue-policies.ts';
@@ -26,11 +25,11 @@ import { publishShareChanges } from './publish-share-changes.ts';
 import {
   findShareDetails,
   findSharesOfPeople,
-  getChangedShares,
   getOwnedShare,
   hasSameLink,
   writeShares,
 } from './share-queries.ts';
+import { issueShareResponse } from './share-responses.ts';
 
 /** Selects, per gate, the share of the same link, or else the person's newest. */
 async function selectAdditionalShares(
@@ -174,14 +173,7 @@ export function updateShare(
       transaction,
       await narrowGrants(transaction, narrowedIds, now)
     );
-    return {
-      ...(await getChangedShares(
-        transaction,
-        userId,
-        { shareId, shareIds },
-        now
-      )),
-      access: await issueAccess(context, transaction, session, gateIds),
-    };
+    const change = { session, shareId, shareIds };
+    return issueShareResponse(context, transaction, change);
   });
 }
