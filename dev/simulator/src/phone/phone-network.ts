@@ -67,7 +67,7 @@ export function createPhoneNetwork(
     );
   }
 
-  proxy.on('proxyRes', (_serverResponse, request, response) => {
+  proxy.on('proxyRes', (_serverResponse, request) => {
     const { responseFault } = state.getState();
     const { method = '', url: path = '' } = request;
     if (!responseFault || method === 'GET' || method === 'HEAD') return;
