@@ -2,7 +2,7 @@ import type { Gate } from '@gatepost/api-schema';
 import { MAX_CLOCK_DRIFT_MS, type Challenge } from '@gatepost/protocol';
 import { sendCommand, type Peer } from '../bluetooth/exchange.ts';
 import type { ClientState } from '../state/client-state.ts';
-import { findGate, isReachableOverInternet } from '../state/selectors.ts';
+import { isReachableOverInternet } from '../state/selectors.ts';
 import type { Synchronizer } from '../sync/synchronizer.ts';
 import { collectEvents } from './event-collection.ts';
 import { needsRenewal, renewGrants } from './grant-renewal.ts';
