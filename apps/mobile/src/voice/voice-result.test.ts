@@ -69,7 +69,7 @@ test.each([
   ['bluetooth_off', /^Bluetooth is off\. \w/],
   ['bluetooth_denied', /^Bluetooth isn't allowed\. \w/],
   ['controller_clock_unset', /^The gate's clock isn't set\. \w/],
-  ['phone_locked', /^Your phone is locked\. \w/],
+  ['phone_locked', /guest .* unlock your phone/],
   ['signed_out', /^You're signed out\. \w/],
   ['unknown_gate', /^This gate isn't available\. \w/],
 ])('the failure %s states its reason and next step', (reason, pattern) => {
@@ -77,6 +77,12 @@ test.each([
     status: 'failed',
     message: expect.stringMatching(pattern),
   });
+});
+
+test('unreadable storage is not attributed to a guest share', () => {
+  expect(
+    createFailureResult('phone_locked', false, { status: 'locked' }).message
+  ).toMatch(/^Your phone is locked\. \w/);
 });
 
 test('an unknown outcome warns instead of advising a retry', () => {
