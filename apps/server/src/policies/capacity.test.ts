@@ -35,30 +35,26 @@ async function insertMembers({ gateId, owner }) {
     shareId: randomUUID(),
     deviceIds: [randomUUID(), randomUUID()],
   }));
-  await database
-    .insert(users)
-    .values(
-      rows.map(({ userId: id }) => ({
+  await database.insert(users).values(
+    rows.map(({ userId: id }) => ({
+      id,
+      email: `${id}@example.com`,
+      displayName: 'Member',
+      createdAt,
+    }))
+  );
+  await database.insert(devices).values(
+    rows.flatMap(({ userId, deviceIds }) =>
+      deviceIds.map((id) => ({
         id,
-        email: `${id}@example.com`,
-        displayName: 'Member',
+        userId,
+        name: 'Phone',
+        publicKey: randomBytes(32),
+        sessionTokenHash: hashToken(id),
         createdAt,
       }))
-    );
-  await database
-    .insert(devices)
-    .values(
-      rows.flatMap(({ userId, deviceIds }) =>
-        deviceIds.map((id) => ({
-          id,
-          userId,
-          name: 'Phone',
-          publicKey: randomBytes(32),
-          sessionTokenHash: hashToken(id),
-          createdAt,
-        }))
-      )
-    );
+    )
+  );
   await database.insert(shares).values(
     rows.map(({ userId, shareId }) => ({
       id: shareId,
