@@ -130,6 +130,7 @@ export function createInvariantMonitor(gate: VirtualGate): InvariantMonitor {
 
   function trackUnreportedPulse(tap: FinishedTap): void {
     const { user, outcome } = tap;
+    const earlierTap = unreportedPulses.get(user);
     const isUnknown =
       outcome.status === 'failed' && outcome.reason === 'outcome_unknown';
     if (outcome.status !== 'opened' && tap.pulseCount > 0) {
@@ -140,6 +141,10 @@ export function createInvariantMonitor(gate: VirtualGate): InvariantMonitor {
       !tap.isRetryOfPulse
     ) {
       unreportedPulses.delete(user);
+    } else if (earlierTap && tap.phoneSkewMs < earlierTap.phoneSkewMs) {
+      // Each retry stores the time again, so a later clock step counts from it.
+      const { phoneSkewMs } = tap;
+      unreportedPulses.set(user, { ...earlierTap, phoneSkewMs });
     }
   }
 
