@@ -158,6 +158,7 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
     const lastPulseMs = lastPulseTimesMs.get(gateId) ?? null;
     if (
       action !== 'stop' &&
+      findGate(state, gateId) &&
       isOpenRateLimited(lastPulseMs, clock.getTimeMs())
     ) {
       return { status: 'rate_limited' };
