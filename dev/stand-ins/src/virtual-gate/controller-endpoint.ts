@@ -28,6 +28,8 @@ export interface ControllerEndpoint {
   getPosition(): (PositionReport & { reportedAtMs: number }) | null;
   /** The number of renewal requests that were answered with a grant. */
   getRenewalCount(): number;
+  /** Whether a command got `opened` as a new result, rather than as a repeat. */
+  hasExecuted(requestId: string): boolean;
   /** Stays pending if the command or its result is lost. */
   sendOpen(
     command: Omit<OpenCommand, 'connectionNonce'>
@@ -46,6 +48,7 @@ export function createControllerEndpoint({
   transmitPacket: TransmitPacket;
 }): ControllerEndpoint {
   const { issuer, policy } = model;
+  const executedRequestIds = new Set<string>();
   let session: ModelSocket | null = null;
   let position: ReturnType<ControllerEndpoint['getPosition']> = null;
   let renewalCount = 0;
@@ -111,6 +114,7 @@ export function createControllerEndpoint({
   return {
     isConnected: () => session?.isOpen ?? false,
     hasConnected: () => session !== null,
+    hasExecuted: (requestId) => executedRequestIds.has(requestId),
     getRenewalCount: () => renewalCount,
     getPosition: () =>
       position && session?.isOpen
@@ -118,7 +122,12 @@ export function createControllerEndpoint({
         : position,
     sendOpen: (command) =>
       new Promise((resolve) => {
-        session?.sendCommand(session.signCommand(command), resolve);
+        session?.sendCommand(session.signCommand(command), (response) => {
+          if (response.type === 'opened' && response.ageMs === undefined) {
+            executedRequestIds.add(command.requestId);
+          }
+          resolve(response);
+        });
       }),
     openServerSocket(_url, handlers) {
       const socket: ModelSocket = createModelSocket(handlers, {

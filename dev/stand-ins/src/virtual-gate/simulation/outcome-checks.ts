@@ -41,11 +41,12 @@ export function coalescesPulses({ type, motorInput }: GateSettings): boolean {
 
 /** Compares what the app reported with what happened. */
 export function listOutcomeChecks(
-  { controller, model: { settings } }: VirtualGate,
+  { controller, endpoint, model: { settings } }: VirtualGate,
   {
     user: { account },
     options,
     outcome,
+    requestId = '',
     pulseCount,
     phoneSkewMs,
     endedAtMs,
@@ -73,8 +74,8 @@ export function listOutcomeChecks(
         '3: a direction was reported without a sensor',
       ],
       [
-        pulseCount === 0 ||
-          outcome.transport === 'bluetooth' ||
+        // The internet can also return the result of a Bluetooth pulse.
+        !endpoint.hasExecuted(requestId) ||
           outcome.effect === undefined ||
           (outcome.effect === 'toggled' && !options.isVoice),
         '7: a stop, a close or a phrase of unknown direction used the internet',
