@@ -5,6 +5,7 @@ import { createLinuxAdapters } from './adapters/linux/create-linux-adapters.ts';
 import { startSystemdNotifications } from './adapters/linux/systemd-notifications.ts';
 import { readConfiguration } from './configuration.ts';
 import { createController } from './create-controller.ts';
+import { waitUntilStateIsReadable } from './storage/wait-until-readable.ts';
 
 const logger = pino({ base: null });
 
@@ -21,9 +22,9 @@ async function runController(): Promise<void> {
     exitWithError(new Error('system bus connection closed'));
   });
 
-  const controller = createController(
-    createLinuxAdapters(configuration, bus, logger)
-  );
+  const adapters = createLinuxAdapters(configuration, bus, logger);
+  await waitUntilStateIsReadable(adapters);
+  const controller = createController(adapters);
   controller.subscribeToStatus((status) => {
     logger.info(status, 'status changed');
   });

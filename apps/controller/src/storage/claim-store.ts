@@ -64,7 +64,7 @@ interface EncodedClaim {
   ownerRevocations?: OwnerRevocation[];
 }
 
-const FILE_NAME = 'claim';
+export const CLAIM_FILE_NAME = 'claim';
 
 function encodeClaim(claim: Claim): Omit<ClaimRecord, 'claimEpoch'> {
   return {
@@ -90,7 +90,7 @@ function decodeClaim(
   // The checksum is valid, so newer firmware wrote the document.
   if (ticket === null || policy === null) {
     throw new StorageError(
-      `file "${FILE_NAME}" has a ticket or policy in a newer format`
+      `file "${CLAIM_FILE_NAME}" has a ticket or policy in a newer format`
     );
   }
   return {
@@ -112,7 +112,7 @@ export function openClaimStore(
   isFirstStart: boolean
 ): ClaimStore {
   const { storage, primitives, rtc } = adapters;
-  const file = openMirroredFile<ClaimRecord>(storage, FILE_NAME);
+  const file = openMirroredFile<ClaimRecord>(storage, CLAIM_FILE_NAME);
   let record = file.initialRecord ?? {
     claimEpoch: isFirstStart ? 1 : estimateLostEpoch(),
     lastServerPublicKey: null,
@@ -128,7 +128,7 @@ export function openClaimStore(
   }
 
   function flushClaim(): boolean {
-    return monitor.attemptWrite(FILE_NAME, () => {
+    return monitor.attemptWrite(CLAIM_FILE_NAME, () => {
       file.writeRecord(record);
       storedClaim = claim;
     });
@@ -143,7 +143,7 @@ export function openClaimStore(
     return flushClaim();
   }
 
-  if (file.wasDamaged) monitor.reportDamage(FILE_NAME);
+  if (file.wasDamaged) monitor.reportDamage(CLAIM_FILE_NAME);
   flushClaim();
 
   return {
@@ -159,7 +159,7 @@ export function openClaimStore(
       const previous = { record, claim };
       if (setState(encodeClaim(nextClaim), nextClaim)) return;
       setState(previous.record, previous.claim);
-      throw new StorageError(`write to file "${FILE_NAME}" failed`);
+      throw new StorageError(`write to file "${CLAIM_FILE_NAME}" failed`);
     },
 
     updateClaim(nextClaim) {

@@ -37,7 +37,7 @@ type IdentityAdapters = Pick<
   'controllerId' | 'storage' | 'primitives'
 >;
 
-const FILE_NAME = 'identity';
+export const IDENTITY_FILE_NAME = 'identity';
 
 function importKeys(
   { controllerId, primitives }: IdentityAdapters,
@@ -63,7 +63,10 @@ function importKeys(
 
 /** Writes nothing. Returns null before the first start. */
 export function readIdentity(adapters: IdentityAdapters): Identity | null {
-  const file = openMirroredFile<StoredKeys>(adapters.storage, FILE_NAME);
+  const file = openMirroredFile<StoredKeys>(
+    adapters.storage,
+    IDENTITY_FILE_NAME
+  );
   return file.initialRecord && importKeys(adapters, file.initialRecord);
 }
 
@@ -73,13 +76,13 @@ export function openIdentity(
   monitor: StorageMonitor
 ): { identity: Identity; isFirstStart: boolean } {
   const { storage, getRandomBytes } = adapters;
-  const file = openMirroredFile<StoredKeys>(storage, FILE_NAME);
+  const file = openMirroredFile<StoredKeys>(storage, IDENTITY_FILE_NAME);
   const keys = file.initialRecord ?? {
     signingSeed: encodeBase64Url(getRandomBytes(KEY_BYTES)),
     encryptionSecretKey: encodeBase64Url(getRandomBytes(KEY_BYTES)),
   };
-  if (file.wasDamaged) monitor.reportDamage(FILE_NAME);
-  monitor.attemptWrite(FILE_NAME, () => file.writeRecord(keys));
+  if (file.wasDamaged) monitor.reportDamage(IDENTITY_FILE_NAME);
+  monitor.attemptWrite(IDENTITY_FILE_NAME, () => file.writeRecord(keys));
   return {
     identity: importKeys(adapters, keys),
     isFirstStart: file.initialRecord === null && !file.wasDamaged,
