@@ -6,7 +6,9 @@ import {
   type Database,
   type Transaction,
 } from '@gatepost/db';
+import { areBytesEqual } from '@gatepost/protocol';
 import { eq, sql } from 'drizzle-orm';
+import { batchLookups } from './batch-lookups.ts';
 import { createApiError } from './errors.ts';
 import type { ServerContext } from './server-context.ts';
 import { hashToken } from './tokens.ts';
@@ -23,7 +25,7 @@ export function readBearerToken({ headers }: IncomingMessage): string {
   return token;
 }
 
-type SessionLookup = (tokenHash: Uint8Array) => Promise<Session[]>;
+type SessionLookup = (tokenHash: Uint8Array) => Promise<Session | null>;
 
 const sessionLookups = new WeakMap<Database, SessionLookup>();
 
@@ -31,28 +33,39 @@ const sessionLookups = new WeakMap<Database, SessionLookup>();
 function prepareSessionLookup(database: Database): SessionLookup {
   const statement = database
     .select({
-      userId: devices.userId,
-      deviceId: devices.id,
-      devicePublicKey: devices.publicKey,
+      tokenHash: devices.sessionTokenHash,
+      session: {
+        userId: devices.userId,
+        deviceId: devices.id,
+        devicePublicKey: devices.publicKey,
+      },
     })
     .from(devices)
-    .where(eq(devices.sessionTokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session');
-  const lookUpSession: SessionLookup = (tokenHash) =>
-    statement.execute({ tokenHash });
+    .where(
+      eq(devices.sessionTokenHash, sql`any(${sql.placeholder('tokenHashes')})`)
+    )
+    .prepare('select_sessions');
+  const lookUpSession: SessionLookup = batchLookups(async (tokenHashes) => {
+    const rows = await statement.execute({ tokenHashes });
+    return tokenHashes.map(
+      (tokenHash) =>
+        rows.find(
+          (row) => row.tokenHash && areBytesEqual(row.tokenHash, tokenHash)
+        )?.session ?? null
+    );
+  });
   sessionLookups.set(database, lookUpSession);
   return lookUpSession;
 }
 
 /** Returns null for a token that is unknown or whose device is revoked. */
-export async function authenticateSession(
+export function authenticateSession(
   { database }: Pick<ServerContext, 'database'>,
   token: string
 ): Promise<Session | null> {
   const lookUpSession =
     sessionLookups.get(database) ?? prepareSessionLookup(database);
-  const [session] = await lookUpSession(hashToken(token));
-  return session ?? null;
+  return lookUpSession(hashToken(token));
 }
 
 /** Throws the refusal that says why `token` has no session. */

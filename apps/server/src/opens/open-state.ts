@@ -8,6 +8,7 @@ import {
   type EventReportRow,
 } from '@gatepost/db';
 import { and, eq, sql } from 'drizzle-orm';
+import { batchLookups } from '../core/batch-lookups.ts';
 import type { AccessState } from './authorize-open.ts';
 
 export type OpenStateKey = {
@@ -30,68 +31,104 @@ export interface OpenState extends Omit<AccessState, 'session'> {
   openedReport: Pick<EventReportRow, 'occurredAt' | 'action'> | null;
 }
 
-/** The returned function resolves with null for an unknown gate. */
+/**
+ * The returned function resolves with null for an unknown gate.
+ *
+ * Each lateral subquery is one index look-up per key. Its limit or ordering
+ * keeps the planner, which assumes 100 keys, from scanning the table instead.
+ */
 export function createOpenStateLoader(
   database: Database
 ): (key: OpenStateKey) => Promise<OpenState | null> {
-  const userId = sql.placeholder('userId');
-  const statement = database
+  const gateId = sql`key."gateId"`;
+  const userId = sql`key."userId"`;
+  const gate = database
     .select({
-      gate: {
-        ownerId: gates.ownerId,
-        controllerId: gates.controllerId,
-        timeZone: gates.timeZone,
-        guestBiometric: gates.guestBiometric,
-        removedAt: gates.removedAt,
-      },
-      seq: controllers.revocationSeq,
-      controller: {
-        instanceId: controllers.instanceId,
-        connectionSeq: controllers.connectionSeq,
-        disconnectedAt: controllers.disconnectedAt,
-        claimEpoch: controllers.claimEpoch,
-        connectedClaimEpoch: controllers.connectedClaimEpoch,
-      },
-      share: {
-        id: shares.id,
-        role: shares.role,
-        status: shares.status,
-        startsAt: shares.startsAt,
-        endsAt: shares.endsAt,
-        weekdays: shares.weekdays,
-        dayStart: shares.dayStart,
-        dayEnd: shares.dayEnd,
-        isBluetoothOnly: shares.isBluetoothOnly,
-      },
-      openedReport: {
-        occurredAt: eventReports.occurredAt,
-        action: eventReports.action,
-      },
+      keyIndex: sql<number>`key."keyIndex"`.as('key_index'),
+      ownerId: gates.ownerId,
+      controllerId: gates.controllerId,
+      timeZone: gates.timeZone,
+      guestBiometric: gates.guestBiometric,
+      removedAt: gates.removedAt,
     })
     .from(gates)
-    .innerJoin(controllers, eq(controllers.id, gates.controllerId))
-    .leftJoin(
-      shares,
-      and(eq(shares.gateId, gates.id), eq(shares.recipientId, userId))
-    )
-    .leftJoin(
-      eventReports,
+    .where(eq(gates.id, gateId))
+    .limit(1)
+    .as('gate');
+  const controller = database
+    .select({
+      revocationSeq: controllers.revocationSeq,
+      instanceId: controllers.instanceId,
+      connectionSeq: controllers.connectionSeq,
+      disconnectedAt: controllers.disconnectedAt,
+      claimEpoch: controllers.claimEpoch,
+      connectedClaimEpoch: controllers.connectedClaimEpoch,
+    })
+    .from(controllers)
+    .where(eq(controllers.id, gate.controllerId))
+    .limit(1)
+    .as('controller');
+  const share = database
+    .select({
+      id: shares.id,
+      role: shares.role,
+      status: shares.status,
+      createdAt: shares.createdAt,
+      startsAt: shares.startsAt,
+      endsAt: shares.endsAt,
+      weekdays: shares.weekdays,
+      dayStart: shares.dayStart,
+      dayEnd: shares.dayEnd,
+      isBluetoothOnly: shares.isBluetoothOnly,
+    })
+    .from(shares)
+    .where(and(eq(shares.gateId, gateId), eq(shares.recipientId, userId)))
+    .orderBy(shares.createdAt)
+    .as('share');
+  const openedReport = database
+    .select({
+      occurredAt: eventReports.occurredAt,
+      action: eventReports.action,
+    })
+    .from(eventReports)
+    .where(
       and(
-        eq(eventReports.gateId, gates.id),
+        eq(eventReports.gateId, gateId),
         eq(eventReports.userId, userId),
-        eq(eventReports.id, sql.placeholder('requestId')),
+        eq(eventReports.id, sql`key."requestId"`),
         eq(eventReports.source, 'controller'),
         eq(eventReports.result, 'opened')
       )
     )
-    .where(eq(gates.id, sql.placeholder('gateId')))
-    .orderBy(shares.createdAt)
-    .prepare('select_open_state');
+    .limit(1)
+    .as('openedReport');
+  const statement = database
+    .select()
+    .from(
+      sql`json_to_recordset(${sql.placeholder('keys')})
+        as key ("keyIndex" integer, "gateId" uuid, "userId" uuid, "requestId" uuid)`
+    )
+    .crossJoinLateral(gate)
+    .crossJoinLateral(controller)
+    .leftJoinLateral(share, sql`true`)
+    .leftJoinLateral(openedReport, sql`true`)
+    .orderBy(share.createdAt)
+    .prepare('select_open_states');
 
-  return async (key) => {
-    // One row per share, or a single row whose `share` is null.
-    const rows = await statement.execute(key);
-    const heldShares = rows.flatMap(({ share }) => share ?? []);
-    return rows[0] ? { ...rows[0], shares: heldShares } : null;
-  };
+  return batchLookups(async (keys) => {
+    const rows = await statement.execute({
+      keys: JSON.stringify(keys.map((key, keyIndex) => ({ ...key, keyIndex }))),
+    });
+    // A key has one row per share, or a single row whose `share` is null.
+    const rowsByKeyIndex = Map.groupBy(rows, (row) => row.gate.keyIndex);
+    return keys.map((_key, keyIndex) => {
+      const keyRows = rowsByKeyIndex.get(keyIndex);
+      if (!keyRows?.[0]) return null;
+      return {
+        ...keyRows[0],
+        seq: keyRows[0].controller.revocationSeq,
+        shares: keyRows.flatMap((row) => row.share ?? []),
+      };
+    });
+  });
 }
