@@ -74,8 +74,9 @@ export function listOutcomeChecks(
         '3: a direction was reported without a sensor',
       ],
       [
-        // The internet can also return the result of a Bluetooth pulse.
-        !endpoint.hasExecuted(requestId) ||
+        // Either route can return the result of a pulse that the other caused.
+        pulseCount === 0 ||
+          !endpoint.hasExecuted(requestId) ||
           outcome.effect === undefined ||
           (outcome.effect === 'toggled' && !options.isVoice),
         '7: a stop, a close or a phrase of unknown direction used the internet',
