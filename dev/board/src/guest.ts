@@ -69,7 +69,8 @@ export function connectToGuest(runDirectory: string): Guest {
   }
 
   function runScript(script: string): Promise<string> {
-    return runSsh([], `set -eu\n${script}`);
+    // Without `exit`, Bash execs the last command, and nothing reports a fatal signal.
+    return runSsh([], `set -eu\n${script}\nexit`);
   }
 
   async function waitForBoot(): Promise<void> {
