@@ -24,7 +24,7 @@ async function createInvitation(stack, shareSettings = {}, phoneOptions = {}) {
 
 function waitForRelease(phone) {
   return expect
-    .poll(async () => (await phone.getClientState()).heldShareTokens)
+    .poll(() => phone.readStoredDocument('heldShareTokens'))
     .toEqual([]);
 }
 

@@ -63,8 +63,8 @@ test('Account has both preferences, Privacy and Help', async ({ stack }) => {
   await phone.setResponseFault({ routeName: 'updateAccount' });
   await reminderSwitch.click();
   await expect
-    .poll(phone.getClientState)
-    .toMatchObject({ session: { user: { wantsExpiryReminder: false } } });
+    .poll(() => phone.readStoredDocument('session'))
+    .toMatchObject({ user: { wantsExpiryReminder: false } });
   await phone.closeApp();
   await openMenuItem(phone, 'Account');
   await expect(confirmSwitch).toBeChecked();

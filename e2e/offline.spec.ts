@@ -45,13 +45,11 @@ test(
     const owner = await stack.addPhone();
     const member = await stack.addPhone();
     const gate = await stack.addGate(owner, { hasWifi: false });
-    await gate.shareWith(member);
+    const { share } = await gate.shareWith(member);
     await owner.launchApp();
     await expect
-      .poll(
-        async () => (await owner.getClientState()).shareLists[gate.id]?.shares
-      )
-      .toHaveLength(1);
+      .poll(() => owner.readStoredDocument('shareLists'))
+      .toMatchObject({ [gate.id]: { shares: [{ id: share.id }] } });
     await owner.updateSettings({ isAirplaneMode: true });
 
     await owner.closeApp();

@@ -24,8 +24,11 @@ test(
     });
     await owner.launchApp();
     await expect
-      .poll(async () => (await owner.getClientState()).activityPages[gate.id])
-      .toBeDefined();
+      .poll(() => owner.readStoredDocument('activityPages'))
+      .toHaveProperty([gate.id]);
+    await expect
+      .poll(() => owner.readStoredDocument('shareLists'))
+      .toHaveProperty([gate.id]);
     await owner.updateSettings({ isAirplaneMode: true });
     await owner.closeApp();
 

@@ -29,6 +29,8 @@ interface PhoneProbes extends ApiCaller, Pick<SimulatedPhone, 'runClient'> {
   synchronizeState: () => Promise<boolean>;
   /** Starts the app headless if it is closed. */
   getClientState: () => Promise<ClientState>;
+  /** Storage lags the client's state, so poll this before `closeApp`. */
+  readStoredDocument: (key: keyof ClientState) => unknown;
   getSettings: () => DeviceSettings;
   getVoiceCatalog: () => VoiceStorage['catalog'];
   listDeviceEvents: <Type extends DeviceEvent['type']>(
@@ -83,6 +85,12 @@ export function createPhoneDriver(
         : controls.runBackgroundTask(),
     getClientState: () =>
       phone.pageConnection.callPage((page) => page.getClientState()),
+    readStoredDocument(key) {
+      const row = phone.storage.database
+        .prepare('SELECT json FROM documents WHERE key = ?')
+        .get(key);
+      return row && (JSON.parse(String(row.json)) as unknown);
+    },
     getSettings: phone.device.settings.getState,
     getVoiceCatalog: () => phone.getSnapshot().voiceStorage.catalog,
     listDeviceEvents,
