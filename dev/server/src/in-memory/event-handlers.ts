@@ -5,9 +5,10 @@ import {
   type PhoneEvent,
   type User,
 } from '@gatepost/api-schema';
-import { evaluateAccess, isOpenRateLimited } from '@gatepost/protocol';
+import { isOpenRateLimited } from '@gatepost/protocol';
 import { createApiError, HttpError } from '@gatepost/server/core/errors';
-import { createGrants, createPolicy, listGates } from './gate-handlers.ts';
+import { authorizeOpen } from '@gatepost/server/opens/authorize-open';
+import { getAccessState, listGates } from './gate-handlers.ts';
 import {
   formatCurrentTime,
   getOwnedGate,
@@ -52,21 +53,12 @@ export const eventHandlers: MemoryHandlers = {
     const timeMs = store.clock.getTimeMs();
     const gate = listGates(store, user).find(({ id }) => id === params.id);
     if (!gate) throw createApiError('forbidden');
-    const policy = createPolicy(store, gate);
-    const reasons = createGrants(store, request, gate).map((credential) => {
-      const decision = evaluateAccess({
-        ...body,
-        credential,
-        policy,
-        timeMs,
-        isClockSet: true,
-      });
-      return decision.isAllowed ? null : decision.reason;
-    });
-    const [code] = reasons;
-    if (code && !reasons.includes(null)) {
-      throw new HttpError(403, { code, message: code });
-    }
+    const code = authorizeOpen(
+      getAccessState(store, request, gate),
+      { ...body, gateId: gate.id, expiresAtMs: Date.parse(body.expiresAt) },
+      timeMs
+    )?.denialReason;
+    if (code) throw new HttpError(403, { code, message: code });
 
     const lastEvent = store.gateById
       .get(gate.id)

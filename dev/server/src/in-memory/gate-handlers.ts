@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import {
   gateSchema,
@@ -9,7 +10,6 @@ import {
 import {
   CLAIM_RECEIPT_FORMAT,
   CLAIM_TICKET_FORMAT,
-  createAccessWindow,
   encodeBase64Url,
   GRANT_FORMAT,
   GRANT_MAX_VALIDITY_MS,
@@ -19,7 +19,9 @@ import {
   type DocumentFormat,
   type Grant,
 } from '@gatepost/protocol';
+import { createCredentials } from '@gatepost/server/access/create-credential';
 import { createApiError } from '@gatepost/server/core/errors';
+import type { AccessState } from '@gatepost/server/opens/authorize-open';
 import { readDocument } from '../fixtures.ts';
 import {
   formatCurrentTime,
@@ -52,7 +54,7 @@ export function listGates(store: MemoryStore, user: User): Gate[] {
   );
 }
 
-export function createPolicy(store: MemoryStore, gate: Gate): ControllerPolicy {
+function createPolicy(store: MemoryStore, gate: Gate): ControllerPolicy {
   const expiresAtMs = store.clock.getTimeMs() + GRANT_MAX_VALIDITY_MS;
   const revocations = (store.gateById.get(gate.id)?.shares ?? [])
     .filter(({ status }) => status === 'revoked')
@@ -66,37 +68,37 @@ export function createPolicy(store: MemoryStore, gate: Gate): ControllerPolicy {
   };
 }
 
-export function createGrants(
-  { clock }: MemoryStore,
+/** The caller's access to `gate`, as the server's access rules take it. */
+export function getAccessState(
+  store: MemoryStore,
   { user, device }: Caller,
   gate: Gate
-): Grant[] {
-  const issuedAtMs = clock.getTimeMs();
-  return (gate.role === 'owner' ? [null] : gate.shares).map((share) => {
-    const notBeforeMs = Math.max(
-      issuedAtMs,
-      share?.startsAt ? Date.parse(share.startsAt) : 0
-    );
-    const endsAtMs = share?.endsAt ? Date.parse(share.endsAt) : Infinity;
-    return {
-      controllerId: gate.controllerId,
+): AccessState {
+  const stored = store.gateById.get(gate.id);
+  assert(stored, `store must contain gate ${gate.id}`);
+  return {
+    session: { userId: user.id, deviceId: device.id },
+    gate: { ...gate, ownerId: stored.ownerId, removedAt: null },
+    seq: gate.seq,
+    shares: gate.shares.map(({ startsAt, endsAt, ...share }) => ({
+      ...share,
+      status: 'active',
+      startsAt: startsAt === null ? null : new Date(startsAt),
+      endsAt: endsAt === null ? null : new Date(endsAt),
+    })),
+  };
+}
+
+function createGrants(store: MemoryStore, caller: Caller, gate: Gate): Grant[] {
+  const issuedAtMs = store.clock.getTimeMs();
+  return createCredentials(getAccessState(store, caller, gate), issuedAtMs).map(
+    (credential) => ({
+      ...credential,
       gateId: gate.id,
-      userId: user.id,
-      deviceId: device.id,
-      shareId: share?.id ?? null,
-      role: share?.role ?? 'owner',
-      requireBiometric: false,
-      seq: gate.seq,
-      devicePublicKey: Buffer.from(device.publicKey, 'base64url'),
+      devicePublicKey: Buffer.from(caller.device.publicKey, 'base64url'),
       issuedAtMs,
-      accessWindow: createAccessWindow({
-        ...(share ?? { weekdays: null, dayStart: null, dayEnd: null }),
-        timeZone: gate.timeZone,
-        notBeforeMs,
-        notAfterMs: Math.min(notBeforeMs + GRANT_MAX_VALIDITY_MS, endsAtMs),
-      }),
-    };
-  });
+    })
+  );
 }
 
 /** Covers all of the caller's gates, each of which has its own place. */

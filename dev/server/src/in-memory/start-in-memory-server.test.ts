@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { createAdjustableClock } from '../adjustable-clock.ts';
 import { createGate, signInAccount } from '../fixtures.ts';
 import { signOpenRequest } from '../realtime/gate-fixtures.ts';
@@ -7,11 +7,12 @@ import {
   startInMemoryApiServer,
 } from './start-in-memory-server.ts';
 
-const clock = createAdjustableClock();
+let clock;
 let server;
 let account;
 
 beforeEach(async () => {
+  clock = createAdjustableClock();
   server = await startInMemoryApiServer({ clock });
   account = await signInAccount(server, { displayName: 'Ada' });
 });
@@ -71,5 +72,16 @@ test('an open is idempotent, rate-limited and logged', async () => {
     await account.sendRequest('listEvents', { params: input.params })
   ).toMatchObject({
     events: [{ id: input.body.requestId, method: 'internet' }],
+  });
+});
+
+test('an open succeeds if the clock advances during the request', async () => {
+  const gate = await createGate(server, account);
+  let timeMs = clock.getTimeMs();
+  const input = signOpenRequest(account, gate.id, timeMs);
+  jest.spyOn(clock, 'getTimeMs').mockImplementation(() => (timeMs += 1));
+
+  expect(await account.sendRequest('openGate', input)).toEqual({
+    result: 'opened',
   });
 });
