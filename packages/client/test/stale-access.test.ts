@@ -125,6 +125,46 @@ describe('an online phone at a gate without Wi-Fi', () => {
   });
 });
 
+describe('an online phone away from an online gate', () => {
+  test.each([
+    [
+      { dayStart: 14 * 60, dayEnd: 18 * 60 },
+      { reason: 'outside_window', schedules: [{ dayStart: 14 * 60 }] },
+    ],
+    [
+      { startsAt: formatDay(1) },
+      { reason: 'not_started', startsAtMs: START_TIME_MS + DAY_MS },
+    ],
+  ])(
+    'reports the new limits %j when the server refuses',
+    async (limits, expectedOutcome) => {
+      const { guest, controller, sayPhrase, updateShare } =
+        await installWithClosedApp({ hasWifi: true });
+      guest.central.setRssi(null);
+      await updateShare(limits);
+
+      expect(await sayPhrase()).toMatchObject(expectedOutcome);
+      expect(controller.pulses).toEqual([]);
+    }
+  );
+
+  test('reports a changed share by its deadline if the refresh hangs', async () => {
+    const { guest, openGate, updateShare } = await installWithClosedApp({
+      hasWifi: true,
+    });
+    guest.central.setRssi(null);
+    await updateShare({ dayStart: 14 * 60, dayEnd: 18 * 60 });
+    guest.network.interceptRequest = (name, forwardRequest) =>
+      name === 'refreshGrants' ? new Promise(() => {}) : forwardRequest();
+    const deadlineMs = system.clock.getTimeMs() + 3000;
+
+    expect(await openGate(guest, { isVoice: true, deadlineMs })).toMatchObject({
+      reason: 'grant_outdated',
+    });
+    expect(system.clock.getTimeMs()).toBeLessThan(deadlineMs + 200);
+  });
+});
+
 describe('an offline phone at an online gate', () => {
   const installSharedGate = (share) =>
     installWithClosedApp({ hasWifi: true, isAirplaneMode: true, share });

@@ -128,7 +128,7 @@ function describeTimeRefusal(
     const timeMs = dependencies.serverClock.estimateTimeMs();
     return describeTimeDenial(gate, credentials, timeMs);
   }
-  // The cached share allows what the server refuses.
+  // The cached share allows what the server refuses, and its refresh failed.
   return { reason: 'grant_outdated' };
 }
 

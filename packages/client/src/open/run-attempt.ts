@@ -11,7 +11,7 @@ import {
   selectResult,
   type RouteResult,
 } from './route-result.ts';
-import { startRefresh } from './state-refresh.ts';
+import { refreshStaleLimits, startRefresh } from './state-refresh.ts';
 
 /** Longer than either route waits for a response after its request's expiry. */
 const RESPONSE_GRACE_MS = 1100;
@@ -119,5 +119,12 @@ export async function runAttempt(
   endAttempt(attempt);
   await waitForWrittenRequests(dependencies, attempt);
   const isInRange = state.bluetoothStatus !== 'absent';
-  return selectResult(state.results, isInRange ? 'bluetooth' : 'internet');
+  const result = selectResult(
+    state.results,
+    isInRange ? 'bluetooth' : 'internet'
+  );
+  if (result?.type === 'refused') {
+    await refreshStaleLimits(dependencies, attempt, result);
+  }
+  return result;
 }

@@ -4,6 +4,7 @@ import { refreshGrants } from '../sync/gate-cache.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
 import { checkAccess, isDateDenial } from './check-access.ts';
 import type { OpenDependencies } from './open-dependencies.ts';
+import type { Refusal } from './route-result.ts';
 
 type RefreshDependencies = Pick<
   OpenDependencies,
@@ -16,7 +17,7 @@ type RefreshDependencies = Pick<
 >;
 
 const REFRESH_TIMEOUT_MS = 5 * SECOND_MS;
-/** The longest time by which a refresh may delay an open or a failure. */
+/** The longest wait for a refresh while the cache is not known to be stale. */
 const MAX_REFRESH_DELAY_MS = 500;
 
 async function trackRefresh(
@@ -78,5 +79,26 @@ export async function waitBrieflyForRefresh(
   await attempt.waitWhileRunning(
     ({ refreshStatus }) => refreshStatus !== 'pending' || !getState().isOnline,
     MAX_REFRESH_DELAY_MS
+  );
+}
+
+/**
+ * A failure quotes the share's start or hours from the cache, which is stale if
+ * the server refused by time what it allows.
+ */
+export async function refreshStaleLimits(
+  dependencies: RefreshDependencies,
+  attempt: AttemptMachine,
+  { reason, transport }: Refusal
+): Promise<void> {
+  const isCacheStale =
+    transport === 'internet' &&
+    (reason === 'not_started' || reason === 'outside_window') &&
+    !checkAccess(dependencies, attempt).denial;
+  if (!isCacheStale) return;
+  void refreshAccess(dependencies, attempt);
+  await attempt.waitUntil(
+    ({ refreshStatus }) => refreshStatus !== 'pending',
+    attempt.state.deadline.getRemainingMs()
   );
 }
