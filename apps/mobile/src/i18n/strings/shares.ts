@@ -116,7 +116,7 @@ export const sharesStrings = {
         'Internet opening has stopped. Bluetooth may still open it until {{time}}. Open Gatepost beside the gate to stop that now.',
     },
     revocation_received: 'Received by the gate',
-    no_grant: "Can't open the gate",
+    no_grant: "This share can't open the gate",
     narrowing_unsupported: {
       title: 'The controller needs an update',
       message:
