@@ -72,6 +72,11 @@ test(
       await phone.launchApp();
       await tapButton(phone.page, 'Open Front gate');
       await expectOverlayTitle(phone, 'Your access was removed');
+      await closeDialog(phone.page, 'Close');
+      await expect(getCard(phone.page, 'Front gate')).toContainText(
+        'Your access was removed'
+      );
+      await expect(phone.page.getByText('gates still open')).toHaveCount(0);
     }
     expect(gate.getPulseCount()).toBe(0);
   }

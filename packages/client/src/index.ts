@@ -1,4 +1,3 @@
-export { getAccessStatus, type AccessStatus } from './access/access-status.ts';
 export {
   getOfflineAccessWarning,
   type OfflineAccessWarning,
@@ -16,6 +15,10 @@ export {
   listUndeliveredChanges,
   type CachedShare,
 } from './cache/cached-lists.ts';
+export {
+  getExpectedAccess,
+  type ExpectedAccess,
+} from './cache/final-refusal.ts';
 export {
   getGatePosition,
   type CurrentPosition,

@@ -1,5 +1,6 @@
 import {
   getCachedActivityPage,
+  getExpectedAccess,
   listCachedShares,
   listUndeliveredChanges,
 } from '@gatepost/client';
@@ -36,6 +37,11 @@ async function installSharedGate(options) {
       };
     },
   };
+}
+
+function getMemberAccess(member) {
+  const state = member.getState();
+  return getExpectedAccess(state, state.gates[0], system.clock.getTimeMs());
 }
 
 test('an offline Revoke reaches the gate, then the server, and its state says which', async () => {
@@ -78,6 +84,43 @@ test('an offline Revoke reaches the gate, then the server, and its state says wh
   );
   expect(getDeliveryState()).toMatchObject({ isDelivered: true, changes: [] });
   expect(controller.pulses).toEqual([]);
+});
+
+test.each([
+  ['access_revoked', ({ revokeShare }) => revokeShare()],
+  ['controller_reset', ({ controller }) => controller.pressResetButton()],
+])(
+  'an offline member expects %s once the gate has answered with it, also after a restart',
+  async (reason, endAccess) => {
+    const installation = await installSharedGate();
+    const { owner, member, openGate } = installation;
+    await owner.restartApp({ isAirplaneMode: true, isBluetoothOn: true });
+    await endAccess(installation);
+    await system.clock.advanceTime(3000);
+    expect(getMemberAccess(member)).toMatchObject({ status: 'allowed' });
+
+    expect(await openGate(member)).toMatchObject({ reason });
+    await member.restartApp({ isBluetoothOn: false });
+    expect(await openGate(member)).toMatchObject({ reason: 'bluetooth_off' });
+
+    expect(getMemberAccess(member)).toEqual({
+      status: 'denied',
+      denial: { reason },
+    });
+  }
+);
+
+test('a stored refusal prevents no open, and the open deletes it', async () => {
+  const { member, gate, openGate } = await installSharedGate();
+  member.database.exec(
+    `UPDATE documents SET json = json_set(json, '$."${gate.id}".finalRefusal', 'access_revoked') WHERE key = 'credentials'`
+  );
+  await member.restartApp();
+  expect(getMemberAccess(member)).toMatchObject({ status: 'denied' });
+
+  expect(await openGate(member)).toMatchObject({ status: 'opened' });
+
+  expect(getMemberAccess(member)).toMatchObject({ status: 'allowed' });
 });
 
 test('an online controller reports an offline Revoke for a phone that stays offline', async () => {

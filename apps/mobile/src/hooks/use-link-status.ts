@@ -1,6 +1,6 @@
 import type { Gate } from '@gatepost/api-schema';
 import {
-  getAccessStatus,
+  getExpectedAccess,
   getLinkStatus,
   type LinkStatus,
 } from '@gatepost/client';
@@ -11,7 +11,7 @@ export function useLinkStatus(gate: Gate): LinkStatus {
   return useTimedClientState((state, timeMs) => {
     const linkStatus = getLinkStatus(state, gate.id);
     if (linkStatus !== 'online' || gate.role === 'owner') return linkStatus;
-    const access = getAccessStatus(gate, state.credentials[gate.id], timeMs);
+    const access = getExpectedAccess(state, gate, timeMs);
     const isBluetoothOnly =
       access.status === 'allowed'
         ? access.isBluetoothOnly

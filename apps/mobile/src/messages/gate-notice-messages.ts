@@ -1,9 +1,9 @@
 import type { Gate } from '@gatepost/api-schema';
 import {
-  getAccessStatus,
+  getExpectedAccess,
   getGatePosition,
   getOfflineAccessWarning,
-  type AccessStatus,
+  type ExpectedAccess,
   type ClientState,
 } from '@gatepost/client';
 import { DAY_MS, isBiometricRequiredForRole } from '@gatepost/protocol';
@@ -37,7 +37,10 @@ function getStalePositionMessage(
   });
 }
 
-function getAccessMessage(access: AccessStatus, timeMs: number): string | null {
+function getAccessMessage(
+  access: ExpectedAccess,
+  timeMs: number
+): string | null {
   if (access.status === 'allowed') return null;
   const { denial } = access;
   return denial.reason === 'not_started' || denial.reason === 'outside_window'
@@ -115,7 +118,7 @@ export function getGateNoticeMessages(
   gate: Gate,
   timeMs: number
 ): Record<GateNoticeName, string | null> {
-  const access = getAccessStatus(gate, state.credentials[gate.id], timeMs);
+  const access = getExpectedAccess(state, gate, timeMs);
   const { needsBiometric, isBluetoothOnly } =
     access.status === 'allowed'
       ? access
@@ -152,7 +155,7 @@ export function canOpenOffline(
   timeMs: number
 ): boolean {
   const grants = gates.flatMap((gate) => {
-    const access = getAccessStatus(gate, state.credentials[gate.id], timeMs);
+    const access = getExpectedAccess(state, gate, timeMs);
     return access.status === 'allowed' ? [access.grant] : [];
   });
   return grants.length > 0 && !grants.includes(null);

@@ -1,5 +1,6 @@
 import type { Gate } from '@gatepost/api-schema';
 import { createScopedClock, isOpenRateLimited } from '@gatepost/protocol';
+import { updateFinalRefusal } from '../cache/final-refusal.ts';
 import {
   createOpenFailure,
   type OpenOptions,
@@ -112,7 +113,10 @@ export function startGateOpener(dependencies: OpenDependencies): GateOpener {
       (isStartedInForeground && outcome.status === 'failed');
     if (isShown) display.showOutcome(gate.id, outcome);
     else display.removeAttempt(gate.id);
-    await storage;
+    await Promise.all([
+      storage,
+      updateFinalRefusal(dependencies, gate.id, outcome),
+    ]);
     return outcome;
   }
 

@@ -41,6 +41,15 @@ const signOutCauseSchema = z.enum([
 ]);
 export type SignOutCause = z.infer<typeof signOutCauseSchema>;
 
+/** Refusals that every later request with the same grants would also get. */
+export const FINAL_REFUSALS = [
+  'access_revoked',
+  'device_revoked',
+  'gate_removed',
+  'controller_reset',
+] as const;
+export type FinalRefusal = (typeof FINAL_REFUSALS)[number];
+
 /** One gate's signed grants and policy, as the last refresh returned them. */
 const gateCredentialsSchema = gateGrantsSchema
   .omit({ gate: true, isLimitReached: true })
@@ -49,6 +58,8 @@ const gateCredentialsSchema = gateGrantsSchema
     refreshedAtMs: z.number(),
     /** The user's shares were edited after the refresh. */
     isOutdated: z.boolean().optional(),
+    /** Received after the refresh. */
+    finalRefusal: z.enum(FINAL_REFUSALS).optional(),
   });
 export type GateCredentials = z.infer<typeof gateCredentialsSchema>;
 

@@ -1,6 +1,6 @@
 import {
   findGate,
-  getAccessStatus,
+  getExpectedAccess,
   getGateControl,
   type GateControl,
   type OpenAttempt,
@@ -32,8 +32,7 @@ export function useOverlayControls(attempt: OpenAttempt): OverlayControls {
         gateControl: gate && getGateControl(state, gate, timeMs),
         isAccessAllowed:
           gate !== undefined &&
-          getAccessStatus(gate, state.credentials[gateId], timeMs).status ===
-            'allowed',
+          getExpectedAccess(state, gate, timeMs).status === 'allowed',
         isBluetoothOn: state.bluetoothState === 'on',
         isNearby: state.nearbyGateIds.includes(gateId),
         isToggleMotor: gate?.motorInput === 'toggle',
