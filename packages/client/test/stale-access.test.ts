@@ -126,10 +126,19 @@ describe('an online phone at a gate without Wi-Fi', () => {
 });
 
 describe('an online phone away from an online gate', () => {
+  const AFTERNOON_HOURS = { dayStart: 14 * 60, dayEnd: 18 * 60 };
+
+  async function installNarrowedShare(limits = AFTERNOON_HOURS) {
+    const installation = await installWithClosedApp({ hasWifi: true });
+    installation.guest.central.setRssi(null);
+    await installation.updateShare(limits);
+    return installation;
+  }
+
   test.each([
     [
-      { dayStart: 14 * 60, dayEnd: 18 * 60 },
-      { reason: 'outside_window', schedules: [{ dayStart: 14 * 60 }] },
+      AFTERNOON_HOURS,
+      { reason: 'outside_window', schedules: [AFTERNOON_HOURS] },
     ],
     [
       { startsAt: formatDay(1) },
@@ -138,22 +147,30 @@ describe('an online phone away from an online gate', () => {
   ])(
     'reports the new limits %j when the server refuses',
     async (limits, expectedOutcome) => {
-      const { guest, controller, sayPhrase, updateShare } =
-        await installWithClosedApp({ hasWifi: true });
-      guest.central.setRssi(null);
-      await updateShare(limits);
+      const { controller, sayPhrase } = await installNarrowedShare(limits);
 
       expect(await sayPhrase()).toMatchObject(expectedOutcome);
       expect(controller.pulses).toEqual([]);
     }
   );
 
+  test('reports the new hours if the gate list arrives during the refresh', async () => {
+    const { guest, sayPhrase } = await installNarrowedShare();
+    const refreshStart = Promise.withResolvers();
+    // A time sample lets the open request overtake the gate list.
+    await guest.client.sendRequest('listGates', {});
+    guest.network.interceptRequest = async (name, forwardRequest) => {
+      if (name === 'refreshGrants') refreshStart.resolve();
+      const output = await forwardRequest();
+      if (name === 'listGates') await refreshStart.promise;
+      return output;
+    };
+
+    expect(await sayPhrase()).toMatchObject({ reason: 'outside_window' });
+  });
+
   test('reports a changed share by its deadline if the refresh hangs', async () => {
-    const { guest, openGate, updateShare } = await installWithClosedApp({
-      hasWifi: true,
-    });
-    guest.central.setRssi(null);
-    await updateShare({ dayStart: 14 * 60, dayEnd: 18 * 60 });
+    const { guest, openGate } = await installNarrowedShare();
     guest.network.interceptRequest = (name, forwardRequest) =>
       name === 'refreshGrants' ? new Promise(() => {}) : forwardRequest();
     const deadlineMs = system.clock.getTimeMs() + 3000;

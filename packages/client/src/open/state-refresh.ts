@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@gatepost/protocol';
+import { applyTimeout, SECOND_MS } from '@gatepost/protocol';
 import { ApiError } from '../api/api-error.ts';
 import { refreshGrants } from '../sync/gate-cache.ts';
 import type { AttemptMachine } from './attempt-machine.ts';
@@ -96,9 +96,13 @@ export async function refreshStaleLimits(
     (reason === 'not_started' || reason === 'outside_window') &&
     !checkAccess(dependencies, attempt).denial;
   if (!isCacheStale) return;
-  void refreshAccess(dependencies, attempt);
-  await attempt.waitUntil(
-    ({ refreshStatus }) => refreshStatus !== 'pending',
-    attempt.state.deadline.getRemainingMs()
-  );
+  // `refreshStatus` can instead report the end of the attempt's first refresh.
+  await Promise.allSettled([
+    applyTimeout(
+      dependencies.clock,
+      refreshAccess(dependencies, attempt),
+      attempt.state.deadline.getRemainingMs(),
+      'refreshAccess'
+    ),
+  ]);
 }
