@@ -63,10 +63,12 @@ export async function startVirtualMachine(runDirectory: string): Promise<void> {
   writeSshConfiguration(runDirectory, sshPort);
 
   const options = [
-    ['-accel', 'tcg,thread=multi'],
+    ['-accel', 'tcg'],
     ['-machine', 'q35,smbus=off'],
     ['-cpu', 'Nehalem'],
-    ['-smp', '2'],
+    // With two emulated CPUs, Node.js can crash when a compiler thread replaces
+    // running WebAssembly code, which it uses to strip types.
+    ['-smp', '1'],
     ['-m', '1536'],
     ['-nodefaults'],
     ['-display', 'none'],
