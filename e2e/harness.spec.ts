@@ -70,3 +70,28 @@ test('setTextScale enlarges text and inputs, and restores them', async ({
       await expect(locator).toHaveCSS('font-size', expectedSize);
   }
 });
+
+test('the app follows each scheme change while it renders', async ({
+  stack,
+}) => {
+  const { page, launchApp } = await stack.addPhone({ isSignedIn: false });
+  await launchApp();
+  const title = page.getByText('Sign in to Gatepost');
+  const lightColor = await title.evaluate(
+    (element) => getComputedStyle(element).color
+  );
+  await page.getByLabel('E-mail').evaluate((input) => {
+    setInterval(() => {
+      // The prototype's setter bypasses React's record of the current value.
+      Reflect.set(HTMLInputElement.prototype, 'value', Date.now(), input);
+      input.dispatchEvent(new Event('input', { bubbles: true }));
+    });
+  });
+
+  for (let index = 0; index < 10; index += 1) {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect(title).not.toHaveCSS('color', lightColor);
+    await page.emulateMedia({ colorScheme: 'light' });
+    await expect(title).toHaveCSS('color', lightColor);
+  }
+});
