@@ -5,12 +5,15 @@ import { startTestServer } from '@gatepost/dev-server/start-test-server';
 import { encodeBase64Url } from '@gatepost/protocol';
 import { expect, test } from '@jest/globals';
 
-test('with 4 s per SMTP reply, the response precedes the mail and its code works', async () => {
-  const delayReply = (...parameters) => setTimeout(parameters.at(-1), 4000);
+function delayReply(delayMs) {
+  return (...parameters) => setTimeout(parameters.at(-1), delayMs);
+}
+
+test('with 4 to 6 s per SMTP reply, the response precedes the mail and its code works', async () => {
   const inbox = await startSmtpInbox(0, {
-    onConnect: delayReply,
-    onMailFrom: delayReply,
-    onRcptTo: delayReply,
+    onConnect: delayReply(4000),
+    onMailFrom: delayReply(4000),
+    onRcptTo: delayReply(6000),
   });
   const server = await startTestServer({ variables: { SMTP_URL: inbox.url } });
   try {

@@ -4,7 +4,10 @@ import type { Configuration } from './configuration.ts';
 const DNS_TIMEOUT_MS = 3000;
 /** nodemailer counts it from the DNS lookup to the end of a STARTTLS upgrade. */
 const CONNECT_TIMEOUT_MS = 7000;
-const REPLY_TIMEOUT_MS = 5000;
+/** Below the sign-in response's deadline, so that a silent server gives 503. */
+const GREETING_TIMEOUT_MS = 6000;
+/** Longer, since a failure after that deadline loses a code reported as sent. */
+const REPLY_TIMEOUT_MS = 12_000;
 
 export interface Mail {
   address: string;
@@ -32,7 +35,7 @@ export function createMailer({ smtpUrl, mailFrom }: Configuration): Mailer {
     url: smtpUrl,
     dnsTimeout: DNS_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
-    greetingTimeout: REPLY_TIMEOUT_MS,
+    greetingTimeout: GREETING_TIMEOUT_MS,
     socketTimeout: REPLY_TIMEOUT_MS,
   });
   return {
