@@ -33,6 +33,8 @@ export interface ServerDependencies extends ContextDependencies {
 
 export interface Server {
   context: ServerContext;
+  /** Ends this instance's retention, alerts and queued mail; it still serves. */
+  stopJobs: () => Promise<void>;
   /** Finishes the requests in flight, then releases every resource. */
   closeServer: () => Promise<void>;
 }
@@ -50,8 +52,8 @@ export async function createServer({
   const context = createServerContext(dependencies);
   const { countRequest, startCounterSync } = createRequestLimiter(context);
   const realtime = await startRealtime(context, countRequest);
-  const tasks = [
-    startCounterSync(),
+  const counterSync = startCounterSync();
+  const jobs = [
     startRetention(context),
     startAlerts(context),
     startMailSender(context),
@@ -72,6 +74,10 @@ export async function createServer({
     if (shutdown) httpServer.closeIdleConnections();
   }
 
+  async function stopJobs(): Promise<void> {
+    await Promise.all(jobs.map((job) => job.stopTask()));
+  }
+
   async function shutDownServer(): Promise<void> {
     const httpClosure = new Promise((resolve) => httpServer.close(resolve));
     const cancelTimer = context.clock.setTimer(
@@ -81,7 +87,8 @@ export async function createServer({
     await realtime.drainOpens();
     await Promise.all([
       realtime.close(),
-      ...tasks.map((task) => task.stopTask()),
+      counterSync.stopTask(),
+      stopJobs(),
       httpClosure,
     ]);
     cancelTimer();
@@ -94,5 +101,9 @@ export async function createServer({
     response.on('close', releaseIdleConnections);
     app(request, response);
   });
-  return { context, closeServer: () => (shutdown ??= shutDownServer()) };
+  return {
+    context,
+    stopJobs,
+    closeServer: () => (shutdown ??= shutDownServer()),
+  };
 }

@@ -8,7 +8,8 @@ import { startTestServer, type TestServer } from './start-test-server.ts';
 
 /**
  * Runs one server, on an adjustable clock, for the current Jest file or
- * `describe` block. The result is filled in before the first test.
+ * `describe` block. The result is filled in before the first test. Its jobs are
+ * stopped, since their timers are real: a test calls the job that it needs.
  */
 export function setUpTestServer(
   options: Pick<DevServerOptions, 'logger' | 'variables'> = {}
@@ -17,6 +18,7 @@ export function setUpTestServer(
   const server = { clock } as TestServer & { clock: AdjustableClock };
   beforeAll(async () => {
     Object.assign(server, await startTestServer({ ...options, clock }));
+    await server.stopJobs();
   });
   afterAll(() => server.stopServer?.());
   return server;

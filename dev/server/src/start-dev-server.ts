@@ -7,13 +7,12 @@ import {
   storeCodes,
 } from '@gatepost/server/auth/mailed-codes';
 import { readConfiguration } from '@gatepost/server/core/configuration';
-import { createServer } from '@gatepost/server/create-server';
+import { createServer, type Server } from '@gatepost/server/create-server';
 import { createLogger } from '@gatepost/server/core/logger';
 import {
   registerController,
   type ControllerRegistration,
 } from '@gatepost/server/operator/register-controller';
-import type { ServerContext } from '@gatepost/server/core/server-context';
 import type { Logger } from 'pino';
 import { listenOnLoopback } from './listen-on-loopback.ts';
 import { startSmtpInbox, type SmtpInbox } from './smtp-inbox.ts';
@@ -27,11 +26,11 @@ export interface ApiServer {
   stopServer: () => Promise<void>;
 }
 
-export interface DevServer extends ApiServer {
+export interface DevServer
+  extends ApiServer, Pick<Server, 'context' | 'stopJobs'> {
   port: number;
   /** In base64url. */
   signingKey: string;
-  context: ServerContext;
   inbox: SmtpInbox;
 }
 
@@ -94,12 +93,13 @@ export async function startDevServer({
     closeServer = server.closeServer;
     if (fixedPort) await listenOnLoopback(httpServer, fixedPort);
 
-    const { context } = server;
+    const { context, stopJobs } = server;
     return {
       url,
       port,
       signingKey,
       context,
+      stopJobs,
       inbox,
       async createSignInCode(email) {
         const code = generateShortCode();

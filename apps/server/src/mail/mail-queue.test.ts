@@ -8,18 +8,17 @@ import { enqueueMails, sendQueuedMails } from './mail-queue.ts';
 
 const server = setUpTestServer({ logger: createLogger('silent') });
 
-/** A day ahead of the server, whose own sender therefore finds no mail due. */
 function createSender(offsetMs = 0, overrides = {}) {
   const clock = {
     ...server.clock,
-    getTimeMs: () => server.clock.getTimeMs() + DAY_MS + offsetMs,
+    getTimeMs: () => server.clock.getTimeMs() + offsetMs,
   };
   return { ...server.context, clock, ...overrides };
 }
 
 async function enqueueMail(email, subject = 'Subject') {
   const account = await signInAccount(server, { email });
-  const { database, clock } = createSender();
+  const { database, clock } = server.context;
   await enqueueMails(
     database,
     [{ userId: account.user.id, subject, text: 'Text' }],
