@@ -17,7 +17,10 @@ export interface TestClock extends Clock {
   advanceTime: (durationMs: number) => Promise<void>;
   /** Moves wall time only: no timer runs. */
   setTimeMs: (timeMs: number) => void;
-  /** Time stops after `holdMs`, which the server may let pass before it answers. */
+  /**
+   * Time stops after `holdMs`, which the server may let pass before it answers.
+   * Until then it advances at real speed, or the request could expire in transit.
+   */
   trackRequest: <Result>(
     request: Promise<Result>,
     holdMs?: number
@@ -55,9 +58,9 @@ export function createTestClock(startTimeMs: number): TestClock {
 
   async function advanceStep(): Promise<void> {
     await virtualClock.advanceTime(0);
-    await (isResponseDue()
-      ? waitRealTime(POLL_INTERVAL_MS)
-      : virtualClock.advanceTime(STEP_MS));
+    if (isResponseDue()) return waitRealTime(POLL_INTERVAL_MS);
+    await virtualClock.advanceTime(STEP_MS);
+    if (requests.size > 0) await waitRealTime(STEP_MS);
   }
 
   const advanceUntil = (condition: Condition): Promise<void> =>
