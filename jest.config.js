@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 export default {
   testEnvironment: 'node',
   roots: ['apps', 'packages', 'dev', 'bench'].map(
@@ -16,5 +18,7 @@ export default {
       },
     ],
   },
+  // The tests often wait. More workers could exceed PostgreSQL's connection limit.
+  maxWorkers: Math.min(availableParallelism() + 1, 6),
   testTimeout: 60_000,
 };
