@@ -4,6 +4,7 @@ import {
   listCachedShares,
   listUndeliveredChanges,
 } from '@gatepost/client';
+import { HOUR_MS } from '@gatepost/protocol';
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { startTestSystem } from './test-system.ts';
 
@@ -87,11 +88,36 @@ test('an offline Revoke reaches the gate, then the server, and its state says wh
 });
 
 test.each([
-  ['access_revoked', ({ revokeShare }) => revokeShare()],
-  ['controller_reset', ({ controller }) => controller.pressResetButton()],
+  ['a revocation', 'access_revoked', ({ revokeShare }) => revokeShare()],
+  [
+    'a reset',
+    'controller_reset',
+    ({ controller }) => controller.pressResetButton(),
+  ],
+  [
+    "the gate's removal",
+    'controller_reset',
+    async ({ owner, params }) => {
+      owner.changeSettings({ isAirplaneMode: false });
+      await owner.client.sendRequest('removeGate', { params });
+    },
+  ],
+  [
+    'a remote sign-out',
+    'device_revoked',
+    async ({ member, openGate }) => {
+      const { user, deviceId: id } = member.getState().session;
+      // A second sign-in code for one address needs an interval.
+      system.clock.setTimeMs(system.clock.getTimeMs() + HOUR_MS);
+      const newPhone = await system.addPhone({ email: user.email });
+      await newPhone.client.sendRequest('revokeDevice', { params: { id } });
+      // The open delivers the policy.
+      expect(await openGate(newPhone)).toMatchObject({ status: 'opened' });
+    },
+  ],
 ])(
-  'an offline member expects %s once the gate has answered with it, also after a restart',
-  async (reason, endAccess) => {
+  'after %s, an offline member expects %s once the gate has answered with it, also after a restart',
+  async (_cause, reason, endAccess) => {
     const installation = await installSharedGate();
     const { owner, member, openGate } = installation;
     await owner.restartApp({ isAirplaneMode: true, isBluetoothOn: true });
