@@ -19,6 +19,7 @@ export {
   getExpectedAccess,
   type ExpectedAccess,
 } from './cache/final-refusal.ts';
+export { FINAL_REFUSALS } from './state/stored-state.ts';
 export {
   getGatePosition,
   type CurrentPosition,

@@ -1,4 +1,8 @@
-import type { OpenFailure, OpenFailureReason } from '@gatepost/client';
+import {
+  FINAL_REFUSALS,
+  type OpenFailure,
+  type OpenFailureReason,
+} from '@gatepost/client';
 
 /** These end with time, or when the owner edits the share. */
 const TIME_REASONS: readonly OpenFailureReason[] = [
@@ -9,15 +13,12 @@ const TIME_REASONS: readonly OpenFailureReason[] = [
 
 /** Another attempt would fail in the same way. */
 const FINAL_REASONS: readonly OpenFailureReason[] = [
-  'access_revoked',
-  'gate_removed',
+  ...FINAL_REFUSALS,
   'unknown_gate',
   'grant_withheld',
-  'controller_reset',
   'controller_outdated',
   'biometric_no_hardware',
   'signed_out',
-  'device_revoked',
 ];
 
 /** The gate was not in Bluetooth range, and the internet did not reach it. */
