@@ -195,6 +195,7 @@ test("a member's Gate detail offers only Open and Leave", async ({ stack }) => {
 test('a list of 100 gates mounts only the cards near the viewport', async ({
   stack,
 }) => {
+  test.slow();
   const owner = await stack.addPhone();
   for (let gateIndex = 100; gateIndex < 200; gateIndex++) {
     await createGate(stack.server, owner, { name: `Gate ${gateIndex}` });

@@ -212,6 +212,7 @@ test('without push, Share refreshes on foreground', async ({ stack }) => {
 });
 
 test('500 shares are virtualised', async ({ stack }) => {
+  test.slow();
   const owner = await stack.addPhone();
   const gate = await stack.addGate(owner);
   for (let index = 0; index < 500; index++)
