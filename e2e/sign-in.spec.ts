@@ -3,8 +3,10 @@ import { expectTapOpens } from './support/open-overlay.ts';
 import {
   checkScreen,
   getButton,
+  getCard,
   getVisibleText,
   tapButton,
+  tapDialogButton,
 } from './support/screen-actions.ts';
 
 async function requestCode({ page, email }, stack, typedEmail = email) {
@@ -68,6 +70,30 @@ test('an address and a code work as people type them, and across a restart', asy
 
   await phone.restartApp();
   await expect(page.getByLabel('Your name')).toBeVisible();
+});
+
+test('a phone that loses its signal before its first grants says so', async ({
+  stack,
+}) => {
+  const owner = await stack.addPhone();
+  await stack.addGate(owner, { hasWifi: false });
+  const phone = await stack.addPhone({ email: owner.email, isSignedIn: false });
+  const { page } = phone;
+  await page.route('**/grants/refresh', (route) => route.abort());
+  await phone.launchApp();
+  const code = await requestCode(phone, stack);
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await expect(getButton(page, 'Open Front gate')).toBeVisible();
+  await phone.updateSettings({ isAirplaneMode: true });
+
+  await checkScreen(page, 'card-grant-missing', "Offline access isn't ready");
+  await tapButton(page, 'Open Front gate');
+  await checkScreen(page, 'open-grant-missing', "hasn't downloaded it yet");
+
+  await tapDialogButton(page, 'Close');
+  await page.unrouteAll();
+  await phone.updateSettings({ isAirplaneMode: false });
+  await expect(getCard(page, 'Front gate')).not.toContainText('Offline access');
 });
 
 test('a wrong or expired code is explained, and a new code works', async ({

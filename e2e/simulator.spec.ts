@@ -9,6 +9,7 @@ import {
   submitWifi,
 } from './support/add-gate-actions.ts';
 import { expect, expectAccessible, WIFI_NETWORK } from './support/fixtures.ts';
+import { readStoredDocument } from './support/phone-driver.ts';
 import { getCard, tapButton } from './support/screen-actions.ts';
 import { getPhone, signInPhone, test } from './support/simulator-page.ts';
 
@@ -34,6 +35,7 @@ test('a newcomer follows the guide', async ({ page, expectFirstPulse }) => {
 
 test('a phrase opens the gate with the app closed, unless the phone is locked', async ({
   page,
+  simulator,
   expectFirstPulse,
 }) => {
   const { app, screen, panel } = await signInPhone(
@@ -50,6 +52,14 @@ test('a phrase opens the gate with the app closed, unless the phone is locked', 
     name: 'Open Barn door with Gatepost',
   });
   await expect(phraseButton).toBeVisible();
+  // The grants arrive after the gate list.
+  await expect
+    .poll(() =>
+      JSON.stringify(
+        readStoredDocument(simulator.phones[0], 'credentials') ?? {}
+      )
+    )
+    .toContain('"grants"');
   await tapButton(panel, 'Close app');
   await expect(screen).toContainText('The app is closed');
 

@@ -48,6 +48,16 @@ interface PhoneProbes extends ApiCaller, Pick<SimulatedPhone, 'runClient'> {
 /** `sendRequest` and `tryRequest` call the server as the phone's session, bypassing the app. */
 export type PhoneDriver = RemotePhone & PhoneProbes;
 
+export function readStoredDocument(
+  phone: SimulatedPhone,
+  key: keyof ClientState
+): unknown {
+  const row = phone.storage.database
+    .prepare('SELECT json FROM documents WHERE key = ?')
+    .get(key);
+  return row && (JSON.parse(String(row.json)) as unknown);
+}
+
 export function createPhoneDriver(
   phone: SimulatedPhone,
   controls: RemotePhone,
@@ -85,12 +95,7 @@ export function createPhoneDriver(
         : controls.runBackgroundTask(),
     getClientState: () =>
       phone.pageConnection.callPage((page) => page.getClientState()),
-    readStoredDocument(key) {
-      const row = phone.storage.database
-        .prepare('SELECT json FROM documents WHERE key = ?')
-        .get(key);
-      return row && (JSON.parse(String(row.json)) as unknown);
-    },
+    readStoredDocument: (key) => readStoredDocument(phone, key),
     getSettings: phone.device.settings.getState,
     getVoiceCatalog: () => phone.getSnapshot().voiceStorage.catalog,
     listDeviceEvents,

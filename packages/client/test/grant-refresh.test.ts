@@ -11,6 +11,12 @@ beforeEach(async () => {
 });
 afterEach(() => system.stopSystem());
 
+function getWarning(phone) {
+  const { gates, credentials } = phone.getState();
+  const timeMs = phone.client.getServerTimeMs();
+  return getOfflineAccessWarning(gates[0], credentials[gates[0].id], timeMs);
+}
+
 test('a grant issued three weeks before its share starts opens offline', async () => {
   const startsAtMs = START_TIME_MS + 21 * DAY_MS;
   const { addMember, openGate } = await system.installGate();
@@ -30,26 +36,18 @@ test('a grant issued three weeks before its share starts opens offline', async (
 });
 
 test('a failed refresh keeps the grant; its expiry is announced, explained and repaired', async () => {
-  const { gate, addMember, openGate } = await system.installGate();
+  const { addMember, openGate } = await system.installGate();
   const { member } = await addMember();
-  const getWarning = () => {
-    const { gates, credentials } = member.getState();
-    return getOfflineAccessWarning(
-      gates[0],
-      credentials[gate.id],
-      member.client.getServerTimeMs()
-    );
-  };
   member.network.interceptRequest = (name) =>
     Promise.reject(createConnectionError(name));
   system.clock.setTimeMs(START_TIME_MS + 6 * DAY_MS);
   expect(await member.client.synchronizeState()).toBe(false);
-  expect(getWarning()).toMatchObject({ type: 'expiring' });
+  expect(getWarning(member)).toMatchObject({ type: 'expiring' });
   expect(await openGate(member)).toMatchObject({ status: 'opened' });
 
   system.clock.setTimeMs(START_TIME_MS + 8 * DAY_MS);
   await member.restartApp({ isAirplaneMode: true });
-  expect(getWarning()).toEqual({ type: 'expired' });
+  expect(getWarning(member)).toEqual({ type: 'expired' });
   expect(await openGate(member)).toMatchObject({ reason: 'grant_expired' });
 
   member.network.interceptRequest = undefined;
@@ -58,8 +56,36 @@ test('a failed refresh keeps the grant; its expiry is announced, explained and r
     status: 'opened',
     transport: 'bluetooth',
   });
-  expect(getWarning()).toBeNull();
+  expect(getWarning(member)).toBeNull();
 });
+
+test.each(['owner', 'member'])(
+  "the %s's new phone that received the gate list but no grant reports grant_missing until it is online",
+  async (role) => {
+    const { owner, addMember, openGate } = await system.installGate();
+    const oldPhone = role === 'owner' ? owner : (await addMember()).member;
+    const { email } = oldPhone.getState().session.user;
+    const phone = await system.addPhone();
+    await phone.client.signOut();
+    phone.network.interceptRequest = (name, forwardRequest) =>
+      name === 'refreshGrants'
+        ? Promise.reject(createConnectionError(name))
+        : forwardRequest();
+    // A second sign-in code for one address needs an interval.
+    system.clock.setTimeMs(START_TIME_MS + HOUR_MS);
+    await system.signIn(phone, email);
+    await phone.waitForState(({ gates }) => gates.length === 1);
+    phone.changeSettings({ isAirplaneMode: true });
+
+    expect(getWarning(phone)).toEqual({ type: 'missing' });
+    expect(await openGate(phone)).toMatchObject({ reason: 'grant_missing' });
+
+    phone.network.interceptRequest = undefined;
+    phone.changeSettings({ isAirplaneMode: false });
+    expect(await openGate(phone)).toMatchObject({ status: 'opened' });
+    expect(getWarning(phone)).toBeNull();
+  }
+);
 
 test('grants are refreshed after 24 h, and not before', async () => {
   const { gate, addMember } = await system.installGate();

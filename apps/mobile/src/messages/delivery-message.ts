@@ -25,10 +25,14 @@ function getGateAdvice(state: ClientState, gate: Gate, timeMs: number): string {
     ({ gateId, isReceivedByServer, isReceivedByGate }) =>
       gateId === gate.id && !isReceivedByServer && !isReceivedByGate
   );
+  const warning = getOfflineAccessWarning(
+    gate,
+    state.credentials[gate.id],
+    timeMs
+  );
   const canRevokeOffline =
     gate.capabilities.includes('owner_revocation') &&
-    getOfflineAccessWarning(gate, state.credentials[gate.id], timeMs)?.type !==
-      'expired';
+    (!warning || warning.type === 'expiring');
   if (hasUnsentRevocation && !canRevokeOffline)
     return i18n.t('delivery.needsServer');
   return state.nearbyGateIds.includes(gate.id)

@@ -26,6 +26,8 @@ function listNotices(gateFields, stateFields) {
     offlineRevocations: [],
     nearbyGateIds: [],
     bluetoothState: 'on',
+    isOnline: true,
+    isServerReachable: true,
     ...stateFields,
   };
   return Object.values(getGateNoticeMessages(state, gate, TIME_MS)).filter(
@@ -79,12 +81,25 @@ test('a refused grant has its reason, also while online', () => {
   const grantRefusal = { reason: 'device_limit', until: '2030-01-20T12:00Z' };
   const credentials = { 'gate-id': { grants: [], policy: '', grantRefusal } };
   expect(
-    listNotices(
-      { shares: [createShare(null, null)] },
-      { credentials, isOnline: true, isServerReachable: true }
-    )
+    listNotices({ shares: [createShare(null, null)] }, { credentials })
   ).toEqual([expect.stringMatching(/too many phones.* Jan, /)]);
 });
+
+test.each([
+  [{}, { isOnline: false }, 1],
+  [{}, { isServerReachable: false }, 1],
+  [{}, {}, 0],
+  [{ online: true, capabilities: ['renewal'] }, { isOnline: false }, 0],
+])(
+  'with no grant, gate %j and state %j have a notice count of %i',
+  (gate, state, noticeCount) => {
+    expect(listNotices(gate, state)).toEqual(
+      Array(noticeCount).fill(
+        expect.stringMatching(/^Offline access isn't ready/)
+      )
+    );
+  }
+);
 
 test('a setting that the controller does not support asks for an update, not a visit', () => {
   const expectedNotices = [

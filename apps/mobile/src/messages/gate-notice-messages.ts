@@ -95,11 +95,11 @@ function getOfflineAccessMessage(
 
   const warning = getOfflineAccessWarning(gate, credentials, timeMs);
   if (!warning || canRenewGrants(state, gate)) return null;
-  return warning.type === 'expired'
-    ? i18n.t('notices.offlineAccessExpired')
-    : i18n.t('notices.offlineAccessExpiring', {
+  return warning.type === 'expiring'
+    ? i18n.t('notices.offlineAccess.expiring', {
         time: formatTime(warning.endsAtMs),
-      });
+      })
+    : i18n.t(`notices.offlineAccess.${warning.type}`);
 }
 
 function getUpdateMessage(gate: Gate): string | null {

@@ -66,6 +66,7 @@ test.each([
   ['controller_not_responding', /^Controller not responding\. \w/],
   ['out_of_range_and_offline', /^Out of range and offline\. \w/],
   ['grant_expired', /^Offline access has expired\. \w/],
+  ['grant_missing', /^Offline access isn't ready\. \w/],
   ['bluetooth_off', /^Bluetooth is off\. \w/],
   ['bluetooth_denied', /^Bluetooth isn't allowed\. \w/],
   ['controller_clock_unset', /^The gate's clock isn't set\. \w/],

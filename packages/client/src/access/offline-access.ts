@@ -10,22 +10,26 @@ import { listEntitlements } from './entitlements.ts';
 const EXPIRY_WARNING_PERIOD_MS = 2 * DAY_MS;
 
 export type OfflineAccessWarning =
-  { type: 'expiring'; endsAtMs: number } | { type: 'expired' };
+  { type: 'expiring'; endsAtMs: number } | { type: 'expired' | 'missing' };
 
 /**
- * Warns when the cached grants end, or have ended, before the access itself
- * does, so that going online would extend them.
+ * Warns when no grant is cached, or when the cached grants end, or have ended,
+ * before the access itself does, so that going online would extend them.
  */
 export function getOfflineAccessWarning(
   gate: Gate,
   credentials: GateCredentials | undefined,
   timeMs: number
 ): OfflineAccessWarning | null {
-  const grantEndTimesMs = listEntitlements(gate, credentials).flatMap(
-    ({ grant, endsAtMs }) =>
-      grant && Math.max(timeMs, grant.accessWindow.notAfterMs) < endsAtMs
-        ? [grant.accessWindow.notAfterMs]
-        : []
+  const entitlements = listEntitlements(gate, credentials).filter(
+    ({ endsAtMs }) => timeMs < endsAtMs
+  );
+  if (entitlements.length === 0) return null;
+  if (entitlements.every(({ grant }) => !grant)) return { type: 'missing' };
+  const grantEndTimesMs = entitlements.flatMap(({ grant, endsAtMs }) =>
+    grant && grant.accessWindow.notAfterMs < endsAtMs
+      ? [grant.accessWindow.notAfterMs]
+      : []
   );
   const endsAtMs = Math.min(...grantEndTimesMs);
   if (endsAtMs <= timeMs) return { type: 'expired' };

@@ -1,5 +1,6 @@
 import { MAX_CLOCK_DRIFT_MS, type PulseAction } from '@gatepost/protocol';
 import { describeTimeDenial } from '../access/access-status.ts';
+import { getOfflineAccessWarning } from '../access/offline-access.ts';
 import { findRadioFailure } from '../bluetooth/radio-failure.ts';
 import { canRenewGrants } from '../maintenance/grant-renewal.ts';
 import {
@@ -80,10 +81,13 @@ function describeInvalidGrant(
   attempt: AttemptMachine
 ): OpenFailureCause {
   const { denial, grant } = checkAccess(dependencies, attempt);
-  const { credentials } = dependencies.getState();
+  const gate = attempt.getGate();
+  const credentials = dependencies.getState().credentials[gate.id];
+  const timeMs = dependencies.serverClock.estimateTimeMs();
   if (denial) return denial;
-  if (credentials[attempt.getGate().id]?.grantRefusal) {
-    return { reason: 'grant_withheld' };
+  if (credentials?.grantRefusal) return { reason: 'grant_withheld' };
+  if (getOfflineAccessWarning(gate, credentials, timeMs)?.type === 'missing') {
+    return { reason: 'grant_missing' };
   }
   return { reason: grant ? 'grant_expired' : 'grant_outdated' };
 }

@@ -41,6 +41,7 @@ export type PlainFailureReason =
   // Access
   | 'gate_removed'
   | 'grant_expired' // Offline access has ended; going online renews it.
+  | 'grant_missing' // The gate is listed, but no grant has arrived.
   | 'grant_outdated' // The share was changed after the grant was issued.
   | 'grant_withheld' // Too many phones of the account have a grant.
   | 'grant_rejected' // The controller does not trust the grant.

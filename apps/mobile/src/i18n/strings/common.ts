@@ -121,9 +121,11 @@ export const commonStrings = {
       '$t(common:notices.needsUpdate). Until then, a second tap can stop or close it.',
     narrowingUnsupported:
       '$t(common:notices.needsUpdate). Until then, an edited share can keep its old limits over Bluetooth for up to 7 days.',
-    offlineAccessExpiring:
-      'Offline access ends {{time}}. Go online to renew it.',
-    offlineAccessExpired: 'Offline access has expired. Go online to renew it.',
+    offlineAccess: {
+      expiring: 'Offline access ends {{time}}. Go online to renew it.',
+      expired: 'Offline access has expired. Go online to renew it.',
+      missing: "Offline access isn't ready. Go online once to get it.",
+    },
   },
   errors: {
     serverUnreachable: "Can't reach the server",

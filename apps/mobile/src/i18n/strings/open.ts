@@ -26,6 +26,10 @@ const failures = {
     message:
       'It lasts up to 7 days without the internet. Go online once to renew it.',
   },
+  grant_missing: {
+    title: "Offline access isn't ready",
+    message: "This phone hasn't downloaded it yet. Go online once to get it.",
+  },
   grant_outdated: {
     title: 'Your access has changed',
     message: 'Go online once to get the new details.',
