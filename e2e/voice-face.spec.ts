@@ -119,6 +119,8 @@ test.describe('voice hand-off', { tag: ['@face', '@voice'] }, () => {
         hasWifi,
       });
       await scenario.member.updateSettings({ isAirplaneMode });
+      // An open waits for its refresh only 500 ms longer than for the connection.
+      if (!hasWifi) scenario.member.central.conditions.connectionDelayMs = 1500;
       await stack.advanceClock(HOUR_MS);
 
       expect(await scenario.member.speakPhrase(PHRASE)).toEqual(HAND_OFF_REPLY);
